@@ -1,0 +1,21 @@
+/** Sizes that every input is held to, on the phone and on the server. */
+export const LIMITS = {
+  groupName: { min: 2, max: 40 },
+  name: 80,
+  nickname: 40,
+  shortName: 4,
+  seasonLabel: 40,
+  venue: 120,
+  url: 500,
+  email: 254,
+  password: { min: 8, max: 200 },
+  shirtNumber: { min: 0, max: 99 },
+  minute: { min: 0, max: 130 },
+  year: { min: 1850, max: 2200 },
+  points: { min: 0, max: 100 },
+  teamsPerChampionship: { min: 2, max: 200 },
+  eventsPerMatch: 2000,
+  athletesPerMatch: 500,
+  writesPerBatch: 200,
+  rankingRows: 50,
+} as const;

@@ -1,0 +1,55 @@
+import type { Match, MatchSheet, MatchStatus } from '../records/types';
+import { readReport, type Score } from './report';
+
+export const hasEvents = ({ events }: Pick<MatchSheet, 'events'>): boolean =>
+  events.some(event => !event.deleted && event.type !== 'assist');
+
+/** The status to show: recording starts a match, and a change after the finish reopens it. */
+export const shownStatus = (sheet: MatchSheet): MatchStatus => {
+  const { declaredStatus, statusAt } = sheet.match;
+  if (declaredStatus === 'scheduled' && hasEvents(sheet)) {
+    return 'in_progress';
+  }
+  if (declaredStatus === 'finished') {
+    const finishedAt = Date.parse(statusAt);
+    const changedSince = ({ updatedAt }: { updatedAt: string }): boolean =>
+      Date.parse(updatedAt) > finishedAt;
+    if (
+      sheet.events.some(changedSince) ||
+      sheet.attendance.some(changedSince)
+    ) {
+      return 'in_progress';
+    }
+  }
+  return declaredStatus;
+};
+
+/** In progress again after having been finished. */
+export const isReopened = (match: Match): boolean =>
+  match.status === 'in_progress' && match.lineUpFixed;
+
+/** The match with its score and status read from its sheet; the same object if they are unchanged. */
+export const deriveMatch = (
+  sheet: MatchSheet,
+  { homeGoals, awayGoals }: Score = readReport(sheet.match, sheet.events),
+): Match => {
+  const { match } = sheet;
+  const status = shownStatus(sheet);
+  return status === match.status &&
+    homeGoals === match.homeGoals &&
+    awayGoals === match.awayGoals
+    ? match
+    : { ...match, status, homeGoals, awayGoals };
+};
+
+/** Every time in a sheet, all of which the next write to it must be later than. */
+export const timesSeen = ({
+  match,
+  events,
+  attendance,
+}: MatchSheet): string[] => [
+  match.updatedAt,
+  match.statusAt,
+  ...events.map(event => event.updatedAt),
+  ...attendance.map(mark => mark.updatedAt),
+];

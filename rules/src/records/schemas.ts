@@ -1,0 +1,162 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import {
+  flag,
+  hexColor,
+  id,
+  line,
+  oneOf,
+  optional,
+  pictureUrl,
+  requiredLine,
+  shareToken,
+  time,
+  wholeNumber,
+  withDefault,
+} from './fields';
+
+export const MODALITIES = ['field', 'society'] as const;
+export const POSITIONS = ['GK', 'DEF', 'MID', 'FWD'] as const;
+export const FORMATS = ['league', 'single_round_robin'] as const;
+export const MATCH_STATUSES = [
+  'scheduled',
+  'in_progress',
+  'finished',
+  'cancelled',
+] as const;
+export const EVENT_TYPES = [
+  'goal',
+  'own_goal',
+  'assist',
+  'save',
+  'yellow',
+  'red',
+  'foul',
+] as const;
+
+const version = {
+  updatedAt: time('updatedAt'),
+  createdAt: optional(time('createdAt')),
+  deleted: flag('deleted'),
+};
+
+const groupNameError = `Name must have ${LIMITS.groupName.min} to ${LIMITS.groupName.max} characters.`;
+
+export const groupSchema = z.object({
+  id: id('The id'),
+  name: line('Name', LIMITS.groupName.max).min(
+    LIMITS.groupName.min,
+    groupNameError,
+  ),
+  modality: oneOf('Modality', MODALITIES),
+  ...version,
+});
+
+export const teamSchema = z.object({
+  id: id('The id'),
+  groupId: id('The group id'),
+  name: requiredLine('Name', LIMITS.name),
+  shortName: requiredLine('Short name', LIMITS.shortName),
+  color: hexColor,
+  crestUrl: optional(pictureUrl('The crest')),
+  archived: flag('archived'),
+  ...version,
+});
+
+export const athleteSchema = z.object({
+  id: id('The id'),
+  groupId: id('The group id'),
+  name: requiredLine('Name', LIMITS.name),
+  nickname: optional(line('Nickname', LIMITS.nickname)),
+  number: optional(wholeNumber('Shirt number', LIMITS.shirtNumber)),
+  position: optional(oneOf('Position', POSITIONS)),
+  birthYear: optional(wholeNumber('Birth year', LIMITS.year)),
+  photoUrl: optional(pictureUrl('The photo')),
+  teamId: optional(id('The team id')),
+  archived: flag('archived'),
+  ...version,
+});
+
+const { min: fewestTeams, max: mostTeams } = LIMITS.teamsPerChampionship;
+const tooFewTeams = `Choose at least ${fewestTeams} teams.`;
+
+export const championshipSchema = z.object({
+  id: id('The id'),
+  groupId: id('The group id'),
+  name: requiredLine('Name', LIMITS.name),
+  year: wholeNumber('Year', LIMITS.year),
+  seasonLabel: withDefault(line('Season label', LIMITS.seasonLabel), ''),
+  format: oneOf('Format', FORMATS),
+  ptsWin: withDefault(wholeNumber('Points for a win', LIMITS.points), 3),
+  ptsDraw: withDefault(wholeNumber('Points for a draw', LIMITS.points), 1),
+  ptsLoss: withDefault(wholeNumber('Points for a loss', LIMITS.points), 0),
+  teamIds: z
+    .array(id('A team id'), { error: tooFewTeams })
+    .min(fewestTeams, tooFewTeams)
+    .max(mostTeams, `A championship can have at most ${mostTeams} teams.`)
+    .refine(
+      ids => new Set(ids).size === ids.length,
+      'A team can be in a championship only once.',
+    ),
+  ...version,
+});
+
+const placeSchema = z.object({
+  athleteId: id('The athlete id'),
+  teamId: id('The team id'),
+});
+
+export const matchSchema = z.object({
+  id: id('The id'),
+  championshipId: id('The championship id'),
+  homeTeamId: id('The home team id'),
+  awayTeamId: id('The away team id'),
+  kickoff: time('Kickoff'),
+  venue: optional(line('Venue', LIMITS.venue)),
+  status: withDefault(oneOf('Status', MATCH_STATUSES), 'scheduled'),
+  statusAt: optional(time('statusAt')),
+  shareToken,
+  /** Who the finishing phone showed as present. */
+  lineUp: optional(
+    z
+      .array(placeSchema)
+      .max(
+        LIMITS.athletesPerMatch,
+        `A match can have at most ${LIMITS.athletesPerMatch} athletes.`,
+      ),
+  ),
+  ...version,
+});
+
+export const attendanceSchema = z.object({
+  matchId: id('The match id'),
+  ...placeSchema.shape,
+  present: z.boolean({ error: 'present must be true or false.' }),
+  ...version,
+});
+
+export const eventSchema = z.object({
+  id: id('The id'),
+  matchId: id('The match id'),
+  type: oneOf('The event type', EVENT_TYPES),
+  teamId: id('The team id'),
+  athleteId: optional(id('The athlete id')),
+  relatedEventId: optional(id('The goal id')),
+  minute: optional(wholeNumber('Minute', LIMITS.minute)),
+  /** The phone that entered it, which tells two recorders on one account apart. */
+  deviceId: optional(id('The device id')),
+  /** Someone looked at its lookalike from another recorder and kept both. */
+  notDuplicate: flag('notDuplicate'),
+  ...version,
+});
+
+/** Parents before children. Each key is also the record's route and its array in a sync reply. */
+export const RECORD_SCHEMAS = {
+  groups: groupSchema,
+  teams: teamSchema,
+  athletes: athleteSchema,
+  championships: championshipSchema,
+  matches: matchSchema,
+  attendance: attendanceSchema,
+  events: eventSchema,
+} as const;

@@ -1,0 +1,88 @@
+import type { Refusal } from '../refusal';
+import type {
+  Athlete,
+  Match,
+  MatchEvent,
+  Membership,
+  RecordKind,
+  StoredRecords,
+  Team,
+  User,
+} from './types';
+
+export interface SessionReply {
+  token: string;
+  user: User;
+}
+
+/** One entry per write of `POST /writes {writes: Write[]}`, in the same order. */
+export type WriteResult =
+  { ok: true } | ({ ok: false; status: number } & Refusal);
+
+export interface BatchReply {
+  results: WriteResult[];
+}
+
+/** A group that was deleted, or that the caller has left or been removed from. */
+export interface LostGroup {
+  id: string;
+  deleted: true;
+}
+
+type Changes = { [K in Exclude<RecordKind, 'groups'>]: StoredRecords[K][] };
+
+/** One page of `GET /sync`. A child can come on an earlier page than its parent. */
+export interface SyncReply extends Changes {
+  groups: (StoredRecords['groups'] | LostGroup)[];
+  memberships: Membership[];
+  cursor: string;
+  hasMore: boolean;
+  /** About how many records the later pages hold. */
+  remaining: number;
+  /** Every group that the caller can still read. */
+  groupIds: string[];
+  user: User;
+  serverTime: string;
+}
+
+export type PublicTeam = Pick<
+  Team,
+  'id' | 'name' | 'shortName' | 'color' | 'crestUrl'
+>;
+
+/** `name` is what the athlete is called: the nickname where there is one. */
+export type PublicAthlete = Pick<Athlete, 'id' | 'name' | 'number'>;
+
+export type PublicEvent = Pick<
+  MatchEvent,
+  | 'id'
+  | 'type'
+  | 'teamId'
+  | 'athleteId'
+  | 'relatedEventId'
+  | 'minute'
+  | 'createdAt'
+  | 'deleted'
+>;
+
+/** All that a match link reveals. Youth teams use it, so it holds nothing personal. */
+export interface SharedMatch {
+  match: Pick<
+    Match,
+    | 'id'
+    | 'homeTeamId'
+    | 'awayTeamId'
+    | 'kickoff'
+    | 'venue'
+    | 'status'
+    | 'homeGoals'
+    | 'awayGoals'
+    | 'shareToken'
+  >;
+  championshipName: string;
+  homeTeam: PublicTeam;
+  awayTeam: PublicTeam;
+  athletes: PublicAthlete[];
+  events: PublicEvent[];
+  showsFooter: boolean;
+}

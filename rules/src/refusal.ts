@@ -1,0 +1,15 @@
+export type LimitName =
+  'groups' | 'championships' | 'teams' | 'coorganizers' | 'photos';
+
+/** Why a write is not allowed. The message is fit to show to an organizer. */
+export interface Refusal {
+  code: string;
+  message: string;
+  /** Set when a higher tier would allow the write. */
+  limit?: LimitName;
+}
+
+export const refuse = (code: string, message: string): Refusal => ({
+  code,
+  message,
+});

@@ -1,0 +1,15 @@
+/** The time of a default, which any real write beats. */
+export const DEFAULT_TIME = '1970-01-01T00:00:00.000Z';
+
+export const isLater = (time: string, than: string): boolean =>
+  Date.parse(time) > Date.parse(than);
+
+/** The time to put on a write: now, unless something already seen is as late. */
+export const writeTime = (now: number, seen: readonly string[]): string =>
+  new Date(
+    seen.reduce((time, other) => Math.max(time, Date.parse(other) + 1), now),
+  ).toISOString();
+
+/** A kickoff carries its UTC offset, so its own digits give the year where it was played. */
+export const kickoffYear = (kickoff: string): number =>
+  Number(kickoff.slice(0, 4));
