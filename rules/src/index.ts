@@ -12,6 +12,7 @@ export * from './match/duplicates';
 export * from './match/lineUp';
 export * from './match/minute';
 export * from './match/report';
+export * from './match/sharedMatch';
 export * from './match/status';
 export * from './names';
 export * from './records/accounts';

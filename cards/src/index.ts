@@ -1,0 +1,2 @@
+export { contrast, readableTextOn } from './color';
+export { default as tokens } from './tokens.json';

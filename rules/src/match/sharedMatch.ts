@@ -1,0 +1,72 @@
+import { TIER_ALLOWANCES } from '../billing/tiers';
+import { calledName, sortByName } from '../names';
+import type { Athlete, MatchSheet, Tier } from '../records/types';
+import type { PublicTeam, SharedMatch } from '../records/wire';
+import { readReport } from './report';
+
+export interface MatchSetting {
+  championshipName: string;
+  homeTeam: PublicTeam;
+  awayTeam: PublicTeam;
+  /** Any athletes of the group. Only those with an event are shared. */
+  athletes: readonly Pick<Athlete, 'id' | 'name' | 'nickname' | 'number'>[];
+  /** The group owner's. */
+  tier: Tier;
+}
+
+const publicTeam = (team: PublicTeam): PublicTeam => ({
+  id: team.id,
+  name: team.name,
+  shortName: team.shortName,
+  color: team.color,
+  crestUrl: team.crestUrl,
+});
+
+/** Copies field by field, so that nothing added to a record later leaks through a link. */
+export const toSharedMatch = (
+  { match, events }: Pick<MatchSheet, 'match' | 'events'>,
+  setting: MatchSetting,
+): SharedMatch => {
+  const report = readReport(match, events);
+  const assists = new Set(report.timeline.map(entry => entry.assist));
+  return {
+    match: {
+      id: match.id,
+      homeTeamId: match.homeTeamId,
+      awayTeamId: match.awayTeamId,
+      kickoff: match.kickoff,
+      venue: match.venue,
+      status: match.status,
+      homeGoals: report.homeGoals,
+      awayGoals: report.awayGoals,
+      shareToken: match.shareToken,
+    },
+    championshipName: setting.championshipName,
+    homeTeam: publicTeam(setting.homeTeam),
+    awayTeam: publicTeam(setting.awayTeam),
+    athletes: sortByName(
+      setting.athletes
+        .filter(athlete => report.athletes.has(athlete.id))
+        .map(athlete => ({
+          id: athlete.id,
+          name: calledName(athlete),
+          number: athlete.number,
+        })),
+    ),
+    events: events
+      .filter(event =>
+        event.type === 'assist' ? assists.has(event) : !event.deleted,
+      )
+      .map(event => ({
+        id: event.id,
+        type: event.type,
+        teamId: event.teamId,
+        athleteId: event.athleteId,
+        relatedEventId: event.relatedEventId,
+        minute: event.minute,
+        createdAt: event.createdAt,
+        deleted: false,
+      })),
+    showsFooter: TIER_ALLOWANCES[setting.tier].footer,
+  };
+};
