@@ -1,0 +1,58 @@
+/** Small strings that survive a restart. */
+export interface SettingsStore {
+  get(key: string): string | null;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+}
+
+export interface TokenStore {
+  get(): string | null;
+  set(token: string): void;
+  remove(): void;
+}
+
+export interface Connection {
+  /** Whether there is a network. The server may still be out of reach. */
+  isOnline(): boolean;
+  /** Both return a function that stops the listening. */
+  subscribe(listener: (online: boolean) => void): () => void;
+  onForeground(listener: () => void): () => void;
+}
+
+/** A picture on this device: a file:// address on a phone, a data: address in the browser. */
+export interface LocalFile {
+  uri: string;
+  type: string;
+  name: string;
+}
+
+export type PhotoPick =
+  | { outcome: 'picked'; photo: LocalFile }
+  | { outcome: 'cancelled' | 'denied' | 'failed' };
+
+/** Names a photo that waits for its upload. Safe to store. */
+export interface KeptPhoto {
+  location: string;
+  type: string;
+}
+
+export interface AppleCredential {
+  identityToken: string;
+  nonce: string;
+  displayName?: string;
+}
+
+export interface AppleSignIn {
+  isAvailable: boolean;
+  /** Null when the user backs out. */
+  request(): Promise<AppleCredential | null>;
+}
+
+export interface ShareContent {
+  image?: LocalFile;
+  link?: string;
+}
+
+/** A browser with no share sheet downloads the image and copies the link. */
+export type ShareOutcome =
+  'shared' | 'cancelled' | 'downloaded' | 'copied' | 'downloadedAndCopied';
