@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmProvider } from './src/components/Feedback/Confirm';
+import { Navigator } from './src/navigation/Navigator';
+
+const App = (): ReactElement => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StatusBar barStyle="light-content" />
+      <ConfirmProvider>
+        <Navigator />
+      </ConfirmProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+export default App;

@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { colors } from '../../theme';
+
+interface IconTileProps {
+  icon: LucideIcon;
+  size?: number;
+}
+
+export const IconTile = ({
+  icon: Icon,
+  size = 40,
+}: IconTileProps): ReactElement => (
+  <View
+    className="items-center justify-center border border-lineStrong bg-raised"
+    style={{ width: size, height: size, borderRadius: size * 0.3 }}
+  >
+    <Icon color={colors.gold} size={size / 2} strokeWidth={1.75} />
+  </View>
+);

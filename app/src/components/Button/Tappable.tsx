@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
+
+export type TappableProps = Omit<PressableProps, 'style' | 'children'> &
+  Pick<ViewProps, 'style' | 'children' | 'className'>;
+
+/** The base of whatever can be tapped: a button that dims while it is pressed. */
+export const Tappable = ({ style, ...props }: TappableProps): ReactElement => (
+  <Pressable
+    role="button"
+    {...props}
+    style={({ pressed }) => [
+      style,
+      (pressed || props.disabled) && styles.dimmed,
+    ]}
+  />
+);
+
+const styles = StyleSheet.create({ dimmed: { opacity: 0.6 } });

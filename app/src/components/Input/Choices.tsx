@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { gaps } from '../../theme';
+import { Tappable } from '../Button/Tappable';
+import { AppText } from '../Text/AppText';
+import { Field, type Bound, type FieldProps } from './Field';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+interface ChoicesProps<T> {
+  label: string;
+  options: readonly Option<T>[];
+  value: T;
+  onChange: (value: T) => void;
+}
+
+/** One of a few options, all in view. */
+export const Choices = <T,>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoicesProps<T>): ReactElement => (
+  <View
+    role="radiogroup"
+    aria-label={label}
+    className="flex-row flex-wrap"
+    style={gaps.small}
+  >
+    {options.map(option => {
+      const chosen = option.value === value;
+      return (
+        <Tappable
+          key={option.label}
+          role="radio"
+          aria-checked={chosen}
+          className={`min-h-[44px] min-w-[44px] grow items-center justify-center rounded-xl border px-2.5 ${chosen ? 'border-amber bg-amber/20' : 'border-lineStrong bg-card'}`}
+          onPress={() => onChange(option.value)}
+        >
+          <AppText
+            weight="semibold"
+            className={`text-sm ${chosen ? 'text-amber' : ''}`}
+          >
+            {option.label}
+          </AppText>
+        </Tappable>
+      );
+    })}
+  </View>
+);
+
+export const ChoiceField = <Values extends FieldValues, Parsed>({
+  control,
+  name,
+  options,
+  ...props
+}: Bound<Values, Parsed> &
+  FieldProps & { options: readonly Option<unknown>[] }): ReactElement => {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field {...props} error={fieldState.error?.message}>
+      <Choices
+        label={props.label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+};

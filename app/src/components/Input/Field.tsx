@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { View, type ViewProps } from 'react-native';
+import { AppText } from '../Text/AppText';
+
+/** What ties a field to its react-hook-form. */
+export interface Bound<Values extends FieldValues, Parsed> {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+}
+
+export interface FieldProps extends Pick<ViewProps, 'style' | 'className'> {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above an input, and its error or hint below. */
+export const Field = ({
+  label,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement => (
+  <View className="mb-4" style={style}>
+    <AppText weight="semibold" className="mb-1.5 text-sm text-muted">
+      {label}
+    </AppText>
+    {children}
+    {error ? (
+      <AppText role="alert" className="mt-1.5 text-sm text-danger">
+        {error}
+      </AppText>
+    ) : null}
+    {hint && !error ? (
+      <AppText className="mt-1.5 text-[13px] text-muted">{hint}</AppText>
+    ) : null}
+  </View>
+);

@@ -1,0 +1,86 @@
+import X from 'lucide-react-native/icons/x';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackKey } from '../../device/backKey';
+import { commonTexts } from '../../texts/common';
+import { gaps } from '../../theme';
+import { IconButton } from '../Button/IconButton';
+import { AppText } from '../Text/AppText';
+import { Heading } from '../Text/Heading';
+import { Column } from './Column';
+import { OverScreen } from './SheetHost';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Beside the title, before the close button. */
+  accessory?: ReactNode;
+  footer?: ReactNode;
+  /** False leaves the screen behind undimmed. */
+  dim?: boolean;
+  onClose: () => void;
+  /** Put whatever can be long in a `Scroll` or `List`. */
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is rendered anywhere in a screen. */
+export const Sheet = ({
+  title,
+  subtitle,
+  accessory,
+  footer,
+  dim = true,
+  onClose,
+  children,
+}: SheetProps): ReactElement => {
+  const insets = useSafeAreaInsets();
+  useBackKey(onClose);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <OverScreen>
+      <KeyboardAvoidingView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        behavior="padding"
+        className={`absolute inset-0 ${dim ? 'bg-inkDark/60' : ''}`}
+        onAccessibilityEscape={onClose}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          className="grow"
+          style={{ minHeight: insets.top + 24 }}
+          onPress={onClose}
+        />
+        <Column
+          className="shrink rounded-t-3xl border border-b-0 border-lineStrong bg-card"
+          style={{ paddingBottom: insets.bottom + 12 }}
+        >
+          <View className="flex-row items-center py-3" style={gaps.small}>
+            <View className="flex-1">
+              <Heading className="text-lg">{title}</Heading>
+              {subtitle ? (
+                <AppText className="text-[13px] text-muted">{subtitle}</AppText>
+              ) : null}
+            </View>
+            {accessory}
+            <IconButton
+              bare
+              icon={X}
+              label={commonTexts.close}
+              onPress={onClose}
+            />
+          </View>
+          {children}
+          {footer ? (
+            <View className="pt-2" style={gaps.small}>
+              {footer}
+            </View>
+          ) : null}
+        </Column>
+      </KeyboardAvoidingView>
+    </OverScreen>
+  );
+};

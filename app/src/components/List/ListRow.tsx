@@ -1,0 +1,54 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { colors, gaps } from '../../theme';
+import { Tappable } from '../Button/Tappable';
+import { AppText } from '../Text/AppText';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A badge or a figure, in place of the chevron. */
+  trailing?: ReactNode;
+  /** A button of its own at the end of the row. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export const ListRow = ({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  onPress,
+}: ListRowProps): ReactElement => {
+  const Body = onPress ? Tappable : View;
+  const chevron = onPress && !action && (
+    <ChevronRight color={colors.muted} size={18} />
+  );
+  return (
+    <View className="mb-2 flex-row items-center rounded-2xl border border-line bg-card">
+      <Body
+        className="min-h-[60px] flex-1 flex-row items-center px-3 py-2"
+        style={gaps.medium}
+        onPress={onPress}
+      >
+        {leading}
+        <View className="flex-1">
+          <AppText weight="semibold" numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText className="mt-0.5 text-[13px] text-muted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing ?? chevron}
+      </Body>
+      {action ? <View className="pr-1">{action}</View> : null}
+    </View>
+  );
+};

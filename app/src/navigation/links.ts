@@ -1,0 +1,57 @@
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { serverAddress } from '../device/serverAddress';
+import type { Routes } from './routes';
+
+/** The browser build lives under this path, since `/m/…` is the server's own page. */
+const BROWSER_BASE = '/app';
+
+const screens: NonNullable<LinkingOptions<Routes>['config']>['screens'] = {
+  MatchLink: 'm/:shareToken',
+  Invite: 'invite/:token',
+  SignIn: 'sign-in',
+  SignUp: 'sign-up',
+  PasswordReset: 'password-reset',
+  Groups: 'groups',
+  GroupEditor: 'group-editor',
+  Group: 'groups/:groupId',
+  TeamEditor: 'groups/:groupId/team',
+  AthleteEditor: 'groups/:groupId/athlete',
+  ChampionshipEditor: 'groups/:groupId/championship',
+  AthleteProfile: 'athletes/:athleteId',
+  Championship: 'championships/:championshipId',
+  MatchEditor: 'championships/:championshipId/match',
+  MatchReport: 'matches/:matchId',
+  SharePreview: {
+    path: 'share/:subject',
+    stringify: { subject: ({ kind }) => kind },
+  },
+  Subscription: 'subscription',
+  Settings: 'settings',
+  NeedsAttention: 'needs-attention',
+};
+
+/** A link opens its screen on top of `firstScreen`, so that Back stays in the app. */
+export const linksOver = (
+  firstScreen: 'Groups' | 'SignIn',
+): LinkingOptions<Routes> => ({
+  prefixes: ['leaguemanager://', serverAddress],
+  config: { initialRouteName: firstScreen, screens },
+  getPathFromState: (state, config) =>
+    BROWSER_BASE + getPathFromState(state, config),
+  getStateFromPath: (path, config) => {
+    const state = getStateFromPath(
+      path.startsWith(`${BROWSER_BASE}/`)
+        ? path.slice(BROWSER_BASE.length)
+        : path,
+      config,
+    );
+    // A preview's address does not say what to draw.
+    return state?.routes.some(({ name }) => name === 'SharePreview')
+      ? undefined
+      : state;
+  },
+});
