@@ -1,0 +1,155 @@
+import {
+  countsInScope,
+  rankAthletes,
+  readCareer,
+  readLineUp,
+  totalsByAthlete,
+} from '../src';
+import {
+  assist,
+  athlete,
+  changed,
+  event,
+  finished,
+  mark,
+  sheet,
+} from './builders';
+
+const ranking = (category, sheets) => {
+  const totals = totalsByAthlete(sheets);
+  return rankAthletes(
+    category,
+    totals,
+    [...totals.keys()].map(id => athlete(id)),
+  ).map(row => `${row.rank} ${row.athleteId} ${row.count}`);
+};
+const goals = (who, count) =>
+  Array.from({ length: count }, () => event('goal', who));
+const places = (...ids) =>
+  ids.map(athleteId => ({ athleteId, teamId: athleteId[0] }));
+
+test('case 6: unfinished and cancelled matches list no scorer', () => {
+  expect(
+    ranking('scorers', [
+      sheet(goals('A9', 1)),
+      sheet(goals('A9', 2), { status: 'cancelled' }),
+      finished(),
+    ]),
+  ).toEqual([]);
+});
+
+test('case 7: an own goal is not a goal for its maker', () => {
+  const match = finished([event('goal', 'B4'), event('own_goal', 'B4')]);
+  expect(match.match).toMatchObject({ homeGoals: 1, awayGoals: 1 });
+  expect(ranking('scorers', [match])).toEqual(['1 B4 1']);
+});
+
+test('case 8: a corrected goal moves to its scorer', () => {
+  expect(
+    ranking('scorers', [
+      finished([changed(event('goal', 'A9'), { athleteId: 'A7' })]),
+    ]),
+  ).toEqual(['1 A7 1']);
+});
+
+test('case 9: a career follows an athlete across teams and years', () => {
+  const first = finished(goals('A9', 2));
+  const second = finished([event('goal', 'A9', { teamId: 'B' })], {
+    kickoff: '2027-01-02T10:00:00Z',
+  });
+  const { totals, years } = readCareer('A9', [
+    first,
+    second,
+    finished([], { kickoff: '2020-01-02T10:00:00Z' }),
+  ]);
+  expect(totals).toMatchObject({ scorers: 3, played: 2 });
+  expect(years).toMatchObject([
+    { year: 2027, scorers: 1 },
+    { year: 2026, scorers: 2 },
+  ]);
+  expect(
+    readLineUp(first, [athlete('A9', { teamId: 'B' })]).get('A9').teamId,
+  ).toBe('A');
+});
+
+test('case 10: a match counts in the year where it was played', () => {
+  const { match } = finished([], { kickoff: '2026-12-31T22:00:00-03:00' });
+  expect([2026, 2027].map(year => countsInScope(match, { year }))).toEqual([
+    true,
+    false,
+  ]);
+  expect(
+    ['season', 'other'].map(championshipId =>
+      countsInScope(match, { championshipId }),
+    ),
+  ).toEqual([true, false]);
+});
+
+test('case 12: a later signing is in no finished match', () => {
+  const roster = [
+    athlete('A1'),
+    athlete('A2'),
+    athlete('A3', { archived: true }),
+    athlete('C1'),
+  ];
+  expect([...readLineUp(sheet(), roster).keys()]).toEqual(['A1', 'A2']);
+  expect([
+    ...readLineUp(finished([], { lineUp: places('A1') }), roster).keys(),
+  ]).toEqual(['A1']);
+});
+
+test('case 27: a mark beats the default, an event beats an absence, and taking off is no absence', () => {
+  const match = finished([event('foul', 'A4')], {
+    attendance: [
+      mark('A3', { present: false }),
+      mark('A4', { present: false }),
+      mark('A5', { present: false, deleted: true }),
+    ],
+    lineUp: places('A2', 'A3', 'A4', 'A5'),
+  });
+  expect(ranking('absences', [match])).toEqual(['1 A3 1']);
+  expect(
+    ['A2', 'A3', 'A4', 'A5'].map(id => readCareer(id, [match]).totals.played),
+  ).toEqual([1, 0, 1, 0]);
+});
+
+test('each category counts its own events, and unknown athletes none', () => {
+  const goal = event('goal', 'A');
+  const match = finished([
+    goal,
+    assist('A7', goal),
+    event('save', 'B1'),
+    event('foul', 'B2'),
+    event('yellow', 'B3'),
+    event('yellow', 'B3'),
+  ]);
+  expect(
+    ['scorers', 'assists', 'saves', 'fouls', 'yellow', 'red'].map(category =>
+      ranking(category, [match]),
+    ),
+  ).toEqual([[], ['1 A7 1'], ['1 B1 1'], ['1 B2 1'], ['1 B3 2'], ['1 B3 1']]);
+});
+
+test('ties share a rank', () => {
+  const match = finished([
+    ...goals('A4', 1),
+    ...goals('A3', 2),
+    ...goals('A2', 2),
+    ...goals('A1', 3),
+  ]);
+  expect(ranking('scorers', [match])).toEqual([
+    '1 A1 3',
+    '2 A2 2',
+    '2 A3 2',
+    '4 A4 1',
+  ]);
+});
+
+test('everyone tied with the 50th is shown, and nobody below', () => {
+  const events = Array.from({ length: 60 }, (_, i) =>
+    goals(`A${i}`, i < 49 ? 3 : i < 55 ? 2 : 1),
+  ).flat();
+  const rows = ranking('scorers', [finished(events)]);
+  expect(rows).toHaveLength(55);
+  expect(rows[54]).toBe('50 A54 2');
+});
