@@ -1,0 +1,88 @@
+import {
+  otherSide,
+  readReport,
+  type SharedMatch,
+  type Side,
+} from '@league/rules';
+import { cardTexts, TOTAL_NAMES } from '../texts';
+
+/** One athlete's part in one kind of event. */
+export interface Credit {
+  name: string;
+  isOwnGoal: boolean;
+  /** One per event; null where no minute was entered. */
+  minutes: (number | null)[];
+}
+
+export type CreditKind = 'goal' | 'assist' | 'save' | 'yellow' | 'red';
+
+export interface CreditSection extends Record<Side, Credit[]> {
+  kind: CreditKind;
+  label: string;
+}
+
+const LABELS: [CreditKind, string][] = [
+  ['goal', TOTAL_NAMES.scorers],
+  ['assist', TOTAL_NAMES.assists],
+  ['save', TOTAL_NAMES.saves],
+  ['yellow', cardTexts.yellow],
+  ['red', cardTexts.red],
+];
+
+/** Who did what, without the empty sections. An own goal is under the team that it counts for. */
+export const readCredits = (shared: SharedMatch): CreditSection[] => {
+  const names = new Map(shared.athletes.map(({ id, name }) => [id, name]));
+  const { timeline } = readReport(shared.match, shared.events);
+
+  const creditsOf = (kind: CreditKind, side: Side): Credit[] => {
+    const credits = new Map<string, Credit>();
+    for (const entry of timeline) {
+      const isOwnGoal = entry.type === 'own_goal';
+      const isOfKind = (isOwnGoal ? 'goal' : entry.type) === kind;
+      const event = kind === 'assist' ? entry.assist : isOfKind && entry.event;
+      if (event && (isOwnGoal ? otherSide(entry.side) : entry.side) === side) {
+        const key = `${entry.type} ${event.athleteId}`;
+        const credit = credits.get(key) ?? {
+          name: names.get(event.athleteId ?? '') ?? cardTexts.unknownAthlete,
+          isOwnGoal,
+          minutes: [],
+        };
+        credit.minutes.push(entry.event.minute);
+        credits.set(key, credit);
+      }
+    }
+    return [...credits.values()];
+  };
+
+  return LABELS.map(([kind, label]) => ({
+    kind,
+    label,
+    home: creditsOf(kind, 'home'),
+    away: creditsOf(kind, 'away'),
+  })).filter(({ home, away }) => home.length + away.length > 0);
+};
+
+/** What follows a name: the minutes where all are known and wanted, or else how many times. */
+export const creditFigures = (
+  kind: CreditKind,
+  { minutes }: Credit,
+  withMinutes: boolean,
+): string[] => {
+  const isTimed = kind !== 'assist' && kind !== 'save';
+  if (withMinutes && isTimed && !minutes.includes(null)) {
+    return minutes.map(minute => `${minute}’`);
+  }
+  return minutes.length > 1 || kind === 'save' ? [`×${minutes.length}`] : [];
+};
+
+/** One side of a section as plain text. */
+export const creditsText = (section: CreditSection, side: Side): string =>
+  section[side]
+    .map(credit =>
+      [
+        credit.name,
+        ...creditFigures(section.kind, credit, true),
+        ...(credit.isOwnGoal ? [cardTexts.ownGoal] : []),
+      ].join(' '),
+    )
+    .join(', ');

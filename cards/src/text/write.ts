@@ -1,0 +1,82 @@
+import { characters, element, type Markup } from '../svg';
+import tokens from '../tokens.json';
+import { fitText, type Font, type Room } from './measure';
+
+export interface TextStyle extends Font {
+  x: number;
+  /** The middle of the capital letters: engines disagree about other baselines. */
+  y: number;
+  fill?: string;
+  anchor?: 'start' | 'middle' | 'end';
+  letterSpacing?: number;
+}
+
+export interface Run {
+  text: string;
+  fill: string;
+}
+
+export const FONT_WEIGHTS = { regular: 400, semibold: 600, bold: 800 } as const;
+
+const HALF_CAPITAL = 0.364;
+
+/** Inter has no emoji, and XML cannot hold lone surrogates or non-characters. */
+const UNDRAWABLE =
+  /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\p{Cc}\p{Cs}\p{Noncharacter_Code_Point}\u{E0020}-\u{E007F}]|\u200D|\uFE0F|\u20E3/gu;
+
+export const drawable = (text: string): string =>
+  text.replace(UNDRAWABLE, '').replace(/\s+/g, ' ').trim();
+
+const textElement = (style: TextStyle, content: Markup): Markup =>
+  element(
+    'text',
+    {
+      x: style.x,
+      y: style.y + style.size * HALF_CAPITAL,
+      // Android finds a font by its file's name; resvg and iOS by family and weight.
+      fontFamily: `${tokens.fonts[style.face]}, Inter`,
+      fontWeight: FONT_WEIGHTS[style.face],
+      fontSize: style.size,
+      fill: style.fill ?? tokens.colors.ink,
+      textAnchor: style.anchor ?? 'start',
+      ...(style.letterSpacing && { letterSpacing: style.letterSpacing }),
+    },
+    content,
+  );
+
+/** The card's own short words and figures, which are known to fit. */
+export const write = (text: string | number, style: TextStyle): Markup =>
+  textElement(style, characters(String(text)));
+
+/** One line in several colours. No-break spaces part the runs, since engines trim plain ones. */
+export const writeRuns = (runs: readonly Run[], style: TextStyle): Markup =>
+  textElement(
+    style,
+    runs
+      .map(({ text, fill }, index) =>
+        element('tspan', { fill }, characters(index ? `\u00A0${text}` : text)),
+      )
+      .join(''),
+  );
+
+/** Users' text: shrunk, wrapped and at last cut to its room, and centred on `style.y`. */
+export const writeFitted = (
+  text: string,
+  style: TextStyle,
+  room: Pick<Room, 'width'> & Partial<Room>,
+): Markup => {
+  const { lines, size } = fitText(drawable(text), style, {
+    lines: 1,
+    smallest: style.size,
+    ...room,
+  });
+  return lines
+    .map((line, index) =>
+      write(line, {
+        ...style,
+        size,
+        y: style.y + (index - (lines.length - 1) / 2) * size * 1.18,
+      }),
+    )
+    .join('');
+};

@@ -1,0 +1,62 @@
+import type { AthleteTotals, MatchStatus } from '@league/rules';
+import dayjs from 'dayjs';
+
+export const APP_NAME = 'League Manager';
+
+export const TOTAL_NAMES: Record<keyof AthleteTotals, string> = {
+  played: 'Matches',
+  scorers: 'Goals',
+  assists: 'Assists',
+  saves: 'Saves',
+  yellow: 'Yellow cards',
+  red: 'Red cards',
+  fouls: 'Fouls',
+  ownGoals: 'Own goals',
+  absences: 'Absences',
+};
+
+const status: Record<MatchStatus, string> = {
+  scheduled: 'Not started',
+  in_progress: 'In progress',
+  finished: 'Full time',
+  cancelled: 'Cancelled',
+};
+
+export const cardTexts = {
+  footer: `Made with ${APP_NAME}`,
+  status,
+  versus: 'vs',
+  unknownAthlete: 'Unknown',
+  ownGoal: '(own goal)',
+  yellow: 'Yellow',
+  red: 'Red',
+  more: (count: number): string => `+${count} more`,
+  table: 'Table',
+  team: 'Team',
+  columns: {
+    played: 'P',
+    won: 'W',
+    drawn: 'D',
+    lost: 'L',
+    goalsFor: 'GF',
+    goalsAgainst: 'GA',
+    goalDifference: 'GD',
+    points: 'Pts',
+  },
+  points: (count: number): string => `${count} ${count === 1 ? 'pt' : 'pts'}`,
+  athlete: 'Athlete',
+  topScorers: 'Top scorers',
+  nobodyRanked: 'Nobody is ranked yet',
+  firstOf: (shown: number, all: number): string =>
+    `Showing the first ${shown} of ${all}`,
+  career: 'Career',
+  shirtNumber: (number: number): string => `Number ${number}`,
+};
+
+/** The parts that exist, on one line. */
+export const dotted = (...parts: (string | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** The day and time on the clock where the match is played, on every device. */
+export const kickoffText = (kickoff: string): string =>
+  `${dayjs(kickoff.slice(0, 10)).format('ddd D MMM YYYY')}, ${kickoff.slice(11, 16)}`;
