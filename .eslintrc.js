@@ -1,4 +1,4 @@
-const TESTS = ['*/test/**', 'e2e/**', 'bench/**'];
+const TESTS = ['*/test/**', 'e2e/**'];
 
 /** Each layer may import only the layers listed for it. */
 const LAYERS = {

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export * from '../../server/test/support/league';
+export * from '../../server/test/support/records';
+export * from './fixtures';
+export * from './pages';
+export * from './server';
