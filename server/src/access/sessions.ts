@@ -1,0 +1,73 @@
+import { refuse, type User } from '@league/rules';
+import { precompile } from '../database/precompile';
+import type { Database } from '../database/tables';
+import { ApiError } from '../http/errors';
+import { fingerprint, randomToken } from './secrets';
+
+const DAY = 24 * 60 * 60 * 1000;
+
+/** A session ends after this long without use. */
+const SESSION_LIFE = 180 * DAY;
+
+/** The columns of `users` that make a `User`. */
+export const USER_COLUMNS = [
+  'id',
+  'authId',
+  'email',
+  'displayName',
+  'tier',
+  'createdAt',
+] as const;
+
+/** Starts a session and gives its bearer token. */
+export const createSession = async (
+  database: Database,
+  userId: string,
+): Promise<string> => {
+  const token = randomToken();
+  await database
+    .insertInto('sessions')
+    .values({
+      tokenHash: fingerprint(token),
+      userId,
+      expiresAt: Date.now() + SESSION_LIFE,
+    })
+    .execute();
+  return token;
+};
+
+/** The key in `sessions` that an Authorization header stands for. */
+export const sessionKey = (authorization = ''): string =>
+  fingerprint(/^bearer +(\S+)$/i.exec(authorization)?.[1] ?? '');
+
+const selectSession = precompile((database, args: { tokenHash: string }) =>
+  database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select([...USER_COLUMNS, 'expiresAt'])
+    .where('tokenHash', '=', args.tokenHash),
+);
+
+export const signedOut = (): ApiError =>
+  new ApiError(401, refuse('signed_out', 'Sign in to continue.'));
+
+export const authenticate = async (
+  database: Database,
+  authorization: string | undefined,
+): Promise<User> => {
+  const tokenHash = sessionKey(authorization);
+  const [session] = await selectSession(database, { tokenHash });
+  const now = Date.now();
+  if (!session || session.expiresAt <= now) {
+    throw signedOut();
+  }
+  const { expiresAt, ...user } = session;
+  if (expiresAt < now + SESSION_LIFE - DAY) {
+    await database
+      .updateTable('sessions')
+      .set({ expiresAt: now + SESSION_LIFE })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return user;
+};

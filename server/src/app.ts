@@ -1,0 +1,60 @@
+import compress from '@fastify/compress';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
+import type { Database } from './database/tables';
+import './http/context';
+import { NOT_FOUND, replyWithError } from './http/errorReplies';
+import { addGuards } from './http/guards';
+import { ROUTES } from './routes';
+import type { Settings } from './settings';
+
+const BODY_LIMIT = 2 * 1024 * 1024;
+
+/** The whole API, not yet listening. Closing it leaves the database open. */
+export const buildServer = async (
+  settings: Settings,
+  database: Database,
+): Promise<FastifyInstance> => {
+  const app = fastify({
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: 120_000,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    logger: { level: settings.LOG_LEVEL },
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: replyWithError,
+  });
+
+  app.decorate('settings', settings);
+  app.decorate('database', database);
+  app.decorate('publicUrl', () => settings.PUBLIC_URL ?? app.listeningOrigin);
+  app.decorate('routeNames', []);
+  app.addHook('onRoute', ({ method, url }) => {
+    app.routeNames.push(`${method} ${url}`);
+  });
+
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('x-server-time', new Date().toISOString());
+    done();
+  });
+  // The route's pattern is logged, never the address: invite and match links are secrets.
+  app.addHook('onResponse', (request, { statusCode }, done) => {
+    const { method, ip, routeOptions } = request;
+    request.log[statusCode < 400 ? 'debug' : 'info'](
+      { method, route: routeOptions.url, statusCode, ip },
+      'Answered',
+    );
+    done();
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((_request, reply) => reply.code(404).send(NOT_FOUND));
+
+  await addGuards(app);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 2 },
+    globalDecompression: false,
+  });
+  for (const routes of ROUTES) {
+    await app.register(routes);
+  }
+  return app;
+};

@@ -1,0 +1,35 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { Kysely, Migrator, type Dialect } from 'kysely';
+import type { Settings } from '../settings';
+import { firstRelease } from './migrations/firstRelease';
+import { postgresDialect } from './postgres';
+import { sqliteDialect } from './sqlite';
+import type { Database, Tables } from './tables';
+
+/** Run in the order of their names. Add to the list; never edit one that was released. */
+const MIGRATIONS = { '001-first-release': { up: firstRelease } };
+
+export const openMigrated = async (dialect: Dialect): Promise<Database> => {
+  const database = new Kysely<Tables>({ dialect });
+  const { error } = await new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+  }).migrateToLatest();
+  if (error) {
+    await database.destroy();
+    throw new Error('The database cannot be opened', { cause: error });
+  }
+  return database;
+};
+
+export const openDatabase = ({
+  DATA_DIR,
+  DATABASE_URL,
+}: Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>): Promise<Database> => {
+  if (DATABASE_URL) {
+    return openMigrated(postgresDialect(DATABASE_URL));
+  }
+  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  return openMigrated(sqliteDialect(join(DATA_DIR, 'league.sqlite')));
+};

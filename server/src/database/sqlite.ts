@@ -1,0 +1,52 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type TransactionSettings,
+} from 'kysely';
+import memoize from 'lodash-es/memoize.js';
+
+class WriteLockingDriver extends SqliteDriver {
+  /** Takes the write lock at once: upgrading to it later fails instead of waiting. */
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(
+        settings?.accessMode === 'read only' ? 'begin' : 'begin immediate',
+      ),
+    );
+  }
+}
+
+/** Runs migrations in a transaction, so that a crash leaves no half-made schema. */
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export const sqliteDialect = (file: string): Dialect => {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
+  const config = {
+    database: {
+      prepare: memoize((sql: string) => sqlite.prepare(sql)),
+      close: (): void => {
+        sqlite.close();
+      },
+    },
+  };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new WriteLockingDriver(config),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+};

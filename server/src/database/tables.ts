@@ -1,0 +1,70 @@
+import type { Membership, Role, User } from '@league/rules';
+import type { Kysely } from 'kysely';
+
+/** Neither database's boolean works on the other. */
+type Flag = 0 | 1;
+
+/** A row that phones pull. */
+interface Synced {
+  /** When the server accepted its last change, in microseconds. Unique within its group. */
+  mark: number;
+}
+
+/** A record is kept as the JSON that phones receive; other columns are only for finding it. */
+interface RecordRow extends Synced {
+  groupId: string;
+  body: string;
+}
+
+type Keyed = RecordRow & { id: string };
+
+/** Times are ISO text where they are sent out, and milliseconds where they are compared. */
+export interface Tables {
+  /** `authId` is unique; `email` is not, since an Apple account may share one. */
+  users: User & { passwordHash: string | null };
+  sessions: { tokenHash: string; userId: string; expiresAt: number };
+  resetCodes: {
+    userId: string;
+    codeHash: string;
+    expiresAt: number;
+    tries: number;
+  };
+  attempts: { key: string; count: number; lastAt: number };
+  groups: Synced & {
+    id: string;
+    ownerId: string;
+    /** The highest mark of anything in the group. */
+    lastMark: number;
+    body: string;
+  };
+  deletedGroups: { idHash: string };
+  memberships: Synced & {
+    id: string;
+    groupId: string;
+    userId: string | null;
+    role: Role;
+    status: Membership['status'];
+    email: string | null;
+    inviteHash: string | null;
+    deleted: Flag;
+  };
+  teams: Keyed;
+  athletes: Keyed;
+  championships: Keyed;
+  matches: Keyed & { championshipId: string; shareToken: string; year: number };
+  attendance: RecordRow & { matchId: string; athleteId: string };
+  events: Keyed & { matchId: string; athleteId: string | null };
+  media: {
+    name: string;
+    userId: string;
+    groupId: string | null;
+    purpose: 'photo' | 'share';
+    contentType: string;
+    size: number;
+    bytes: Buffer;
+    createdAt: string;
+  };
+}
+
+/** The database, or a transaction on it. Inside a transaction, use only the transaction. */
+export type Database = Kysely<Tables>;

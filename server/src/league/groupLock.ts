@@ -1,0 +1,91 @@
+import type { Tier } from '@league/rules';
+import { noAccess } from '../access/roles';
+import { signedOut } from '../access/sessions';
+import { precompile } from '../database/precompile';
+import type { Database } from '../database/tables';
+import { inTransaction } from '../database/transaction';
+
+// One lock covers all the groups of an owner: their row in `users`. Tier limits span those
+// groups, and with one lock to take there is no order to get wrong. An update that changes
+// nothing is the row lock that both databases have.
+
+export interface LockedGroup {
+  transaction: Database;
+  id: string;
+  ownerId: string;
+  /** The owner's. */
+  tier: Tier;
+  /** The mark for one changed row. Each row needs its own, or a page of a pull could skip it. */
+  nextMark(): number;
+}
+
+/** Locks a user and the groups they own until the transaction ends, and gives their tier. */
+export const lockAccount = async (
+  transaction: Database,
+  userId: string,
+): Promise<Tier> => {
+  const { tier } = await transaction
+    .updateTable('users')
+    .set(row => ({ tier: row.ref('tier') }))
+    .where('id', '=', userId)
+    .returning('tier')
+    .executeTakeFirstOrThrow(signedOut);
+  return tier;
+};
+
+const lockOwner = precompile((database, args: { id: string }) =>
+  database
+    .updateTable('users')
+    .set(row => ({ tier: row.ref('tier') }))
+    .where(
+      'id',
+      '=',
+      database.selectFrom('groups').select('ownerId').where('id', '=', args.id),
+    )
+    .returning(['id', 'tier']),
+);
+
+const selectLastMark = precompile((database, args: { id: string }) =>
+  database.selectFrom('groups').select('lastMark').where('id', '=', args.id),
+);
+
+const updateLastMark = precompile(
+  (database, args: { id: string; lastMark: number }) =>
+    database
+      .updateTable('groups')
+      .set({ lastMark: args.lastMark })
+      .where('id', '=', args.id),
+);
+
+export const markAt = (milliseconds: number): number => milliseconds * 1000;
+
+/**
+ * Runs `work` in a transaction under the group's lock, so that marks rise in the order of
+ * commits. 404 if there is no such group. It does not check who is calling, and must not be
+ * nested for one group.
+ */
+export const changeGroup = <T>(
+  database: Database,
+  id: string,
+  work: (group: LockedGroup) => Promise<T>,
+): Promise<T> =>
+  inTransaction(database, async transaction => {
+    const [owner] = await lockOwner(transaction, { id });
+    const [group] = await selectLastMark(transaction, { id });
+    if (!owner || !group) {
+      throw noAccess();
+    }
+    let { lastMark } = group;
+    const result = await work({
+      transaction,
+      id,
+      ownerId: owner.id,
+      tier: owner.tier,
+      // Never the first of its millisecond, so `since` as a timestamp includes that millisecond.
+      nextMark: () => (lastMark = Math.max(lastMark, markAt(Date.now())) + 1),
+    });
+    if (lastMark !== group.lastMark) {
+      await updateLastMark(transaction, { id, lastMark });
+    }
+    return result;
+  });
