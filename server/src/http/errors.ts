@@ -18,6 +18,12 @@ export const enforce = (refusal: Refusal | null, status = 422): void => {
   }
 };
 
+export const invalidInput = ({ issues, message }: z.ZodError): ApiError =>
+  new ApiError(400, {
+    code: 'invalid_input',
+    message: issues[0]?.message ?? message,
+  });
+
 /** A body, query or parameter as its schema reads it, or a 400 with the first fault. */
 export const readInput = <S extends z.ZodType>(
   schema: S,
@@ -25,10 +31,7 @@ export const readInput = <S extends z.ZodType>(
 ): z.output<S> => {
   const result = schema.safeParse(input);
   if (!result.success) {
-    throw new ApiError(400, {
-      code: 'invalid_input',
-      message: result.error.issues[0]?.message ?? result.error.message,
-    });
+    throw invalidInput(result.error);
   }
   return result.data;
 };

@@ -1,0 +1,79 @@
+import type { RecordKind, Role } from '@league/rules';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { precompile } from '../database/precompile';
+import type { Database, Tables } from '../database/tables';
+
+export interface ReadableGroup {
+  id: string;
+  role: Role;
+  /** When the member joined. */
+  joinedMark: number;
+  lastMark: number;
+}
+
+export const selectReadableGroups = precompile<
+  { userId: string },
+  ReadableGroup
+>((database, args) =>
+  database
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'memberships.groupId')
+    .select(['groups.id', 'role', 'memberships.mark as joinedMark', 'lastMark'])
+    .where('userId', '=', args.userId)
+    .where('status', '=', 'active')
+    .where('deleted', '=', 0)
+    .orderBy('groups.id'),
+);
+
+type Range = { groupId: string; after: number };
+
+interface Change {
+  kind: RecordKind;
+  mark: number;
+  body: string;
+}
+
+const CHILD_KINDS = [
+  'teams',
+  'athletes',
+  'championships',
+  'matches',
+  'attendance',
+  'events',
+] as const;
+
+/** One statement, so that every table is read at the same moment and no commit is seen in part. */
+const changesIn = (
+  database: Database,
+  { groupId, after }: Range,
+): SelectQueryBuilder<Tables, RecordKind, Change> => {
+  const changed = (
+    kind: RecordKind,
+  ): SelectQueryBuilder<Tables, RecordKind, Change> =>
+    database
+      .selectFrom(kind)
+      .select([sql.lit(kind).as('kind'), 'mark', 'body'])
+      .where(kind === 'groups' ? 'id' : 'groupId', '=', groupId)
+      .where('mark', '>', after);
+  return CHILD_KINDS.reduce(
+    (all, kind) => all.unionAll(changed(kind)),
+    changed('groups'),
+  );
+};
+
+/** The oldest `limit` changes after a mark. */
+export const selectChanges = precompile(
+  (database, args: Range & { limit: number }) =>
+    changesIn(database, args).orderBy('mark').limit(args.limit),
+);
+
+export const countChanges = async (
+  database: Database,
+  range: Range,
+): Promise<number> => {
+  const { total } = await database
+    .selectFrom(changesIn(database, range).as('changes'))
+    .select(database.fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow();
+  return total;
+};

@@ -1,0 +1,52 @@
+import { refuse } from '@league/rules';
+import attempt from 'lodash-es/attempt.js';
+import { z } from 'zod';
+import { ApiError } from '../http/errors';
+import { markAt } from '../league/groupLock';
+
+const count = z.int().nonnegative();
+
+const cursorSchema = z.object({
+  /** For each group that the phone knows, the mark up to which it has everything. */
+  marks: z.array(z.tuple([z.string(), count])),
+  /** Counted on the first page of a long pull and carried along, so that later pages need not. */
+  remaining: count,
+});
+
+export type Cursor = z.output<typeof cursorSchema>;
+
+export interface Since extends Cursor {
+  /** The mark of a timestamp, and otherwise 0. */
+  time: number;
+}
+
+export const writeCursor = (cursor: Cursor): string =>
+  Buffer.from(JSON.stringify(cursor)).toString('base64url');
+
+const timestampSchema = z.union([
+  z.iso.datetime({ offset: true }),
+  z.iso.date(),
+]);
+
+/** Reads nothing, a timestamp or a cursor. */
+export const readSince = (since = ''): Since => {
+  // A plus that was not escaped in the address arrives as a space.
+  const timestamp = timestampSchema.safeParse(since.replace(' ', '+')).data;
+  if (!since || timestamp) {
+    const time = timestamp ? Math.max(0, markAt(Date.parse(timestamp))) : 0;
+    return { marks: [], remaining: 0, time };
+  }
+  const cursor = cursorSchema.safeParse(
+    attempt(() => JSON.parse(Buffer.from(since, 'base64url').toString())),
+  ).data;
+  if (!cursor) {
+    throw new ApiError(
+      400,
+      refuse(
+        'invalid_cursor',
+        'since must be an ISO 8601 time or the cursor of the last reply.',
+      ),
+    );
+  }
+  return { ...cursor, time: 0 };
+};

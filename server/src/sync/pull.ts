@@ -1,0 +1,93 @@
+import type { LostGroup, RecordKind, SyncReply, User } from '@league/rules';
+import type { Database } from '../database/tables';
+import { listMemberships } from '../league/memberships';
+import { countChanges, selectChanges, selectReadableGroups } from './changes';
+import { writeCursor, type Since } from './cursor';
+
+export const PAGE_SIZE = 2000;
+
+/** Each kind's records, as JSON already. */
+type Bodies = Record<RecordKind, string[]>;
+
+/** Stored records go out as they are: parsing and printing them again would be most of the work. */
+const printReply = (
+  bodies: Bodies,
+  rest: Omit<SyncReply, RecordKind>,
+): string => {
+  const arrays = Object.entries(bodies).map(
+    ([kind, list]) => `"${kind}":[${list.join()}]`,
+  );
+  return `{${arrays.join()},${JSON.stringify(rest).slice(1)}`;
+};
+
+/** One page of what changed in the user's groups, as the JSON of a `SyncReply`. */
+export const pullPage = async (
+  database: Database,
+  user: User,
+  since: Since,
+): Promise<string> => {
+  const groups = await selectReadableGroups(database, { userId: user.id });
+  const known = new Map(since.marks);
+  const marks = new Map<string, number>();
+  const memberships: SyncReply['memberships'] = [];
+  const bodies: Bodies = {
+    groups: [],
+    teams: [],
+    athletes: [],
+    championships: [],
+    matches: [],
+    attendance: [],
+    events: [],
+  };
+  let room = PAGE_SIZE;
+
+  for (const { id: groupId, role, joinedMark, lastMark } of groups) {
+    // A group that is new to the caller comes with its whole history.
+    const after =
+      known.get(groupId) ??
+      (joinedMark > since.time ? 0 : Math.min(since.time, lastMark));
+    let upTo = after;
+    if (lastMark > after && room > 0) {
+      const changes = await selectChanges(database, {
+        groupId,
+        after,
+        limit: room,
+      });
+      changes.forEach(({ kind, body }) => bodies[kind].push(body));
+      room -= changes.length;
+      upTo = Math.max(changes.at(-1)?.mark ?? 0, room > 0 ? lastMark : 0);
+      memberships.push(
+        ...(await listMemberships(database, groupId, role, { after, upTo })),
+      );
+    }
+    marks.set(groupId, upTo);
+  }
+
+  for (const id of known.keys()) {
+    if (!marks.has(id)) {
+      bodies.groups.push(
+        JSON.stringify({ id, deleted: true } satisfies LostGroup),
+      );
+    }
+  }
+
+  const hasMore = groups.some(
+    ({ id, lastMark }) => lastMark > (marks.get(id) ?? 0),
+  );
+  let remaining = hasMore ? Math.max(0, since.remaining - PAGE_SIZE) : 0;
+  if (hasMore && remaining === 0) {
+    for (const [groupId, after] of marks) {
+      remaining += await countChanges(database, { groupId, after });
+    }
+  }
+
+  return printReply(bodies, {
+    memberships,
+    cursor: writeCursor({ marks: [...marks], remaining }),
+    hasMore,
+    remaining,
+    groupIds: [...marks.keys()],
+    user,
+    serverTime: new Date().toISOString(),
+  });
+};
