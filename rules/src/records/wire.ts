@@ -15,6 +15,18 @@ export interface SessionReply {
   user: User;
 }
 
+export interface InviteReply {
+  membership: Membership;
+  link: string;
+  /** False when no mail server took the message, so the owner must pass the link on. */
+  mailed: boolean;
+}
+
+export interface InvitePreview {
+  groupName: string;
+  ownerName: string;
+}
+
 /** One entry per write of `POST /writes {writes: Write[]}`, in the same order. */
 export type WriteResult =
   { ok: true } | ({ ok: false; status: number } & Refusal);

@@ -1,5 +1,6 @@
 import { buildServer } from '../app';
 import { openDatabase } from '../database/open';
+import { describeMail } from '../mail/mailer';
 import type { Settings } from '../settings';
 
 export const serve = async (settings: Settings): Promise<void> => {
@@ -15,4 +16,5 @@ export const serve = async (settings: Settings): Promise<void> => {
   console.log(
     `Data is kept in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`,
   );
+  console.log(describeMail(settings));
 };

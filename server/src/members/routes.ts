@@ -1,0 +1,34 @@
+import { inviteSchema } from '@league/rules';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { readInput } from '../http/errors';
+import { acceptInvite, inviteMember } from './invites';
+import { removeMember } from './removal';
+
+const idError = 'An id has only letters and digits.';
+const id = z.string().regex(/^[a-z\d]+$/i, idError);
+const groupParams = z.object({ id });
+const memberParams = z.object({ id, membershipId: id });
+
+const tokenError = 'The token from the invite link is required.';
+const tokenSchema = z.object({ token: z.string(tokenError) }, tokenError);
+
+export const memberRoutes = async (app: FastifyInstance): Promise<void> => {
+  app.post('/groups/:id/invites', ({ user, params, body }) =>
+    inviteMember(app, user, {
+      groupId: readInput(groupParams, params).id,
+      email: readInput(inviteSchema, body).email,
+    }),
+  );
+
+  app.post('/invites/accept', async ({ user, body }) => {
+    const { token } = readInput(tokenSchema, body);
+    return { groupId: await acceptInvite(app.database, user.id, token) };
+  });
+
+  app.delete('/groups/:id/members/:membershipId', async ({ user, params }) => {
+    const { id: groupId, membershipId } = readInput(memberParams, params);
+    await removeMember(app.database, user.id, { groupId, membershipId });
+    return { ok: true };
+  });
+};
