@@ -11,6 +11,7 @@ export * from './limits';
 export * from './match/duplicates';
 export * from './match/lineUp';
 export * from './match/minute';
+export * from './match/repeatLineUps';
 export * from './match/report';
 export * from './match/sharedMatch';
 export * from './match/status';

@@ -99,7 +99,9 @@ describe('cards', () => {
     const events = [event('red', 'A5', { minute: 30 })];
     expect(refusal(event('goal', 'A5', { minute: 50 }), events)).toBeNull();
     expect(
-      [50, 30, null].map(minute => sentOffBefore('A5', minute, report(events))),
+      [50, 30, null].map(minute =>
+        sentOffBefore(event('goal', 'A5', { minute }), report(events)),
+      ),
     ).toEqual([30, null, null]);
   });
 });

@@ -7,6 +7,7 @@ import {
   readReport,
   sideOf,
   type MatchReport,
+  type TimelineEntry,
 } from '../match/report';
 import type { MatchEvent, MatchSheet } from '../records/types';
 import { refuse, type Refusal } from '../refusal';
@@ -23,6 +24,7 @@ export const TEAM_NOT_IN_MATCH = refuse(
 );
 
 const ASSIST_REFUSALS = {
+  second: refuse('second_assist', 'That goal already has an assist.'),
   own_goal: refuse('assist_on_own_goal', 'An own goal cannot have an assist.'),
   not_a_goal: refuse('assist_not_on_goal', 'Only a goal can have an assist.'),
   other_team: refuse(
@@ -64,7 +66,7 @@ const checkAssist = (
   return others.timeline.some(
     entry => entry.event.id === goal.id && entry.assist,
   )
-    ? refuse('second_assist', 'That goal already has an assist.')
+    ? ASSIST_REFUSALS.second
     : null;
 };
 
@@ -174,17 +176,32 @@ export const assistBrokenBy = (
   return assist && assistFault(assist, corrected) ? assist : null;
 };
 
-/** The minute of the athlete's red, if `minute` is after it. Allowed, but worth a question. */
+/** Why a goal can take no assist from anyone, if it cannot. */
+export const checkGoalTakesAssist = ({
+  type,
+  assist,
+}: TimelineEntry): Refusal | null => {
+  if (type === 'own_goal') {
+    return ASSIST_REFUSALS.own_goal;
+  }
+  return assist ? ASSIST_REFUSALS.second : null;
+};
+
+/** The minute of the athlete's red, if this event is after it. Allowed, but worth a question. */
 export const sentOffBefore = (
-  athleteId: string | null,
-  minute: number | null,
-  report: MatchReport,
+  { id, athleteId, minute }: Pick<MatchEvent, 'id' | 'athleteId' | 'minute'>,
+  { timeline }: MatchReport,
 ): number | null => {
+  const own = timeline.filter(({ event }) => event.athleteId === athleteId);
+  const correctsCard = own.some(
+    ({ type, event }) => event.id === id && isCard(type),
+  );
   const redMinute =
-    report.timeline.find(
-      ({ type, event }) => type === 'red' && event.athleteId === athleteId,
-    )?.event.minute ?? null;
-  return redMinute !== null && minute !== null && minute > redMinute
+    own.find(({ type }) => type === 'red')?.event.minute ?? null;
+  return !correctsCard &&
+    redMinute !== null &&
+    minute !== null &&
+    minute > redMinute
     ? redMinute
     : null;
 };
