@@ -57,6 +57,26 @@ const settingsSchema = z.object({
   APPLE_KEYS_URL: z
     .url({ protocol: /^https?$/, error: 'must be a web address' })
     .default('https://appleid.apple.com/auth/keys'),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be TEAMID.bundle.identifier')
+    .optional(),
+  ANDROID_PACKAGE: z.string().default('com.leaguemanager'),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .transform(list => list.split(/[\s,]+/))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .regex(
+            /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+            'must list fingerprints of 32 hex pairs, such as 14:6D:...:E5',
+          ),
+      ),
+    )
+    .optional(),
   LOG_LEVEL: z
     .enum(LOG_LEVELS, `must be one of: ${LOG_LEVELS.join(', ')}`)
     .default('info'),

@@ -1,0 +1,52 @@
+import {
+  CARD_SIZE,
+  creditsText,
+  drawResultCard,
+  readCredits,
+} from '@league/cards';
+import type { SharedMatch } from '@league/rules';
+import { cardVersion } from './cardPng';
+import { appLinks, markup, type Html, type Page } from './page';
+
+export const UNAVAILABLE = 'Match unavailable';
+
+export const UNAVAILABLE_PAGE: Page = {
+  title: UNAVAILABLE,
+  body: markup`<h1>${UNAVAILABLE}</h1>
+<p>The match was cancelled or removed, or has not synced from the organizer's phone yet. Try again later, or ask for a new link.</p>`,
+};
+
+/** Every name in full, for screen readers and for matches too busy for the card. */
+const creditsTable = (shared: SharedMatch): Html => {
+  const rows = readCredits(shared).map(
+    section =>
+      markup`<tr><td>${creditsText(section, 'home')}</td><th scope="row">${section.label}</th><td>${creditsText(section, 'away')}</td></tr>`,
+  );
+  return rows.length
+    ? markup`<table><thead><tr><th>${shared.homeTeam.name}</th><td width="72"></td><th>${shared.awayTeam.name}</th></tr></thead><tbody>${rows}</tbody></table>`
+    : markup``;
+};
+
+export const matchPage = (shared: SharedMatch, publicUrl: string): Page => {
+  const { title, description } = drawResultCard(shared);
+  const { width, height } = CARD_SIZE;
+  const path = `m/${shared.match.shareToken}`;
+  // Messaging apps keep an image by its address, so the address changes with the match.
+  const image = `/${path}/card.png?v=${cardVersion(shared)}`;
+  return {
+    title,
+    preview: {
+      description,
+      url: `${publicUrl}/${path}`,
+      image: publicUrl + image,
+      'image:type': 'image/png',
+      'image:width': width,
+      'image:height': height,
+      'image:alt': title,
+    },
+    body: markup`<h1>${title}</h1>
+<img src="${image}" width="${width}" height="${height}" alt="${description}">
+${appLinks(path)}
+${creditsTable(shared)}`,
+  };
+};

@@ -1,0 +1,9 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const MEDIA_LIMITS = {
+  fileMegabytes: 10,
+  megapixels: 25,
+  accountMegabytes: 200,
+  /** How long a picture is kept at least, while no team or athlete uses it. */
+  unusedDays: 90,
+} as const;

@@ -1,0 +1,60 @@
+import { CARD_SIZE } from '@league/cards';
+import { refuse } from '@league/rules';
+import sharp from 'sharp';
+import type { Tables } from '../database/tables';
+import { ApiError } from '../http/errors';
+import { imageWork } from './imageWork';
+import { MEDIA_LIMITS } from './limits';
+
+export type Purpose = Tables['media']['purpose'];
+
+export interface Picture {
+  format: 'png' | 'jpeg';
+  bytes: Buffer;
+}
+
+const LARGEST = {
+  photo: { width: 640, height: 640 },
+  share: CARD_SIZE,
+} as const;
+
+const rejectAs = (code: string, message: string) => (): never => {
+  throw new ApiError(422, refuse(code, message));
+};
+
+const notAPicture = rejectAs(
+  'not_a_picture',
+  'That file is not a JPEG, PNG, WebP or GIF picture. Save it as one of those and try again.',
+);
+
+const damaged = rejectAs(
+  'damaged_picture',
+  'That picture is damaged or incomplete. Choose another.',
+);
+
+/** Upright, in sRGB, no larger than its use needs, and without its location or other metadata. */
+export const reencode = (upload: Buffer, purpose: Purpose): Promise<Picture> =>
+  imageWork(async () => {
+    if (upload.length === 0) {
+      notAPicture();
+    }
+    const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
+    const source = await image.metadata().catch(notAPicture);
+    if (source.width * source.height > MEDIA_LIMITS.megapixels * 1e6) {
+      throw new ApiError(
+        413,
+        refuse(
+          'too_many_pixels',
+          `A picture can have at most ${MEDIA_LIMITS.megapixels} megapixels. Choose a smaller one.`,
+        ),
+      );
+    }
+    const format = source.hasAlpha || source.format === 'png' ? 'png' : 'jpeg';
+    const bytes = await image
+      .autoOrient()
+      .resize({ ...LARGEST[purpose], fit: 'inside', withoutEnlargement: true })
+      .toFormat(format)
+      .toBuffer()
+      .catch(damaged);
+    return { format, bytes };
+  });
