@@ -3,15 +3,18 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Feedback/Confirm';
+import { StoreGate } from './src/components/Sync/StoreGate';
 import { Navigator } from './src/navigation/Navigator';
 
 const App = (): ReactElement => (
   <GestureHandlerRootView>
     <SafeAreaProvider>
       <StatusBar barStyle="light-content" />
-      <ConfirmProvider>
-        <Navigator />
-      </ConfirmProvider>
+      <StoreGate>
+        <ConfirmProvider>
+          <Navigator />
+        </ConfirmProvider>
+      </StoreGate>
     </SafeAreaProvider>
   </GestureHandlerRootView>
 );

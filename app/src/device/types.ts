@@ -56,3 +56,10 @@ export interface ShareContent {
 /** A browser with no share sheet downloads the image and copies the link. */
 export type ShareOutcome =
   'shared' | 'cancelled' | 'downloaded' | 'copied' | 'downloadedAndCopied';
+
+/** Whether this copy of the app may write to the database. */
+export interface WriterLock {
+  isHeld(): boolean;
+  subscribe(listener: () => void): () => void;
+  takeOver(): void;
+}

@@ -1,0 +1,186 @@
+import { Q, type DatabaseAdapter } from '@nozbe/watermelondb';
+import type {
+  Bookmark,
+  PendingWrite,
+  PulledPage,
+  RecordLists,
+  Records,
+  SheetArrival,
+  StoredSheet,
+} from './rows';
+import { insert, remove, Tables, update, withId, type Table } from './tables';
+
+interface BodyRow {
+  id: string;
+  body: string;
+}
+
+interface RecordRow extends BodyRow {
+  kind: keyof Records;
+  group_id: string;
+}
+
+interface PendingRow {
+  id: string;
+  position: number;
+  op: PendingWrite['op'];
+  payload: string;
+  attempts: number;
+  created_at: number;
+  verdict: string;
+}
+
+export interface QueueChange {
+  added?: readonly PendingWrite[];
+  changed?: readonly PendingWrite[];
+  removed?: readonly PendingWrite[];
+}
+
+const GROUP_TABLES = ['records', 'sheets', 'held_sheets'] as const;
+
+export const noRecords = (): RecordLists => ({
+  groups: [],
+  memberships: [],
+  teams: [],
+  athletes: [],
+  championships: [],
+  matches: [],
+});
+
+const recordRows = (lists: RecordLists): RecordRow[] =>
+  (Object.keys(lists) as (keyof Records)[]).flatMap(kind =>
+    lists[kind].map(record => ({
+      id: `${kind}.${record.id}`,
+      kind,
+      group_id: 'groupId' in record ? record.groupId : record.id,
+      body: JSON.stringify(record),
+    })),
+  );
+
+const sheetRow = (sheet: StoredSheet): BodyRow & { group_id: string } => ({
+  id: sheet.matchId,
+  group_id: sheet.groupId,
+  body: JSON.stringify(sheet),
+});
+
+const athleteIds = ({ events, attendance }: StoredSheet): string =>
+  [...new Set([...events, ...attendance].map(row => row.athleteId))].join();
+
+const pendingRow = (write: PendingWrite): PendingRow => ({
+  id: write.id,
+  position: write.position,
+  op: write.op,
+  payload: JSON.stringify(write.payload),
+  attempts: write.attempts,
+  created_at: write.createdAt,
+  verdict: JSON.stringify(write.verdict),
+});
+
+/** One user's copy of their groups, and their queue. */
+export class LocalDatabase {
+  private readonly tables: Tables;
+
+  constructor(adapter: DatabaseAdapter) {
+    this.tables = new Tables(adapter);
+  }
+
+  async readRecords(): Promise<RecordLists> {
+    const lists = noRecords();
+    for (const { kind, body } of await this.tables.read<RecordRow>('records')) {
+      lists[kind].push(JSON.parse(body));
+    }
+    return lists;
+  }
+
+  readSheets(matchIds: readonly string[]): Promise<StoredSheet[]> {
+    return this.readBodies('sheets', withId(matchIds));
+  }
+
+  /** The sheets in which the athlete has an event or a mark. */
+  readSheetsOf(athleteId: string): Promise<StoredSheet[]> {
+    return this.readBodies(
+      'sheets',
+      Q.where('athlete_ids', Q.includes(athleteId)),
+    );
+  }
+
+  /** Those of the given matches, or else all. */
+  readHeld(matchIds?: readonly string[]): Promise<SheetArrival[]> {
+    return this.readBodies(
+      'held_sheets',
+      ...(matchIds ? [withId(matchIds)] : []),
+    );
+  }
+
+  async readBookmark(): Promise<Bookmark | null> {
+    const [bookmark] = await this.readBodies<Bookmark>('bookmarks');
+    return bookmark ?? null;
+  }
+
+  async readQueue(): Promise<PendingWrite[]> {
+    const rows = await this.tables.read<PendingRow>(
+      'pending_writes',
+      Q.sortBy('position'),
+    );
+    return rows.map(row => ({
+      id: row.id,
+      position: row.position,
+      op: row.op,
+      payload: JSON.parse(row.payload),
+      attempts: row.attempts,
+      createdAt: row.created_at,
+      verdict: JSON.parse(row.verdict),
+    }));
+  }
+
+  /** Reads nothing first, so a tap's write reaches the adapter before the screen paints. */
+  changeQueue({
+    added = [],
+    changed = [],
+    removed = [],
+  }: QueueChange): Promise<void> {
+    return this.tables.commit([
+      ...added.map(write => insert('pending_writes', pendingRow(write))),
+      ...changed.map(write => update('pending_writes', pendingRow(write))),
+      ...removed.map(write => remove('pending_writes', write.id)),
+    ]);
+  }
+
+  /** Callers store one page at a time. */
+  async storePage(page: PulledPage): Promise<void> {
+    const { tables } = this;
+    const inLostGroup = Q.where('group_id', Q.oneOf(page.lostGroupIds));
+    const operations = await Promise.all([
+      ...(page.lostGroupIds.length > 0 ? GROUP_TABLES : []).map(table =>
+        tables.removals(table, inLostGroup),
+      ),
+      tables.upserts('records', recordRows(page.records)),
+      tables.upserts(
+        'sheets',
+        page.sheets.map(sheet => ({
+          ...sheetRow(sheet),
+          athlete_ids: athleteIds(sheet),
+        })),
+      ),
+      tables.upserts('held_sheets', page.held.map(sheetRow)),
+      page.releasedMatchIds.map(id => remove('held_sheets', id)),
+      page.landedWriteIds.map(id => remove('pending_writes', id)),
+      tables.upserts('bookmarks', [
+        { id: 'pull', body: JSON.stringify(page.bookmark) } as BodyRow,
+      ]),
+    ]);
+    await tables.commit(operations.flat());
+  }
+
+  erase(): Promise<void> {
+    return this.tables.erase();
+  }
+
+  private async readBodies<T>(
+    table: Table,
+    ...clauses: Q.Clause[]
+  ): Promise<T[]> {
+    const rows = await this.tables.read<BodyRow>(table, ...clauses);
+    return rows.map(row => JSON.parse(row.body));
+  }
+}

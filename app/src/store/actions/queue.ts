@@ -1,0 +1,57 @@
+import type { PhotoUpload } from '../../database/rows';
+import type { KeptPhoto } from '../../device/types';
+import type { AccountSync } from '../../sync/accountSync';
+import { writesOf, type StuckWrite } from '../../sync/queue';
+import type { StoreThunk } from '../createStore';
+import { enqueue } from './save';
+import { showStorageFault } from './session';
+
+const changeQueue =
+  (
+    change: (account: AccountSync) => Promise<void>,
+  ): StoreThunk<Promise<void>> =>
+  async (dispatch, _getState, { account }) => {
+    try {
+      await (account && change(account));
+    } catch {
+      dispatch(showStorageFault());
+    }
+  };
+
+/** Sends refused writes again, with all that they took along. */
+export const retryWrites = (
+  stuck: readonly StuckWrite[],
+): StoreThunk<Promise<void>> => changeQueue(account => account.retry(stuck));
+
+export const discardWrite = (stuck: StuckWrite): StoreThunk<Promise<void>> =>
+  changeQueue(account => account.discard(writesOf(stuck)));
+
+/** Drops the photo that still waits to be uploaded for this team or athlete, if there is one. */
+export const cancelPhoto = (id: string): StoreThunk<Promise<void>> =>
+  changeQueue(async account => {
+    const { live, stuck } = account.replica.snapshot;
+    const photos = [...live, ...stuck.flatMap(writesOf)].filter(
+      ({ op, payload }) => op === 'photo' && payload.id === id,
+    );
+    if (photos.length > 0) {
+      await account.discard(photos);
+    }
+  });
+
+/** Uploads the photo when it can, then saves its address on the record, which must be saved first. */
+export const queuePhoto =
+  (
+    kind: PhotoUpload['kind'],
+    id: string,
+    photo: KeptPhoto,
+  ): StoreThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const record = getState().replica.ledger[kind].get(id);
+    if (record) {
+      const payload = { kind, id, groupId: record.groupId, photo };
+      await Promise.all([
+        dispatch(cancelPhoto(id)),
+        dispatch(enqueue([{ op: 'photo', payload }])),
+      ]);
+    }
+  };

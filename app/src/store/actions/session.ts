@@ -1,0 +1,161 @@
+import type { SessionReply, User } from '@league/rules';
+import { AccountSync } from '../../sync/accountSync';
+import { bearer } from '../../sync/http';
+import { syncTexts } from '../../texts/sync';
+import { serverApi } from '../api/serverApi';
+import type { StoreThunk } from '../createStore';
+import { replicaChanged } from '../slices/replica';
+import {
+  deviceNamed,
+  limitReached,
+  onlineChanged,
+  sessionClosed,
+  sessionExpired,
+  sessionOpened,
+  userChanged,
+} from '../slices/session';
+import { showToast } from '../slices/toast';
+
+const USER_KEY = 'user';
+const DEVICE_KEY = 'deviceId';
+
+export const showStorageFault = (): ReturnType<typeof showToast> =>
+  showToast({ tone: 'error', text: syncTexts.storageFault });
+
+/** Sends what is queued and pulls what is new. Resolves when done, also if that failed. */
+export const syncNow =
+  (): StoreThunk<Promise<void>> =>
+  async (_dispatch, _getState, { account }) =>
+    account?.syncNow();
+
+const rememberUser =
+  (user: User): StoreThunk =>
+  (dispatch, _getState, { settings }) => {
+    settings.set(USER_KEY, JSON.stringify(user));
+    dispatch(userChanged(user));
+  };
+
+/** After a purchase. The sync that follows sends what was refused for a limit. */
+export const setUser =
+  (user: User): StoreThunk =>
+  (dispatch, _getState, { account }) => {
+    if (account?.user.id === user.id) {
+      account.user = user;
+      dispatch(rememberUser(user));
+      account.syncNow();
+    }
+  };
+
+const openAccount =
+  (reply: SessionReply): StoreThunk<Promise<void>> =>
+  async (dispatch, getState, services) => {
+    const database = services.databaseOf(reply.user.id);
+    const account = new AccountSync(reply, database, services);
+    await account.replica.load();
+    services.account = account;
+    dispatch(replicaChanged(account.replica.snapshot));
+    dispatch(sessionOpened(reply.user));
+    account.start({
+      onSnapshot: snapshot => dispatch(replicaChanged(snapshot)),
+      onUser: user => dispatch(rememberUser(user)),
+      onReachable: online =>
+        online === getState().session.online || dispatch(onlineChanged(online)),
+      onExpired: () => dispatch(sessionExpired()),
+      onLimit: (limit, groupId) => dispatch(limitReached({ limit, groupId })),
+    });
+  };
+
+/** Leaves the signed-in screens at once. The user's data and queue stay on the phone. */
+const closeAccount =
+  (): StoreThunk<Promise<void>> => async (dispatch, _getState, services) => {
+    const closed = services.account?.close();
+    services.account = null;
+    services.tokens.remove();
+    services.settings.remove(USER_KEY);
+    dispatch(sessionClosed());
+    dispatch(serverApi.util.resetApiState());
+    await closed;
+  };
+
+/** After any sign-in, including one that renews an expired session. */
+export const startSession =
+  (reply: SessionReply): StoreThunk<Promise<void>> =>
+  async (dispatch, _getState, services) => {
+    const { account } = services;
+    if (account?.user.id === reply.user.id) {
+      account.renew(reply);
+      dispatch(sessionOpened(reply.user));
+    } else {
+      if (account) {
+        await dispatch(closeAccount());
+      }
+      try {
+        await dispatch(openAccount(reply));
+      } catch {
+        dispatch(showStorageFault());
+        return;
+      }
+    }
+    services.tokens.set(reply.token);
+    dispatch(rememberUser(reply.user));
+  };
+
+/** Works offline too. Pending changes are sent when the same user signs in again. */
+export const signOut =
+  (): StoreThunk<Promise<void>> =>
+  async (dispatch, _getState, { account, http }) => {
+    if (account) {
+      http
+        .post('/auth/signout', {}, { headers: bearer(account.token) })
+        .catch(() => {});
+    }
+    await dispatch(closeAccount());
+  };
+
+/** Once the server has deleted the account: signs out and erases its data from the phone. */
+export const forgetAccount =
+  (): StoreThunk<Promise<void>> =>
+  async (dispatch, _getState, { account }) => {
+    await dispatch(closeAccount());
+    await account?.erase();
+  };
+
+/** Opens the last user's data, with no need for the server. Gives a function that stops all work. */
+export const launch =
+  (): StoreThunk<() => void> => (dispatch, _getState, services) => {
+    const { settings, tokens, connection } = services;
+    const deviceId = settings.get(DEVICE_KEY) ?? services.randomId();
+    settings.set(DEVICE_KEY, deviceId);
+    dispatch(deviceNamed(deviceId));
+    dispatch(onlineChanged(connection.isOnline()));
+
+    const token = tokens.get();
+    const user = settings.get(USER_KEY);
+    const opened = (async (): Promise<void> => {
+      if (token && user) {
+        await dispatch(openAccount({ token, user: JSON.parse(user) }));
+      } else {
+        dispatch(sessionClosed());
+      }
+    })().catch(() => {
+      dispatch(sessionClosed());
+      dispatch(showStorageFault());
+    });
+
+    const subscriptions = [
+      connection.subscribe(online =>
+        online ? dispatch(syncNow()) : dispatch(onlineChanged(false)),
+      ),
+      connection.onForeground(() => dispatch(syncNow())),
+    ];
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      opened.then(() => services.account?.close());
+    };
+  };
+
+/** Milliseconds since 1970 by the server's clock, as far as the phone knows it. */
+export const serverNow =
+  (): StoreThunk<number> =>
+  (_dispatch, _getState, { clock }) =>
+    clock.now();

@@ -1,0 +1,4 @@
+export * from './matches';
+export * from './session';
+export * from './setUp';
+export * from './tiers';

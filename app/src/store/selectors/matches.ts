@@ -1,0 +1,117 @@
+import {
+  compareText,
+  computeStandings,
+  type Match,
+  type MatchSheet,
+  type StandingRow,
+} from '@league/rules';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { findMatch, type ById } from '../../sync/ledger';
+import type { StoreState } from '../createStore';
+import {
+  selectChampionship,
+  selectChampionships,
+  selectChampionshipTeams,
+  selectTeam,
+  type ByIdSelector,
+} from './setUp';
+
+// Work on a championship's matches is remembered by their map, which only a change to one of them
+// replaces. So a goal costs nothing for the other seasons.
+
+type Season = ById<Match>;
+
+const NO_MATCHES: Season = new Map();
+
+const kickoffTime = weakMapMemoize((match: Match): number =>
+  Date.parse(match.kickoff),
+);
+
+const byKickoff = (a: Match, b: Match): number =>
+  kickoffTime(a) - kickoffTime(b) || compareText(a.id, b.id);
+
+const inOrder = weakMapMemoize((season: Season): Match[] =>
+  [...season.values()].sort(byKickoff),
+);
+
+const inProgress = weakMapMemoize((season: Season): Match[] =>
+  [...season.values()].filter(match => match.status === 'in_progress'),
+);
+
+const teamsPlaying = weakMapMemoize((season: Season): Set<string> => {
+  const teamIds = new Set<string>();
+  season.forEach(match => teamIds.add(match.homeTeamId).add(match.awayTeamId));
+  return teamIds;
+});
+
+const merged = weakMapMemoize((...seasons: Season[]): Match[] =>
+  seasons.flatMap(season => inOrder(season)).sort(byKickoff),
+);
+
+const sameList = weakMapMemoize((...matches: Match[]): Match[] => matches);
+
+const seasonOf: ByIdSelector<Season> = (state, championshipId) =>
+  (selectChampionship(state, championshipId) &&
+    state.replica.ledger.matches.get(championshipId ?? '')) ??
+  NO_MATCHES;
+
+const allSeasons = (state: StoreState): Season[] =>
+  [...state.replica.ledger.matches.keys()].map(id => seasonOf(state, id));
+
+/** A championship's matches by kickoff, cancelled ones included. */
+export const selectMatches: ByIdSelector<Match[]> = (state, championshipId) =>
+  inOrder(seasonOf(state, championshipId));
+
+/** Grows with the years and changes with every goal: read it in an action, not in a screen. */
+export const selectGroupMatches: ByIdSelector<Match[]> = (state, groupId) =>
+  merged(
+    ...selectChampionships(state, groupId).map(({ id }) => seasonOf(state, id)),
+  );
+
+export const selectMatch: ByIdSelector<Match | undefined> = (state, id) => {
+  const match = findMatch(state.replica.ledger, id ?? '');
+  return selectChampionship(state, match?.championshipId) && match;
+};
+
+const withToken = weakMapMemoize(
+  (season: Season, token: unknown): Match | undefined =>
+    [...season.values()].find(match => match.shareToken === token),
+);
+
+export const selectMatchByToken: ByIdSelector<Match | undefined> = (
+  state,
+  token,
+) =>
+  allSeasons(state)
+    .map(season => withToken(season, token))
+    .find(match => match);
+
+export const selectMatchesInProgress = (state: StoreState): Match[] =>
+  sameList(
+    ...allSeasons(state)
+      .flatMap(season => inProgress(season))
+      .sort(byKickoff),
+  );
+
+export const selectTeamHasMatches: ByIdSelector<boolean> = (state, teamId) =>
+  selectChampionships(state, selectTeam(state, teamId)?.groupId).some(
+    ({ id }) => teamsPlaying(seasonOf(state, id)).has(teamId ?? ''),
+  );
+
+export const selectStandings: ByIdSelector<StandingRow[]> = createSelector(
+  [selectChampionship, selectChampionshipTeams, seasonOf],
+  (championship, teams, season) =>
+    championship
+      ? computeStandings(teams, [...season.values()], championship)
+      : [],
+);
+
+/** Undefined unless the match is open (`useMatchSheet`) or has pending writes. */
+export const selectSheet: ByIdSelector<MatchSheet | undefined> = createSelector(
+  [
+    selectMatch,
+    (state: StoreState, id: string | null | undefined) =>
+      state.replica.ledger.sheets.get(id ?? ''),
+  ],
+  (match, rows) => match && rows && { match, ...rows },
+);

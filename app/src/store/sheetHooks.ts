@@ -1,0 +1,69 @@
+import type {
+  AthleteTotals,
+  Career,
+  MatchSheet,
+  RankingScope,
+} from '@league/rules';
+import { useEffect, useMemo, useState } from 'react';
+import { showStorageFault } from './actions/session';
+import {
+  openSheet,
+  readAthleteCareer,
+  readAthleteTotals,
+} from './actions/sheets';
+import { useStoreDispatch, useStoreSelector, type StoreThunk } from './hooks';
+import { selectSheet } from './selectors/matches';
+
+/** The match with its events and marks, kept live. Undefined while loading, or if there is none. */
+export const useMatchSheet = (
+  matchId: string | undefined,
+): MatchSheet | undefined => {
+  const dispatch = useStoreDispatch();
+  useEffect(
+    () => (matchId ? dispatch(openSheet(matchId)) : undefined),
+    [dispatch, matchId],
+  );
+  return useStoreSelector(state => selectSheet(state, matchId));
+};
+
+/** Reads again when a finished match changes, and shows the last answer meanwhile. */
+const useHistory = <T>(read: StoreThunk<Promise<T>>): T | undefined => {
+  const dispatch = useStoreDispatch();
+  const version = useStoreSelector(state => state.replica.historyVersion);
+  const [answer, setAnswer] = useState<{ read: unknown; value: T }>();
+  useEffect(() => {
+    let isCurrent = true;
+    dispatch(read).then(
+      value => isCurrent && setAnswer({ read, value }),
+      () => dispatch(showStorageFault()),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, read, version]);
+  return answer?.read === read ? answer.value : undefined;
+};
+
+/** For `rankAthletes`. Undefined while loading. */
+export const useAthleteTotals = (
+  groupId: string,
+  scope: RankingScope,
+): ReadonlyMap<string, AthleteTotals> | undefined => {
+  const within = 'year' in scope ? scope.year : scope.championshipId;
+  return useHistory(
+    useMemo(
+      () =>
+        readAthleteTotals(
+          groupId,
+          typeof within === 'number'
+            ? { year: within }
+            : { championshipId: within },
+        ),
+      [groupId, within],
+    ),
+  );
+};
+
+/** Undefined while loading. */
+export const useCareer = (athleteId: string): Career | undefined =>
+  useHistory(useMemo(() => readAthleteCareer(athleteId), [athleteId]));

@@ -1,0 +1,27 @@
+import { openAdapter } from '../database/adapter';
+import { connection } from '../device/connection';
+import { formPart } from '../device/formPart';
+import { discardPhoto, keptPhotoFile } from '../device/keptPhotos';
+import { randomId } from '../device/randomId';
+import { serverAddress } from '../device/serverAddress';
+import { settingsStore } from '../device/settingsStore';
+import { tokenStore } from '../device/tokenStore';
+import type { PhoneParts } from './services';
+
+export const thisPhone: PhoneParts = {
+  openAdapter,
+  httpDefaults: { baseURL: serverAddress },
+  phoneTime: () => Date.now(),
+  schedule: (task, delay) => {
+    const timer = setTimeout(task, delay);
+    return () => clearTimeout(timer);
+  },
+  settings: settingsStore,
+  tokens: tokenStore,
+  connection,
+  randomId,
+  photos: {
+    toFormPart: photo => formPart(keptPhotoFile(photo)),
+    discard: discardPhoto,
+  },
+};

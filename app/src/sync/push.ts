@@ -1,0 +1,73 @@
+import {
+  LIMITS,
+  type BatchReply,
+  type Tier,
+  type WriteResult,
+} from '@league/rules';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+import type { Operation, Verdict } from '../database/rows';
+import { isPassing, toServerError } from './http';
+
+export type Requester = <T>(
+  config: AxiosRequestConfig,
+) => Promise<AxiosResponse<T>>;
+
+const TOO_LARGE = 413;
+
+const send = async (
+  request: Requester,
+  writes: readonly Operation[],
+): Promise<WriteResult[]> => {
+  try {
+    const { data } = await request<BatchReply>({
+      method: 'POST',
+      url: '/writes',
+      data: {
+        writes: writes.map(({ op, payload }) => ({
+          kind: op,
+          record: payload,
+        })),
+      },
+    });
+    // A Wi-Fi portal answers 200 too.
+    if (data.results.length !== writes.length) {
+      throw new Error('The reply does not answer the writes.');
+    }
+    return data.results;
+  } catch (error) {
+    const refusal = toServerError(error);
+    if (refusal.status !== TOO_LARGE) {
+      throw error;
+    }
+    return writes.length > 1
+      ? send(request, writes.slice(0, writes.length / 2))
+      : [{ ok: false, ...refusal }];
+  }
+};
+
+export const nextBatch = <T>(writes: readonly T[]): T[] =>
+  writes.slice(0, LIMITS.writesPerBatch);
+
+/** The server's final word on the first writes of the batch: at least one, or else it rejects. */
+export const pushBatch = async (
+  request: Requester,
+  writes: readonly Operation[],
+): Promise<WriteResult[]> => {
+  const results = await send(request, writes);
+  const open = results.findIndex(each => !each.ok && isPassing(each.status));
+  if (open === 0) {
+    throw new Error('The server cannot take writes now.');
+  }
+  return open < 0 ? results : results.slice(0, open);
+};
+
+export const verdictOf = (
+  result: WriteResult | undefined,
+  tier: Tier | undefined,
+): Verdict => {
+  if (!result || result.ok) {
+    return { state: result ? 'accepted' : 'waiting' };
+  }
+  const { code, message, limit } = result;
+  return { state: 'refused', code, message, limit, tier };
+};

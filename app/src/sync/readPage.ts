@@ -1,0 +1,161 @@
+import { deriveMatch, type Group, type SyncReply } from '@league/rules';
+import { noRecords, type LocalDatabase } from '../database/localDatabase';
+import type {
+  Bookmark,
+  PulledPage,
+  SheetArrival,
+  SheetRows,
+} from '../database/rows';
+import { EMPTY_SHEET, findMatch, mergeRows, type Ledger } from './ledger';
+
+interface Source {
+  database: LocalDatabase;
+  server: Ledger;
+  bookmark: Bookmark | null;
+}
+
+const countRecords = (reply: SyncReply): number =>
+  [
+    reply.groups,
+    reply.memberships,
+    reply.teams,
+    reply.athletes,
+    reply.championships,
+    reply.matches,
+    reply.attendance,
+    reply.events,
+  ].reduce((sum, list) => sum + list.length, 0);
+
+const nextBookmark = (reply: SyncReply, last: Bookmark | null): Bookmark => ({
+  cursor: reply.cursor,
+  groupIds: reply.groupIds,
+  progress: reply.hasMore
+    ? {
+        received: (last?.progress?.received ?? 0) + countRecords(reply),
+        remaining: reply.remaining,
+      }
+    : null,
+});
+
+/** The page's matches, events and marks by match, after what earlier pages left waiting. */
+const gatherArrivals = (
+  reply: SyncReply,
+  held: readonly SheetArrival[],
+): SheetArrival[] => {
+  const arrivals = new Map(held.map(arrival => [arrival.matchId, arrival]));
+  const of = (matchId: string, groupId: string): SheetArrival => {
+    const arrival = arrivals.get(matchId) ?? {
+      matchId,
+      groupId,
+      match: null,
+      events: [],
+      attendance: [],
+    };
+    arrivals.set(matchId, arrival);
+    return arrival;
+  };
+  for (const match of reply.matches) {
+    of(match.id, match.groupId).match = match;
+  }
+  for (const event of reply.events) {
+    of(event.matchId, event.groupId).events.push(event);
+  }
+  for (const mark of reply.attendance) {
+    of(mark.matchId, mark.groupId).attendance.push(mark);
+  }
+  return [...arrivals.values()];
+};
+
+const matchIdsIn = (reply: SyncReply): string[] => [
+  ...new Set([
+    ...reply.matches.map(match => match.id),
+    ...[...reply.events, ...reply.attendance].map(row => row.matchId),
+  ]),
+];
+
+/** Loaded sheets come from memory, so that rows which did not change keep their identity. */
+const readStoredSheets = async (
+  { database, server }: Source,
+  matchIds: readonly string[],
+): Promise<ReadonlyMap<string, SheetRows>> => {
+  const unloaded = matchIds.filter(id => !server.sheets.has(id));
+  const read = unloaded.length > 0 ? await database.readSheets(unloaded) : [];
+  return new Map<string, SheetRows>([
+    ...server.sheets,
+    ...read.map(sheet => [sheet.matchId, sheet] as const),
+  ]);
+};
+
+/**
+ * What to store of one page. A match and its events can come on different pages, so until the
+ * last page a match is held back for as long as its events do not give the server's score.
+ */
+export const readPage = async (
+  reply: SyncReply,
+  source: Source,
+): Promise<Omit<PulledPage, 'landedWriteIds'>> => {
+  const { database, server, bookmark } = source;
+  const readable = new Set(reply.groupIds);
+  const isReadable = ({ groupId }: { groupId: string }): boolean =>
+    readable.has(groupId);
+
+  const held = bookmark?.progress
+    ? await database.readHeld(reply.hasMore ? matchIdsIn(reply) : undefined)
+    : [];
+  const heldIds = new Set(held.map(arrival => arrival.matchId));
+  const arrivals = gatherArrivals(reply, held).filter(isReadable);
+  const stored = await readStoredSheets(
+    source,
+    arrivals.map(arrival => arrival.matchId),
+  );
+
+  const page: Omit<PulledPage, 'landedWriteIds'> = {
+    records: {
+      ...noRecords(),
+      groups: reply.groups.filter(
+        (group): group is Group => !group.deleted && readable.has(group.id),
+      ),
+      memberships: reply.memberships.filter(isReadable),
+      teams: reply.teams.filter(isReadable),
+      athletes: reply.athletes.filter(isReadable),
+      championships: reply.championships.filter(isReadable),
+    },
+    sheets: [],
+    held: [],
+    releasedMatchIds: [],
+    lostGroupIds: bookmark?.groupIds.filter(id => !readable.has(id)) ?? [],
+    bookmark: nextBookmark(reply, bookmark),
+  };
+
+  for (const arrival of arrivals) {
+    const { matchId, groupId } = arrival;
+    const match = arrival.match ?? findMatch(server, matchId);
+    const rows = mergeRows(stored.get(matchId) ?? EMPTY_SHEET, arrival);
+    if (
+      reply.hasMore &&
+      (!match || deriveMatch({ match, ...rows }) !== match)
+    ) {
+      page.held.push(arrival);
+      continue;
+    }
+    page.sheets.push({ matchId, groupId, ...rows });
+    if (arrival.match) {
+      page.records.matches.push(arrival.match);
+    }
+    if (heldIds.has(matchId)) {
+      page.releasedMatchIds.push(matchId);
+    }
+  }
+  return page;
+};
+
+/** A poll that brings nothing is not written to the disk. */
+export const bringsNothing = (
+  reply: SyncReply,
+  bookmark: Bookmark | null,
+): boolean =>
+  bookmark?.cursor === reply.cursor &&
+  !bookmark.progress &&
+  !reply.hasMore &&
+  countRecords(reply) === 0 &&
+  bookmark.groupIds.join() === reply.groupIds.join();
