@@ -1,7 +1,7 @@
 import uniq from 'lodash-es/uniq.js';
 import type { Database } from '../database/tables';
 import { inTransaction } from '../database/transaction';
-import { changeGroup, type LockedGroup } from '../league/groupLock';
+import { changeGroup } from '../league/groupLock';
 import { deleteGroup, listOwnedGroups } from '../league/groups';
 import { endMembership } from '../members/removal';
 
@@ -32,20 +32,6 @@ const lockInOrder = async (
   }
 };
 
-/** The photo of a guest whom the user added belongs to the group, and stays with it. */
-const handOverPhotos = async (
-  { transaction, id, ownerId }: LockedGroup,
-  userId: string,
-): Promise<void> => {
-  await transaction
-    .updateTable('media')
-    .set({ userId: ownerId })
-    .where('userId', '=', userId)
-    .where('groupId', '=', id)
-    .where('purpose', '=', 'photo')
-    .execute();
-};
-
 /** Erases the account and its groups. What it recorded in other groups stays, without a name. */
 export const deleteAccount = (
   database: Database,
@@ -58,10 +44,9 @@ export const deleteAccount = (
     // Read again: a group may have gone while the locks were awaited.
     const joined = await listJoinedGroups(transaction, userId);
     for (const { groupId, membershipId } of joined) {
-      await changeGroup(transaction, groupId, async group => {
-        await endMembership(group, membershipId);
-        await handOverPhotos(group, userId);
-      });
+      await changeGroup(transaction, groupId, group =>
+        endMembership(group, membershipId),
+      );
     }
     for (const { id } of await listOwnedGroups(transaction, userId)) {
       await deleteGroup(transaction, id);

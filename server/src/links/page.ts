@@ -1,5 +1,5 @@
 import { APP_NAME, tokens } from '@league/cards';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import escape from 'lodash-es/escape.js';
 
 const { colors } = tokens;
@@ -45,6 +45,10 @@ tbody th{color:${colors.gold}}`;
 export const appLinks = (path: string): Html => markup`
 <a class="action" href="leaguemanager://${path}">Open in the app</a>
 <a href="/app/${path}">Open in the browser</a>`;
+
+/** The app asks for a link's data at the address of its page. */
+export const wantsJson = ({ headers }: FastifyRequest): boolean =>
+  /application\/json/i.test(headers.accept ?? '');
 
 export interface Page {
   title: string;

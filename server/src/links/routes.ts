@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../http/errors';
 import { cardPngs } from './cardPng';
 import { matchPage, UNAVAILABLE, UNAVAILABLE_PAGE } from './matchPage';
-import { sendPage } from './page';
+import { sendPage, wantsJson } from './page';
 import { findSharedMatch } from './sharedMatch';
 
 interface LinkRequest {
@@ -27,7 +27,7 @@ export const linkRoutes = async (app: FastifyInstance): Promise<void> => {
       app.database,
       request.params.shareToken,
     );
-    if (/application\/json/i.test(request.headers.accept ?? '')) {
+    if (wantsJson(request)) {
       if (!shared) {
         throw unavailable();
       }

@@ -1,8 +1,10 @@
 import { inviteSchema } from '@league/rules';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { readInput } from '../http/errors';
-import { acceptInvite, inviteMember } from './invites';
+import { ApiError, readInput } from '../http/errors';
+import { sendPage, wantsJson } from '../links/page';
+import { invitePage, refusalPage } from './invitePage';
+import { acceptInvite, inviteMember, previewInvite } from './invites';
 import { removeMember } from './removal';
 
 const idError = 'An id has only letters and digits.';
@@ -19,6 +21,27 @@ export const memberRoutes = async (app: FastifyInstance): Promise<void> => {
       groupId: readInput(groupParams, params).id,
       email: readInput(inviteSchema, body).email,
     }),
+  );
+
+  // Opening the link accepts nothing, since mail scanners and chat previews open links too.
+  app.get(
+    '/invite/:token',
+    { config: { open: true } },
+    async (request, reply) => {
+      const { token } = readInput(tokenSchema, request.params);
+      reply.header('cache-control', 'no-store');
+      try {
+        const preview = await previewInvite(app.database, token);
+        return wantsJson(request)
+          ? preview
+          : sendPage(reply, invitePage(preview, token));
+      } catch (error) {
+        if (error instanceof ApiError && !wantsJson(request)) {
+          return sendPage(reply.code(error.status), refusalPage(error.refusal));
+        }
+        throw error;
+      }
+    },
   );
 
   app.post('/invites/accept', async ({ user, body }) => {
