@@ -1,12 +1,13 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
 import { nativewind } from './web/nativewindPlugin.mjs';
+import { offlineCopy } from './web/offlinePlugin.mjs';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig(({ mode }) => ({
   root: path.join(import.meta.dirname, 'web'),
-  plugins: [nativewind()],
+  plugins: [nativewind(), offlineCopy()],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     alias: { 'react-native': 'react-native-web' },

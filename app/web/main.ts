@@ -5,3 +5,6 @@ import { name } from '../app.json';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+// Browsers offer service workers only over https and on localhost.
+navigator.serviceWorker?.register('/sw.js').catch(console.warn);

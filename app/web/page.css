@@ -20,6 +20,7 @@ body,
 body {
   overflow: hidden;
   overscroll-behavior: none;
+  font-synthesis: none;
 }
 #root {
   display: flex;
