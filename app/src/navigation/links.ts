@@ -50,8 +50,13 @@ export const linksOver = (
       config,
     );
     // A preview's address does not say what to draw.
-    return state?.routes.some(({ name }) => name === 'SharePreview')
-      ? undefined
-      : state;
+    if (!state || state.routes.some(({ name }) => name === 'SharePreview')) {
+      return undefined;
+    }
+    // A route's own `path`, which has lost the base, would go back into the address bar.
+    return {
+      ...state,
+      routes: state.routes.map(({ name, params }) => ({ name, params })),
+    };
   },
 });
