@@ -3,6 +3,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Feedback/Confirm';
+import { Toast } from './src/components/Feedback/Toast';
 import { StoreGate } from './src/components/Sync/StoreGate';
 import { Navigator } from './src/navigation/Navigator';
 
@@ -14,6 +15,7 @@ const App = (): ReactElement => (
         <ConfirmProvider>
           <Navigator />
         </ConfirmProvider>
+        <Toast />
       </StoreGate>
     </SafeAreaProvider>
   </GestureHandlerRootView>

@@ -1,12 +1,30 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { APP_NAME } from '@league/cards';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
-import { MissingScreen } from '../components/Feedback/MissingScreen';
+import { useMemo, useState, type ReactElement } from 'react';
 import { SheetHost } from '../components/Layout/SheetHost';
-import { commonTexts } from '../texts/common';
+import { PasswordReset } from '../screens/Account/PasswordReset';
+import { SignIn } from '../screens/Account/SignIn';
+import { SignUp } from '../screens/Account/SignUp';
+import { AthleteEditorScreen } from '../screens/Athlete/AthleteEditorScreen';
+import { ChampionshipScreen } from '../screens/Championship/ChampionshipScreen';
+import { ChampionshipEditorScreen } from '../screens/Championship/ChampionshipEditorScreen';
+import { GroupScreen } from '../screens/Groups/GroupScreen';
+import { GroupEditorScreen } from '../screens/Groups/GroupEditorScreen';
+import { GroupsScreen } from '../screens/Groups/GroupsScreen';
+import { MatchEditorScreen } from '../screens/Match/MatchEditorScreen';
+import { MatchReportEditor } from '../screens/MatchReport/MatchReportEditor';
+import { TeamEditorScreen } from '../screens/Team/TeamEditorScreen';
+import { useStoreSelector } from '../store/hooks';
+import { selectSessionPhase, selectUser } from '../store/selectors';
 import { colors } from '../theme';
 import { linksOver } from './links';
 import type { Routes } from './routes';
+import { useReachedLimit } from './useReachedLimit';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -14,18 +32,24 @@ const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.screen },
 };
-const DOCUMENT_TITLE = { formatter: (): string => commonTexts.appName };
+const DOCUMENT_TITLE = { formatter: (): string => APP_NAME };
 
 const withSheets = ({ children }: { children: ReactElement }): ReactElement => (
   <SheetHost>{children}</SheetHost>
 );
 
 export const Navigator = (): ReactElement => {
-  const signedIn = false;
+  const signedIn = useStoreSelector(state => selectUser(state) !== null);
+  const phase = useStoreSelector(selectSessionPhase);
   const firstScreen = signedIn ? 'Groups' : 'SignIn';
   const linking = useMemo(() => linksOver(firstScreen), [firstScreen]);
+  const container = useNavigationContainerRef<Routes>();
+  const [isReady, setReady] = useState(false);
+  useReachedLimit(container, isReady);
   return (
     <NavigationContainer
+      ref={container}
+      onReady={() => setReady(true)}
       theme={THEME}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
@@ -36,12 +60,33 @@ export const Navigator = (): ReactElement => {
       >
         {signedIn ? (
           <Stack.Group>
-            <Stack.Screen name="Groups" component={MissingScreen} />
+            <Stack.Screen name="Groups" component={GroupsScreen} />
+            <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+            <Stack.Screen name="Group" component={GroupScreen} />
+            <Stack.Screen name="TeamEditor" component={TeamEditorScreen} />
+            <Stack.Screen
+              name="AthleteEditor"
+              component={AthleteEditorScreen}
+            />
+            <Stack.Screen
+              name="ChampionshipEditor"
+              component={ChampionshipEditorScreen}
+            />
+            <Stack.Screen name="Championship" component={ChampionshipScreen} />
+            <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
+            <Stack.Screen name="MatchReport" component={MatchReportEditor} />
           </Stack.Group>
         ) : (
           <Stack.Group>
-            <Stack.Screen name="SignIn" component={MissingScreen} />
+            <Stack.Screen name="SignIn" component={SignIn} />
+            <Stack.Screen name="SignUp" component={SignUp} />
           </Stack.Group>
+        )}
+        {phase === 'expired' && (
+          <Stack.Screen name="RenewSession" component={SignIn} />
+        )}
+        {phase !== 'active' && (
+          <Stack.Screen name="PasswordReset" component={PasswordReset} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -15,6 +15,7 @@ const screens: NonNullable<LinkingOptions<Routes>['config']>['screens'] = {
   SignIn: 'sign-in',
   SignUp: 'sign-up',
   PasswordReset: 'password-reset',
+  RenewSession: 'sign-in-again',
   Groups: 'groups',
   GroupEditor: 'group-editor',
   Group: 'groups/:groupId',

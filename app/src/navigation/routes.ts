@@ -15,7 +15,8 @@ export type ShareSubject =
 export type Routes = {
   SignIn: undefined;
   SignUp: undefined;
-  PasswordReset: undefined;
+  PasswordReset: { email?: string } | undefined;
+  RenewSession: undefined;
   Groups: undefined;
   GroupEditor: { groupId?: string } | undefined;
   Group: { groupId: string };

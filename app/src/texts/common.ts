@@ -1,7 +1,6 @@
 import type { MatchStatus, Tiebreak } from '@league/rules';
 
 export const commonTexts = {
-  appName: 'League Manager',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -1,19 +1,28 @@
-import { isReopened, type Match, type MatchStatus } from '@league/rules';
+import { isReopened, type Match } from '@league/rules';
 import type { ReactElement } from 'react';
 import { STATUS_NAMES } from '../../texts/common';
 import type { ColorName } from '../../theme';
 import { Badge } from './Badge';
 
-const COLORS: Record<MatchStatus, ColorName> = {
+type Shown = keyof typeof STATUS_NAMES;
+
+const COLORS: Record<Shown, ColorName> = {
   scheduled: 'muted',
   in_progress: 'success',
+  reopened: 'amber',
   finished: 'gold',
   cancelled: 'danger',
 };
 
-export const StatusBadge = ({ match }: { match: Match }): ReactElement =>
-  isReopened(match) ? (
-    <Badge label={STATUS_NAMES.reopened} color="amber" />
-  ) : (
-    <Badge label={STATUS_NAMES[match.status]} color={COLORS[match.status]} />
-  );
+export const shownStatusOf = (
+  match: Pick<Match, 'status' | 'lineUpFixed'>,
+): Shown => (isReopened(match) ? 'reopened' : match.status);
+
+export const StatusBadge = ({
+  match,
+}: {
+  match: Pick<Match, 'status' | 'lineUpFixed'>;
+}): ReactElement => {
+  const status = shownStatusOf(match);
+  return <Badge label={STATUS_NAMES[status]} color={COLORS[status]} />;
+};

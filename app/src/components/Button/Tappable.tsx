@@ -5,15 +5,24 @@ import {
   type PressableProps,
   type ViewProps,
 } from 'react-native';
+import { noteTap } from './lastTap';
 
 export type TappableProps = Omit<PressableProps, 'style' | 'children'> &
   Pick<ViewProps, 'style' | 'children' | 'className'>;
 
 /** The base of whatever can be tapped: a button that dims while it is pressed. */
-export const Tappable = ({ style, ...props }: TappableProps): ReactElement => (
+export const Tappable = ({
+  style,
+  onPress,
+  ...props
+}: TappableProps): ReactElement => (
   <Pressable
     role="button"
     {...props}
+    onPress={event => {
+      noteTap(event);
+      onPress?.(event);
+    }}
     style={({ pressed }) => [
       style,
       (pressed || props.disabled) && styles.dimmed,

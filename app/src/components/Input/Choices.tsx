@@ -11,6 +11,12 @@ export interface Option<T> {
   label: string;
 }
 
+/** One option for each entry of a table of names. */
+export const optionsFrom = <T extends string>(
+  names: Record<T, string>,
+): Option<T>[] =>
+  (Object.keys(names) as T[]).map(value => ({ value, label: names[value] }));
+
 interface ChoicesProps<T> {
   label: string;
   options: readonly Option<T>[];

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { gaps } from '../../theme';
+import { SyncBanner } from '../Sync/SyncBanner';
 import { Column } from './Column';
 import { Glow } from './Glow';
 import { Scroll } from './Scroll';
@@ -28,6 +29,7 @@ export const Screen = ({
   >
     <Glow />
     <SafeAreaView className="flex-1">
+      <SyncBanner />
       <Column className="flex-1">
         {header}
         <View className="flex-1">

@@ -19,9 +19,13 @@ interface SheetProps {
   footer?: ReactNode;
   /** False leaves the screen behind undimmed. */
   dim?: boolean;
+  /** How much of the window stays uncovered, unless the keyboard leaves no room. */
+  clearTop?: number;
+  /** Takes all the height it may, so that its rows stay put as a list in it shrinks. */
+  fills?: boolean;
   onClose: () => void;
   /** Put whatever can be long in a `Scroll` or `List`. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is rendered anywhere in a screen. */
@@ -31,6 +35,8 @@ export const Sheet = ({
   accessory,
   footer,
   dim = true,
+  clearTop,
+  fills,
   onClose,
   children,
 }: SheetProps): ReactElement => {
@@ -50,12 +56,12 @@ export const Sheet = ({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          className="grow"
-          style={{ minHeight: insets.top + 24 }}
+          className={fills ? '' : 'shrink grow'}
+          style={{ minHeight: insets.top + 24, flexBasis: clearTop }}
           onPress={onClose}
         />
         <Column
-          className="shrink rounded-t-3xl border border-b-0 border-lineStrong bg-card"
+          className={`min-h-[180px] shrink-[1000] rounded-t-3xl border border-b-0 border-lineStrong bg-card ${fills ? 'flex-1' : ''}`}
           style={{ paddingBottom: insets.bottom + 12 }}
         >
           <View className="flex-row items-center py-3" style={gaps.small}>

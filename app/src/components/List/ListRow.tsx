@@ -8,6 +8,8 @@ import { AppText } from '../Text/AppText';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** What a screen reader says in place of the row's texts. */
+  label?: string;
   leading?: ReactNode;
   /** A badge or a figure, in place of the chevron. */
   trailing?: ReactNode;
@@ -19,6 +21,7 @@ interface ListRowProps {
 export const ListRow = ({
   title,
   subtitle,
+  label,
   leading,
   trailing,
   action,
@@ -31,6 +34,7 @@ export const ListRow = ({
   return (
     <View className="mb-2 flex-row items-center rounded-2xl border border-line bg-card">
       <Body
+        aria-label={label}
         className="min-h-[60px] flex-1 flex-row items-center px-3 py-2"
         style={gaps.medium}
         onPress={onPress}

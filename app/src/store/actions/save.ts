@@ -26,9 +26,13 @@ import {
   UNAVAILABLE,
 } from './checkWrite';
 
+type MayLeaveOut<T> = Partial<T> & {
+  [K in keyof T as undefined extends T[K] ? never : K]: T[K];
+};
+
 /** A whole record without what the store sets. A match's status changes by `setMatchStatus`. */
 export type Draft<K extends RecordKind> = Omit<
-  z.input<(typeof RECORD_SCHEMAS)[K]>,
+  MayLeaveOut<z.input<(typeof RECORD_SCHEMAS)[K]>>,
   'updatedAt' | 'createdAt' | 'deviceId' | 'status' | 'statusAt' | 'lineUp'
 >;
 
@@ -122,8 +126,10 @@ export const save = <K extends RecordKind>(
   kind: K,
   draft: Draft<K>,
   options?: SaveOptions,
-): StoreThunk<Refusal | null> =>
-  saveAll([{ kind, draft } as DraftWrite], options);
+): StoreThunk<Refusal | null> => {
+  const write: { kind: RecordKind; draft: object } = { kind, draft };
+  return saveAll([write as DraftWrite], options);
+};
 
 /** Starts, finishes, reopens, cancels or restores. On an open match it takes effect at once. */
 export const setMatchStatus =

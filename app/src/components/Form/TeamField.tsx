@@ -1,0 +1,91 @@
+import type { Team } from '@league/rules';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { commonTexts } from '../../texts/common';
+import { matchTexts } from '../../texts/setup';
+import { colors, gaps } from '../../theme';
+import { TeamBadge } from '../Badge/TeamBadge';
+import { Tappable } from '../Button/Tappable';
+import { Field, type Bound, type FieldProps } from '../Input/Field';
+import { Scroll } from '../Layout/Scroll';
+import { Sheet } from '../Layout/Sheet';
+import { AppText } from '../Text/AppText';
+
+interface TeamFieldProps extends FieldProps {
+  teams: readonly Team[];
+  /** What to call the choice of no team, where that is allowed. */
+  noneLabel?: string;
+  onChange?: () => void;
+}
+
+/** Holds a team's id, or null, chosen from a sheet. */
+export const TeamField = <Values extends FieldValues, Parsed>({
+  control,
+  name,
+  teams,
+  noneLabel,
+  onChange,
+  ...props
+}: Bound<Values, Parsed> & TeamFieldProps): ReactElement => {
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setOpen] = useState(false);
+  const chosen = teams.find(team => team.id === field.value);
+  const chosenName = chosen?.name ?? noneLabel ?? matchTexts.chooseTeam;
+
+  const option = (team?: Team): ReactElement => (
+    <Tappable
+      key={team?.id}
+      role="radio"
+      aria-checked={team === chosen}
+      className="min-h-[52px] flex-row items-center border-t border-line"
+      style={gaps.medium}
+      onPress={() => {
+        field.onChange(team?.id ?? null);
+        onChange?.();
+        setOpen(false);
+      }}
+    >
+      {team && <TeamBadge team={team} size={32} />}
+      <AppText className="flex-1">{team?.name ?? noneLabel}</AppText>
+      {team?.archived && (
+        <AppText className="text-[13px] text-muted">
+          {commonTexts.archived}
+        </AppText>
+      )}
+      {team === chosen && <Check color={colors.amber} size={20} />}
+    </Tappable>
+  );
+
+  return (
+    <Field {...props} error={fieldState.error?.message}>
+      <Tappable
+        aria-label={`${props.label}: ${chosenName}`}
+        className={`min-h-[50px] flex-row items-center rounded-xl border bg-card px-3 ${fieldState.error ? 'border-danger' : 'border-lineStrong'}`}
+        style={gaps.small}
+        onPress={() => setOpen(true)}
+      >
+        {chosen && <TeamBadge team={chosen} size={30} />}
+        <AppText
+          numberOfLines={1}
+          className={`flex-1 ${chosen ? '' : 'text-muted'}`}
+        >
+          {chosenName}
+        </AppText>
+        <ChevronDown color={colors.muted} size={18} />
+      </Tappable>
+      {isOpen && (
+        <Sheet title={props.label} onClose={() => setOpen(false)}>
+          <Scroll>
+            <View role="radiogroup" aria-label={props.label}>
+              {noneLabel ? option() : null}
+              {teams.map(option)}
+            </View>
+          </Scroll>
+        </Sheet>
+      )}
+    </Field>
+  );
+};

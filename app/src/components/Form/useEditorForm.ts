@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { useStoreDispatch } from '../../store/hooks';
+import { showToast } from '../../store/slices/toast';
+import { editorTexts } from '../../texts/setup';
+
+export type EditorForm<Values extends FieldValues, Parsed> = UseFormReturn<
+  Values,
+  unknown,
+  Parsed
+> & {
+  /** Call it once the form is saved, before navigating away. */
+  allowLeaving: () => void;
+  /** Says what was added, and starts on the next record's name. */
+  restart: (added: string, values: Values) => void;
+  /** Nothing was entered since `restart`, so Save has only to close the form. */
+  isFinished: boolean;
+};
+
+/** A form that is checked as it is typed, and asks before its changes are dropped. */
+export const useEditorForm = <Values extends FieldValues, Parsed>(
+  schema: z.ZodType<Parsed, Values>,
+  defaultValues: DefaultValues<NoInfer<Values>>,
+): EditorForm<Values, Parsed> => {
+  const form = useForm<Values, unknown, Parsed>({
+    mode: 'onChange',
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const dispatch = useStoreDispatch();
+  const [next, setNext] = useState<Values>();
+
+  // Not inside the submit handler, whose end would overwrite the fresh state.
+  useEffect(() => {
+    if (next) {
+      form.setFocus('name' as FieldPath<Values>);
+      form.reset(next, { keepFieldsRef: true });
+    }
+  }, [form, next]);
+
+  const restart = (added: string, values: Values): void => {
+    dispatch(showToast({ tone: 'success', text: editorTexts.added(added) }));
+    setNext(values);
+  };
+  const isFinished = next !== undefined && !form.formState.isDirty;
+  return { ...form, allowLeaving, restart, isFinished };
+};

@@ -1,0 +1,151 @@
+import { POSITIONS } from '@league/rules';
+import Cake from 'lucide-react-native/icons/cake';
+import Shirt from 'lucide-react-native/icons/shirt';
+import Tag from 'lucide-react-native/icons/tag';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { MissingScreen } from '../../components/Feedback/MissingScreen';
+import { EditorScreen } from '../../components/Form/EditorScreen';
+import { RetireButtons } from '../../components/Form/RetireButtons';
+import { TeamField } from '../../components/Form/TeamField';
+import { useEditorForm } from '../../components/Form/useEditorForm';
+import { useNamesakeCheck } from '../../components/Form/useNamesakeCheck';
+import { useSave } from '../../components/Form/useSave';
+import { ChoiceField } from '../../components/Input/Choices';
+import { NumberField, TextField } from '../../components/Input/TextField';
+import { Row } from '../../components/Layout/Row';
+import { randomId } from '../../device/randomId';
+import type { ScreenProps } from '../../navigation/routes';
+import { athleteHasHistory } from '../../store/actions/sheets';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import {
+  selectAthlete,
+  selectAthletes,
+  selectTeams,
+} from '../../store/selectors';
+import { commonTexts } from '../../texts/common';
+import { athleteTexts as texts } from '../../texts/setup';
+import { athleteForm, athleteValues } from './athleteForm';
+
+const POSITION_OPTIONS = [
+  ...POSITIONS.map(value => ({ value, label: value })),
+  { value: null, label: texts.noPosition },
+];
+
+/** A squad goes in without leaving the keyboard: name, Enter, number, Enter. */
+export const AthleteEditorScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'AthleteEditor'>): ReactElement => {
+  const { groupId, athleteId, teamId } = route.params;
+  const dispatch = useStoreDispatch();
+  const save = useSave(groupId);
+  const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
+  const athletes = useStoreSelector(state => selectAthletes(state, groupId));
+  const teams = useStoreSelector(state => selectTeams(state, groupId));
+  const acceptsName = useNamesakeCheck(athletes, texts.namesake);
+  const form = useEditorForm(athleteForm, athleteValues(athlete ?? { teamId }));
+  const { control } = form;
+
+  const saveThen = (
+    next: (saved: { name: string; teamId: string | null }) => void,
+  ): (() => void) =>
+    form.handleSubmit(async values => {
+      const draft = { id: randomId(), groupId, ...athlete, ...values };
+      if (
+        (await acceptsName(values.name, athlete)) &&
+        save('athletes', draft)
+      ) {
+        next(draft);
+      }
+    });
+
+  const leave = (): void => {
+    form.allowLeaving();
+    navigation.goBack();
+  };
+
+  const addAnother = saveThen(saved =>
+    form.restart(saved.name, athleteValues({ teamId: saved.teamId })),
+  );
+
+  if (athleteId && !athlete) {
+    return <MissingScreen />;
+  }
+  return (
+    <EditorScreen
+      title={athlete ? texts.edit : texts.add}
+      subtitle={athlete?.archived ? commonTexts.archived : undefined}
+      onSave={form.isFinished ? leave : saveThen(leave)}
+      onAddAnother={athlete ? undefined : addAnother}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={texts.name}
+        icon={User}
+        autoCapitalize="words"
+        autoFocus={!athlete}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('number')}
+      />
+      <Row>
+        <NumberField
+          control={control}
+          name="number"
+          className="flex-1"
+          label={texts.number}
+          icon={Shirt}
+          placeholder={texts.optional}
+          returnKeyType="done"
+          submitBehavior={athlete ? undefined : 'submit'}
+          onSubmitEditing={athlete ? undefined : () => addAnother()}
+        />
+        <NumberField
+          control={control}
+          name="birthYear"
+          className="flex-1"
+          label={texts.birthYear}
+          icon={Cake}
+          placeholder={texts.optional}
+        />
+      </Row>
+      <TeamField
+        control={control}
+        name="teamId"
+        label={texts.team}
+        noneLabel={texts.noTeam}
+        teams={teams.filter(
+          team => !team.archived || team.id === (athlete?.teamId ?? teamId),
+        )}
+      />
+      <ChoiceField
+        control={control}
+        name="position"
+        label={texts.position}
+        options={POSITION_OPTIONS}
+      />
+      <TextField
+        control={control}
+        name="nickname"
+        label={texts.nickname}
+        icon={Tag}
+        placeholder={texts.optional}
+        autoCapitalize="words"
+      />
+      {athlete && (
+        <RetireButtons
+          record={athlete}
+          whyKept={async () =>
+            (await dispatch(athleteHasHistory(athlete.id)))
+              ? texts.hasHistory
+              : undefined
+          }
+          onSave={change => save('athletes', { ...athlete, ...change })}
+          onDeleted={leave}
+        />
+      )}
+    </EditorScreen>
+  );
+};

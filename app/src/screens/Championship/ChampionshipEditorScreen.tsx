@@ -1,0 +1,144 @@
+import { checkChampionship } from '@league/rules';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { useConfirm } from '../../components/Feedback/Confirm';
+import { MissingScreen } from '../../components/Feedback/MissingScreen';
+import { EditorScreen } from '../../components/Form/EditorScreen';
+import { useEditorForm } from '../../components/Form/useEditorForm';
+import { useSave } from '../../components/Form/useSave';
+import { ChoiceField, optionsFrom } from '../../components/Input/Choices';
+import { NumberField, TextField } from '../../components/Input/TextField';
+import { Row } from '../../components/Layout/Row';
+import { randomId } from '../../device/randomId';
+import type { ScreenProps } from '../../navigation/routes';
+import { useOpenNew } from '../../navigation/useOpenNew';
+import { useStoreSelector } from '../../store/hooks';
+import {
+  selectChampionship,
+  selectMatches,
+  selectTeams,
+} from '../../store/selectors';
+import {
+  championshipTexts as texts,
+  editorTexts,
+  FORMAT_NAMES,
+} from '../../texts/setup';
+import { championshipForm, championshipValues } from './championshipForm';
+import { TeamChecklist } from './TeamChecklist';
+
+export const ChampionshipEditorScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'ChampionshipEditor'>): ReactElement => {
+  const { groupId, championshipId } = route.params;
+  const save = useSave(groupId);
+  const confirm = useConfirm();
+  const openNew = useOpenNew(groupId);
+  const stored = useStoreSelector(state =>
+    selectChampionship(state, championshipId),
+  );
+  const matches = useStoreSelector(state =>
+    selectMatches(state, championshipId),
+  );
+  const teams = useStoreSelector(state => selectTeams(state, groupId));
+  const { control, handleSubmit, allowLeaving } = useEditorForm(
+    championshipForm(matches),
+    championshipValues(stored, teams),
+  );
+
+  const submit = handleSubmit(values => {
+    const id = stored?.id ?? randomId();
+    if (save('championships', { id, groupId, ...values })) {
+      allowLeaving();
+      navigation.popTo('Championship', { championshipId: id });
+    }
+  });
+
+  const remove = async (): Promise<void> => {
+    const removed = stored && { ...stored, deleted: true };
+    // One that the rules keep needs no question: saving it shows their reason.
+    if (
+      removed &&
+      (checkChampionship(removed, { matches }) ||
+        (await confirm({
+          ...editorTexts.removeQuestion(removed.name),
+          danger: true,
+        }))) &&
+      save('championships', removed)
+    ) {
+      allowLeaving();
+      navigation.popTo('Group', { groupId });
+    }
+  };
+
+  if (championshipId && !stored) {
+    return <MissingScreen />;
+  }
+  return (
+    <EditorScreen title={stored ? texts.edit : texts.add} onSave={submit}>
+      <TextField
+        control={control}
+        name="name"
+        label={texts.name}
+        icon={Trophy}
+        autoCapitalize="words"
+        autoFocus={!stored}
+      />
+      <Row>
+        <NumberField
+          control={control}
+          name="year"
+          className="flex-[2]"
+          label={texts.year}
+          icon={Calendar}
+        />
+        <TextField
+          control={control}
+          name="seasonLabel"
+          className="flex-[3]"
+          label={texts.seasonLabel}
+          icon={Tag}
+          placeholder={texts.seasonLabelExample}
+        />
+      </Row>
+      <ChoiceField
+        control={control}
+        name="format"
+        label={texts.format}
+        hint={texts.formatHint}
+        options={optionsFrom(FORMAT_NAMES)}
+      />
+      <Row>
+        {optionsFrom(texts.points).map(({ value: name, label }) => (
+          <NumberField
+            key={name}
+            control={control}
+            name={name}
+            className="flex-1"
+            label={label}
+            selectTextOnFocus
+          />
+        ))}
+      </Row>
+      <TeamChecklist
+        control={control}
+        teams={teams.filter(
+          team => !team.archived || stored?.teamIds.includes(team.id),
+        )}
+        onAddTeam={openNew.team}
+      />
+      {stored && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={texts.remove}
+          onPress={remove}
+        />
+      )}
+    </EditorScreen>
+  );
+};

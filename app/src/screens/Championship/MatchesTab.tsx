@@ -1,0 +1,51 @@
+import { repeatedMeetings, type Championship, type Match } from '@league/rules';
+import partition from 'lodash-es/partition.js';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactElement } from 'react';
+import { AddableList } from '../../components/List/AddableList';
+import { MatchRow } from '../../components/Match/MatchRow';
+import { SectionTitle } from '../../components/Text/Heading';
+import { useOpenNew } from '../../navigation/useOpenNew';
+import { useShownSelector } from '../../navigation/useShownSelector';
+import { selectMatches } from '../../store/selectors';
+import { matchTexts as texts } from '../../texts/setup';
+
+/** Fixtures run forwards from the next one, and results backwards from the latest. */
+export const MatchesTab = ({
+  championship,
+}: {
+  championship: Championship;
+}): ReactElement => {
+  const { id, groupId } = championship;
+  const openNew = useOpenNew(groupId);
+  const matches = useShownSelector(state => selectMatches(state, id));
+  const repeated = repeatedMeetings(championship, matches);
+  const [fixtures, results] = partition(
+    matches,
+    ({ status }) => status === 'scheduled' || status === 'in_progress',
+  );
+  results.reverse();
+
+  const renderMatch = ({ item }: { item: Match }): ReactElement => (
+    <>
+      {item === fixtures[0] && <SectionTitle>{texts.toPlay}</SectionTitle>}
+      {item === results[0] && <SectionTitle>{texts.results}</SectionTitle>}
+      <MatchRow
+        match={item}
+        warning={repeated.has(item.id) ? texts.repeated : undefined}
+      />
+    </>
+  );
+
+  return (
+    <AddableList
+      data={[...fixtures, ...results]}
+      isEmpty={matches.length === 0}
+      icon={CalendarDays}
+      texts={texts}
+      initialNumToRender={8}
+      renderItem={renderMatch}
+      onAdd={() => openNew.match(id)}
+    />
+  );
+};

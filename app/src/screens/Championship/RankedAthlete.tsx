@@ -1,0 +1,46 @@
+import type { RankingRow } from '@league/rules';
+import type { ReactElement } from 'react';
+import { AthleteAvatar } from '../../components/Badge/AthleteAvatar';
+import { ListRow } from '../../components/List/ListRow';
+import { AppText } from '../../components/Text/AppText';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useStoreSelector } from '../../store/hooks';
+import { selectAthlete, selectTeam } from '../../store/selectors';
+import { rankingTexts } from '../../texts/setup';
+
+export const RankedAthlete = ({
+  rank,
+  athleteId,
+  count,
+}: RankingRow): ReactElement | undefined => {
+  const navigation = useAppNavigation();
+  const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
+  const team = useStoreSelector(state => selectTeam(state, athlete?.teamId));
+  return (
+    athlete && (
+      <ListRow
+        title={athlete.name}
+        subtitle={team?.name}
+        label={rankingTexts.row(rank, athlete.name, count)}
+        leading={
+          <>
+            <AppText
+              tabular
+              weight="semibold"
+              className={`min-w-[20px] text-center text-sm ${rank === 1 ? 'text-amber' : 'text-muted'}`}
+            >
+              {rank}
+            </AppText>
+            <AthleteAvatar athlete={athlete} size={36} />
+          </>
+        }
+        trailing={
+          <AppText tabular weight="bold" className="pr-1 text-xl text-gold">
+            {count}
+          </AppText>
+        }
+        onPress={() => navigation.navigate('AthleteProfile', { athleteId })}
+      />
+    )
+  );
+};

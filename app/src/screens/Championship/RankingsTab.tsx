@@ -1,0 +1,106 @@
+import {
+  kickoffYear,
+  rankAthletes,
+  type Championship,
+  type RankingCategory,
+} from '@league/rules';
+import uniq from 'lodash-es/uniq.js';
+import Medal from 'lucide-react-native/icons/medal';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../../components/Feedback/EmptyState';
+import { Loading } from '../../components/Feedback/Loading';
+import { Choices, optionsFrom } from '../../components/Input/Choices';
+import { List } from '../../components/List/List';
+import { useShownSelector } from '../../navigation/useShownSelector';
+import { useStoreSelector } from '../../store/hooks';
+import { selectAthletes, selectGroupMatches } from '../../store/selectors';
+import { useAthleteTotals } from '../../store/sheetHooks';
+import { CATEGORY_NAMES, rankingTexts as texts } from '../../texts/setup';
+import { gaps } from '../../theme';
+import { RankedAthlete } from './RankedAthlete';
+import { ShareButton } from './ShareButton';
+
+const CATEGORIES = optionsFrom(CATEGORY_NAMES);
+const SCOPES = [
+  { value: false, label: texts.season },
+  { value: true, label: texts.wholeYear },
+];
+
+export const RankingsTab = ({
+  championship,
+}: {
+  championship: Championship;
+}): ReactElement => {
+  const { id: championshipId, groupId } = championship;
+  const athletes = useStoreSelector(state => selectAthletes(state, groupId));
+  const matches = useShownSelector(state => selectGroupMatches(state, groupId));
+  const finished = matches.filter(match => match.status === 'finished');
+  const latest = finished
+    .filter(match => match.championshipId === championshipId)
+    .pop();
+  const seasonYear = latest ? kickoffYear(latest.kickoff) : championship.year;
+
+  const [category, setCategory] = useState<RankingCategory>('scorers');
+  const [isWholeYear, setWholeYear] = useState(false);
+  const [year = seasonYear, setYear] = useState<number>();
+  const years = uniq([
+    year,
+    ...finished.map(match => kickoffYear(match.kickoff)),
+  ]).sort((a, b) => b - a);
+
+  const scope = isWholeYear ? { year } : { championshipId };
+  const totals = useAthleteTotals(groupId, scope);
+  const rows = totals ? rankAthletes(category, totals, athletes) : [];
+
+  return (
+    <>
+      <List
+        data={rows}
+        keyExtractor={row => row.athleteId}
+        renderItem={({ item }) => <RankedAthlete {...item} />}
+        ListHeaderComponent={
+          <View className="mb-3" style={gaps.small}>
+            <Choices
+              label={texts.category}
+              options={CATEGORIES}
+              value={category}
+              onChange={setCategory}
+            />
+            <Choices
+              label={texts.scope}
+              options={SCOPES}
+              value={isWholeYear}
+              onChange={setWholeYear}
+            />
+            {isWholeYear && (
+              <Choices
+                label={texts.year}
+                options={years.map(value => ({ value, label: String(value) }))}
+                value={year}
+                onChange={setYear}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          totals ? (
+            <EmptyState
+              icon={Medal}
+              title={texts.emptyTitle}
+              message={texts.emptyMessage}
+            />
+          ) : (
+            <Loading />
+          )
+        }
+      />
+      {rows.length > 0 && (
+        <ShareButton
+          className="mb-3 mt-2"
+          subject={{ kind: 'ranking', groupId, category, scope }}
+        />
+      )}
+    </>
+  );
+};

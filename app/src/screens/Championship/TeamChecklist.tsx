@@ -1,0 +1,80 @@
+import type { Team } from '@league/rules';
+import differenceBy from 'lodash-es/differenceBy.js';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { TeamBadge } from '../../components/Badge/TeamBadge';
+import { Button } from '../../components/Button/Button';
+import { CheckboxRow } from '../../components/Input/CheckboxRow';
+import { Field } from '../../components/Input/Field';
+import { Row } from '../../components/Layout/Row';
+import { commonTexts } from '../../texts/common';
+import { championshipTexts as texts, teamTexts } from '../../texts/setup';
+import type {
+  ChampionshipValues,
+  ParsedChampionship,
+} from './championshipForm';
+
+interface TeamChecklistProps {
+  control: Control<ChampionshipValues, unknown, ParsedChampionship>;
+  teams: readonly Team[];
+  onAddTeam: () => void;
+}
+
+export const TeamChecklist = ({
+  control,
+  teams,
+  onAddTeam,
+}: TeamChecklistProps): ReactElement => {
+  const {
+    field: { value: chosen, onChange },
+    fieldState,
+  } = useController({ control, name: 'teamIds' });
+  const hasAll = teams.every(team => chosen.includes(team.id));
+
+  // A team created from this form is meant to take part.
+  const known = useRef(teams);
+  useEffect(() => {
+    const added = differenceBy(teams, known.current, team => team.id);
+    known.current = teams;
+    if (added.length > 0) {
+      onChange([...chosen, ...added.map(team => team.id)]);
+    }
+  }, [chosen, onChange, teams]);
+
+  return (
+    <Field label={texts.teams} error={fieldState.error?.message}>
+      {teams.map(team => (
+        <CheckboxRow
+          key={team.id}
+          label={team.name}
+          detail={team.archived ? commonTexts.archived : undefined}
+          leading={<TeamBadge team={team} size={32} />}
+          checked={chosen.includes(team.id)}
+          onChange={checked =>
+            onChange(
+              checked
+                ? [...chosen, team.id]
+                : chosen.filter(id => id !== team.id),
+            )
+          }
+        />
+      ))}
+      <Row className="flex-wrap justify-between">
+        <Button
+          variant="link"
+          icon={Plus}
+          label={teamTexts.add}
+          onPress={onAddTeam}
+        />
+        {teams.length > 2 && (
+          <Button
+            variant="link"
+            label={hasAll ? texts.tickNone : texts.tickAll}
+            onPress={() => onChange(hasAll ? [] : teams.map(team => team.id))}
+          />
+        )}
+      </Row>
+    </Field>
+  );
+};

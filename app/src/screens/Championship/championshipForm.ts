@@ -1,0 +1,64 @@
+import {
+  championshipSchema,
+  checkChampionship,
+  type Championship,
+  type Match,
+  type Team,
+} from '@league/rules';
+import { z } from 'zod';
+import { typedNumber } from '../../components/Input/TextField';
+import { championshipTexts } from '../../texts/setup';
+
+const { shape } = championshipSchema;
+
+/** An emptied field must not fall back to the default unseen. */
+const points = (rule: z.ZodType<number>): z.ZodType<number, string> =>
+  z
+    .string()
+    .trim()
+    .min(1, championshipTexts.pointsRequired)
+    .pipe(typedNumber(rule));
+
+const fields = z.object({
+  name: shape.name,
+  year: typedNumber(shape.year),
+  seasonLabel: shape.seasonLabel,
+  format: shape.format,
+  ptsWin: points(shape.ptsWin),
+  ptsDraw: points(shape.ptsDraw),
+  ptsLoss: points(shape.ptsLoss),
+  teamIds: shape.teamIds,
+});
+
+export type ChampionshipValues = z.input<typeof fields>;
+export type ParsedChampionship = z.output<typeof fields>;
+
+export const championshipForm = (matches: readonly Match[]): typeof fields =>
+  fields.extend({
+    teamIds: shape.teamIds.superRefine((teamIds, context) => {
+      const refusal = checkChampionship(
+        { teamIds, deleted: false },
+        { matches },
+      );
+      if (refusal) {
+        context.addIssue(refusal.message);
+      }
+    }),
+  });
+
+/** A new championship starts with every team of the group that is not archived. */
+export const championshipValues = (
+  stored: Championship | undefined,
+  teams: readonly Team[],
+): ChampionshipValues => ({
+  name: stored?.name ?? '',
+  year: String(stored?.year ?? new Date().getFullYear()),
+  seasonLabel: stored?.seasonLabel ?? '',
+  format: stored?.format ?? 'league',
+  ptsWin: String(shape.ptsWin.parse(stored?.ptsWin)),
+  ptsDraw: String(shape.ptsDraw.parse(stored?.ptsDraw)),
+  ptsLoss: String(shape.ptsLoss.parse(stored?.ptsLoss)),
+  teamIds: teams
+    .filter(team => stored?.teamIds.includes(team.id) ?? !team.archived)
+    .map(team => team.id),
+});

@@ -1,0 +1,93 @@
+import { groupSchema } from '@league/rules';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { useConfirm } from '../../components/Feedback/Confirm';
+import { MissingScreen } from '../../components/Feedback/MissingScreen';
+import { EditorScreen } from '../../components/Form/EditorScreen';
+import { useEditorForm } from '../../components/Form/useEditorForm';
+import { useSave } from '../../components/Form/useSave';
+import { ChoiceField, optionsFrom } from '../../components/Input/Choices';
+import { TextField } from '../../components/Input/TextField';
+import { randomId } from '../../device/randomId';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStoreSelector } from '../../store/hooks';
+import { selectGroup } from '../../store/selectors';
+import {
+  editorTexts,
+  groupTexts as texts,
+  MODALITY_NAMES,
+} from '../../texts/setup';
+
+const schema = groupSchema.pick({ name: true, modality: true });
+
+export const GroupEditorScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'GroupEditor'>): ReactElement => {
+  const groupId = route.params?.groupId;
+  const group = useStoreSelector(state => selectGroup(state, groupId));
+  const save = useSave();
+  const confirm = useConfirm();
+  const { control, handleSubmit, allowLeaving } = useEditorForm(schema, {
+    name: group?.name ?? '',
+    modality: group?.modality ?? 'field',
+  });
+
+  const submit = handleSubmit(values => {
+    const id = group?.id ?? randomId();
+    if (save('groups', { id, ...values })) {
+      allowLeaving();
+      navigation.popTo('Group', { groupId: id });
+    }
+  });
+
+  const remove = async (): Promise<void> => {
+    if (
+      group &&
+      (await confirm({
+        ...editorTexts.removeQuestion(group.name),
+        message: texts.removeMessage,
+        danger: true,
+      })) &&
+      save('groups', { ...group, deleted: true })
+    ) {
+      allowLeaving();
+      navigation.popTo('Groups');
+    }
+  };
+
+  if (groupId && !group) {
+    return <MissingScreen />;
+  }
+  return (
+    <EditorScreen title={group ? texts.edit : texts.add} onSave={submit}>
+      <TextField
+        control={control}
+        name="name"
+        label={texts.name}
+        icon={Users}
+        placeholder={texts.nameExample}
+        autoCapitalize="words"
+        autoFocus={!group}
+      />
+      <ChoiceField
+        control={control}
+        name="modality"
+        label={texts.modality}
+        hint={texts.modalityHint}
+        options={optionsFrom(MODALITY_NAMES)}
+      />
+      {group && (
+        <Button
+          variant="danger"
+          className="mt-4"
+          icon={Trash}
+          label={texts.remove}
+          onPress={remove}
+        />
+      )}
+    </EditorScreen>
+  );
+};

@@ -1,0 +1,57 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/Button/IconButton';
+import { MissingScreen } from '../../components/Feedback/MissingScreen';
+import { optionsFrom } from '../../components/Input/Choices';
+import { Header } from '../../components/Layout/Header';
+import { Screen } from '../../components/Layout/Screen';
+import { Tabs } from '../../components/Layout/Tabs';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStoreSelector } from '../../store/hooks';
+import { selectGroup, selectRole } from '../../store/selectors';
+import { groupTexts as texts } from '../../texts/setup';
+import { AthletesTab } from '../Athlete/AthletesTab';
+import { ChampionshipsTab } from '../Championship/ChampionshipsTab';
+import { TeamsTab } from '../Team/TeamsTab';
+
+const TABS = optionsFrom(texts.tabs);
+
+export const GroupScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'Group'>): ReactElement => {
+  const { groupId } = route.params;
+  const group = useStoreSelector(state => selectGroup(state, groupId));
+  const isOwner = useStoreSelector(
+    state => selectRole(state, groupId) === 'owner',
+  );
+  const [tab, setTab] = useState<keyof typeof texts.tabs>('championships');
+
+  if (!group) {
+    return <MissingScreen />;
+  }
+  return (
+    <Screen
+      header={
+        <Header title={group.name} subtitle={texts.subtitle(group.modality)}>
+          {isOwner && (
+            <IconButton
+              icon={Pencil}
+              label={texts.edit}
+              onPress={() => navigation.navigate('GroupEditor', { groupId })}
+            />
+          )}
+        </Header>
+      }
+    >
+      <Tabs options={TABS} value={tab} onChange={setTab} />
+      {tab === 'championships' && (
+        <ChampionshipsTab groupId={groupId} isOwner={isOwner} />
+      )}
+      {tab === 'teams' && <TeamsTab groupId={groupId} isOwner={isOwner} />}
+      {tab === 'athletes' && (
+        <AthletesTab groupId={groupId} isOwner={isOwner} />
+      )}
+    </Screen>
+  );
+};

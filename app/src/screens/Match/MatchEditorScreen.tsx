@@ -1,0 +1,124 @@
+import {
+  hasEvents,
+  matchAsWritten,
+  type Championship,
+  type Match,
+} from '@league/rules';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { MissingScreen } from '../../components/Feedback/MissingScreen';
+import { EditorScreen } from '../../components/Form/EditorScreen';
+import { TeamField } from '../../components/Form/TeamField';
+import { useEditorForm } from '../../components/Form/useEditorForm';
+import { useSave } from '../../components/Form/useSave';
+import { TextField } from '../../components/Input/TextField';
+import { randomId } from '../../device/randomId';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStoreSelector } from '../../store/hooks';
+import {
+  selectChampionship,
+  selectChampionshipTeams,
+  selectMatch,
+  selectMatches,
+} from '../../store/selectors';
+import { useMatchSheet } from '../../store/sheetHooks';
+import { matchTexts as texts } from '../../texts/setup';
+import { DayField } from './DayField';
+import { matchForm, matchValues } from './matchForm';
+import { joinKickoff } from './typedKickoff';
+
+interface MatchEditorProps {
+  championship: Championship;
+  stored: Match | undefined;
+}
+
+const MatchEditor = ({
+  championship,
+  stored,
+}: MatchEditorProps): ReactElement => {
+  const { id: championshipId, groupId } = championship;
+  const navigation = useAppNavigation();
+  const save = useSave(groupId);
+  const teams = useStoreSelector(state =>
+    selectChampionshipTeams(state, championshipId),
+  );
+  const matches = useStoreSelector(state =>
+    selectMatches(state, championshipId),
+  );
+  const sheet = useMatchSheet(stored?.id);
+  const fixtures = {
+    championship,
+    matches,
+    stored,
+    hasEvents: sheet !== undefined && hasEvents(sheet),
+  };
+  const { control, handleSubmit, getValues, trigger, allowLeaving } =
+    useEditorForm(matchForm(fixtures), matchValues(fixtures, teams));
+
+  const submit = handleSubmit(({ day, clock, ...details }) => {
+    const match = stored
+      ? matchAsWritten(stored)
+      : { id: randomId(), shareToken: randomId(), championshipId };
+    const kickoff = joinKickoff(day, clock, stored?.kickoff);
+    if (save('matches', { ...match, ...details, kickoff })) {
+      allowLeaving();
+      navigation.popTo('MatchReport', { matchId: match.id });
+    }
+  });
+
+  return (
+    <EditorScreen
+      title={stored ? texts.edit : texts.add}
+      subtitle={championship.name}
+      onSave={submit}
+    >
+      <TeamField
+        control={control}
+        name="homeTeamId"
+        label={texts.homeTeam}
+        teams={teams}
+        onChange={() => getValues('awayTeamId') && trigger('awayTeamId')}
+      />
+      <TeamField
+        control={control}
+        name="awayTeamId"
+        label={texts.awayTeam}
+        teams={teams}
+      />
+      <DayField control={control} />
+      <TextField
+        control={control}
+        name="clock"
+        label={texts.time}
+        hint={texts.timeHint}
+        icon={Clock}
+        keyboardType="numbers-and-punctuation"
+        selectTextOnFocus
+      />
+      <TextField
+        control={control}
+        name="venue"
+        label={texts.venue}
+        icon={MapPin}
+        autoCapitalize="words"
+      />
+    </EditorScreen>
+  );
+};
+
+export const MatchEditorScreen = ({
+  route,
+}: ScreenProps<'MatchEditor'>): ReactElement => {
+  const { championshipId, matchId } = route.params;
+  const championship = useStoreSelector(state =>
+    selectChampionship(state, championshipId),
+  );
+  const stored = useStoreSelector(state => selectMatch(state, matchId));
+  return championship && (stored || !matchId) ? (
+    <MatchEditor championship={championship} stored={stored} />
+  ) : (
+    <MissingScreen />
+  );
+};

@@ -1,0 +1,45 @@
+import type { Team } from '@league/rules';
+import sortBy from 'lodash-es/sortBy.js';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { AppText } from '../../components/Text/AppText';
+import { SectionTitle } from '../../components/Text/Heading';
+import { useOpenNew } from '../../navigation/useOpenNew';
+import { useStoreSelector } from '../../store/hooks';
+import { selectAthletes } from '../../store/selectors';
+import { teamTexts as texts } from '../../texts/setup';
+import { AthleteRow } from '../Athlete/AthleteRow';
+
+interface RosterProps {
+  team: Team;
+  isOwner: boolean;
+}
+
+export const Roster = ({ team, isOwner }: RosterProps): ReactElement => {
+  const openNew = useOpenNew(team.groupId);
+  const athletes = useStoreSelector(state =>
+    selectAthletes(state, team.groupId),
+  );
+  const roster = sortBy(
+    athletes.filter(({ teamId, archived }) => teamId === team.id && !archived),
+    athlete => athlete.number,
+  );
+  return (
+    <>
+      <SectionTitle>{texts.roster}</SectionTitle>
+      {roster.length === 0 && (
+        <AppText className="text-sm text-muted">{texts.emptyRoster}</AppText>
+      )}
+      {roster.map(athlete => (
+        <AthleteRow key={athlete.id} athlete={athlete} canEdit={isOwner} />
+      ))}
+      <Button
+        variant="link"
+        icon={UserPlus}
+        label={texts.addAthletes}
+        onPress={() => openNew.athlete(team.id)}
+      />
+    </>
+  );
+};

@@ -1,0 +1,128 @@
+import { checkTeam, type Team } from '@league/rules';
+import Shield from 'lucide-react-native/icons/shield';
+import Tag from 'lucide-react-native/icons/tag';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { EditorScreen } from '../../components/Form/EditorScreen';
+import { RetireButtons } from '../../components/Form/RetireButtons';
+import { useEditorForm } from '../../components/Form/useEditorForm';
+import { useNamesakeCheck } from '../../components/Form/useNamesakeCheck';
+import { useSave } from '../../components/Form/useSave';
+import { TextField } from '../../components/Input/TextField';
+import { randomId } from '../../device/randomId';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useStoreSelector } from '../../store/hooks';
+import { selectTeamHasMatches, selectTeams } from '../../store/selectors';
+import { commonTexts } from '../../texts/common';
+import { teamTexts as texts } from '../../texts/setup';
+import { ColorField } from './ColorField';
+import { Roster } from './Roster';
+import {
+  blankTeam,
+  suggestShortName,
+  teamForm,
+  type TeamValues,
+} from './teamForm';
+
+interface TeamEditorProps {
+  groupId: string;
+  team: Team | undefined;
+}
+
+export const TeamEditor = ({
+  groupId,
+  team,
+}: TeamEditorProps): ReactElement => {
+  const navigation = useAppNavigation();
+  const save = useSave(groupId);
+  const teams = useStoreSelector(state => selectTeams(state, groupId));
+  const hasMatches = useStoreSelector(state =>
+    selectTeamHasMatches(state, team?.id),
+  );
+  const acceptsName = useNamesakeCheck(teams, texts.namesake);
+  const form = useEditorForm(
+    teamForm,
+    team
+      ? { name: team.name, shortName: team.shortName, color: team.color }
+      : blankTeam(teams),
+  );
+
+  const saveThen = (
+    next: (saved: TeamValues & { id: string }) => void,
+  ): (() => void) =>
+    form.handleSubmit(async values => {
+      const draft = { id: randomId(), groupId, ...team, ...values };
+      if ((await acceptsName(values.name, team)) && save('teams', draft)) {
+        next(draft);
+      }
+    });
+
+  const leave = (): void => {
+    form.allowLeaving();
+    navigation.goBack();
+  };
+
+  const addAnother = saveThen(saved =>
+    form.restart(saved.name, blankTeam([...teams, saved])),
+  );
+
+  const addAthletes = saveThen(({ id }) => {
+    form.allowLeaving();
+    navigation.replace('AthleteEditor', { groupId, teamId: id });
+  });
+
+  const followName = (name: string): void => {
+    if (!team && !form.getFieldState('shortName').isDirty) {
+      form.resetField('shortName', { defaultValue: suggestShortName(name) });
+    }
+  };
+
+  return (
+    <EditorScreen
+      title={team ? texts.edit : texts.add}
+      subtitle={team?.archived ? commonTexts.archived : undefined}
+      onSave={form.isFinished ? leave : saveThen(leave)}
+      onAddAnother={team ? undefined : addAnother}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={texts.name}
+        icon={Shield}
+        autoCapitalize="words"
+        autoFocus={!team}
+        onChangeText={followName}
+      />
+      <TextField
+        control={form.control}
+        name="shortName"
+        label={texts.shortName}
+        hint={texts.shortNameHint}
+        icon={Tag}
+        autoCapitalize="characters"
+      />
+      <ColorField control={form.control} />
+      {team ? (
+        <>
+          <Roster team={team} isOwner />
+          <RetireButtons
+            record={team}
+            whyKept={async () =>
+              checkTeam({ deleted: true }, { hasMatches })?.message
+            }
+            onSave={change => save('teams', { ...team, ...change })}
+            onDeleted={leave}
+          />
+        </>
+      ) : (
+        <Button
+          variant="link"
+          icon={UserPlus}
+          label={texts.saveAndAddAthletes}
+          onPress={() => addAthletes()}
+        />
+      )}
+    </EditorScreen>
+  );
+};

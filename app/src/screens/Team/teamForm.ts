@@ -1,0 +1,35 @@
+import { teamSchema, type Team } from '@league/rules';
+import type { z } from 'zod';
+import { teamTexts } from '../../texts/setup';
+
+export const teamForm = teamSchema.pick({
+  name: true,
+  shortName: true,
+  color: true,
+});
+
+export type TeamValues = z.input<typeof teamForm>;
+
+export const KIT_COLORS = Object.keys(teamTexts.colors);
+
+/** A new team starts in a colour that no other team wears, while there is one. */
+export const blankTeam = (
+  teams: readonly Pick<Team, 'color'>[],
+): TeamValues => ({
+  name: '',
+  shortName: '',
+  color:
+    KIT_COLORS.find(color => teams.every(team => team.color !== color)) ??
+    '#FFFFFF',
+});
+
+/** "Praia" gives PRA, "Vila Nova" VIN and "Team 2" TE2. */
+export const suggestShortName = (name: string): string => {
+  const words = name
+    .normalize('NFC')
+    .toUpperCase()
+    .match(/[\p{L}\p{N}]+/gu);
+  const [first = '', ...others] = words ?? [];
+  const initials = others.slice(0, 2).map(word => [...word][0]);
+  return [...[...first].slice(0, 3 - initials.length), ...initials].join('');
+};
