@@ -54,8 +54,12 @@ export const cardTexts = {
 };
 
 /** The parts that exist, on one line. */
-export const dotted = (...parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
+export const dotted = (
+  ...parts: (string | false | null | undefined)[]
+): string => parts.filter(Boolean).join(' · ');
+
+export const signed = (value: number): string =>
+  value > 0 ? `+${value}` : String(value).replace('-', '−');
 
 /** The day and time on the clock where the match is played, on every device. */
 export const kickoffText = (kickoff: string): string =>

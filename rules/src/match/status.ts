@@ -25,8 +25,9 @@ export const shownStatus = (sheet: MatchSheet): MatchStatus => {
 };
 
 /** In progress again after having been finished. */
-export const isReopened = (match: Match): boolean =>
-  match.status === 'in_progress' && match.lineUpFixed;
+export const isReopened = (
+  match: Pick<Match, 'status' | 'lineUpFixed'>,
+): boolean => match.status === 'in_progress' && match.lineUpFixed;
 
 /** The match with its score and status read from its sheet; the same object if they are unchanged. */
 export const deriveMatch = (

@@ -1,0 +1,109 @@
+import { dotted } from '@league/cards';
+import { calledName } from '@league/rules';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button/Button';
+import { CheckboxRow } from '../../../components/Input/CheckboxRow';
+import { Scroll } from '../../../components/Layout/Scroll';
+import { AppText } from '../../../components/Text/AppText';
+import { useStoreDispatch } from '../../../store/hooks';
+import { showToast } from '../../../store/slices/toast';
+import { attendanceTexts as texts } from '../../../texts/report';
+import { gaps } from '../../../theme';
+import { markAttendance } from '../model/edits';
+import { SIDES } from '../model/reportView';
+import { squadsOf, type SquadMember } from '../model/squads';
+import type { StepProps } from '../model/steps';
+import { TeamHeading } from '../TeamHeading';
+import { RepeatLineUpsButton } from './RepeatLineUpsButton';
+
+/** Read-only without `apply` and `goTo`. */
+export const AttendanceTab = ({
+  open,
+  apply,
+  goTo,
+}: Pick<StepProps, 'open'> & Partial<StepProps>): ReactElement => {
+  const dispatch = useStoreDispatch();
+  const squads = squadsOf(open);
+
+  const mark = ({ athlete, teamId }: SquadMember, present: boolean): void => {
+    const label = texts.marked(calledName(athlete), present);
+    const refusal = apply?.(
+      markAttendance(
+        open,
+        [{ athleteId: athlete.id, teamId, present, deleted: false }],
+        label,
+      ),
+    );
+    if (refusal) {
+      dispatch(showToast({ tone: 'error', text: refusal.message }));
+    }
+  };
+
+  return (
+    <>
+      <View className="flex-row" style={gaps.medium}>
+        {SIDES.map(side => (
+          <TeamHeading
+            key={side}
+            team={open.teams[side]}
+            detail={texts.present(
+              squads[side].filter(member => member.present).length,
+              squads[side].length,
+            )}
+          />
+        ))}
+      </View>
+      <Scroll>
+        <View className="flex-row" style={gaps.medium}>
+          {SIDES.map(side => (
+            <View
+              key={side}
+              role="group"
+              aria-label={open.teams[side].name}
+              className="flex-1"
+            >
+              {squads[side].map(member => (
+                <CheckboxRow
+                  key={member.athlete.id}
+                  label={calledName(member.athlete)}
+                  detail={dotted(
+                    !member.present && texts.absent,
+                    !open.match.lineUpFixed &&
+                      member.athlete.teamId !== member.teamId &&
+                      texts.guest,
+                  )}
+                  leading={
+                    member.athlete.number !== null && (
+                      <AppText
+                        tabular
+                        weight="bold"
+                        className="min-w-[18px] text-center text-sm text-gold"
+                      >
+                        {member.athlete.number}
+                      </AppText>
+                    )
+                  }
+                  checked={member.present}
+                  disabled={!apply}
+                  style={gaps.small}
+                  onChange={present => mark(member, present)}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
+        {apply && <RepeatLineUpsButton open={open} apply={apply} />}
+      </Scroll>
+      {goTo && (
+        <Button
+          variant="link"
+          icon={UserPlus}
+          label={texts.editLineUps}
+          onPress={() => goTo({ kind: 'lineUps' })}
+        />
+      )}
+    </>
+  );
+};

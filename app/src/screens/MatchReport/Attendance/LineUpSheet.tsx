@@ -1,0 +1,155 @@
+import { dotted } from '@league/cards';
+import {
+  calledName,
+  findNamesake,
+  foldName,
+  LIMITS,
+  type Athlete,
+  type PublicTeam,
+} from '@league/rules';
+import sortBy from 'lodash-es/sortBy.js';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button/Button';
+import { useConfirm } from '../../../components/Feedback/Confirm';
+import { Input } from '../../../components/Input/Input';
+import { Sheet } from '../../../components/Layout/Sheet';
+import { List } from '../../../components/List/List';
+import { AppText } from '../../../components/Text/AppText';
+import { randomId } from '../../../device/randomId';
+import { useStoreSelector } from '../../../store/hooks';
+import { selectTeams } from '../../../store/selectors';
+import { attendanceTexts as texts } from '../../../texts/report';
+import { Problem } from '../Entry/Problem';
+import { markAttendance } from '../model/edits';
+import { lineUpOf } from '../model/squads';
+import type { StepProps } from '../model/steps';
+import { SideRow } from './SideRow';
+
+interface LineUpSheetProps extends Omit<StepProps, 'goTo'> {
+  onDone: () => void;
+}
+
+/** Puts anyone of the group, or someone new, on either side for this one match. */
+export const LineUpSheet = ({
+  open,
+  apply,
+  onDone,
+}: LineUpSheetProps): ReactElement => {
+  const { teams, match } = open;
+  const confirm = useConfirm();
+  const groupTeams = useStoreSelector(state =>
+    selectTeams(state, match.groupId),
+  );
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const lineUp = lineUpOf(open);
+  const everyone = [...open.athletes.values()];
+  const sought = foldName(typed);
+  // Those without a team come first, as the likely guests. Placing someone does not move their row.
+  const listed = sortBy(
+    everyone.filter(
+      ({ id, name, nickname, archived }) =>
+        (!archived || lineUp.has(id)) &&
+        (!sought || foldName(`${name} ${nickname ?? ''}`).includes(sought)),
+    ),
+    ({ teamId }) => [teams.away.id, teams.home.id, null].indexOf(teamId) * -1,
+  );
+
+  const place = (athlete: Athlete, team: PublicTeam): void => {
+    const deleted = lineUp.get(athlete.id)?.teamId === team.id;
+    const name = calledName(athlete);
+    const label = deleted
+      ? texts.takenOff(name)
+      : texts.playsFor(name, team.name);
+    const mark = {
+      athleteId: athlete.id,
+      teamId: team.id,
+      present: true,
+      deleted,
+    };
+    setProblem(apply(markAttendance(open, [mark], label))?.message);
+  };
+
+  const create = async (team: PublicTeam): Promise<void> => {
+    const namesake = findNamesake(typed, everyone);
+    if (namesake && !(await confirm(texts.namesake(namesake.name)))) {
+      return;
+    }
+    const draft = { id: randomId(), groupId: match.groupId, name: typed };
+    const mark = {
+      athleteId: draft.id,
+      teamId: team.id,
+      present: true,
+      deleted: false,
+    };
+    const edit = markAttendance(
+      open,
+      [mark],
+      texts.playsFor(typed.trim(), team.name),
+    );
+    const refusal = apply({ ...edit, first: [{ kind: 'athletes', draft }] });
+    setProblem(refusal?.message);
+    if (!refusal) {
+      setTyped('');
+    }
+  };
+
+  return (
+    <Sheet
+      fills
+      title={texts.lineUps}
+      onClose={onDone}
+      footer={<Button label={texts.done} onPress={onDone} />}
+    >
+      <View className="mb-2">
+        <Input
+          icon={Search}
+          label={texts.search}
+          placeholder={texts.search}
+          autoCapitalize="words"
+          maxLength={LIMITS.name}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </View>
+      <Problem text={problem} />
+      <List
+        data={listed}
+        keyExtractor={athlete => athlete.id}
+        ListHeaderComponent={
+          sought ? null : (
+            <AppText className="mb-1 text-[13px] text-muted">
+              {texts.howToPlace}
+            </AppText>
+          )
+        }
+        renderItem={({ item: athlete }) => (
+          <SideRow
+            name={calledName(athlete)}
+            detail={dotted(
+              athlete.nickname && athlete.name,
+              groupTeams.find(({ id }) => id === athlete.teamId)?.name,
+            )}
+            teams={teams}
+            teamId={lineUp.get(athlete.id)?.teamId ?? null}
+            labelFor={texts.playsFor}
+            onChoose={team => place(athlete, team)}
+          />
+        )}
+        ListFooterComponent={
+          sought ? (
+            <SideRow
+              name={typed.trim()}
+              detail={texts.newAthlete}
+              teams={teams}
+              labelFor={texts.addTo}
+              onChoose={create}
+            />
+          ) : null
+        }
+      />
+    </Sheet>
+  );
+};

@@ -1,0 +1,116 @@
+import { readMinute, type MatchEvent, type TimelineEntry } from '@league/rules';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button/Button';
+import { Choices } from '../../../components/Input/Choices';
+import { Scroll } from '../../../components/Layout/Scroll';
+import { Sheet } from '../../../components/Layout/Sheet';
+import { ListRow } from '../../../components/List/ListRow';
+import {
+  correctionTexts as texts,
+  SHORT_EVENT_NAMES,
+} from '../../../texts/report';
+import { gaps } from '../../../theme';
+import { useIsNarrow } from '../../../theme/useIsNarrow';
+import { EventIcon } from '../EventIcon';
+import { removeEvent } from '../model/edits';
+import type { Step, StepProps } from '../model/steps';
+import { useRecordEvent } from '../model/useRecordEvent';
+import type { Stage } from '../useStage';
+import { MinuteStepper } from './MinuteStepper';
+import { Problem } from './Problem';
+
+const TYPES = (
+  ['goal', 'own_goal', 'save', 'foul', 'yellow', 'red'] as const
+).map(value => ({
+  value,
+  label: SHORT_EVENT_NAMES[value],
+}));
+
+interface EventSheetProps extends StepProps {
+  entry: TimelineEntry<MatchEvent>;
+  stage: Stage;
+}
+
+/** Changes or removes one event. An automatic red opens the second yellow behind it. */
+export const EventSheet = ({
+  open,
+  apply,
+  goTo,
+  entry,
+  stage,
+}: EventSheetProps): ReactElement => {
+  const { event, assist } = entry;
+  const [type, setType] = useState(entry.type);
+  const [minute, setMinute] = useState(String(event.minute ?? ''));
+  const { problem, setProblem, record } = useRecordEvent({ open, apply });
+
+  const saveThen = (next: Step | null): void => {
+    const read = readMinute(minute);
+    if ('error' in read) {
+      setProblem(read.error);
+    } else if (type === event.type && read.minute === event.minute) {
+      // Saving nothing must not reopen a finished match.
+      goTo(next);
+    } else {
+      record({ ...event, type, minute: read.minute }, event, () => goTo(next));
+    }
+  };
+
+  const remove = (): void => {
+    apply(removeEvent(open, event));
+    goTo(null);
+  };
+
+  return (
+    <Sheet
+      dim={false}
+      clearTop={stage.top}
+      title={texts.title}
+      accessory={
+        <MinuteStepper
+          boxOnly={useIsNarrow()}
+          value={minute}
+          onChange={setMinute}
+        />
+      }
+      onClose={() => goTo(null)}
+      footer={
+        <View className="flex-row" style={gaps.small}>
+          <Button variant="danger" label={texts.remove} onPress={remove} />
+          <Button
+            className="flex-1"
+            label={texts.save}
+            onPress={() => saveThen(null)}
+          />
+        </View>
+      }
+    >
+      <Problem text={problem} />
+      <Scroll>
+        <ListRow
+          title={open.nameOf(event.athleteId)}
+          subtitle={texts.athlete}
+          leading={<EventIcon type={type} />}
+          onPress={() =>
+            goTo({ kind: 'athlete', type, minute, eventId: event.id })
+          }
+        />
+        {type === 'goal' && (
+          <ListRow
+            title={assist ? open.nameOf(assist.athleteId) : texts.addAssist}
+            subtitle={assist ? texts.changeAssist : undefined}
+            leading={<EventIcon type="assist" />}
+            onPress={() => saveThen({ kind: 'assist', goalId: event.id })}
+          />
+        )}
+        <Choices
+          label={texts.type}
+          options={TYPES}
+          value={type}
+          onChange={setType}
+        />
+      </Scroll>
+    </Sheet>
+  );
+};

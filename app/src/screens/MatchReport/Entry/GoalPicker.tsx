@@ -1,0 +1,77 @@
+import { dotted } from '@league/cards';
+import { checkGoalTakesAssist } from '@league/rules';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Tappable } from '../../../components/Button/Tappable';
+import { Notice } from '../../../components/Feedback/Notice';
+import { Scroll } from '../../../components/Layout/Scroll';
+import { Sheet } from '../../../components/Layout/Sheet';
+import { AppText } from '../../../components/Text/AppText';
+import { entryTexts as texts } from '../../../texts/report';
+import { gaps } from '../../../theme';
+import { EventIcon } from '../EventIcon';
+import { entryOf, type StepProps } from '../model/steps';
+import { timelineLines } from '../Timeline/timelineLines';
+import type { Stage } from '../useStage';
+import { Problem } from './Problem';
+
+/** For an assist added later: the goals, newest first. */
+export const GoalPicker = ({
+  open,
+  goTo,
+  stage,
+}: StepProps & { stage: Stage }): ReactElement => {
+  const [problem, setProblem] = useState<string>();
+  const goals = timelineLines(open).filter(line => line.score);
+  return (
+    <Sheet
+      dim={false}
+      clearTop={stage.top}
+      title={texts.whichGoal}
+      onClose={() => goTo(null)}
+    >
+      <Problem text={problem} />
+      {goals.length === 0 && <Notice text={texts.noGoalYet} />}
+      <Scroll tabIndex={undefined} contentContainerStyle={gaps.small}>
+        {goals.map(line => {
+          const entry = entryOf(open, line.eventId);
+          const refusal = entry && checkGoalTakesAssist(entry);
+          return (
+            <Tappable
+              key={line.eventId}
+              aria-label={dotted(line.spoken, refusal && texts.states.refused)}
+              className={`min-h-[52px] flex-row items-center rounded-xl border border-lineStrong px-3 py-1 ${refusal ? 'border-dashed' : 'bg-raised'}`}
+              style={gaps.medium}
+              onPress={() =>
+                refusal
+                  ? setProblem(refusal.message)
+                  : goTo({ kind: 'assist', goalId: line.eventId })
+              }
+            >
+              <EventIcon type={line.type} />
+              <View className="flex-1">
+                <AppText
+                  weight="semibold"
+                  numberOfLines={1}
+                  className={refusal ? 'text-muted' : ''}
+                >
+                  {dotted(line.name, line.minute)}
+                </AppText>
+                <AppText numberOfLines={1} className="text-xs text-muted">
+                  {line.detail || open.teams[line.side].name}
+                </AppText>
+              </View>
+              <AppText
+                tabular
+                weight="bold"
+                className={refusal ? 'text-muted' : 'text-gold'}
+              >
+                {line.score}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </Scroll>
+    </Sheet>
+  );
+};

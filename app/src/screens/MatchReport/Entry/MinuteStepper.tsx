@@ -1,0 +1,73 @@
+import { LIMITS, readMinute } from '@league/rules';
+import clamp from 'lodash-es/clamp.js';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { IconButton } from '../../../components/Button/IconButton';
+import { entryTexts as texts } from '../../../texts/report';
+import { colors } from '../../../theme';
+
+interface MinuteStepperProps {
+  value: string;
+  onChange: (value: string) => void;
+  /** Only the box, where the buttons would crowd out a title. */
+  boxOnly?: boolean;
+}
+
+export const MinuteStepper = ({
+  value,
+  onChange,
+  boxOnly,
+}: MinuteStepperProps): ReactElement => {
+  const read = readMinute(value);
+  const isInvalid = 'error' in read;
+  const step = (by: number): void =>
+    onChange(
+      String(
+        clamp(
+          (isInvalid ? 0 : (read.minute ?? 0)) + by,
+          LIMITS.minute.min,
+          LIMITS.minute.max,
+        ),
+      ),
+    );
+  return (
+    <View
+      className={`flex-row items-center rounded-xl border bg-screen ${isInvalid ? 'border-danger' : 'border-lineStrong'}`}
+    >
+      {!boxOnly && (
+        <IconButton
+          bare
+          icon={Minus}
+          label={texts.earlier}
+          onPress={() => step(-1)}
+        />
+      )}
+      <TextInput
+        aria-label={texts.minute}
+        aria-invalid={isInvalid}
+        // The phone keypad is the one with digits and the plus of "45+2".
+        inputMode="tel"
+        returnKeyType="done"
+        keyboardAppearance="dark"
+        selectTextOnFocus
+        maxLength={8}
+        maxFontSizeMultiplier={1.2}
+        placeholder={texts.minutePlaceholder}
+        placeholderTextColor={colors.muted}
+        className="h-11 w-[52px] p-0 text-center font-semibold text-[17px] text-amber"
+        value={value}
+        onChangeText={onChange}
+      />
+      {!boxOnly && (
+        <IconButton
+          bare
+          icon={Plus}
+          label={texts.later}
+          onPress={() => step(1)}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,94 @@
+import type { PublicTeam } from '@league/rules';
+import {
+  memo,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { TeamBadge } from '../../../components/Badge/TeamBadge';
+import { AppText } from '../../../components/Text/AppText';
+import { announce } from '../../../device/announce';
+import { reportTexts, scoreText } from '../../../texts/report';
+import type { ReportView } from '../model/reportView';
+import { useIsShort } from '../useIsShort';
+
+const TeamSide = memo(
+  ({ team, isShort }: { team: PublicTeam; isShort: boolean }): ReactElement => (
+    <View className="flex-1 items-center">
+      <TeamBadge team={team} size={isShort ? 36 : 52} />
+      <AppText
+        weight="semibold"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        className={`mt-1 w-full text-center ${isShort ? 'text-[13px]' : 'text-[15px]'}`}
+      >
+        {team.name}
+      </AppText>
+    </View>
+  ),
+);
+
+interface ScoreboardProps {
+  view: ReportView;
+  status: ReactNode;
+  clock?: ReactNode;
+}
+
+export const Scoreboard = ({
+  view: { teams, report },
+  status,
+  clock,
+}: ScoreboardProps): ReactElement => {
+  const isShort = useIsShort();
+  const spokenScore = reportTexts.spokenScore(
+    teams.home.name,
+    teams.away.name,
+    report,
+  );
+  const lastSpoken = useRef(spokenScore);
+  useEffect(() => {
+    if (lastSpoken.current !== spokenScore) {
+      lastSpoken.current = spokenScore;
+      announce(spokenScore);
+    }
+  }, [spokenScore]);
+
+  return (
+    <View
+      role="region"
+      aria-label={reportTexts.scoreboard}
+      className="mb-2 mt-2"
+    >
+      <View
+        className={`flex-row items-center rounded-3xl border border-gold bg-card px-1.5 ${clock ? 'pt-3' : 'py-4'}`}
+      >
+        <TeamSide team={teams.home} isShort={isShort} />
+        <View className="items-center px-1">
+          <AppText
+            tabular
+            testID="score"
+            role="heading"
+            aria-level={2}
+            aria-label={spokenScore}
+            weight="bold"
+            maxFontSizeMultiplier={1.2}
+            className={
+              isShort
+                ? 'text-[32px] leading-[36px]'
+                : 'text-[46px] leading-[54px]'
+            }
+          >
+            {scoreText(report)}
+          </AppText>
+          {clock}
+        </View>
+        <TeamSide team={teams.away} isShort={isShort} />
+      </View>
+      <View className="absolute -top-2.5 self-center rounded-full bg-screen">
+        {status}
+      </View>
+    </View>
+  );
+};

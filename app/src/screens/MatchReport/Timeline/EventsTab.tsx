@@ -1,0 +1,56 @@
+import {
+  findPossibleDuplicates,
+  isReopened,
+  type MatchEvent,
+} from '@league/rules';
+import { useCallback, type ReactElement } from 'react';
+import { Notice } from '../../../components/Feedback/Notice';
+import { useStoreSelector } from '../../../store/hooks';
+import {
+  selectDeviceId,
+  selectMemberships,
+  selectUser,
+} from '../../../store/selectors';
+import { statusTexts, timelineTexts as texts } from '../../../texts/report';
+import type { StepProps } from '../model/steps';
+import { DuplicateFlag } from './DuplicateFlag';
+import { Timeline } from './Timeline';
+
+export const EventsTab = ({ open, apply, goTo }: StepProps): ReactElement => {
+  const userId = useStoreSelector(state => selectUser(state)?.id);
+  const thisPhone = useStoreSelector(selectDeviceId);
+  const members = useStoreSelector(state =>
+    selectMemberships(state, open.match.groupId),
+  );
+  const openEvent = useCallback(
+    (eventId: string) => goTo({ kind: 'event', eventId }),
+    [goTo],
+  );
+  const isCancelled = open.match.status === 'cancelled';
+
+  const recorderOf = ({ authorId, deviceId }: MatchEvent): string | null => {
+    if (authorId === userId) {
+      return deviceId && deviceId !== thisPhone ? texts.yourOtherPhone : null;
+    }
+    return (
+      members.find(member => authorId && member.userId === authorId)
+        ?.displayName ?? texts.formerMember
+    );
+  };
+
+  return (
+    <Timeline
+      view={open}
+      recorderOf={recorderOf}
+      onOpen={isCancelled ? undefined : openEvent}
+    >
+      {isCancelled && <Notice text={statusTexts.cancelled} className="mb-2" />}
+      {isReopened(open.match) && (
+        <Notice text={statusTexts.reopened} className="mb-2 py-2" />
+      )}
+      {findPossibleDuplicates(open.report).map(pair => (
+        <DuplicateFlag key={pair.copy.id} open={open} apply={apply} {...pair} />
+      ))}
+    </Timeline>
+  );
+};

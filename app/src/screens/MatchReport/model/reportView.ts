@@ -1,0 +1,22 @@
+import { dotted } from '@league/cards';
+import type { MatchReport, PublicEvent, PublicTeam, Side } from '@league/rules';
+import { EVENT_NAMES, minuteText } from '../../../texts/report';
+
+/** All that the scoreboard and the timeline need, whether it comes from the phone or a link. */
+export interface ReportView<E extends PublicEvent = PublicEvent> {
+  teams: Record<Side, PublicTeam>;
+  report: MatchReport<E>;
+  nameOf: (athleteId: string | null) => string;
+}
+
+export const SIDES = ['home', 'away'] as const;
+
+/** Such as "Goal · Nando · 34'". */
+export const describeEvent = (
+  {
+    type,
+    athleteId,
+    minute,
+  }: Pick<PublicEvent, 'type' | 'athleteId' | 'minute'>,
+  { nameOf }: Pick<ReportView, 'nameOf'>,
+): string => dotted(EVENT_NAMES[type], nameOf(athleteId), minuteText(minute));

@@ -1,0 +1,36 @@
+import type { TimelineEntry } from '@league/rules';
+import type { ApplyEdit } from './useEditHistory';
+import type { OpenMatch } from './useOpenMatch';
+
+export interface AthleteStep {
+  kind: 'athlete';
+  type: TimelineEntry['type'];
+  /** As typed, or as the clock stood when the type was tapped. */
+  minute: string;
+  /** Set when the choice corrects an event. */
+  eventId?: string;
+}
+
+/** What the recorder is being asked. All but the assist offer are sheets. */
+export type Step =
+  | AthleteStep
+  | { kind: 'assistOffer'; goalId: string }
+  | { kind: 'goal' }
+  | { kind: 'assist'; goalId: string }
+  | { kind: 'event'; eventId: string }
+  | { kind: 'lineUps'; from?: Step }
+  | { kind: 'clock' | 'menu' }
+  | { kind: 'finish'; leave?: () => void };
+
+export interface StepProps {
+  open: OpenMatch;
+  apply: ApplyEdit;
+  goTo: (step: Step | null) => void;
+}
+
+/** An event can vanish under an open step, when another phone removes it. */
+export const entryOf = (
+  { report }: OpenMatch,
+  eventId: string | undefined,
+): OpenMatch['report']['timeline'][number] | undefined =>
+  report.timeline.find(({ event }) => event.id === eventId);

@@ -1,0 +1,76 @@
+import type { Refusal } from '@league/rules';
+import { useMemo, useState } from 'react';
+import { vibrate } from '../../../device/vibrate';
+import { saveAll, type DraftWrite } from '../../../store/actions/save';
+import { useStoreDispatch } from '../../../store/hooks';
+import { showToast } from '../../../store/slices/toast';
+import type { Edit } from './edits';
+
+export type ApplyEdit = (edit: Edit) => Refusal | null;
+
+export interface EditHistory {
+  apply: ApplyEdit;
+  undoable: Edit | undefined;
+  redoable: Edit | undefined;
+  undo: () => void;
+  redo: () => void;
+  forget: () => void;
+}
+
+const EMPTY: { done: Edit[]; undone: Edit[] } = { done: [], undone: [] };
+
+/** Saves edits and remembers them, newest first, while the report is open. */
+export const useEditHistory = (): EditHistory => {
+  const dispatch = useStoreDispatch();
+  const [{ done, undone }, setHistory] = useState(EMPTY);
+
+  const { apply, replay } = useMemo(() => {
+    const write = (writes: DraftWrite[]): Refusal | null => {
+      const refusal = dispatch(saveAll(writes));
+      if (!refusal) {
+        vibrate();
+      }
+      return refusal;
+    };
+    return {
+      apply: (edit: Edit): Refusal | null => {
+        const refusal = write([...(edit.first ?? []), ...edit.writes]);
+        if (!refusal) {
+          setHistory(history => ({
+            done: [edit, ...history.done],
+            undone: [],
+          }));
+        }
+        return refusal;
+      },
+      // Another phone may have changed the match since, so that the rules now refuse the step.
+      replay: (writes: DraftWrite[]): void => {
+        const refusal = write(writes);
+        if (refusal) {
+          dispatch(showToast({ tone: 'error', text: refusal.message }));
+        }
+      },
+    };
+  }, [dispatch]);
+
+  const [undoable, ...olderDone] = done;
+  const [redoable, ...olderUndone] = undone;
+  return {
+    apply,
+    undoable,
+    redoable,
+    undo: () => {
+      if (undoable) {
+        replay(undoable.inverse);
+        setHistory({ done: olderDone, undone: [undoable, ...undone] });
+      }
+    },
+    redo: () => {
+      if (redoable) {
+        replay(redoable.writes);
+        setHistory({ done: [redoable, ...done], undone: olderUndone });
+      }
+    },
+    forget: () => setHistory(EMPTY),
+  };
+};

@@ -1,0 +1,73 @@
+import {
+  calledName,
+  readReport,
+  type Athlete,
+  type Championship,
+  type Match,
+  type MatchEvent,
+  type MatchSheet,
+} from '@league/rules';
+import { useMemo } from 'react';
+import { useStoreSelector } from '../../../store/hooks';
+import {
+  selectAthletes,
+  selectChampionship,
+  selectTeam,
+} from '../../../store/selectors';
+import { useMatchSheet } from '../../../store/sheetHooks';
+import { reportTexts } from '../../../texts/report';
+import type { ReportView } from './reportView';
+
+export interface OpenMatch extends ReportView<MatchEvent> {
+  sheet: MatchSheet;
+  match: Match;
+  championship: Championship;
+  /** Every athlete of the group, by id and in name order. */
+  athletes: ReadonlyMap<string, Athlete>;
+}
+
+/** A match kept live, with its report and the names around it; undefined until all are loaded. */
+export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
+  const sheet = useMatchSheet(matchId);
+  const {
+    homeTeamId = '',
+    awayTeamId = '',
+    championshipId = '',
+    groupId = '',
+  } = sheet?.match ?? {};
+  const home = useStoreSelector(state => selectTeam(state, homeTeamId));
+  const away = useStoreSelector(state => selectTeam(state, awayTeamId));
+  const championship = useStoreSelector(state =>
+    selectChampionship(state, championshipId),
+  );
+  const groupAthletes = useStoreSelector(state =>
+    selectAthletes(state, groupId),
+  );
+
+  const setting = useMemo(() => {
+    const athletes = new Map(
+      groupAthletes.map(athlete => [athlete.id, athlete]),
+    );
+    const nameOf = (athleteId: string | null): string => {
+      const athlete = athleteId && athletes.get(athleteId);
+      return athlete ? calledName(athlete) : reportTexts.unknown;
+    };
+    return (
+      home &&
+      away &&
+      championship && { teams: { home, away }, championship, athletes, nameOf }
+    );
+  }, [away, championship, groupAthletes, home]);
+
+  return useMemo(
+    () =>
+      sheet &&
+      setting && {
+        ...setting,
+        sheet,
+        match: sheet.match,
+        report: readReport(sheet.match, sheet.events),
+      },
+    [setting, sheet],
+  );
+};

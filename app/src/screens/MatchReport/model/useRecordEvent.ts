@@ -1,0 +1,94 @@
+import {
+  assistBrokenBy,
+  checkEvent,
+  sentOffBefore,
+  type MatchEvent,
+} from '@league/rules';
+import { useState } from 'react';
+import { useConfirm } from '../../../components/Feedback/Confirm';
+import { randomId } from '../../../device/randomId';
+import { useStoreDispatch } from '../../../store/hooks';
+import { showToast } from '../../../store/slices/toast';
+import { entryTexts } from '../../../texts/report';
+import { addEvent, correctEvent, type EventFields } from './edits';
+import type { StepProps } from './steps';
+import type { OpenMatch } from './useOpenMatch';
+
+interface Recording {
+  /** Why the last choice was not recorded. */
+  problem: string | undefined;
+  setProblem: (problem: string | undefined) => void;
+  /** Records a new event, or corrects `stored`, and then calls `onRecorded` with its id. */
+  record: (
+    fields: EventFields,
+    stored: MatchEvent | undefined,
+    onRecorded: (id: string) => void,
+  ) => void;
+}
+
+/** What else the event does, which the recorder did not ask for. */
+const sideEffect = (
+  open: OpenMatch,
+  fields: EventFields,
+  stored: MatchEvent | undefined,
+): string | null => {
+  const assist =
+    stored && assistBrokenBy({ ...fields, id: stored.id }, open.report);
+  if (assist) {
+    return entryTexts.assistRemoved(open.nameOf(assist.athleteId));
+  }
+  const isSecondYellow =
+    fields.type === 'yellow' &&
+    open.report.timeline.some(
+      ({ type, event }) =>
+        type === 'yellow' &&
+        event.athleteId === fields.athleteId &&
+        event.id !== stored?.id,
+    );
+  return isSecondYellow
+    ? entryTexts.secondYellow(open.nameOf(fields.athleteId))
+    : null;
+};
+
+export const useRecordEvent = ({
+  open,
+  apply,
+}: Omit<StepProps, 'goTo'>): Recording => {
+  const dispatch = useStoreDispatch();
+  const confirm = useConfirm();
+  const [problem, setProblem] = useState<string>();
+
+  const record: Recording['record'] = (fields, stored, onRecorded) => {
+    const id = stored?.id ?? randomId();
+    const commit = (): void => {
+      const refusal = apply(
+        stored
+          ? correctEvent(open, stored, fields)
+          : addEvent(open, fields, id),
+      );
+      if (refusal) {
+        return setProblem(refusal.message);
+      }
+      const text = sideEffect(open, fields, stored);
+      if (text) {
+        dispatch(showToast({ tone: 'info', text }));
+      }
+      onRecorded(id);
+    };
+
+    const { athleteId, minute } = fields;
+    const redMinute = sentOffBefore({ id, athleteId, minute }, open.report);
+    if (
+      redMinute === null ||
+      minute === null ||
+      checkEvent({ ...fields, id, deleted: false }, open.sheet)
+    ) {
+      return commit();
+    }
+    void confirm(
+      entryTexts.afterRed(open.nameOf(athleteId), redMinute, minute),
+    ).then(yes => yes && commit());
+  };
+
+  return { problem, setProblem, record };
+};

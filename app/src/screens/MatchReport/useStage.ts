@@ -1,0 +1,47 @@
+import isEqual from 'lodash-es/isEqual.js';
+import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useWindowDimensions, type View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The part of the window below the scoreboard, which is all that a picker may cover. */
+export interface Stage {
+  top: number;
+  width: number;
+  height: number;
+}
+
+interface MeasuredBody {
+  stage: Stage;
+  bodyHeight: number;
+  ref: RefObject<View | null>;
+  onLayout: () => void;
+}
+
+/** Put `ref` and `onLayout` on the view between the scoreboard and the pad. */
+export const useStage = (): MeasuredBody => {
+  const ref = useRef<View>(null);
+  const screen = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const [body, setBody] = useState({ top: 0, width: screen.width, height: 0 });
+  const onLayout = useCallback(
+    () =>
+      ref.current?.measureInWindow((_left, top, width, height) => {
+        const measured = { top, width, height };
+        // A screen that another one covers has no size.
+        setBody(known =>
+          width === 0 || isEqual(known, measured) ? known : measured,
+        );
+      }),
+    [],
+  );
+  return {
+    stage: {
+      top: body.top,
+      width: body.width,
+      height: screen.height - body.top - bottom,
+    },
+    bodyHeight: body.height,
+    ref,
+    onLayout,
+  };
+};

@@ -1,0 +1,116 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import escapeRegExp from 'lodash-es/escapeRegExp.js';
+
+export const TYPE_KEYS = {
+  goal: 'Goal',
+  own_goal: 'Own goal',
+  assist: 'Assist',
+  save: 'Save',
+  yellow: 'Yellow card',
+  red: 'Red card',
+  foul: 'Foul',
+};
+
+const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
+
+/** An athlete's key reads "9 Nando", then any state such as ", booked". */
+const athleteKey = (name: string) =>
+  new RegExp(`^(\\d+ )?${escapeRegExp(name)}(, .*)?$`);
+
+/** Drives the match report editor that is open on `page`. Athletes go by the name on their key. */
+export const reportPage = (page: Page) => {
+  const sheet = page.getByRole('dialog');
+  const offer = page.getByRole('group', { name: 'Assist?' });
+  const pad = page.getByRole('group', { name: 'Record an event' });
+  const rows = page.getByTestId('timeline-row');
+
+  const report = {
+    sheet,
+    offer,
+    pad,
+    /** Newest first. */
+    rows,
+    scoreboard: page.getByRole('region', { name: 'Scoreboard' }),
+    /** Such as "2–1". */
+    score: page.getByTestId('score'),
+    minute: sheet.getByRole('textbox', { name: 'Minute' }),
+    undo: page.getByRole('button', { name: /^Undo/ }),
+    redo: page.getByRole('button', { name: /^Redo/ }),
+    button: (name: string | RegExp) => button(page, name),
+    row: (name: string | RegExp) => rows.and(page.getByLabel(name)),
+    athlete: (name: string, team?: string) =>
+      button(
+        team ? sheet.getByRole('group', { name: team, exact: true }) : sheet,
+        athleteKey(name),
+      ),
+    assister: (name: string) => button(offer, athleteKey(name)),
+
+    open: async (match: { id: string }) => {
+      await page.goto(`/app/matches/${match.id}`);
+      await expect(report.score).toBeVisible();
+    },
+    tab: (name: 'Events' | 'Attendance' | 'Table') =>
+      page.getByRole('tab', { name }).click(),
+    chooseType: (type: string) => button(pad, TYPE_KEYS[type]).click(),
+
+    /** A null `name` with a `team` records for an unknown athlete. */
+    record: async (
+      type: string,
+      name: string | null,
+      {
+        minute,
+        team,
+        assist,
+      }: {
+        minute?: number | string | null;
+        team?: string;
+        assist?: string;
+      } = {},
+    ) => {
+      await report.chooseType(type);
+      if (minute !== undefined && minute !== null) {
+        await report.minute.fill(String(minute));
+      }
+      await (
+        name ? report.athlete(name, team) : button(sheet, `Unknown, ${team}`)
+      ).click();
+      if (assist) {
+        await report.assister(assist).click();
+      }
+    },
+
+    /** `goal` matches the goal's line, such as /Nando.*34'/. */
+    addAssist: async (goal: string | RegExp, name: string) => {
+      await report.chooseType('assist');
+      await sheet.getByRole('button', { name: goal }).click();
+      await report.athlete(name).click();
+    },
+
+    remove: async (row: Locator) => {
+      await row.click();
+      await button(sheet, 'Remove').click();
+    },
+
+    finish: async () => {
+      await button(page, 'Finish match').click();
+      await button(sheet, 'Confirm result').click();
+      await expect(report.scoreboard).toContainText('Finished');
+    },
+
+    /** What a screen reader says of each timeline row, newest first. */
+    expectTimeline: (lines: (string | RegExp)[]) =>
+      expect
+        .poll(() =>
+          rows.evaluateAll(all =>
+            all.map(row => row.getAttribute('aria-label')),
+          ),
+        )
+        .toEqual(
+          lines.map(line =>
+            typeof line === 'string' ? line : expect.stringMatching(line),
+          ),
+        ),
+  };
+  return report;
+};
