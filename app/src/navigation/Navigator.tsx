@@ -11,13 +11,20 @@ import { PasswordReset } from '../screens/Account/PasswordReset';
 import { SignIn } from '../screens/Account/SignIn';
 import { SignUp } from '../screens/Account/SignUp';
 import { AthleteEditorScreen } from '../screens/Athlete/AthleteEditorScreen';
+import { AthleteProfile } from '../screens/AthleteProfile/AthleteProfile';
 import { ChampionshipScreen } from '../screens/Championship/ChampionshipScreen';
 import { ChampionshipEditorScreen } from '../screens/Championship/ChampionshipEditorScreen';
 import { GroupScreen } from '../screens/Groups/GroupScreen';
 import { GroupEditorScreen } from '../screens/Groups/GroupEditorScreen';
 import { GroupsScreen } from '../screens/Groups/GroupsScreen';
 import { MatchEditorScreen } from '../screens/Match/MatchEditorScreen';
+import { MatchLink } from '../screens/MatchLink/MatchLink';
 import { MatchReportEditor } from '../screens/MatchReport/MatchReportEditor';
+import { SharePreview } from '../screens/Share/SharePreview';
+import { InviteLink } from '../screens/Members/InviteLink';
+import { Settings } from '../screens/Settings/Settings';
+import { Subscription } from '../screens/Subscription/Subscription';
+import { NeedsAttentionScreen } from '../screens/Sync/NeedsAttentionScreen';
 import { TeamEditorScreen } from '../screens/Team/TeamEditorScreen';
 import { useStoreSelector } from '../store/hooks';
 import { selectSessionPhase, selectUser } from '../store/selectors';
@@ -73,8 +80,16 @@ export const Navigator = (): ReactElement => {
               component={ChampionshipEditorScreen}
             />
             <Stack.Screen name="Championship" component={ChampionshipScreen} />
+            <Stack.Screen
+              name="NeedsAttention"
+              component={NeedsAttentionScreen}
+            />
             <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
             <Stack.Screen name="MatchReport" component={MatchReportEditor} />
+            <Stack.Screen name="AthleteProfile" component={AthleteProfile} />
+            <Stack.Screen name="SharePreview" component={SharePreview} />
+            <Stack.Screen name="Subscription" component={Subscription} />
+            <Stack.Screen name="Settings" component={Settings} />
           </Stack.Group>
         ) : (
           <Stack.Group>
@@ -88,6 +103,8 @@ export const Navigator = (): ReactElement => {
         {phase !== 'active' && (
           <Stack.Screen name="PasswordReset" component={PasswordReset} />
         )}
+        <Stack.Screen name="MatchLink" component={MatchLink} />
+        <Stack.Screen name="Invite" component={InviteLink} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -16,15 +16,18 @@ import { NumberField, TextField } from '../../components/Input/TextField';
 import { Row } from '../../components/Layout/Row';
 import { randomId } from '../../device/randomId';
 import type { ScreenProps } from '../../navigation/routes';
+import { changePhoto } from '../../store/actions/photos';
 import { athleteHasHistory } from '../../store/actions/sheets';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import {
   selectAthlete,
   selectAthletes,
+  selectRole,
   selectTeams,
 } from '../../store/selectors';
 import { commonTexts } from '../../texts/common';
 import { athleteTexts as texts } from '../../texts/setup';
+import { PhotoField } from '../Photo/PhotoField';
 import { athleteForm, athleteValues } from './athleteForm';
 
 const POSITION_OPTIONS = [
@@ -43,6 +46,7 @@ export const AthleteEditorScreen = ({
   const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
   const athletes = useStoreSelector(state => selectAthletes(state, groupId));
   const teams = useStoreSelector(state => selectTeams(state, groupId));
+  const role = useStoreSelector(state => selectRole(state, groupId));
   const acceptsName = useNamesakeCheck(athletes, texts.namesake);
   const form = useEditorForm(athleteForm, athleteValues(athlete ?? { teamId }));
   const { control } = form;
@@ -50,12 +54,13 @@ export const AthleteEditorScreen = ({
   const saveThen = (
     next: (saved: { name: string; teamId: string | null }) => void,
   ): (() => void) =>
-    form.handleSubmit(async values => {
+    form.handleSubmit(async ({ photo, ...values }) => {
       const draft = { id: randomId(), groupId, ...athlete, ...values };
       if (
         (await acceptsName(values.name, athlete)) &&
         save('athletes', draft)
       ) {
+        dispatch(changePhoto('athletes', draft.id, photo));
         next(draft);
       }
     });
@@ -134,6 +139,16 @@ export const AthleteEditorScreen = ({
         placeholder={texts.optional}
         autoCapitalize="words"
       />
+      {role === 'owner' && (
+        <PhotoField
+          control={control}
+          name="photo"
+          kind="athletes"
+          groupId={groupId}
+          id={athlete?.id}
+          url={athlete?.photoUrl}
+        />
+      )}
       {athlete && (
         <RetireButtons
           record={athlete}

@@ -2,6 +2,7 @@ import { athleteSchema, type Athlete } from '@league/rules';
 import { z } from 'zod';
 import { typedNumber } from '../../components/Input/TextField';
 import { athleteTexts } from '../../texts/setup';
+import { photoChange } from '../Photo/PhotoField';
 
 const { name, nickname, number, position, birthYear, teamId } =
   athleteSchema.shape;
@@ -11,6 +12,7 @@ export const athleteForm = z.object({
   nickname,
   position,
   teamId,
+  photo: photoChange,
   number: typedNumber(number),
   birthYear: typedNumber(birthYear).refine(
     year => year === null || year <= new Date().getFullYear(),
@@ -25,6 +27,7 @@ export const athleteValues = (
   nickname: athlete.nickname ?? '',
   position: athlete.position ?? null,
   teamId: athlete.teamId ?? null,
+  photo: 'unchanged',
   number: String(athlete.number ?? ''),
   birthYear: String(athlete.birthYear ?? ''),
 });

@@ -12,6 +12,7 @@ import { selectGroup, selectRole } from '../../store/selectors';
 import { groupTexts as texts } from '../../texts/setup';
 import { AthletesTab } from '../Athlete/AthletesTab';
 import { ChampionshipsTab } from '../Championship/ChampionshipsTab';
+import { MembersTab } from '../Members/MembersTab';
 import { TeamsTab } from '../Team/TeamsTab';
 
 const TABS = optionsFrom(texts.tabs);
@@ -52,6 +53,7 @@ export const GroupScreen = ({
       {tab === 'athletes' && (
         <AthletesTab groupId={groupId} isOwner={isOwner} />
       )}
+      {tab === 'members' && <MembersTab groupId={groupId} isOwner={isOwner} />}
     </Screen>
   );
 };

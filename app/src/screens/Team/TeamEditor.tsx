@@ -12,18 +12,15 @@ import { useSave } from '../../components/Form/useSave';
 import { TextField } from '../../components/Input/TextField';
 import { randomId } from '../../device/randomId';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useStoreSelector } from '../../store/hooks';
+import { changePhoto } from '../../store/actions/photos';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectTeamHasMatches, selectTeams } from '../../store/selectors';
 import { commonTexts } from '../../texts/common';
 import { teamTexts as texts } from '../../texts/setup';
+import { PhotoField } from '../Photo/PhotoField';
 import { ColorField } from './ColorField';
 import { Roster } from './Roster';
-import {
-  blankTeam,
-  suggestShortName,
-  teamForm,
-  type TeamValues,
-} from './teamForm';
+import { blankTeam, suggestShortName, teamForm } from './teamForm';
 
 interface TeamEditorProps {
   groupId: string;
@@ -35,6 +32,7 @@ export const TeamEditor = ({
   team,
 }: TeamEditorProps): ReactElement => {
   const navigation = useAppNavigation();
+  const dispatch = useStoreDispatch();
   const save = useSave(groupId);
   const teams = useStoreSelector(state => selectTeams(state, groupId));
   const hasMatches = useStoreSelector(state =>
@@ -44,16 +42,22 @@ export const TeamEditor = ({
   const form = useEditorForm(
     teamForm,
     team
-      ? { name: team.name, shortName: team.shortName, color: team.color }
+      ? {
+          name: team.name,
+          shortName: team.shortName,
+          color: team.color,
+          photo: 'unchanged',
+        }
       : blankTeam(teams),
   );
 
   const saveThen = (
-    next: (saved: TeamValues & { id: string }) => void,
+    next: (saved: Pick<Team, 'id' | 'name' | 'color'>) => void,
   ): (() => void) =>
-    form.handleSubmit(async values => {
+    form.handleSubmit(async ({ photo, ...values }) => {
       const draft = { id: randomId(), groupId, ...team, ...values };
       if ((await acceptsName(values.name, team)) && save('teams', draft)) {
+        dispatch(changePhoto('teams', draft.id, photo));
         next(draft);
       }
     });
@@ -103,6 +107,14 @@ export const TeamEditor = ({
         autoCapitalize="characters"
       />
       <ColorField control={form.control} />
+      <PhotoField
+        control={form.control}
+        name="photo"
+        kind="teams"
+        groupId={groupId}
+        id={team?.id}
+        url={team?.crestUrl}
+      />
       {team ? (
         <>
           <Roster team={team} isOwner />

@@ -1,12 +1,15 @@
 import { teamSchema, type Team } from '@league/rules';
 import type { z } from 'zod';
 import { teamTexts } from '../../texts/setup';
+import { photoChange } from '../Photo/PhotoField';
 
-export const teamForm = teamSchema.pick({
-  name: true,
-  shortName: true,
-  color: true,
-});
+export const teamForm = teamSchema
+  .pick({
+    name: true,
+    shortName: true,
+    color: true,
+  })
+  .extend({ photo: photoChange });
 
 export type TeamValues = z.input<typeof teamForm>;
 
@@ -18,6 +21,7 @@ export const blankTeam = (
 ): TeamValues => ({
   name: '',
   shortName: '',
+  photo: 'unchanged',
   color:
     KIT_COLORS.find(color => teams.every(team => team.color !== color)) ??
     '#FFFFFF',

@@ -1,0 +1,99 @@
+import type { Membership } from '@league/rules';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { useConfirm, type Question } from '../../components/Feedback/Confirm';
+import { List } from '../../components/List/List';
+import { AppText } from '../../components/Text/AppText';
+import { useAppNavigation } from '../../navigation/hooks';
+import { syncNow } from '../../store/actions/session';
+import { membersApi } from '../../store/api/members';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { selectMemberships, selectUser } from '../../store/selectors';
+import { showToast } from '../../store/slices/toast';
+import { memberTexts as texts } from '../../texts/members';
+import type { GroupTabProps } from '../Groups/tab';
+import { InviteForm } from './InviteForm';
+import { InviteSheet } from './InviteSheet';
+import { MemberRow } from './MemberRow';
+import { useInviting } from './useInviting';
+
+export const MembersTab = ({
+  groupId,
+  isOwner,
+}: GroupTabProps): ReactElement => {
+  const dispatch = useStoreDispatch();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const user = useStoreSelector(selectUser);
+  const members = useStoreSelector(state => selectMemberships(state, groupId));
+  const [removeMember] = membersApi.useRemoveMemberMutation();
+  const { invite, sent, dismiss } = useInviting(groupId, members);
+  const own = members.find(member => member.userId === user?.id);
+
+  useEffect(() => {
+    dispatch(syncNow());
+  }, [dispatch]);
+
+  const complain = (text: string | undefined): void => {
+    if (text) {
+      dispatch(showToast({ tone: 'error', text }));
+    }
+  };
+
+  const end = async (member: Membership, question: Question): Promise<void> => {
+    if (!(await confirm({ ...question, danger: true }))) {
+      return;
+    }
+    if (member === own) {
+      // Someone who leaves must first hand in what they recorded.
+      await dispatch(syncNow());
+    }
+    const { error } = await removeMember(member);
+    complain(error?.message);
+    if (!error && member === own) {
+      navigation.popTo('Groups');
+    }
+    await dispatch(syncNow());
+  };
+
+  const resend = async (email: string): Promise<void> => {
+    if (await confirm(texts.resend(email))) {
+      complain((await invite(email)).refusal);
+    }
+  };
+
+  return (
+    <>
+      <List
+        data={members}
+        keyExtractor={member => member.id}
+        ListHeaderComponent={isOwner ? <InviteForm invite={invite} /> : null}
+        renderItem={({ item }) => (
+          <MemberRow
+            member={item}
+            isOwn={item === own}
+            onResend={resend}
+            onRemove={isOwner ? question => end(item, question) : undefined}
+          />
+        )}
+        ListFooterComponent={
+          own && !isOwner ? (
+            <>
+              <AppText className="mb-6 mt-1 text-[13px] text-muted">
+                {texts.readOnly}
+              </AppText>
+              <Button
+                variant="danger"
+                icon={LogOut}
+                label={texts.leaveLabel}
+                onPress={() => end(own, texts.leave)}
+              />
+            </>
+          ) : null
+        }
+      />
+      {sent && <InviteSheet invite={sent} onClose={dismiss} />}
+    </>
+  );
+};

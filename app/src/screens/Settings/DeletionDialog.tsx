@@ -1,0 +1,111 @@
+import { accountDeletionSchema } from '@league/rules';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Dialog from 'react-native-dialog';
+import { Button } from '../../components/Button/Button';
+import { Field } from '../../components/Input/Field';
+import { Input } from '../../components/Input/Input';
+import { Row } from '../../components/Layout/Row';
+import { forgetAccount } from '../../store/actions/session';
+import { accountsApi } from '../../store/api/accounts';
+import { useStoreDispatch } from '../../store/hooks';
+import { showToast } from '../../store/slices/toast';
+import { commonTexts } from '../../texts/common';
+import { settingsTexts } from '../../texts/settings';
+import { colors, fonts } from '../../theme';
+
+const texts = settingsTexts.deletion;
+
+/** The phone erases its copy only after the server has confirmed. */
+export const DeletionDialog = ({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement => {
+  const dispatch = useStoreDispatch();
+  const [request, { error, isLoading }] =
+    accountsApi.useDeleteAccountMutation();
+  const [typed, setTyped] = useState('');
+  // A phone's keyboard adds a space after a suggested word.
+  const confirmation = accountDeletionSchema.safeParse({
+    confirm: typed.trim(),
+  }).data;
+
+  const remove = async (): Promise<void> => {
+    if (confirmation && !(await request(confirmation)).error) {
+      await dispatch(forgetAccount());
+      dispatch(showToast({ tone: 'success', text: texts.done }));
+    }
+  };
+
+  // The library's own input and buttons are under 44 points and have no roles.
+  return (
+    <Dialog.Container
+      visible
+      aria-label={texts.title}
+      contentStyle={styles.box}
+      blurStyle={styles.surface}
+      headerStyle={styles.header}
+      onRequestClose={onClose}
+    >
+      <Dialog.Title style={styles.title}>{texts.title}</Dialog.Title>
+      <Dialog.Description style={styles.message}>
+        {texts.message}
+      </Dialog.Description>
+      <Field label={texts.field} error={error?.message}>
+        <Input
+          label={texts.field}
+          value={typed}
+          autoCapitalize="characters"
+          autoComplete="off"
+          onChangeText={setTyped}
+        />
+      </Field>
+      <Row>
+        <Button
+          variant="outline"
+          className="grow"
+          label={commonTexts.cancel}
+          onPress={onClose}
+        />
+        <Button
+          variant="danger"
+          className="grow"
+          label={texts.confirm}
+          disabled={!confirmation}
+          busy={isLoading}
+          onPress={remove}
+        />
+      </Row>
+    </Dialog.Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {
+    width: 300,
+    margin: 0,
+    padding: 20,
+    borderRadius: 24,
+    borderWidth: 1,
+    borderColor: colors.lineStrong,
+    backgroundColor: colors.card,
+  },
+  surface: { backgroundColor: colors.card },
+  header: { margin: 0, marginBottom: 16 },
+  title: {
+    color: colors.ink,
+    fontFamily: fonts.semibold,
+    fontSize: 20,
+    fontWeight: 'normal',
+    textAlign: 'left',
+  },
+  message: {
+    marginTop: 8,
+    color: colors.muted,
+    fontFamily: fonts.regular,
+    fontSize: 14,
+    lineHeight: 20,
+    textAlign: 'left',
+  },
+});

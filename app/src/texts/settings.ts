@@ -1,0 +1,21 @@
+export const settingsTexts = {
+  title: 'Settings',
+  appleAccount: 'Signed in with Apple',
+  signOut: 'Sign out',
+  unsent: (count: number) => ({
+    title: `${count} ${count === 1 ? 'change has' : 'changes have'} not been sent`,
+    message:
+      'Unsent changes stay on this phone only. Nobody else sees them until you sign in here again.',
+    confirmLabel: 'Sign out anyway',
+    cancelLabel: 'Stay signed in',
+  }),
+  deletion: {
+    open: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'This removes the groups you own for everyone, with all their teams, athletes, matches, photos and links. It cannot be undone.',
+    field: 'Type DELETE to confirm',
+    confirm: 'Delete',
+    done: 'Your account was deleted.',
+  },
+};
