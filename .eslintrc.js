@@ -1,4 +1,4 @@
-const TESTS = ['*/test/**', 'e2e/**'];
+const TESTS = ['*/test/**', 'e2e/**', 'packaging/**'];
 
 /** Each layer may import only the layers listed for it. */
 const LAYERS = {

@@ -40,6 +40,7 @@ const TARGETS = [
         entryPoints: ['server/src/main.ts'],
         outdir: 'server/dist',
         bundle: true,
+        banner: { js: '#!/usr/bin/env node' },
         platform: 'node',
         target: 'node20',
         // Our own workspaces are bundled. Libraries are loaded from node_modules.

@@ -15,6 +15,7 @@ const serverTestsOn = url =>
 
 const STEPS = {
   lint: () => script('lint'),
+  unused: () => script('lint:unused'),
   types: () => script('typecheck'),
   unit: () => script('test:unit'),
   postgres: () =>
@@ -22,6 +23,8 @@ const STEPS = {
   // Loaded late: it needs the dependencies.
   browser: () =>
     require('./suite/browser').ensureBrowser() && script('test:browser'),
+  native: () => script('check:native'),
+  package: () => script('check:package'),
 };
 
 async function passes(name) {

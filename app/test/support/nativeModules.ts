@@ -11,7 +11,11 @@ jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
   activate: jest.fn(),
   deactivate: jest.fn(),
 }));
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share/lib/commonjs/codegenSpec/NativeRNShare', () => ({
+  getConstants: () => ({}),
+  isBase64File: async () => false,
+  open: jest.fn(),
+}));
 
 // The phone's folders are real ones, made on first use and removed after the test file.
 jest.mock('@dr.pogodin/react-native-fs', () => {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-const APP_PATHS = ['/m/*', '/invite/*'];
+export const APP_PATHS = ['/m/*', '/invite/*'];
 
 /** What lets iOS and Android open this server's links in the app. Unset, they name no app. */
 export const wellKnownRoutes = async (app: FastifyInstance): Promise<void> => {

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">League Manager</string>
+</resources>

@@ -1,0 +1,33 @@
+const tests = 'test/**/*.test.{ts,tsx}';
+
+module.exports = {
+  ignoreExportsUsedInFile: true,
+  // The root's tools run on the app's packages, and Babel loads the presets that jest.config.js names.
+  ignoreUnresolved: ['react-native-gesture-handler/jestSetup'],
+  workspaces: {
+    '.': {
+      entry: ['packaging/**/*.test.ts', 'e2e/**/*.spec.ts'],
+      ignoreDependencies: [
+        '@babel/preset-(env|typescript)',
+        '@league/rules',
+        '@nozbe/watermelondb',
+        '@react-native/jest-preset',
+        'axios',
+      ],
+    },
+    rules: { entry: [tests] },
+    cards: { entry: [tests] },
+    server: { entry: ['src/main.ts', tests] },
+    app: {
+      entry: [
+        'web/{main.ts,sw.js}',
+        'src/**/*.web.{ts,tsx}',
+        '*.config.{js,mjs}',
+        tests,
+      ],
+      ignore: ['web/page.css'],
+      // Compiled code imports these, by way of Babel's helpers and Vite's alias.
+      ignoreDependencies: ['@babel/runtime', 'react-dom', 'react-native-web'],
+    },
+  },
+};

@@ -1,0 +1,38 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+export const inRepository = (...path) => join(__dirname, '..', ...path);
+
+export const read = (...path) => readFileSync(inRepository(...path), 'utf8');
+
+/** A user's environment: without what Jest and `npm run` add for this checkout. */
+export const environment = Object.fromEntries(
+  Object.entries(process.env).filter(
+    ([name]) =>
+      !/^(NODE_ENV|JEST_|npm_(package|lifecycle|config_local_prefix))/.test(
+        name,
+      ),
+  ),
+);
+
+/** What a program printed. It must succeed. */
+export const output = async (program, args, cwd = inRepository('app')) => {
+  const options = { cwd, env: environment, maxBuffer: 1e8 };
+  return (await promisify(execFile)(program, args, options)).stdout;
+};
+
+export const reactNative = (...args) =>
+  output(process.execPath, [
+    inRepository('node_modules/react-native/cli.js'),
+    ...args,
+  ]);
+
+/** A folder that is removed after the tests of the file. */
+export const scratchFolder = () => {
+  const folder = mkdtempSync(join(tmpdir(), 'league-packaging-'));
+  afterAll(() => rmSync(folder, { recursive: true }));
+  return folder;
+};
