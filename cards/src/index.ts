@@ -1,11 +1,11 @@
 export { contrast, readableTextOn } from './color';
 export { CARD_SIZE, type Card } from './frame';
-export { drawPlayerCard, initialsOf } from './playerCard';
+export { drawPlayerCard } from './playerCard';
 export { drawRankingCard } from './rankingCard';
 export { creditsText, readCredits } from './result/credits';
 export { drawResultCard } from './result/resultCard';
 export type { Crests } from './result/scoreboard';
 export { drawTableCard } from './tableCard';
 export { FONT_WEIGHTS } from './text/write';
-export { APP_NAME, dotted, kickoffText, TOTAL_NAMES } from './texts';
+export { APP_NAME, dotted, kickoffText, signed, TOTAL_NAMES } from './texts';
 export { default as tokens } from './tokens.json';

@@ -4,7 +4,7 @@ import { frame, heading, type Card } from './frame';
 import { drawList } from './list';
 import type { Markup } from './svg';
 import { write, writeFitted } from './text/write';
-import { cardTexts, dotted } from './texts';
+import { cardTexts, dotted, signed } from './texts';
 import tokens from './tokens.json';
 
 const { colors } = tokens;
@@ -59,9 +59,6 @@ const layOut = (teams: number): Layout => {
     }),
   };
 };
-
-const signed = (value: number): string =>
-  value > 0 ? `+${value}` : String(value).replace('-', '−');
 
 const drawRow = (
   row: TableCardRow,

@@ -52,8 +52,8 @@ test('a photo comes back upright, smaller and without its metadata', async () =>
   const owner = await server.signUp();
   const { group } = await createLeague(owner);
   // Red on the left as stored, which is the top once the phone's turn is applied.
-  const sideways = await plainPicture('red', 800, 800)
-    .extend({ right: 800, background: 'blue' })
+  const sideways = await plainPicture('red', 2800, 2800)
+    .extend({ right: 2800, background: 'blue' })
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD0: { Copyright: 'Rua das Flores 12' } })
     .jpeg()
@@ -102,9 +102,9 @@ test.each([
   ['a large file', () => Buffer.alloc(10 * MEGABYTE + 1), 413, /10 MB/],
   [
     'too many pixels',
-    () => plainPicture('red', 5001, 5000).png().toBuffer(),
+    () => plainPicture('red', 3001, 2000).png().toBuffer(),
     413,
-    /25 megapixels/,
+    /6 megapixels/,
   ],
 ])('refuses %s with the reason', async (_, make, status, message) => {
   const user = await server.signUp();

@@ -1,3 +1,6 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
 /** Small strings that survive a restart. */
 export interface SettingsStore {
   get(key: string): string | null;
@@ -46,6 +49,13 @@ export interface AppleSignIn {
   isAvailable: boolean;
   /** Null when the user backs out. */
   request(): Promise<AppleCredential | null>;
+}
+
+/** A share image that is on screen. `name` is its file's, without the ending. */
+export interface ShownCard {
+  svg: string;
+  view: RefObject<View | null>;
+  name: string;
 }
 
 export interface ShareContent {

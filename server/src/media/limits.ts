@@ -2,7 +2,8 @@ export const MEGABYTE = 1024 * 1024;
 
 export const MEDIA_LIMITS = {
   fileMegabytes: 10,
-  megapixels: 25,
+  /** A camera's JPEG shrinks as it is read. Any other picture may be in memory whole. */
+  megapixels: { cameraJpeg: 50, other: 6 },
   accountMegabytes: 200,
   /** How long a picture is kept at least, while no team or athlete uses it. */
   unusedDays: 90,

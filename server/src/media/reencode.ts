@@ -40,12 +40,14 @@ export const reencode = (upload: Buffer, purpose: Purpose): Promise<Picture> =>
     }
     const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
     const source = await image.metadata().catch(notAPicture);
-    if (source.width * source.height > MEDIA_LIMITS.megapixels * 1e6) {
+    const isCameraJpeg = source.format === 'jpeg' && !source.isProgressive;
+    const most = MEDIA_LIMITS.megapixels[isCameraJpeg ? 'cameraJpeg' : 'other'];
+    if (source.width * source.height > most * 1e6) {
       throw new ApiError(
         413,
         refuse(
           'too_many_pixels',
-          `A picture can have at most ${MEDIA_LIMITS.megapixels} megapixels. Choose a smaller one.`,
+          `A picture of this kind can have at most ${most} megapixels. Choose a smaller one.`,
         ),
       );
     }

@@ -1,3 +1,4 @@
+import { signed } from '@league/cards';
 import type { PublicTeam, StandingRow } from '@league/rules';
 import keyBy from 'lodash-es/keyBy.js';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -27,9 +28,7 @@ const WIDTHS: Record<Figure, number> = {
 };
 
 const shown = (row: Row, figure: Figure): string =>
-  figure === 'goalDifference' && row[figure] !== 0
-    ? `${row[figure] > 0 ? '+' : '−'}${Math.abs(row[figure])}`
-    : String(row[figure]);
+  figure === 'goalDifference' ? signed(row[figure]) : String(row[figure]);
 
 /** Ten columns leave no room for text enlarged much further. */
 const Cell = ({ style, ...props }: AppTextProps): ReactElement => (

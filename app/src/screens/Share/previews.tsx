@@ -1,0 +1,145 @@
+import {
+  dotted,
+  drawPlayerCard,
+  drawRankingCard,
+  drawTableCard,
+} from '@league/cards';
+import {
+  rankAthletes,
+  TIER_ALLOWANCES,
+  type Championship,
+  type Group,
+} from '@league/rules';
+import keyBy from 'lodash-es/keyBy.js';
+import type { ReactElement } from 'react';
+import { Loading } from '../../components/Feedback/Loading';
+import { serverAddress } from '../../device/serverAddress';
+import type { ShareSubject } from '../../navigation/routes';
+import { useStoreSelector } from '../../store/hooks';
+import {
+  selectAthlete,
+  selectAthletes,
+  selectChampionship,
+  selectIsMatchSynced,
+  selectMatch,
+  selectStandings,
+  selectTeam,
+  selectTeams,
+} from '../../store/selectors';
+import { useAthleteTotals, useCareer } from '../../store/sheetHooks';
+import { shareTexts as texts } from '../../texts/share';
+import { CardPreview } from './CardPreview';
+import { usePictureData } from './usePictureData';
+import { useResultCard } from './useResultCard';
+import { useSharedMatch } from './useSharedMatch';
+
+type PreviewProps<Kind> = Extract<ShareSubject, { kind: Kind }> & {
+  group: Group;
+};
+
+const showsFooter = (group: Group): boolean =>
+  TIER_ALLOWANCES[group.tier].footer;
+
+const seasonOf = ({ seasonLabel, year }: Championship): string =>
+  seasonLabel.includes(String(year))
+    ? seasonLabel
+    : `${seasonLabel} ${year}`.trim();
+
+export const TablePreview = ({
+  group,
+  championshipId: id,
+}: PreviewProps<'table'>): ReactElement => {
+  const championship = useStoreSelector(state => selectChampionship(state, id));
+  const rows = useStoreSelector(state => selectStandings(state, id));
+  const teams = keyBy(
+    useStoreSelector(state => selectTeams(state, group.id)),
+    'id',
+  );
+  if (!championship) {
+    return <Loading />;
+  }
+  const card = drawTableCard({
+    championshipName: championship.name,
+    season: seasonOf(championship),
+    rows: rows.flatMap(row => {
+      const team = teams[row.teamId];
+      return team ? { ...row, team } : [];
+    }),
+    showsFooter: showsFooter(group),
+  });
+  return <CardPreview card={card} groupId={group.id} />;
+};
+
+export const RankingPreview = ({
+  group,
+  category,
+  scope,
+}: PreviewProps<'ranking'>): ReactElement => {
+  const totals = useAthleteTotals(group.id, scope);
+  const athletes = useStoreSelector(state => selectAthletes(state, group.id));
+  const teams = useStoreSelector(state => selectTeams(state, group.id));
+  const scopeName = useStoreSelector(state => {
+    if ('year' in scope) {
+      return dotted(group.name, String(scope.year));
+    }
+    const championship = selectChampionship(state, scope.championshipId);
+    return dotted(championship?.name, championship && seasonOf(championship));
+  });
+  if (!totals) {
+    return <Loading />;
+  }
+  const byId = keyBy(athletes, 'id');
+  const card = drawRankingCard({
+    category,
+    scopeName,
+    rows: rankAthletes(category, totals, athletes).flatMap(row => {
+      const athlete = byId[row.athleteId];
+      const team = teams.find(({ id }) => id === athlete?.teamId) ?? null;
+      return athlete ? { ...row, name: athlete.name, team } : [];
+    }),
+    showsFooter: showsFooter(group),
+  });
+  return <CardPreview card={card} groupId={group.id} />;
+};
+
+export const PlayerPreview = ({
+  group,
+  athleteId,
+}: PreviewProps<'player'>): ReactElement => {
+  const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
+  const team = useStoreSelector(state => selectTeam(state, athlete?.teamId));
+  const career = useCareer(athleteId);
+  const photo = usePictureData(athlete?.photoUrl);
+  if (!athlete || !career) {
+    return <Loading />;
+  }
+  const card = drawPlayerCard({
+    athlete,
+    team: team ?? null,
+    groupName: group.name,
+    totals: career.totals,
+    photo,
+    showsFooter: showsFooter(group),
+  });
+  return <CardPreview card={card} groupId={group.id} />;
+};
+
+export const ResultPreview = ({
+  group,
+  matchId: id,
+}: PreviewProps<'result'>): ReactElement => {
+  const match = useStoreSelector(state => selectMatch(state, id));
+  const isSynced = useStoreSelector(state => selectIsMatchSynced(state, id));
+  const card = useResultCard(useSharedMatch(match));
+  if (!match || !card) {
+    return <Loading />;
+  }
+  const link =
+    match.status === 'cancelled'
+      ? { notice: texts.cancelled }
+      : {
+          matchLink: `${serverAddress}/m/${match.shareToken}`,
+          notice: isSynced ? undefined : texts.notSynced,
+        };
+  return <CardPreview card={card} groupId={group.id} {...link} />;
+};
