@@ -4,6 +4,9 @@ const changes = (count: number): string =>
 const withPending = (text: string, pending: number): string =>
   pending > 0 ? `${text} – ${changes(pending)} pending` : text;
 
+const attention = (count: number): string =>
+  `${changes(count)} ${count === 1 ? 'needs' : 'need'} attention`;
+
 export const syncTexts = {
   unreachable:
     'The server cannot be reached. Check your connection and try again.',
@@ -15,14 +18,19 @@ export const syncTexts = {
   unavailable: 'This is no longer available. It may have been deleted.',
   offline: (pending: number): string => withPending('Offline', pending),
   expired: (pending: number): string => withPending('Sign in again', pending),
-  attention: (count: number): string =>
-    `${changes(count)} ${count === 1 ? 'needs' : 'need'} attention`,
+  attention,
   downloading: (progress: number): string =>
     `Downloading your history – ${Math.floor(progress * 100)}%`,
   queue: {
     title: 'Offline queue',
-    empty: 'Everything is synced',
-    sending: (pending: number): string => withPending('Sending', pending),
+    send: 'Send now',
+    state: (pending: number, refused: number): string =>
+      [
+        pending > 0 && `${changes(pending)} pending`,
+        refused > 0 && attention(refused),
+      ]
+        .filter(Boolean)
+        .join(', ') || 'No changes pending',
   },
   otherTab: {
     title: 'Open in another tab',
@@ -30,4 +38,48 @@ export const syncTexts = {
       'League Manager runs in one tab at a time, so that two cannot overwrite each other. Nothing was lost.',
     takeOver: 'Use it here',
   },
+};
+
+export const attentionTexts = {
+  title: 'Needs attention',
+  intro:
+    'The server refused these changes. They count nowhere until they go through.',
+  empty: {
+    title: 'Nothing needs attention',
+    message:
+      'A change that the server refuses waits here for you to retry or discard it.',
+  },
+  retry: 'Retry',
+  retryAll: 'Retry all',
+  discard: 'Discard',
+  upgrade: 'See the tiers',
+  refusedAgain: 'The server refused it again.',
+  dependents: (count: number): string =>
+    `${changes(count)} made after it ${count === 1 ? 'waits' : 'wait'} with it.`,
+  confirmDiscard: (
+    count: number,
+  ): {
+    title: string;
+    message: string;
+    confirmLabel: string;
+    cancelLabel: string;
+  } => ({
+    title: `Discard ${count === 1 ? 'this change' : changes(count)}?`,
+    message: 'This cannot be undone.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep',
+  }),
+  kinds: {
+    groups: 'Group',
+    teams: 'Team',
+    athletes: 'Athlete',
+    championships: 'Championship',
+    matches: 'Match',
+    photo: 'Photo',
+  },
+  present: 'Present',
+  absent: 'Absent',
+  offMatch: 'Taken off the match',
+  removal: 'Removal',
+  versus: (home: string, away: string): string => `${home} v ${away}`,
 };

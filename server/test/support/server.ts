@@ -7,14 +7,14 @@ import { newId, tick } from './records';
 import { temporaryStorage } from './storage';
 
 /** A real server on a free port and an empty database. `environment` overrides its settings. */
-export const startServer = async (environment = {}) => {
+export const startServer = async (environment = {}, open = openDatabase) => {
   const storage = await temporaryStorage();
   const settings = readSettings({
     LOG_LEVEL: 'error',
     ...storage.environment,
     ...environment,
   });
-  const database = await openDatabase(settings);
+  const database = await open(settings);
   const app = await buildServer(settings, database);
   const url = await app.listen({ port: 0, host: '127.0.0.1' });
 
@@ -50,10 +50,10 @@ export const startServer = async (environment = {}) => {
 };
 
 /** One server for the tests of a file. Its fields are set once the tests start. */
-export const serverForTests = (environment = {}) => {
+export const serverForTests = (environment = {}, open = openDatabase) => {
   const server = {};
   beforeAll(async () => {
-    Object.assign(server, await startServer(environment));
+    Object.assign(server, await startServer(environment, open));
   }, 60_000);
   afterAll(() => server.stop(), 60_000);
   return server;

@@ -2,7 +2,9 @@ import type { PhotoUpload } from '../../database/rows';
 import type { KeptPhoto } from '../../device/types';
 import type { AccountSync } from '../../sync/accountSync';
 import { writesOf, type StuckWrite } from '../../sync/queue';
+import { attentionTexts } from '../../texts/sync';
 import type { StoreThunk } from '../createStore';
+import { showToast } from '../slices/toast';
 import { enqueue } from './save';
 import { showStorageFault } from './session';
 
@@ -19,9 +21,15 @@ const changeQueue =
   };
 
 /** Sends refused writes again, with all that they took along. */
-export const retryWrites = (
-  stuck: readonly StuckWrite[],
-): StoreThunk<Promise<void>> => changeQueue(account => account.retry(stuck));
+export const retryWrites =
+  (stuck: readonly StuckWrite[]): StoreThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await dispatch(changeQueue(account => account.retry(stuck)));
+    const retried = new Set(stuck.map(({ write }) => write.id));
+    if (getState().replica.stuck.some(({ write }) => retried.has(write.id))) {
+      dispatch(showToast({ tone: 'error', text: attentionTexts.refusedAgain }));
+    }
+  };
 
 export const discardWrite = (stuck: StuckWrite): StoreThunk<Promise<void>> =>
   changeQueue(account => account.discard(writesOf(stuck)));

@@ -1,0 +1,105 @@
+import { useRoute } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LogIn from 'lucide-react-native/icons/log-in';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useStoreSelector, type StoreState } from '../../store/hooks';
+import { selectSessionPhase, selectSyncStatus } from '../../store/selectors';
+import { syncTexts } from '../../texts/sync';
+import { colors, gaps } from '../../theme';
+import { Tappable } from '../Button/Tappable';
+import { AppText } from '../Text/AppText';
+
+interface StripProps {
+  icon: LucideIcon;
+  text: string;
+}
+
+const StatusStrip = ({ icon: Icon, text }: StripProps): ReactElement => (
+  <View
+    role="status"
+    className="flex-row items-center justify-center bg-line px-4 py-1"
+    style={gaps.small}
+  >
+    <Icon color={colors.ink} size={15} />
+    <AppText className="shrink text-[13px]">{text}</AppText>
+  </View>
+);
+
+const ActionStrip = ({
+  icon: Icon,
+  text,
+  route,
+}: StripProps & {
+  route: 'NeedsAttention' | 'RenewSession';
+}): ReactElement | null => {
+  const navigation = useAppNavigation();
+  return useRoute().name === route ? null : (
+    <Tappable
+      className="min-h-[44px] flex-row items-center justify-center bg-amber px-4"
+      style={gaps.small}
+      onPress={() => navigation.navigate(route)}
+    >
+      <Icon color={colors.inkDark} size={17} />
+      <AppText weight="semibold" className="shrink text-sm text-inkDark">
+        {text}
+      </AppText>
+      <ChevronRight color={colors.inkDark} size={17} />
+    </Tappable>
+  );
+};
+
+/** Null while all is well: a banner that came and went with each goal would move the buttons. */
+const selectTrouble = (
+  state: StoreState,
+): ReturnType<typeof selectSyncStatus> | null => {
+  const status = selectSyncStatus(state);
+  const phase = selectSessionPhase(state);
+  const { online, attention, progress } = status;
+  return phase === 'expired' ||
+    (phase === 'active' && (!online || attention > 0 || progress !== null))
+    ? status
+    : null;
+};
+
+/** Says, at the top of every screen, when changes are not reaching the server. */
+export const SyncBanner = (): ReactElement | null => {
+  const status = useStoreSelector(selectTrouble);
+  const isExpired = useStoreSelector(selectSessionPhase) === 'expired';
+  if (!status) {
+    return null;
+  }
+  const { online, pending, attention, progress } = status;
+  return (
+    <>
+      {!online && (
+        <StatusStrip icon={CloudOff} text={syncTexts.offline(pending)} />
+      )}
+      {online && isExpired && (
+        <ActionStrip
+          icon={LogIn}
+          text={syncTexts.expired(pending)}
+          route="RenewSession"
+        />
+      )}
+      {online && !isExpired && progress !== null && (
+        <StatusStrip
+          icon={CloudDownload}
+          text={syncTexts.downloading(progress)}
+        />
+      )}
+      {attention > 0 && (
+        <ActionStrip
+          icon={TriangleAlert}
+          text={syncTexts.attention(attention)}
+          route="NeedsAttention"
+        />
+      )}
+    </>
+  );
+};

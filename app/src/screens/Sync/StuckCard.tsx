@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Button } from '../../components/Button/Button';
+import { useConfirm } from '../../components/Feedback/Confirm';
+import { Card } from '../../components/Layout/Card';
+import { AppText } from '../../components/Text/AppText';
+import { useAppNavigation } from '../../navigation/hooks';
+import { discardWrite, retryWrites } from '../../store/actions/queue';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { groupIdOf, type StuckWrite } from '../../sync/queue';
+import { attentionTexts as texts } from '../../texts/sync';
+import { gaps } from '../../theme';
+import { describeWrite } from './describeWrite';
+
+export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
+  const { write, refusal, dependents } = stuck;
+  const dispatch = useStoreDispatch();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const { title, detail } = useStoreSelector(
+    state => describeWrite(state, write),
+    shallowEqual,
+  );
+  const groupId = useStoreSelector(state =>
+    groupIdOf(write, state.replica.ledger),
+  );
+
+  const discard = async (): Promise<void> => {
+    const question = texts.confirmDiscard(dependents.length + 1);
+    if (await confirm({ ...question, danger: true })) {
+      await dispatch(discardWrite(stuck));
+    }
+  };
+
+  return (
+    <View role="group" aria-label={title} className="mb-3">
+      <Card>
+        <AppText weight="semibold">{title}</AppText>
+        {detail ? (
+          <AppText className="mt-0.5 text-[13px] text-muted">{detail}</AppText>
+        ) : null}
+        <AppText className="mt-2 text-sm text-danger">
+          {refusal.message}
+        </AppText>
+        {dependents.length > 0 && (
+          <AppText className="mt-2 text-sm text-muted">
+            {texts.dependents(dependents.length)}
+          </AppText>
+        )}
+        {refusal.limit && (
+          <Button
+            variant="link"
+            label={texts.upgrade}
+            onPress={() =>
+              navigation.navigate('Subscription', {
+                limit: refusal.limit,
+                groupId,
+              })
+            }
+          />
+        )}
+        <View className="mt-3 flex-row" style={gaps.small}>
+          <Button
+            variant="danger"
+            className="flex-1"
+            label={texts.discard}
+            onPress={discard}
+          />
+          <Button
+            variant="outline"
+            className="flex-1"
+            label={texts.retry}
+            onPress={() => dispatch(retryWrites([stuck]))}
+          />
+        </View>
+      </Card>
+    </View>
+  );
+};
