@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
+export * from '../../server/test/support/competitions';
 export * from '../../server/test/support/league';
 export * from '../../server/test/support/records';
 export * from './fixtures';

@@ -1,21 +1,10 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { LIMITS, totalsByAthlete } from '@league/rules';
 import {
-  aChampionship,
-  aGroup,
-  aMatch,
-  anAthlete,
-  anEvent,
-  aTeam,
-  edited,
-} from './support/records';
+  competitionFiles,
+  readCompetition,
+  replayCompetition,
+} from './support/competitions';
 import { serverForTests } from './support/server';
-
-const folder = join(__dirname, '../../../shared/competitions');
-const files = existsSync(folder)
-  ? readdirSync(folder).filter(name => name.endsWith('.json'))
-  : [];
 
 const CATEGORIES = {
   goals: 'scorers',
@@ -25,62 +14,6 @@ const CATEGORIES = {
 };
 
 const server = serverForTests();
-
-const byKey = (items, build) =>
-  Object.fromEntries(items.map(item => [item.key, build(item)]));
-
-/** Enters a file as a person would: one request for each event. */
-const replay = async (owner, file) => {
-  const group = await owner.save('groups', aGroup());
-  const teams = byKey(file.teams, ({ name, shortName }) =>
-    aTeam(group, { name, shortName }),
-  );
-  const athletes = byKey(file.athletes, ({ name, team }) =>
-    anAthlete(teams[team], { name }),
-  );
-  await owner.saveAll({
-    teams: Object.values(teams),
-    athletes: Object.values(athletes),
-  });
-
-  const championships = [];
-  for (const source of file.championships) {
-    const { name, year, points } = source;
-    const championship = await owner.save(
-      'championships',
-      aChampionship(
-        source.teams.map(key => teams[key]),
-        {
-          name,
-          year,
-          ptsWin: points.win,
-          ptsDraw: points.draw,
-          ptsLoss: points.loss,
-        },
-      ),
-    );
-    const scores = {};
-    for (const { home, away, kickoff, events, expected } of source.matches) {
-      const match = await owner.save(
-        'matches',
-        aMatch(championship, teams[home], teams[away], { kickoff }),
-      );
-      const ids = {};
-      for (const { key, type, team, athlete, minute, goal } of events) {
-        const event = anEvent(match, type, teams[team], {
-          athleteId: athletes[athlete]?.id,
-          minute,
-          relatedEventId: ids[goal],
-        });
-        ids[key] = (await owner.save('events', event)).id;
-      }
-      await owner.save('matches', edited(match, { status: 'finished' }));
-      scores[match.id] = { ...expected, status: 'finished' };
-    }
-    championships.push({ id: championship.id, source, scores });
-  }
-  return { group, teams, athletes, championships };
-};
 
 /** The ranking that these counts should give, by athlete id. */
 const rankingOf = counts => {
@@ -95,15 +28,18 @@ const rankingOf = counts => {
   );
 };
 
-if (files.length === 0) {
+if (competitionFiles.length === 0) {
   test.skip('real competitions (their folder is absent)', () => {});
 }
 
-for (const name of files) {
+for (const name of competitionFiles) {
   test(`${name}, replayed through the API, gives what was published`, async () => {
-    const file = JSON.parse(readFileSync(join(folder, name), 'utf8'));
+    const file = readCompetition(name);
     const owner = await server.signUp();
-    const { group, teams, athletes, championships } = await replay(owner, file);
+    const { group, teams, athletes, championships } = await replayCompetition(
+      owner,
+      file,
+    );
     const pulled = await owner.pull();
     const matches = Object.fromEntries(
       pulled.matches.map(match => [match.id, match]),

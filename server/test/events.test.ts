@@ -1,6 +1,7 @@
 import { LIMITS } from '@league/rules';
 import { fillWithCopies } from './support/history';
-import { join, openLeague, refusal } from './support/league';
+import { openLeague, refusal } from './support/league';
+import { addCoorganizer } from './support/members';
 import { aMark, aMatch, anEvent, edited, tick } from './support/records';
 import { serverForTests } from './support/server';
 
@@ -152,7 +153,7 @@ test('an older or equally old version is answered 2xx and ignored', async () => 
 test('an event keeps its first author and time through a correction', async () => {
   const { owner, group, a1, record, pulled } = await openLeague(server);
   const helper = await server.signUp();
-  await join(owner, group, helper);
+  await addCoorganizer(owner, group, helper);
   const goal = await record('goal', a1, { authorId: helper.user.id });
   await helper.save('events', edited(goal, { minute: 9, createdAt: tick() }));
   expect(await pulled('events', goal.id)).toMatchObject({

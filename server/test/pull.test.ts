@@ -1,12 +1,7 @@
 import { PAGE_SIZE } from '../src/sync/pull';
 import { fillWithCopies } from './support/history';
-import {
-  createLeague,
-  invite,
-  join,
-  openLeague,
-  refusal,
-} from './support/league';
+import { createLeague, openLeague, refusal } from './support/league';
+import { addCoorganizer, invite } from './support/members';
 import { anEvent, edited } from './support/records';
 import { serverForTests } from './support/server';
 
@@ -156,7 +151,7 @@ test('a group just joined comes with its whole history, by cursor or by timestam
   await createLeague(helper);
   const { cursor } = await helper.pull();
   const since = nextMillisecond().toISOString();
-  await join(owner, group, helper);
+  await addCoorganizer(owner, group, helper);
 
   for (const from of [cursor, since]) {
     expect(await helper.pull(from)).toMatchObject({
@@ -171,7 +166,7 @@ test('a group just joined comes with its whole history, by cursor or by timestam
 test('a removed member and the owner of a deleted group are told once', async () => {
   const { owner, group, a1, record } = await openLeague(server);
   const helper = await server.signUp();
-  const membershipId = await join(owner, group, helper);
+  const membership = await addCoorganizer(owner, group, helper);
   const lost = {
     ...NOTHING,
     groups: [{ id: group.id, deleted: true }],
@@ -179,7 +174,7 @@ test('a removed member and the owner of a deleted group are told once', async ()
   };
 
   const helperCursor = (await helper.pull()).cursor;
-  await owner.must('DELETE', `/groups/${group.id}/members/${membershipId}`);
+  await owner.must('DELETE', membership);
   await record('goal', a1);
   const told = await helper.pull(helperCursor);
   expect(told).toMatchObject(lost);
@@ -193,8 +188,8 @@ test('a removed member and the owner of a deleted group are told once', async ()
 test('only the owner receives an invited address', async () => {
   const { owner, group } = await openLeague(server);
   const [helper, invited] = [await server.signUp(), await server.signUp()];
-  await join(owner, group, helper);
-  await invite(owner, group, invited);
+  await addCoorganizer(owner, group, helper);
+  await invite(owner, group, invited.user.email);
   expect(JSON.stringify(await owner.pull())).toContain(invited.user.email);
   expect(JSON.stringify(await helper.pull())).not.toContain(invited.user.email);
 });
@@ -202,7 +197,7 @@ test('only the owner receives an invited address', async () => {
 test("a change of the owner's tier reaches a co-organizer", async () => {
   const { owner, group } = await openLeague(server);
   const helper = await server.signUp();
-  await join(owner, group, helper);
+  await addCoorganizer(owner, group, helper);
   const { cursor } = await helper.pull();
   await owner.must('POST', '/me/tier', { tier: 'basic' });
   expect((await helper.pull(cursor)).groups).toMatchObject([

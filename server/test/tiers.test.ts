@@ -1,4 +1,5 @@
-import { createLeague, join, openLeague } from './support/league';
+import { createLeague, openLeague } from './support/league';
+import { addCoorganizer } from './support/members';
 import {
   aChampionship,
   aGroup,
@@ -170,7 +171,7 @@ test('after a downgrade all stays readable and recordable, but the newest group 
 test("a co-organizer writes under the owner's tier, not their own", async () => {
   const { owner, group, teamA, teamB } = await openLeague(server, 'pro');
   const helper = await server.signUp({ tier: 'premium' });
-  await join(owner, group, helper);
+  await addCoorganizer(owner, group, helper);
   const newest = await owner.save(
     'championships',
     aChampionship([teamA, teamB]),

@@ -1,9 +1,10 @@
 import { buildServer } from '../app';
-import { openDatabase } from '../database/open';
+import { describeStore, openDatabase } from '../database/open';
 import { describeMail } from '../mail/mailer';
 import type { Settings } from '../settings';
 
-export const serve = async (settings: Settings): Promise<void> => {
+/** Gives the address that it listens on. */
+export const serve = async (settings: Settings): Promise<string> => {
   const database = await openDatabase(settings);
   const app = await buildServer(settings, database);
   app.addHook('onClose', () => database.destroy());
@@ -13,8 +14,7 @@ export const serve = async (settings: Settings): Promise<void> => {
     process.once(signal, () => app.close());
   }
   console.log(`League Manager is running at ${app.listeningOrigin}`);
-  console.log(
-    `Data is kept in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`,
-  );
+  console.log(`Data is kept in ${describeStore(settings)}`);
   console.log(describeMail(settings));
+  return app.listeningOrigin;
 };

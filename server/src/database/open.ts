@@ -33,3 +33,7 @@ export const openDatabase = ({
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   return openMigrated(sqliteDialect(join(DATA_DIR, 'league.sqlite')));
 };
+
+/** Where the data is, in words that hold no password. */
+export const describeStore = ({ DATA_DIR, DATABASE_URL }: Settings): string =>
+  DATABASE_URL ? 'PostgreSQL' : DATA_DIR;

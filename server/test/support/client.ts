@@ -1,4 +1,5 @@
 import { LIMITS, RECORD_SCHEMAS } from '@league/rules';
+import { newId } from './records';
 
 /** Calls a running server over HTTP. Replies are `{status, headers, body}`. */
 export const clientOf = (url, token = undefined) => {
@@ -78,4 +79,21 @@ export const clientOf = (url, token = undefined) => {
       return { ...pages.at(-1), ...Object.fromEntries(joined), pages };
     },
   };
+};
+
+/** Signs up as a person would, on the given tier. A client with `user`, `email` and `password`. */
+export const register = async (
+  url,
+  { tier = 'premium', displayName = 'Sam' } = {},
+) => {
+  const email = `${newId()}@example.com`;
+  const password = 'offside trap';
+  const { token } = await clientOf(url).must('POST', '/auth/signup', {
+    email,
+    password,
+    displayName,
+  });
+  const client = clientOf(url, token);
+  const { user } = await client.must('POST', '/me/tier', { tier });
+  return { ...client, user, email, password };
 };

@@ -16,5 +16,9 @@ export const everythingStored = async database => {
   const rows = await Promise.all(
     tables.map(({ name }) => database.selectFrom(name).selectAll().execute()),
   );
-  return JSON.stringify(rows);
+  return rows
+    .flat()
+    .map(row => JSON.stringify(row))
+    .sort()
+    .join('\n');
 };

@@ -30,23 +30,6 @@ export const createLeague = async owner => {
   return { group, teamA, teamB, a1, a2, a3, b1, b2, b3, championship, match };
 };
 
-/** Invites `member` to the group. Gives the membership's id and the link's token. */
-export const invite = async (owner, group, member) => {
-  const { membership, link } = await owner.must(
-    'POST',
-    `/groups/${group.id}/invites`,
-    { email: member.user.email },
-  );
-  return { membershipId: membership.id, token: link.split('/').at(-1) };
-};
-
-/** Makes `member` an active co-organizer, and gives the membership's id. */
-export const join = async (owner, group, member) => {
-  const { membershipId, token } = await invite(owner, group, member);
-  await member.must('POST', '/invites/accept', { token });
-  return membershipId;
-};
-
 /** A league of a new owner, with short ways to record in it and read it back. */
 export const openLeague = async (server, tier = 'premium') => {
   const owner = await server.signUp({ tier });

@@ -33,3 +33,14 @@ export const temporaryStorage = async () => {
     },
   };
 };
+
+/** Call it at the top of a test file: gives a maker of stores that go when the file's tests end. */
+export const storesForTests = () => {
+  const made = [];
+  afterAll(() => Promise.all(made.map(storage => storage.remove())));
+  return async () => {
+    const storage = await temporaryStorage();
+    made.push(storage);
+    return storage.environment;
+  };
+};

@@ -1,0 +1,67 @@
+import { sql, type Transaction } from 'kysely';
+import type { Database, Tables } from './tables';
+
+/** Every table with its primary key, parents first. */
+const TABLE_KEYS: { [T in keyof Tables]: (keyof Tables[T] & string)[] } = {
+  users: ['id'],
+  sessions: ['tokenHash'],
+  resetCodes: ['userId'],
+  attempts: ['key'],
+  groups: ['id'],
+  deletedGroups: ['idHash'],
+  memberships: ['id'],
+  teams: ['id'],
+  athletes: ['id'],
+  championships: ['id'],
+  matches: ['id'],
+  attendance: ['matchId', 'athleteId'],
+  events: ['id'],
+  media: ['name'],
+};
+
+const ROWS_AT_ONCE = 100;
+
+type Row = Record<string, unknown>;
+type AnyTables = Record<string, Row>;
+type Untyped = Transaction<Tables & AnyTables>;
+
+const copyTable = async (
+  from: Untyped,
+  to: Untyped,
+  table: string,
+  key: string[],
+): Promise<void> => {
+  const columns = sql.join(key.map(column => sql.ref(column)));
+  const first = from
+    .selectFrom(table)
+    .selectAll()
+    .orderBy(columns)
+    .limit(ROWS_AT_ONCE);
+  let rows = await first.execute();
+  while (rows.length > 0) {
+    await to.insertInto(table).values(rows).execute();
+    const last = sql.join(key.map(column => rows.at(-1)?.[column]));
+    rows = await first.where(sql<boolean>`(${columns}) > (${last})`).execute();
+  }
+};
+
+/** Copies one moment of `source`, which may be in use, into an empty database: all or nothing. */
+export const copyDatabase = (
+  source: Database,
+  target: Database,
+): Promise<void> =>
+  source
+    .withTables<AnyTables>()
+    .transaction()
+    .setAccessMode('read only')
+    .setIsolationLevel('repeatable read')
+    .execute(from =>
+      target
+        .withTables<AnyTables>()
+        .transaction()
+        .execute(async to => {
+          for (const [table, key] of Object.entries(TABLE_KEYS)) {
+            await copyTable(from, to, table, key);
+          }
+        }),
+    );
