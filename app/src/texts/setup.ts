@@ -29,7 +29,7 @@ export const groupTexts = {
   add: 'New group',
   edit: 'Edit group',
   name: 'Name',
-  nameExample: 'Sunday League',
+  nameExample: 'e.g. Sunday League',
   modality: 'Modality',
   modalityHint:
     'Field is full-pitch football. Society is small-sided football.',
@@ -160,7 +160,7 @@ export const championshipTexts = {
   name: 'Name',
   year: 'Year',
   seasonLabel: 'Season label',
-  seasonLabelExample: 'Spring',
+  seasonLabelExample: 'e.g. Spring',
   format: 'Format',
   formatHint:
     'In a league, teams meet any number of times. In a single round-robin, once.',
@@ -177,8 +177,8 @@ export const championshipTexts = {
   tabs: { table: 'Table', matches: 'Matches', rankings: 'Rankings' },
   leavesOut: (matches: number): string =>
     matches === 1
-      ? 'One unfinished match, shown below, is not counted.'
-      : `${matches} unfinished matches, shown below, are not counted.`,
+      ? 'One unfinished match is not counted.'
+      : `${matches} unfinished matches are not counted.`,
   notCounted: 'Not in the table until finished',
   nothingPlayed: 'The table fills in as matches are finished.',
 };
@@ -190,9 +190,9 @@ export const matchTexts = {
   emptyMessage:
     'Add a match to record its goals and cards, now or after it was played.',
   toPlay: 'Fixtures',
+  allFixtures: (count: number): string => `Show all ${count} fixtures`,
   results: 'Results',
   repeated: 'These teams meet twice. Cancel one of their matches.',
-  versus: 'v',
   homeTeam: 'Home team',
   awayTeam: 'Away team',
   chooseTeam: 'Choose a team',
@@ -226,8 +226,6 @@ export const rankingTexts = {
   season: 'This season',
   wholeYear: 'Whole year',
   year: 'Year',
-  row: (rank: number, name: string, count: number): string =>
-    `${rank}. ${name}, ${count}`,
   emptyTitle: 'Nobody is ranked yet',
   emptyMessage: 'Rankings count finished matches only.',
 };

@@ -14,15 +14,11 @@ const COLORS: Record<Shown, ColorName> = {
   cancelled: 'danger',
 };
 
-export const shownStatusOf = (
-  match: Pick<Match, 'status' | 'lineUpFixed'>,
-): Shown => (isReopened(match) ? 'reopened' : match.status);
-
 export const StatusBadge = ({
   match,
 }: {
   match: Pick<Match, 'status' | 'lineUpFixed'>;
 }): ReactElement => {
-  const status = shownStatusOf(match);
+  const status = isReopened(match) ? 'reopened' : match.status;
   return <Badge label={STATUS_NAMES[status]} color={COLORS[status]} />;
 };

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonTexts } from '../../texts/common';
 import { matchTexts } from '../../texts/setup';
 import { colors, gaps } from '../../theme';
@@ -61,21 +61,26 @@ export const TeamField = <Values extends FieldValues, Parsed>({
 
   return (
     <Field {...props} error={fieldState.error?.message}>
-      <Tappable
-        aria-label={`${props.label}: ${chosenName}`}
-        className={`min-h-[50px] flex-row items-center rounded-xl border bg-card px-3 ${fieldState.error ? 'border-danger' : 'border-lineStrong'}`}
-        style={gaps.small}
-        onPress={() => setOpen(true)}
-      >
-        {chosen && <TeamBadge team={chosen} size={30} />}
-        <AppText
-          numberOfLines={1}
-          className={`flex-1 ${chosen ? '' : 'text-muted'}`}
+      <View className="justify-center">
+        <Tappable
+          aria-label={`${props.label}: ${chosenName}`}
+          className={`min-h-[50px] flex-row items-center rounded-xl border bg-card pr-3 ${chosen ? 'pl-12' : 'pl-3'} ${fieldState.error ? 'border-danger' : 'border-lineStrong'}`}
+          onPress={() => setOpen(true)}
         >
-          {chosenName}
-        </AppText>
-        <ChevronDown color={colors.muted} size={18} />
-      </Tappable>
+          <AppText
+            numberOfLines={1}
+            className={`flex-1 ${chosen ? '' : 'text-muted'}`}
+          >
+            {chosenName}
+          </AppText>
+          <ChevronDown color={colors.muted} size={18} />
+        </Tappable>
+        {chosen && (
+          <View style={styles.badge}>
+            <TeamBadge team={chosen} size={30} />
+          </View>
+        )}
+      </View>
       {isOpen && (
         <Sheet title={props.label} onClose={() => setOpen(false)}>
           <Scroll>
@@ -89,3 +94,8 @@ export const TeamField = <Values extends FieldValues, Parsed>({
     </Field>
   );
 };
+
+// Over the button and not in it, whose name must hold all the text that it shows.
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', left: 10, pointerEvents: 'none' },
+});

@@ -22,19 +22,25 @@ interface ChoicesProps<T> {
   options: readonly Option<T>[];
   value: T;
   onChange: (value: T) => void;
+  /** Pills on one line, for a caller that scrolls them sideways. */
+  pills?: boolean;
+  /** Wraps into rows of three. */
+  inThirds?: boolean;
 }
 
-/** One of a few options, all in view. */
+/** One of a few options, as radio buttons. */
 export const Choices = <T,>({
   label,
   options,
   value,
   onChange,
+  pills,
+  inThirds,
 }: ChoicesProps<T>): ReactElement => (
   <View
     role="radiogroup"
     aria-label={label}
-    className="flex-row flex-wrap"
+    className={`flex-row ${pills ? '' : 'flex-wrap'}`}
     style={gaps.small}
   >
     {options.map(option => {
@@ -44,7 +50,7 @@ export const Choices = <T,>({
           key={option.label}
           role="radio"
           aria-checked={chosen}
-          className={`min-h-[44px] min-w-[44px] grow items-center justify-center rounded-xl border px-2.5 ${chosen ? 'border-amber bg-amber/20' : 'border-lineStrong bg-card'}`}
+          className={`min-h-[44px] ${inThirds ? 'min-w-[28%]' : 'min-w-[44px]'} items-center justify-center border ${pills ? 'rounded-full px-4' : 'grow rounded-xl px-2.5'} ${chosen ? 'border-amber bg-amber/20' : 'border-lineStrong bg-card'}`}
           onPress={() => onChange(option.value)}
         >
           <AppText

@@ -50,7 +50,7 @@ export const Sheet = ({
         aria-modal
         aria-label={title}
         behavior="padding"
-        className={`absolute inset-0 ${dim ? 'bg-inkDark/60' : ''}`}
+        className={`absolute bottom-0 left-0 right-0 top-0 ${dim ? 'bg-inkDark/60' : ''}`}
         onAccessibilityEscape={onClose}
       >
         <Pressable

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 /** A virtualized list whose last row can scroll clear of an `AddButton`. */
-export const List = <T,>(props: FlatListProps<T>): ReactElement => (
+export const List = <T,>(
+  props: FlatListProps<T> & { ref?: Ref<FlatList<T>> },
+): ReactElement => (
   <FlatList
     tabIndex={0}
     initialNumToRender={14}

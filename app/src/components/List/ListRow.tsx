@@ -8,8 +8,7 @@ import { AppText } from '../Text/AppText';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** What a screen reader says in place of the row's texts. */
-  label?: string;
+  testID?: string;
   leading?: ReactNode;
   /** A badge or a figure, in place of the chevron. */
   trailing?: ReactNode;
@@ -21,7 +20,7 @@ interface ListRowProps {
 export const ListRow = ({
   title,
   subtitle,
-  label,
+  testID,
   leading,
   trailing,
   action,
@@ -34,7 +33,7 @@ export const ListRow = ({
   return (
     <View className="mb-2 flex-row items-center rounded-2xl border border-line bg-card">
       <Body
-        aria-label={label}
+        testID={testID}
         className="min-h-[60px] flex-1 flex-row items-center px-3 py-2"
         style={gaps.medium}
         onPress={onPress}

@@ -5,10 +5,8 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreSelector } from '../../store/hooks';
 import { selectTeam } from '../../store/selectors';
-import { STATUS_NAMES } from '../../texts/common';
-import { matchTexts } from '../../texts/setup';
 import { gaps } from '../../theme';
-import { shownStatusOf, StatusBadge } from '../Badge/StatusBadge';
+import { StatusBadge } from '../Badge/StatusBadge';
 import { TeamBadge } from '../Badge/TeamBadge';
 import { Tappable } from '../Button/Tappable';
 import { AppText } from '../Text/AppText';
@@ -43,19 +41,11 @@ export const MatchRow = memo(
     const away = useStoreSelector(state => selectTeam(state, match.awayTeamId));
     const isLive = match.status === 'in_progress';
     const score = isLive || match.status === 'finished' ? match : undefined;
-    const between = score
-      ? `${score.homeGoals}–${score.awayGoals}`
-      : matchTexts.versus;
-    const whenAndWhere = dotted(kickoffText(match.kickoff), match.venue);
+    const hasBadge = isLive || match.status === 'cancelled';
 
     return (
       <Tappable
-        aria-label={dotted(
-          `${home?.name} ${between} ${away?.name}`,
-          STATUS_NAMES[shownStatusOf(match)],
-          whenAndWhere,
-          warning,
-        )}
+        testID="match-row"
         className={`mb-2 rounded-2xl border bg-card p-3 ${isLive ? 'border-gold' : 'border-line'}`}
         style={gaps.small}
         onPress={() =>
@@ -64,9 +54,9 @@ export const MatchRow = memo(
       >
         <View className="flex-row items-center" style={gaps.small}>
           <AppText numberOfLines={1} className="flex-1 text-[13px] text-muted">
-            {whenAndWhere}
+            {dotted(kickoffText(match.kickoff), hasBadge ? null : match.venue)}
           </AppText>
-          {match.status !== 'finished' && <StatusBadge match={match} />}
+          {hasBadge && <StatusBadge match={match} />}
         </View>
         <Side team={home} goals={score?.homeGoals} />
         <Side team={away} goals={score?.awayGoals} />

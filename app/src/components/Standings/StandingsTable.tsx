@@ -27,6 +27,9 @@ const WIDTHS: Record<Figure, number> = {
   points: 29,
 };
 
+/** A word that a second line would split in the middle. */
+const LONG_WORD = /^\S{11}/;
+
 const shown = (row: Row, figure: Figure): string =>
   figure === 'goalDifference' ? signed(row[figure]) : String(row[figure]);
 
@@ -116,7 +119,7 @@ export const StandingsTable = memo(
                 <Cell
                   role={undefined}
                   weight="semibold"
-                  numberOfLines={2}
+                  numberOfLines={LONG_WORD.test(nameOf(row)) ? 1 : 2}
                   tabular={false}
                   style={styles.name}
                 >

@@ -6,7 +6,6 @@ import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreSelector } from '../../store/hooks';
 import { selectAthlete, selectTeam } from '../../store/selectors';
-import { rankingTexts } from '../../texts/setup';
 
 export const RankedAthlete = ({
   rank,
@@ -21,7 +20,7 @@ export const RankedAthlete = ({
       <ListRow
         title={athlete.name}
         subtitle={team?.name}
-        label={rankingTexts.row(rank, athlete.name, count)}
+        testID="ranking-row"
         leading={
           <>
             <AppText
@@ -31,7 +30,9 @@ export const RankedAthlete = ({
             >
               {rank}
             </AppText>
-            <AthleteAvatar athlete={athlete} size={36} />
+            {athlete.photoUrl ? (
+              <AthleteAvatar athlete={athlete} size={36} />
+            ) : null}
           </>
         }
         trailing={

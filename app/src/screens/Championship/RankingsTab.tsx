@@ -7,7 +7,7 @@ import {
 import uniq from 'lodash-es/uniq.js';
 import Medal from 'lucide-react-native/icons/medal';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Loading } from '../../components/Feedback/Loading';
 import { Choices, optionsFrom } from '../../components/Input/Choices';
@@ -26,6 +26,10 @@ const SCOPES = [
   { value: false, label: texts.season },
   { value: true, label: texts.wholeYear },
 ];
+
+const Sideways = (props: ScrollViewProps): ReactElement => (
+  <ScrollView horizontal showsHorizontalScrollIndicator={false} {...props} />
+);
 
 export const RankingsTab = ({
   championship,
@@ -61,12 +65,15 @@ export const RankingsTab = ({
         renderItem={({ item }) => <RankedAthlete {...item} />}
         ListHeaderComponent={
           <View className="mb-3" style={gaps.small}>
-            <Choices
-              label={texts.category}
-              options={CATEGORIES}
-              value={category}
-              onChange={setCategory}
-            />
+            <Sideways>
+              <Choices
+                pills
+                label={texts.category}
+                options={CATEGORIES}
+                value={category}
+                onChange={setCategory}
+              />
+            </Sideways>
             <Choices
               label={texts.scope}
               options={SCOPES}
@@ -74,12 +81,18 @@ export const RankingsTab = ({
               onChange={setWholeYear}
             />
             {isWholeYear && (
-              <Choices
-                label={texts.year}
-                options={years.map(value => ({ value, label: String(value) }))}
-                value={year}
-                onChange={setYear}
-              />
+              <Sideways>
+                <Choices
+                  pills
+                  label={texts.year}
+                  options={years.map(value => ({
+                    value,
+                    label: String(value),
+                  }))}
+                  value={year}
+                  onChange={setYear}
+                />
+              </Sideways>
             )}
           </View>
         }

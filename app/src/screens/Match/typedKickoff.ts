@@ -9,6 +9,7 @@ const DAY_FORMATS = [
   'YYYY M D',
   'D M YYYY',
   'D M YY',
+  'DDMMYYYY',
   'D MMM YYYY',
   'D MMM YY',
   'MMM D YYYY',
@@ -25,9 +26,11 @@ export const readDay = (typed: string): string | undefined => {
     .replace(/\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b/g, '')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .replace(/[\s,./-]+/g, ' ')
-    .replace(/\b0(\d)\b/g, '$1')
     .replace(/[a-z]+/, month => capitalize(month.slice(0, 3)))
-    .trim();
+    .trim()
+    // The year 09 is spelled out before days and months lose their leading zero.
+    .replace(/^(\S{1,3} \S+) (0\d)$/, '$1 20$2')
+    .replace(/\b0(\d)\b/g, '$1');
   const day = dayjs(plain, DAY_FORMATS, true);
   return day.isValid() ? day.format('YYYY-MM-DD') : undefined;
 };
