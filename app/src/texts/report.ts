@@ -51,11 +51,12 @@ export const timelineTexts = {
   },
   spokenTotal: (name: string, home: string, away: string): string =>
     `${name}: ${home}, ${away}`,
+  kickoff: (when: string): string => `Kickoff ${when}`,
   nothingYet: 'Nothing recorded yet',
   howToRecord: 'Tap what happened, then who did it.',
   assistBy: (name: string): string => `assist ${name}`,
-  ownGoalFor: (team: string): string => `own goal, for ${team}`,
-  automaticRed: 'automatic red, second yellow',
+  ownGoalFor: (team: string): string => `own goal for ${team}`,
+  automaticRed: 'automatic red',
   plainLabels: {
     save: 'save',
     foul: 'foul',
@@ -75,7 +76,7 @@ export const entryTexts = {
   pad: 'Record an event',
   questions: {
     goal: 'Who scored?',
-    own_goal: 'Whose own goal?',
+    own_goal: 'Own goal by?',
     save: 'Who saved?',
     yellow: 'Yellow for?',
     red: 'Red for?',
@@ -141,7 +142,7 @@ export const attendanceTexts = {
     `${name} ${present ? 'present' : 'absent'}`,
   lineUps: 'Line-ups',
   editLineUps: 'Guests and sides',
-  howToPlace: 'Tap a side to put someone on it, and again to take them off.',
+  howToPlace: 'Tap a side to add someone, again to take them off.',
   search: 'Find or add by name',
   newAthlete: 'New athlete',
   playsFor: (name: string, team: string): string => `${name} plays for ${team}`,

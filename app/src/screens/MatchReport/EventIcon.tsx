@@ -11,7 +11,7 @@ import { colors } from '../../theme';
 
 const OUTLINES = { assist: Footprints, save: Hand, foul: Flag };
 const BALL_PANELS =
-  'M12 7.6l4.2 3-1.6 5H9.4l-1.6-5zM12 7.6V2M16.2 10.6l5.3-1.7M14.6 15.6l3.3 4.5M9.4 15.6l-3.3 4.5M7.8 10.6L2.5 8.9';
+  'M12.0 8.0 15.8 10.8 14.4 15.2 9.6 15.2 8.2 10.8zM12.0 4.2 9.1 2.4 12.0 1.6 14.9 2.4zM19.4 9.6 20.2 6.3 21.9 8.8 22.0 11.8zM16.6 18.3 20.0 18.0 18.1 20.4 15.3 21.5zM7.4 18.3 8.7 21.5 5.9 20.4 4.0 18.0zM4.6 9.6 2.0 11.8 2.1 8.8 3.8 6.3zM12.0 8.0 12.0 4.2M15.8 10.8 19.4 9.6M14.4 15.2 16.6 18.3M9.6 15.2 7.4 18.3M8.2 10.8 4.6 9.6';
 
 interface EventIconProps {
   type: EventType;
@@ -29,9 +29,9 @@ export const EventIcon = memo(
           height={size}
           viewBox="0 0 24 24"
           stroke={color}
-          strokeWidth={1.8}
+          strokeWidth={1.3}
         >
-          <Circle cx={12} cy={12} r={10.2} fill="none" />
+          <Circle cx={12} cy={12} r={10.6} fill="none" />
           <Path d={BALL_PANELS} fill={color} strokeLinejoin="round" />
         </Svg>
       );

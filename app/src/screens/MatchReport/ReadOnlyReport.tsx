@@ -1,4 +1,3 @@
-import { dotted, kickoffText } from '@league/cards';
 import { readReport, type SharedMatch } from '@league/rules';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
@@ -49,6 +48,7 @@ export const ReadOnlyReport = ({
   const { match, athletes } = shared;
   const [tab, setTab] = useState<ReportTab>('events');
   const view: ReportView = {
+    match,
     teams: { home: shared.homeTeam, away: shared.awayTeam },
     report: readReport(match, shared.events),
     nameOf: athleteId =>
@@ -57,14 +57,7 @@ export const ReadOnlyReport = ({
   return (
     <Screen
       header={
-        <Header
-          title={reportTexts.title}
-          subtitle={dotted(
-            shared.championshipName,
-            kickoffText(match.kickoff),
-            match.venue,
-          )}
-        >
+        <Header title={reportTexts.title} subtitle={shared.championshipName}>
           <Badge label={reportTexts.readOnly} color="muted" />
         </Header>
       }

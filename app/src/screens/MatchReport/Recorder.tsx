@@ -1,4 +1,3 @@
-import { dotted, kickoffText } from '@league/cards';
 import { isReopened, type EventType } from '@league/rules';
 import { usePreventRemove } from '@react-navigation/native';
 import {
@@ -137,11 +136,7 @@ export const Recorder = ({ open }: { open: OpenMatch }): ReactElement => {
     <Screen
       header={
         <ReportHeader
-          subtitle={dotted(
-            open.championship.name,
-            kickoffText(match.kickoff),
-            match.venue,
-          )}
+          subtitle={open.championship.name}
           onShare={isUnderWay ? share : undefined}
           onMenu={openMenu}
         />

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
+import { optionsFrom } from '../../components/Input/Choices';
 import { Tabs } from '../../components/Layout/Tabs';
 import { reportTexts } from '../../texts/report';
 
 export type ReportTab = keyof typeof reportTexts.tabs;
 
-const OPTIONS = (Object.keys(reportTexts.tabs) as ReportTab[]).map(value => ({
-  value,
-  label: reportTexts.tabs[value],
-}));
+const OPTIONS = optionsFrom(reportTexts.tabs);
 
 export const ReportTabs = (props: {
   value: ReportTab;

@@ -52,7 +52,8 @@ export const LineUpSheet = ({
     everyone.filter(
       ({ id, name, nickname, archived }) =>
         (!archived || lineUp.has(id)) &&
-        (!sought || foldName(`${name} ${nickname ?? ''}`).includes(sought)),
+        (!sought ||
+          ` ${foldName(`${name} ${nickname ?? ''}`)}`.includes(` ${sought}`)),
     ),
     ({ teamId }) => [teams.away.id, teams.home.id, null].indexOf(teamId) * -1,
   );

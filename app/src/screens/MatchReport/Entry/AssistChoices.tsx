@@ -36,7 +36,7 @@ export const AssistChoices = ({
 }: AssistChoicesProps): ReactElement => {
   const { problem, record } = useRecordEvent({ open, apply });
   const squad = inPickingOrder(squadsOf(open)[goal.side]);
-  const layout = useGridLayout(squad.length, room, 2);
+  const layout = useGridLayout([squad], room, 2);
   const check = eventChecker(open.sheet, goal.assist?.id);
   return (
     <>

@@ -7,10 +7,12 @@ import {
 } from 'react-native';
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts } from '../../../texts/report';
+import type { SquadMember } from '../model/squads';
 import { AthleteTile, TILE_HEIGHT, type AthleteChoice } from './AthleteTile';
 
 const GAP = 4;
-const NARROWEST_TILE = 56;
+/** A number tells athletes apart where a cut name would not. */
+const NARROWEST_TILE = { numbered: 56, named: 70 };
 const WIDEST_STACKED_TILE = 120;
 
 export interface GridLayout {
@@ -25,7 +27,7 @@ export interface Room {
 
 /** The fewest columns that show everyone without scrolling, as far as tiles stay readable. */
 export const useGridLayout = (
-  athletes: number,
+  squads: readonly (readonly SquadMember[])[],
   { width, height }: Room,
   fewest = 1,
 ): GridLayout => {
@@ -34,7 +36,13 @@ export const useGridLayout = (
     1,
     Math.floor(height / (TILE_HEIGHT * Math.max(1, fontScale) + GAP)),
   );
-  const most = Math.floor(width / (NARROWEST_TILE * fontScale));
+  const athletes = Math.max(...squads.map(squad => squad.length));
+  const unnumbered = squads
+    .flat()
+    .filter(({ athlete }) => athlete.number === null);
+  const narrowest =
+    NARROWEST_TILE[unnumbered.length > athletes / 3 ? 'named' : 'numbered'];
+  const most = Math.floor(width / (narrowest * fontScale));
   const columns = Math.max(fewest, Math.min(most, Math.ceil(athletes / rows)));
   return {
     columns,

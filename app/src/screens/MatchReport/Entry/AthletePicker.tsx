@@ -59,13 +59,10 @@ export const AthletePicker = ({
     () => eventChecker(open.sheet, eventId),
     [open.sheet, eventId],
   );
-  const layout = useGridLayout(
-    Math.max(squads.home.length, squads.away.length),
-    {
-      width: stage.width / 2,
-      height: stage.height - FRAME_HEIGHT,
-    },
-  );
+  const layout = useGridLayout([squads.home, squads.away], {
+    width: stage.width / 2,
+    height: stage.height - FRAME_HEIGHT,
+  });
 
   const choose = (teamId: string, athleteId: string | null): void => {
     const read = readMinute(typedMinute);

@@ -105,6 +105,7 @@ export const EventSheet = ({
           />
         )}
         <Choices
+          inThirds
           label={texts.type}
           options={TYPES}
           value={type}

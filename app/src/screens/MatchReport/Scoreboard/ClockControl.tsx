@@ -35,7 +35,7 @@ export const ClockControl = memo(
     const Icon = isRunning ? Pause : Play;
     return (
       <View className="flex-row">
-        <View className="absolute inset-x-0 inset-y-1.5 rounded-full border border-lineStrong bg-screen" />
+        <View className="absolute bottom-1.5 left-0 right-0 top-1.5 rounded-full border border-lineStrong bg-screen" />
         <Tappable
           aria-label={isRunning ? clockTexts.pause : clockTexts.start}
           className="h-11 w-11 items-center justify-center"

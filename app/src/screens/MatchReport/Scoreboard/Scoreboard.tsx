@@ -16,13 +16,13 @@ import { useIsShort } from '../useIsShort';
 
 const TeamSide = memo(
   ({ team, isShort }: { team: PublicTeam; isShort: boolean }): ReactElement => (
-    <View className="flex-1 items-center">
-      <TeamBadge team={team} size={isShort ? 36 : 52} />
+    <View className="mb-1 flex-1 items-center">
+      <TeamBadge team={team} size={isShort ? 34 : 48} />
       <AppText
         weight="semibold"
         numberOfLines={2}
         maxFontSizeMultiplier={1.3}
-        className={`mt-1 w-full text-center ${isShort ? 'text-[13px]' : 'text-[15px]'}`}
+        className={`mt-1 w-full text-center ${isShort ? 'text-[13px]' : 'text-sm'}`}
       >
         {team.name}
       </AppText>

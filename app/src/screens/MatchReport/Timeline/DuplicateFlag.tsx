@@ -13,12 +13,13 @@ import type { StepProps } from '../model/steps';
 export const DuplicateFlag = ({
   open,
   apply,
+  goTo,
   original,
   copy,
-}: Omit<StepProps, 'goTo'> & PossibleDuplicate): ReactElement => {
+}: StepProps & PossibleDuplicate): ReactElement => {
   const dispatch = useStoreDispatch();
   // Keeping both changes no result, so it must not reopen the match or beat a correction.
-  const keepBoth = (): unknown =>
+  const keepBoth = (): void => {
     dispatch(
       save(
         'events',
@@ -26,6 +27,12 @@ export const DuplicateFlag = ({
         { justAfterStored: true },
       ),
     );
+    goTo(null);
+  };
+  const removeOne = (): void => {
+    apply(removeEvent(open, copy));
+    goTo(null);
+  };
   return (
     <View
       role="group"
@@ -40,11 +47,7 @@ export const DuplicateFlag = ({
       </AppText>
       <View className="flex-row flex-wrap justify-end">
         <Button variant="link" label={texts.keepBoth} onPress={keepBoth} />
-        <Button
-          variant="link"
-          label={texts.removeOne}
-          onPress={() => apply(removeEvent(open, copy))}
-        />
+        <Button variant="link" label={texts.removeOne} onPress={removeOne} />
       </View>
     </View>
   );

@@ -26,6 +26,7 @@ export const EventsTab = ({ open, apply, goTo }: StepProps): ReactElement => {
     (eventId: string) => goTo({ kind: 'event', eventId }),
     [goTo],
   );
+  const duplicates = findPossibleDuplicates(open.report);
   const isCancelled = open.match.status === 'cancelled';
 
   const recorderOf = ({ authorId, deviceId }: MatchEvent): string | null => {
@@ -41,6 +42,7 @@ export const EventsTab = ({ open, apply, goTo }: StepProps): ReactElement => {
   return (
     <Timeline
       view={open}
+      flags={duplicates.length}
       recorderOf={recorderOf}
       onOpen={isCancelled ? undefined : openEvent}
     >
@@ -48,8 +50,14 @@ export const EventsTab = ({ open, apply, goTo }: StepProps): ReactElement => {
       {isReopened(open.match) && (
         <Notice text={statusTexts.reopened} className="mb-2 py-2" />
       )}
-      {findPossibleDuplicates(open.report).map(pair => (
-        <DuplicateFlag key={pair.copy.id} open={open} apply={apply} {...pair} />
+      {duplicates.map(pair => (
+        <DuplicateFlag
+          key={pair.copy.id}
+          open={open}
+          apply={apply}
+          goTo={goTo}
+          {...pair}
+        />
       ))}
     </Timeline>
   );

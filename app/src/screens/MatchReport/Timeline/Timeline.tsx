@@ -1,18 +1,21 @@
+import { dotted, kickoffText } from '@league/cards';
 import type { PublicEvent } from '@league/rules';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { List } from '../../../components/List/List';
 import { AppText } from '../../../components/Text/AppText';
 import { reportTexts, timelineTexts as texts } from '../../../texts/report';
 import type { ReportView } from '../model/reportView';
 import { TeamTotals } from './TeamTotals';
-import { timelineLines } from './timelineLines';
+import { timelineLines, type TimelineLine } from './timelineLines';
 import { TimelineRow } from './TimelineRow';
 
 interface TimelineProps<E extends PublicEvent> {
   view: ReportView<E>;
   /** Above the events. */
   children?: ReactNode;
+  /** How many of the children ask for a decision. */
+  flags?: number;
   /** Who entered an event, if it was not this phone. */
   recorderOf?: (event: E) => string | null;
   /** Left out when the report is read-only. */
@@ -22,33 +25,53 @@ interface TimelineProps<E extends PublicEvent> {
 export const Timeline = <E extends PublicEvent>({
   view,
   children,
+  flags,
   recorderOf,
   onOpen,
-}: TimelineProps<E>): ReactElement => (
-  <List
-    role="group"
-    aria-label={reportTexts.tabs.events}
-    data={timelineLines(view, recorderOf)}
-    keyExtractor={line => line.eventId + line.type}
-    renderItem={({ item }) => <TimelineRow {...item} onOpen={onOpen} />}
-    contentContainerStyle={styles.content}
-    ListHeaderComponent={
-      <>
-        {children}
-        <TeamTotals view={view} />
-      </>
-    }
-    ListEmptyComponent={
-      <View className="grow items-center justify-center py-2">
-        <AppText weight="semibold">{texts.nothingYet}</AppText>
-        {onOpen && (
-          <AppText className="mt-1 text-center text-sm text-muted">
-            {texts.howToRecord}
-          </AppText>
-        )}
-      </View>
-    }
-  />
-);
+}: TimelineProps<E>): ReactElement => {
+  const list = useRef<FlatList<TimelineLine>>(null);
+  const lines = timelineLines(view, recorderOf);
+  const newest = lines[0]?.eventId;
+  // What is new appears at the top, which may be scrolled out of view.
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [flags, newest],
+  );
+  return (
+    <List
+      ref={list}
+      role="group"
+      aria-label={reportTexts.tabs.events}
+      data={lines}
+      keyExtractor={line => line.eventId + line.type}
+      renderItem={({ item }) => <TimelineRow {...item} onOpen={onOpen} />}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          {children}
+          <TeamTotals view={view} />
+        </>
+      }
+      ListFooterComponent={
+        <AppText className="py-2 text-center text-xs text-muted">
+          {dotted(
+            texts.kickoff(kickoffText(view.match.kickoff)),
+            view.match.venue,
+          )}
+        </AppText>
+      }
+      ListEmptyComponent={
+        <View className="grow items-center justify-center py-2">
+          <AppText weight="semibold">{texts.nothingYet}</AppText>
+          {onOpen && (
+            <AppText className="mt-1 text-center text-sm text-muted">
+              {texts.howToRecord}
+            </AppText>
+          )}
+        </View>
+      }
+    />
+  );
+};
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });

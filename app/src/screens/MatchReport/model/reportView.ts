@@ -1,9 +1,16 @@
 import { dotted } from '@league/cards';
-import type { MatchReport, PublicEvent, PublicTeam, Side } from '@league/rules';
+import type {
+  Match,
+  MatchReport,
+  PublicEvent,
+  PublicTeam,
+  Side,
+} from '@league/rules';
 import { EVENT_NAMES, minuteText } from '../../../texts/report';
 
 /** All that the scoreboard and the timeline need, whether it comes from the phone or a link. */
 export interface ReportView<E extends PublicEvent = PublicEvent> {
+  match: Pick<Match, 'kickoff' | 'venue'>;
   teams: Record<Side, PublicTeam>;
   report: MatchReport<E>;
   nameOf: (athleteId: string | null) => string;
