@@ -7,7 +7,9 @@ export const signIn = async (page: Page, { email, password }) => {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByRole('heading', { name: 'Groups' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Groups', exact: true }),
+  ).toBeVisible();
 };
 
 /** Resolves once the app can start with no connection. Needs `serviceWorkers: 'allow'`. */

@@ -23,7 +23,7 @@ export const startServer = async (settings = {}) => {
     signUp: (account = {}) => register(url, account),
 
     /** Takes the server down until `resume`, which keeps its address and data. */
-    halt: () => running.halt(),
+    halt: (signal?: NodeJS.Signals) => running.halt(signal),
     resume: async (changes = {}) => {
       const PORT = new URL(url).port;
       running = await launch({ ...environment, PORT, ...changes });

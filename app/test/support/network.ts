@@ -44,7 +44,9 @@ export class Network {
   private hold(config) {
     return new Promise((resolve, reject) => {
       let outcome;
+      const abort = () => reject(failure(config));
       const end = settle => {
+        config.signal?.removeEventListener('abort', abort);
         this.held = this.held.filter(other => other !== request);
         settle();
       };
@@ -63,7 +65,7 @@ export class Network {
         },
         lose: () => end(() => reject(failure(config))),
       };
-      config.signal?.addEventListener('abort', () => reject(failure(config)));
+      config.signal?.addEventListener('abort', abort);
       this.held.push(request);
     });
   }

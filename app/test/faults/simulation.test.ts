@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import { holdTheClock } from '../support/clock';
+import { standInForTests } from '../support/network';
+import { Run } from './run';
+import { STEPS } from './steps';
+
+const RUNS = Number(process.env.FAULT_RUNS ?? 30);
+const SEED = Number(process.env.FAULT_SEED ?? 1);
+
+holdTheClock();
+const server = standInForTests();
+
+const weighted = (weights: [unknown, number][]) =>
+  fc.constantFrom(
+    ...weights.flatMap(([value, weight]) => Array(weight).fill(value)),
+  );
+
+const script = fc.noBias(
+  fc.array(
+    fc.record({
+      name: weighted(
+        Object.entries(STEPS).map(([name, [weight]]) => [name, weight]),
+      ),
+      phoneIndex: fc.nat(2),
+      matchIndex: weighted([
+        [0, 3],
+        [1, 1],
+      ]),
+      numbers: fc.tuple(fc.nat(999), fc.nat(999)),
+    }),
+    { maxLength: 200, size: 'max' },
+  ),
+);
+
+/** Gives the tally of each run to `onEnd`. */
+const simulation = ({ sabotage = undefined, onEnd = (_run: Run) => {} }) =>
+  fc.asyncProperty(script, async steps => {
+    const run = new Run(server);
+    await run.setUp(sabotage);
+    for (const step of steps) {
+      await run.take(step);
+    }
+    await run.finish();
+    onEnd(run);
+  });
+
+test(
+  `three phones agree with the server and the model after each of ${RUNS} faulty runs`,
+  async () => {
+    const seen = { writes: 0, repeated: 0, refused: 0 };
+    const onEnd = ({ actions }) => {
+      for (const { verdicts } of actions) {
+        seen.writes += 1;
+        seen.repeated += Number(verdicts.length > 1);
+        seen.refused += Number(verdicts.includes(false));
+      }
+    };
+    await fc.assert(simulation({ onEnd }), { seed: SEED, numRuns: RUNS });
+    process.stdout.write(
+      `${RUNS} runs, seed ${SEED}: ${JSON.stringify(seen)}\n`,
+    );
+    expect(Math.min(...Object.values(seen))).toBeGreaterThan(0);
+  },
+  60_000 + RUNS * 5000,
+);
+
+describe('the simulation fails on a phone that', () => {
+  const beforeEachStart = (phone, act) => {
+    const start = phone.start.bind(phone);
+    phone.start = async () => {
+      await act();
+      await start();
+    };
+  };
+
+  const SABOTAGES = {
+    'forgets its clock offset when it restarts': [
+      /model differs|toEqual/,
+      phone =>
+        beforeEachStart(phone, () => phone.disk.strings.delete('clockOffset')),
+    ],
+    'does not store its queue': [
+      /vanished|neither accepted/,
+      phone => {
+        const { openAdapter } = phone.disk.partsFor({ isKilled: false });
+        const { id } = JSON.parse(phone.disk.strings.get('user'));
+        const sqls = [['delete from pending_writes', []]];
+        beforeEachStart(phone, () =>
+          openAdapter(`league_${id}`).unsafeExecute({ sqls }, () => {}),
+        );
+      },
+    ],
+    'takes a lost request for an accepted one': [
+      /vanished|neither accepted/,
+      phone => {
+        const { adapter } = phone.network;
+        phone.network.adapter = config =>
+          adapter(config).catch(error => {
+            if (config.url !== '/writes' || error.response) {
+              throw error;
+            }
+            const results = JSON.parse(config.data).writes.map(() => ({
+              ok: true,
+            }));
+            return { status: 200, data: { results }, headers: {}, config };
+          });
+      },
+    ],
+  };
+
+  test.each(Object.keys(SABOTAGES))('%s', async name => {
+    const [symptom, sabotage] = SABOTAGES[name];
+    const { errorInstance } = await fc.check(simulation({ sabotage }), {
+      seed: 1,
+      numRuns: 100,
+      endOnFailure: true,
+    });
+    expect(String(errorInstance)).toMatch(symptom);
+  });
+});
