@@ -6,7 +6,7 @@ export const accountTexts = {
   passwordHint: `At least ${LIMITS.password.min} characters.`,
   signIn: {
     title: 'Sign in',
-    intro: 'Record matches at the pitch, with or without a signal.',
+    intro: 'Record matches, even with no signal.',
     forgot: 'Forgot password?',
     signUp: 'New here? Create an account',
     appleFailed: 'Sign in with Apple did not finish. Try again.',

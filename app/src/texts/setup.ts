@@ -8,7 +8,7 @@ import type {
 
 type Wording = Record<'title' | 'message' | 'confirmLabel', string>;
 
-const counted = (count: number, noun: string): string =>
+export const counted = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const MODALITY_NAMES: Record<Modality, string> = {

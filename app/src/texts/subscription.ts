@@ -5,16 +5,19 @@ import {
   type Tier,
   type TierAllowance,
 } from '@league/rules';
+import { counted } from './setup';
 
-const counted = (count: number, noun: string): string =>
-  `${count === Infinity ? 'unlimited' : count || 'no'} ${noun}${count === 1 ? '' : 's'}`;
+const allowed = (count: number, noun: string): string =>
+  count === 0 || count === Infinity
+    ? `${count ? 'unlimited' : 'no'} ${noun}s`
+    : counted(count, noun);
 
 const FEATURES: Record<keyof TierAllowance, (has: TierAllowance) => string> = {
-  groups: ({ groups }) => counted(groups, 'group'),
-  championships: ({ championships }) => counted(championships, 'championship'),
-  teams: ({ teams }) => counted(teams, 'team'),
+  groups: ({ groups }) => allowed(groups, 'group'),
+  championships: ({ championships }) => allowed(championships, 'championship'),
+  teams: ({ teams }) => allowed(teams, 'team'),
   coorganizers: ({ coorganizers }) =>
-    counted(coorganizers, 'co-organizer') + (coorganizers ? ' per group' : ''),
+    allowed(coorganizers, 'co-organizer') + (coorganizers ? ' per group' : ''),
   photos: ({ photos }) =>
     photos ? 'crests and photos' : 'no crests or photos',
   footer: ({ footer }) =>

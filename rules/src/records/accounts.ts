@@ -7,6 +7,7 @@ export const TIERS = ['free', 'basic', 'pro', 'premium'] as const;
 const emailError = 'Enter an e-mail address, such as name@example.com.';
 const email = z
   .string({ error: emailError })
+  .normalize('NFC')
   .trim()
   .toLowerCase()
   .max(LIMITS.email, emailError)

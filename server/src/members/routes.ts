@@ -15,8 +15,13 @@ const memberParams = z.object({ id, membershipId: id });
 const tokenError = 'The token from the invite link is required.';
 const tokenSchema = z.object({ token: z.string(tokenError) }, tokenError);
 
+/** For each account. Every invite is mail to an address of the caller's choice. */
+const INVITE_RATE = {
+  config: { rateLimit: { max: 200, timeWindow: '1 hour' } },
+};
+
 export const memberRoutes = async (app: FastifyInstance): Promise<void> => {
-  app.post('/groups/:id/invites', ({ user, params, body }) =>
+  app.post('/groups/:id/invites', INVITE_RATE, ({ user, params, body }) =>
     inviteMember(app, user, {
       groupId: readInput(groupParams, params).id,
       email: readInput(inviteSchema, body).email,

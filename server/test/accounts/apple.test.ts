@@ -1,59 +1,30 @@
-import { createHash } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
+import { generateKeyPair, UnsecuredJWT } from 'jose';
+import { appleClaims, startAppleKeys } from '../support/apple';
 import { clientOf } from '../support/client';
 import { newEmail } from '../support/members';
 import { newId } from '../support/records';
 import { startServer } from '../support/server';
 import { register, signIn } from './support';
 
-const CLIENT_ID = 'org.example.league';
 const NONCE = 'the raw nonce';
 
-let keys;
+let apple;
 let otherKeys;
-let keyServer;
 let server;
 
-/** Every server here gets its keys from loopback. */
-const serverWith = (path, environment = { APPLE_CLIENT_ID: CLIENT_ID }) =>
-  startServer({
-    APPLE_KEYS_URL: `http://127.0.0.1:${keyServer.address().port}${path}`,
-    ...environment,
-  });
-
 beforeAll(async () => {
-  keys = await generateKeyPair('RS256');
+  apple = await startAppleKeys();
   otherKeys = await generateKeyPair('RS256');
-  const key = { ...(await exportJWK(keys.publicKey)), kid: 'one' };
-  keyServer = createServer(({ url }, response) => {
-    response.statusCode = url === '/keys' ? 200 : 500;
-    response.end(JSON.stringify({ keys: [key] }));
-  });
-  await once(keyServer.listen(0, '127.0.0.1'), 'listening');
-  server = await serverWith('/keys');
+  server = await startServer(apple.settings);
 }, 60_000);
 
 afterAll(async () => {
   await server.stop();
-  keyServer.closeAllConnections();
-  keyServer.close();
+  apple.stop();
 });
 
-const claims = (fields = {}) => ({
-  iss: 'https://appleid.apple.com',
-  aud: CLIENT_ID,
-  sub: newId(),
-  exp: Math.floor(Date.now() / 1000) + 600,
-  nonce: createHash('sha256').update(NONCE).digest('hex'),
-  ...fields,
-});
-
-const aToken = (fields = {}, { key = keys.privateKey, ...header } = {}) =>
-  new SignJWT(claims(fields))
-    .setProtectedHeader({ alg: 'RS256', kid: 'one', ...header })
-    .sign(key);
+const aToken = (fields = {}, header = {}) =>
+  apple.sign(appleClaims(NONCE, fields), header);
 
 const present = async (token, fields = {}, target = server) =>
   target.nobody.post('/auth/apple', {
@@ -109,7 +80,7 @@ test.each([
     'a shared secret',
     () => aToken({}, { alg: 'HS256', key: Buffer.alloc(32) }),
   ],
-  ['no signature', () => new UnsecuredJWT(claims()).encode()],
+  ['no signature', () => new UnsecuredJWT(appleClaims(NONCE)).encode()],
   ['no form at all', () => 'not a token'],
 ])('a token with %s is refused', async (_, token) => {
   const { status, body } = await present(token());
@@ -117,10 +88,14 @@ test.each([
 });
 
 test.each([
-  ['its keys cannot be fetched', ['/down'], 503, 'apple_unreachable'],
-  ['it has no client id', ['/keys', {}], 422, 'apple_off'],
-])('the server says so when %s', async (_, setup, status, code) => {
-  const other = await serverWith(...setup);
+  [
+    'its keys cannot be fetched',
+    () => ({ APPLE_KEYS_URL: `${apple.settings.APPLE_KEYS_URL}/down` }),
+    [503, 'apple_unreachable'],
+  ],
+  ['it has no client id', () => ({ APPLE_CLIENT_ID: '' }), [422, 'apple_off']],
+])('the server says so when %s', async (_, change, answer) => {
+  const other = await startServer({ ...apple.settings, ...change() });
   const reply = await present(aToken(), {}, other).finally(other.stop);
-  expect([reply.status, reply.body.code]).toEqual([status, code]);
+  expect([reply.status, reply.body.code]).toEqual(answer);
 });

@@ -1,6 +1,6 @@
-import sharp from 'sharp';
 import { createLeague } from '../support/league';
 import { addCoorganizer, invite } from '../support/members';
+import { pictureForm, plainPicture } from '../support/pictures';
 import { aMark, anEvent, edited } from '../support/records';
 import {
   register,
@@ -26,14 +26,7 @@ const dump = async () => {
 };
 
 const upload = async (account, fields) => {
-  const png = await sharp({
-    create: { width: 8, height: 8, channels: 3, background: 'red' },
-  })
-    .png()
-    .toBuffer();
-  const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-  form.append('file', new Blob([png]), 'picture.png');
+  const form = pictureForm(await plainPicture('red').png().toBuffer(), fields);
   return (await account.must('POST', '/media', form)).url;
 };
 

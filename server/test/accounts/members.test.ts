@@ -78,6 +78,12 @@ describe('an invite', () => {
     expect(statusCounts(replies)).toEqual({ 200: 3, 429: 1 });
   });
 
+  test('can be asked for 200 times an hour by one account', async () => {
+    const { owner, group } = await ownedGroup({ tier: 'free' });
+    const replies = await times(201, () => tryInvite(owner, group));
+    expect(statusCounts(replies)).toEqual({ 402: 200, 429: 1 });
+  });
+
   test('is refused for someone who is already in the group', async () => {
     const { owner, group } = await ownedGroup();
     const member = await server.signUp();

@@ -16,7 +16,7 @@ const clock = movableClock();
 describe('sign-up', () => {
   test('gives a session and a Free user with only the public fields', async () => {
     const account = await register(server, {
-      email: '  Zoë.Silva@Example.COM ',
+      email: '  Zoë.Silva@Example.COM '.normalize('NFD'),
       displayName: ' Zoë  Silva ',
       tier: 'premium',
     });

@@ -57,7 +57,6 @@ export const SignIn = ({
       <TextField
         {...EMAIL_FIELD}
         control={control}
-        enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
       <TextField

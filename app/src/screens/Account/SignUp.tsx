@@ -42,7 +42,6 @@ export const SignUp = (): ReactElement => {
       <TextField
         {...EMAIL_FIELD}
         control={control}
-        enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
       <TextField

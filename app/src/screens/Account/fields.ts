@@ -10,6 +10,7 @@ export const EMAIL_FIELD = {
   inputMode: 'email',
   autoComplete: 'email',
   autoCapitalize: 'none',
+  enterKeyHint: 'next',
 } as const;
 
 export const PASSWORD_FIELD = {
