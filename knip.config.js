@@ -22,6 +22,7 @@ module.exports = {
       entry: [
         'web/{main.ts,sw.js}',
         'src/**/*.web.{ts,tsx}',
+        'test/fixtures/writePhone.ts',
         '*.config.{js,mjs}',
         tests,
       ],
