@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { clientOf } from '../server/test/support/client';
 import { createLeague } from '../server/test/support/league';
@@ -37,30 +37,25 @@ const gitUrl = async () => {
   return `git+file://${copy}`;
 };
 
+// npm cannot install a workspace from git with --global: it prepares the clone over the target folder.
 test.concurrent.each([
-  ['npm pack', packed],
-  ['a git URL', gitUrl],
+  ['npm pack', packed, ['--global'], 'bin'],
+  ['a git URL', gitUrl, [], 'node_modules/.bin'],
 ])(
   'installed from %s, league-manager serves the API and the app',
-  async (name, source) => {
-    const [prefix, home] = ['prefix', 'home'].map(part =>
-      join(folder, `${name} ${part}`.replaceAll(' ', '-')),
-    );
-    mkdirSync(home);
-    await output(
-      'npm',
-      [
-        'install',
-        '--global',
-        '--prefix',
-        prefix,
-        '--prefer-offline',
-        await source(),
-      ],
-      home,
-    );
+  async (_name, source, flags, binFolder) => {
+    const prefix = mkdtempSync(join(folder, 'prefix-'));
+    const home = mkdtempSync(join(folder, 'home-'));
+    const install = [
+      'install',
+      '--prefix',
+      prefix,
+      '--prefer-offline',
+      '--no-audit',
+    ];
+    await output('npm', [...install, ...flags, await source()], prefix);
 
-    const command = join(prefix, 'bin/league-manager');
+    const command = join(prefix, binFolder, 'league-manager');
     expect(await output(command, ['--help'], home)).toContain('DATA_DIR');
 
     const server = spawn(command, {

@@ -1,26 +1,31 @@
 import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
+import omitBy from 'lodash-es/omitBy.js';
 
 export const inRepository = (...path) => join(__dirname, '..', ...path);
 
 export const read = (...path) => readFileSync(inRepository(...path), 'utf8');
 
 /** A user's environment: without what Jest and `npm run` add for this checkout. */
-export const environment = Object.fromEntries(
-  Object.entries(process.env).filter(
-    ([name]) =>
-      !/^(NODE_ENV|JEST_|npm_(package|lifecycle|config_local_prefix))/.test(
-        name,
-      ),
+export const environment = {
+  ...omitBy(process.env, (_value, name) =>
+    /^(NODE_ENV|JEST_|npm_(package|lifecycle|config_(local_prefix|loglevel)))/.test(
+      name,
+    ),
   ),
-);
+  PATH: process.env.PATH.split(delimiter)
+    .filter(folder => !folder.includes('node_modules'))
+    .join(delimiter),
+};
 
 /** What a program printed. It must succeed. */
 export const output = async (program, args, cwd = inRepository('app')) => {
-  const options = { cwd, env: environment, maxBuffer: 1e8 };
+  // Where SQLite must be compiled, this makes it several times quicker.
+  const env = { ...environment, CFLAGS: '-O0', CXXFLAGS: '-O0' };
+  const options = { cwd, env, maxBuffer: 1e8 };
   return (await promisify(execFile)(program, args, options)).stdout;
 };
 

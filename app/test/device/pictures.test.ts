@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { NativeModules } from 'react-native';
+// eslint-disable-next-line @react-native/no-deep-imports -- the phone's own FormData has no public import
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import NativeShare from 'react-native-share/lib/commonjs/codegenSpec/NativeRNShare';
 import { formPart } from '../../src/device/formPart';
