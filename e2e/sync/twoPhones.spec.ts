@@ -1,6 +1,6 @@
 import { test } from '../editor/fixtures';
 import { reportPage } from '../editor/reportPage';
-import { anEvent, expect, expectAccessible, signIn } from '../support';
+import { anEvent, edited, expect, expectAccessible, signIn } from '../support';
 import { attentionBanner } from './banner';
 
 test("an open match shows the other phone's events, and who entered them", async ({
@@ -48,11 +48,7 @@ test('case 25: a refused red is listed with its reason, and can be retried or di
 
   await tap('Beto', 'Retry');
   await expect(page.getByText('The server refused it again.')).toBeVisible();
-  await owner.save('events', {
-    ...red,
-    deleted: true,
-    updatedAt: new Date().toISOString(),
-  });
+  await owner.save('events', edited(red, { deleted: true }));
   await tap('Beto', 'Retry');
   await expect(card('Beto')).toHaveCount(0);
 

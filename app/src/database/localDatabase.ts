@@ -1,4 +1,5 @@
 import { Q, type DatabaseAdapter } from '@nozbe/watermelondb';
+import { pack, unpack, type Packed } from './packing';
 import type {
   Bookmark,
   PendingWrite,
@@ -6,6 +7,7 @@ import type {
   RecordLists,
   Records,
   SheetArrival,
+  SheetRows,
   StoredSheet,
 } from './rows';
 import { insert, remove, Tables, update, withId, type Table } from './tables';
@@ -60,8 +62,21 @@ const recordRows = (lists: RecordLists): RecordRow[] =>
 const sheetRow = (sheet: StoredSheet): BodyRow & { group_id: string } => ({
   id: sheet.matchId,
   group_id: sheet.groupId,
-  body: JSON.stringify(sheet),
+  body: JSON.stringify({
+    ...sheet,
+    events: pack(sheet.events),
+    attendance: pack(sheet.attendance),
+  }),
 });
+
+const readSheetRow = <T extends StoredSheet>({ body }: BodyRow): T => {
+  const sheet: Record<keyof SheetRows, Packed> = JSON.parse(body);
+  const rows: SheetRows = {
+    events: unpack(sheet.events),
+    attendance: unpack(sheet.attendance),
+  };
+  return { ...sheet, ...rows } as T;
+};
 
 const athleteIds = ({ events, attendance }: StoredSheet): string =>
   [...new Set([...events, ...attendance].map(row => row.athleteId))].join();
@@ -93,12 +108,12 @@ export class LocalDatabase {
   }
 
   readSheets(matchIds: readonly string[]): Promise<StoredSheet[]> {
-    return this.readBodies('sheets', withId(matchIds));
+    return this.readSheetsIn('sheets', withId(matchIds));
   }
 
   /** The sheets in which the athlete has an event or a mark. */
   readSheetsOf(athleteId: string): Promise<StoredSheet[]> {
-    return this.readBodies(
+    return this.readSheetsIn(
       'sheets',
       Q.where('athlete_ids', Q.includes(athleteId)),
     );
@@ -106,15 +121,15 @@ export class LocalDatabase {
 
   /** Those of the given matches, or else all. */
   readHeld(matchIds?: readonly string[]): Promise<SheetArrival[]> {
-    return this.readBodies(
+    return this.readSheetsIn(
       'held_sheets',
       ...(matchIds ? [withId(matchIds)] : []),
     );
   }
 
   async readBookmark(): Promise<Bookmark | null> {
-    const [bookmark] = await this.readBodies<Bookmark>('bookmarks');
-    return bookmark ?? null;
+    const [row] = await this.tables.read<BodyRow>('bookmarks');
+    return row ? JSON.parse(row.body) : null;
   }
 
   async readQueue(): Promise<PendingWrite[]> {
@@ -176,11 +191,11 @@ export class LocalDatabase {
     return this.tables.erase();
   }
 
-  private async readBodies<T>(
+  private async readSheetsIn<T extends StoredSheet>(
     table: Table,
     ...clauses: Q.Clause[]
   ): Promise<T[]> {
     const rows = await this.tables.read<BodyRow>(table, ...clauses);
-    return rows.map(row => JSON.parse(row.body));
+    return rows.map(row => readSheetRow<T>(row));
   }
 }

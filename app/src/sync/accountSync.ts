@@ -1,9 +1,9 @@
 import {
   writeTime,
-  type LimitName,
+  type Athlete,
   type SessionReply,
   type SyncReply,
-  type Tier,
+  type Team,
   type User,
   type WriteResult,
 } from '@league/rules';
@@ -12,13 +12,20 @@ import isEqual from 'lodash-es/isEqual.js';
 import type { LocalDatabase } from '../database/localDatabase';
 import type { Operation, PendingWrite } from '../database/rows';
 import { bearer, toServerError } from './http';
-import { ownerTier } from './ledger';
 import { uploadPhoto, withPicture, type PhotoFiles } from './photos';
-import { nextBatch, pushBatch, verdictOf, type Requester } from './push';
-import { groupIdOf, isWaiting, writesOf, type StuckWrite } from './queue';
+import { nextBatch, pushBatch, type Requester } from './push';
+import { isWaiting, writesOf, type StuckWrite } from './queue';
 import { Replica, type Snapshot } from './replica';
 import { RetryLoop, type Schedule } from './retryLoop';
 import type { ServerClock } from './serverClock';
+import {
+  attemptWrites,
+  requeue,
+  underNewTier,
+  type ReachedLimit,
+} from './verdicts';
+
+type PendingPhoto = PendingWrite & { op: 'photo' };
 
 export interface SyncParts {
   http: AxiosInstance;
@@ -33,7 +40,7 @@ export interface SyncListener {
   onUser: (user: User) => void;
   onReachable: (reachable: boolean) => void;
   onExpired: () => void;
-  onLimit: (limit: LimitName, groupId: string | undefined) => void;
+  onLimit: (reached: ReachedLimit) => void;
 }
 
 const LIVE_POLL_MS = 1500;
@@ -132,7 +139,7 @@ export class AccountSync {
   }
 
   async retry(stuck: readonly StuckWrite[]): Promise<void> {
-    await this.sendAgain(stuck);
+    await requeue(this.replica, stuck);
     await this.syncNow();
   }
 
@@ -202,100 +209,54 @@ export class AccountSync {
       this.user = reply.user;
       this.listener?.onUser(reply.user);
     }
-    const upgraded = this.replica.snapshot.stuck.filter(
-      ({ write, refusal }) =>
-        refusal.limit && refusal.tier !== this.tierFor(write),
-    );
-    await this.sendAgain(upgraded);
+    const upgraded = underNewTier(this.replica, this.user);
+    await requeue(this.replica, upgraded);
     return reply.hasMore || upgraded.length > 0;
   }
 
   private async uploadPhotos(): Promise<void> {
-    const { replica, parts } = this;
-    for (const write of await replica.storedWrites()) {
-      if (
-        write.op !== 'photo' ||
-        !replica.server.groups.has(write.payload.groupId)
-      ) {
+    for (const write of await this.replica.storedWrites()) {
+      if (write.op !== 'photo') {
         continue;
       }
-      await this.attempt([write], async () => {
-        const result = await uploadPhoto(
-          this.request,
-          parts.photos,
-          write.payload,
-        );
-        if ('code' in result) {
-          return [{ ok: false, ...result }];
-        }
-        const { ledger, live } = replica.snapshot;
-        const record = ledger[write.payload.kind].get(write.payload.id);
-        if (
-          record &&
-          !record.deleted &&
-          live.some(({ id }) => id === write.id)
-        ) {
-          const updatedAt = writeTime(parts.clock.now(), [record.updatedAt]);
-          await this.enqueue([
-            withPicture({ ...record, updatedAt }, result.url),
-          ]);
-        }
+      if (!this.pictured(write)) {
         await this.discard([write]);
-        return [];
-      });
+      } else if (this.replica.server.groups.has(write.payload.groupId)) {
+        await this.attempt([write], () => this.upload(write));
+      }
     }
   }
 
-  /** Counts the attempt, and stores the verdicts that `send` gives for the first writes. */
+  /** A photo that went up leaves the queue, and a write of its address takes its place. */
+  private async upload(write: PendingPhoto): Promise<WriteResult[]> {
+    const { photos, clock } = this.parts;
+    const result = await uploadPhoto(this.request, photos, write.payload);
+    if ('code' in result) {
+      return [{ ok: false, ...result }];
+    }
+    const record = this.pictured(write);
+    const { live } = this.replica.snapshot;
+    if (record && live.some(({ id }) => id === write.id)) {
+      const updatedAt = writeTime(clock.now(), [record.updatedAt]);
+      await this.enqueue([withPicture({ ...record, updatedAt }, result.url)]);
+    }
+    await this.discard([write]);
+    return [];
+  }
+
+  /** Undefined once the team or athlete is deleted, or its group is lost. */
+  private pictured({ payload }: PendingPhoto): Team | Athlete | undefined {
+    const record = this.replica.snapshot.ledger[payload.kind].get(payload.id);
+    return record?.deleted ? undefined : record;
+  }
+
   private async attempt(
     writes: readonly PendingWrite[],
     send: () => Promise<WriteResult[]>,
   ): Promise<void> {
-    const groupIds = writes.map(write => this.groupOf(write));
-    const tiers = writes.map(write => this.tierFor(write));
-    let results: WriteResult[] = [];
-    try {
-      results = await send();
-    } finally {
-      await this.replica.changeQueue({
-        changed: writes.map((write, index) => ({
-          ...write,
-          attempts: write.attempts + 1,
-          verdict: verdictOf(results[index], tiers[index]),
-        })),
-      });
+    const reached = await attemptWrites(this.replica, this.user, writes, send);
+    if (reached) {
+      this.listener?.onLimit(reached);
     }
-    const limited = results.findIndex(result => !result.ok && result.limit);
-    const { limit } = { limit: undefined, ...results[limited] };
-    if (limit) {
-      this.listener?.onLimit(limit, groupIds[limited]);
-    }
-  }
-
-  private async sendAgain(stuck: readonly StuckWrite[]): Promise<void> {
-    const changed = stuck
-      .flatMap(writesOf)
-      .filter(write => !isWaiting(write))
-      .map((write): PendingWrite => ({
-        ...write,
-        verdict: { state: 'waiting' },
-      }));
-    if (changed.length > 0) {
-      await this.replica.changeQueue({ changed });
-    }
-  }
-
-  private groupOf(write: Operation): string | undefined {
-    return write.op === 'groups'
-      ? undefined
-      : groupIdOf(write, this.replica.snapshot.ledger);
-  }
-
-  private tierFor(write: Operation): Tier {
-    return ownerTier(
-      this.replica.snapshot.ledger,
-      this.groupOf(write),
-      this.user,
-    );
   }
 }

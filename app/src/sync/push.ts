@@ -1,11 +1,6 @@
-import {
-  LIMITS,
-  type BatchReply,
-  type Tier,
-  type WriteResult,
-} from '@league/rules';
+import { LIMITS, type BatchReply, type WriteResult } from '@league/rules';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
-import type { Operation, Verdict } from '../database/rows';
+import type { Operation } from '../database/rows';
 import { isPassing, toServerError } from './http';
 
 export type Requester = <T>(
@@ -59,15 +54,4 @@ export const pushBatch = async (
     throw new Error('The server cannot take writes now.');
   }
   return open < 0 ? results : results.slice(0, open);
-};
-
-export const verdictOf = (
-  result: WriteResult | undefined,
-  tier: Tier | undefined,
-): Verdict => {
-  if (!result || result.ok) {
-    return { state: result ? 'accepted' : 'waiting' };
-  }
-  const { code, message, limit } = result;
-  return { state: 'refused', code, message, limit, tier };
 };

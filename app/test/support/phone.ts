@@ -1,3 +1,4 @@
+import { readReport } from '@league/rules';
 import { createSession } from '../../../server/src/access/sessions';
 import { newId } from '../../../server/test/support/records';
 import { save, setMatchStatus } from '../../src/store/actions/save';
@@ -158,6 +159,8 @@ export class Phone {
     this.dispatch(setMatchStatus(match.id, status));
 
   sheet = match => this.select(selectSheet, match.id);
+
+  report = match => readReport(match, this.sheet(match).events);
 
   /** Such as '2–1 finished'. */
   result = match => resultOf(this.select(selectMatch, match.id));

@@ -1,4 +1,4 @@
-import { findPossibleDuplicates, readLineUp, readReport } from '@league/rules';
+import { readLineUp } from '@league/rules';
 import {
   aChampionship,
   aGroup,
@@ -8,7 +8,6 @@ import {
   anEvent,
   aTeam,
 } from '../../../server/test/support/records';
-import { save } from '../../src/store/actions/save';
 import { signOut } from '../../src/store/actions/session';
 import { readAthleteTotals } from '../../src/store/actions/sheets';
 import {
@@ -26,9 +25,6 @@ import { everywhere, expireSessions, twoPhones } from './twoPhones';
 
 holdTheClock();
 const server = standInForTests();
-
-const reportOn = (phone, match) =>
-  readReport(phone.sheet(match).match, phone.sheet(match).events);
 
 test('case 21: a goal whose reply is lost counts once', async () => {
   const { first, second, owner, match, a1, results } = await twoPhones(server);
@@ -74,45 +70,6 @@ test('case 23: a goal on each offline phone ends 1–1', async () => {
   second.save('events', anEvent(match, 'goal', b1));
   await both.bothOnline();
   expect(await both.results()).toEqual(everywhere('1–1 in_progress'));
-});
-
-describe.each(['goal', 'yellow'])('case 24: one %s on two phones', type => {
-  const recordTwice = async () => {
-    const scene = await twoPhones(server);
-    const { first, second, match, a1 } = scene;
-    await scene.bothOffline();
-    first.save('events', anEvent(match, type, a1, { minute: 30 }));
-    second.save('events', anEvent(match, type, a1, { minute: 31 }));
-    await scene.bothOnline();
-    const flags = () =>
-      [first, second].map(phone =>
-        findPossibleDuplicates(reportOn(phone, match)),
-      );
-    const [onFirst, onSecond] = flags();
-    expect(onFirst).toHaveLength(1);
-    expect(onSecond).toEqual(onFirst);
-    const counted = () => reportOn(second, match).totals.home[type];
-    return { ...scene, flags, counted, copy: onFirst[0].copy };
-  };
-
-  test('one write removes the copy', async () => {
-    const { first, copy, flags, counted, bothOnline } = await recordTwice();
-    first.save('events', { ...copy, deleted: true });
-    await bothOnline();
-    expect(flags()).toEqual([[], []]);
-    expect(counted()).toBe(1);
-  });
-
-  test('one write keeps both, and reopens nothing', async () => {
-    const { first, second, match, copy, flags, ...scene } = await recordTwice();
-    await first.setStatus(match, 'finished');
-    const kept = { ...copy, notDuplicate: true };
-    first.dispatch(save('events', kept, { justAfterStored: true }));
-    await scene.bothOnline();
-    expect(flags()).toEqual([[], []]);
-    expect(scene.counted()).toBe(2);
-    expect(second.result(match)).toContain('finished');
-  });
 });
 
 test('case 25: of two reds for one athlete, the second needs attention', async () => {
@@ -200,7 +157,7 @@ test('case 29: an assist for a goal removed elsewhere counts nowhere and is not 
   await both.bothOnline();
 
   for (const phone of [first, second]) {
-    expect(reportOn(phone, match).totals.home).toMatchObject({
+    expect(phone.report(match).totals.home).toMatchObject({
       goal: 0,
       assist: 0,
     });

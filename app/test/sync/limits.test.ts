@@ -146,6 +146,25 @@ describe('a queued photo', () => {
     expect(first.select(selectTeam, teamA.id).crestUrl).toBeNull();
   });
 
+  test.each(['teams', 'groups'])(
+    'leaves the queue when one of the %s that it is for is deleted',
+    async kind => {
+      const { first, second, group, ...both } = await twoPhones(server);
+      const team = first.save('teams', aTeam(group));
+      await first.goOffline();
+      await first.dispatch(queuePhoto('teams', team.id, photo));
+      await second.sync();
+      second.save(kind, {
+        ...(kind === 'teams' ? team : group),
+        deleted: true,
+      });
+      await second.sync();
+      await both.bothOnline();
+      expect(first.status).toMatchObject({ pending: 0, attention: 0 });
+      expect(first.discardedPhotos).toEqual([photo]);
+    },
+  );
+
   test('that the server cannot read needs attention', async () => {
     const { first, teamA } = await twoPhones(server);
     const broken = { ...photo, location: 'bm90IGEgcGljdHVyZQ==' };

@@ -1,4 +1,3 @@
-import { readReport } from '@league/rules';
 import { createLeague } from '../../../server/test/support/league';
 import { addCoorganizer } from '../../../server/test/support/members';
 import { aMatch, anEvent, edited } from '../../../server/test/support/records';
@@ -17,7 +16,7 @@ import {
   selectStandings,
 } from '../../src/store/selectors';
 import { standInForTests } from '../support/network';
-import { Phone, settle } from '../support/phone';
+import { DAY, Phone, settle } from '../support/phone';
 import { twoPhones } from './twoPhones';
 
 const server = standInForTests();
@@ -110,8 +109,7 @@ describe('a history of three pages', () => {
     phone.save('events', anEvent(matches[7], 'goal', league.b1));
     await settle();
 
-    const { match, events } = phone.sheet(matches[7]);
-    expect(readReport(match, events).timeline).toHaveLength(43);
+    expect(phone.report(matches[7]).timeline).toHaveLength(43);
     expect(sheetsRead).toEqual([matches[7].id]);
     expect(phone.store.getState().replica.historyVersion).toBe(historyVersion);
   });
@@ -136,7 +134,7 @@ test('a pull does not hide a newer pending change', async () => {
   second.network.mode = 'slow';
   second.sync();
   await settle();
-  second.clockError = 1000;
+  second.clockError = DAY; // Makes the next write the later one, however fast the test runs.
   second.save('events', { ...goal, athleteId: a2.id });
   const [pull] = second.network.held;
   second.network.mode = 'offline';

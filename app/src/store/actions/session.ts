@@ -61,7 +61,7 @@ const openAccount =
       onReachable: online =>
         online === getState().session.online || dispatch(onlineChanged(online)),
       onExpired: () => dispatch(sessionExpired()),
-      onLimit: (limit, groupId) => dispatch(limitReached({ limit, groupId })),
+      onLimit: reached => dispatch(limitReached(reached)),
     });
   };
 
@@ -153,9 +153,3 @@ export const launch =
       opened.then(() => services.account?.close());
     };
   };
-
-/** Milliseconds since 1970 by the server's clock, as far as the phone knows it. */
-export const serverNow =
-  (): StoreThunk<number> =>
-  (_dispatch, _getState, { clock }) =>
-    clock.now();

@@ -2,8 +2,9 @@ import type { User } from '@league/rules';
 import { createSelector } from '@reduxjs/toolkit';
 import type { KeptPhoto } from '../../device/types';
 import { isWaiting, matchIdOf, type StuckWrite } from '../../sync/queue';
+import type { ReachedLimit } from '../../sync/verdicts';
 import type { StoreState } from '../createStore';
-import type { ReachedLimit, SessionPhase } from '../slices/session';
+import type { SessionPhase } from '../slices/session';
 import type { ToastMessage } from '../slices/toast';
 import type { ByIdSelector } from './setUp';
 

@@ -1,13 +1,9 @@
-import type { LimitName, User } from '@league/rules';
+import type { User } from '@league/rules';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ReachedLimit } from '../../sync/verdicts';
 
 /** When `expired`, the user keeps their data and can record; only syncing waits for a sign-in. */
 export type SessionPhase = 'starting' | 'signedOut' | 'active' | 'expired';
-
-export interface ReachedLimit {
-  limit: LimitName;
-  groupId?: string;
-}
 
 interface Session {
   phase: SessionPhase;
