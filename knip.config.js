@@ -6,7 +6,7 @@ module.exports = {
   ignoreUnresolved: ['react-native-gesture-handler/jestSetup'],
   workspaces: {
     '.': {
-      entry: ['packaging/**/*.test.ts', 'e2e/**/*.spec.ts'],
+      entry: ['packaging/**/*.test.ts', 'e2e/**/*.{spec,shots}.ts'],
       ignoreDependencies: [
         '@babel/preset-(env|typescript)',
         '@league/rules',
