@@ -19,7 +19,7 @@ const APP_FOLDERS = [
 
 const layerZones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   target: `./${layer}/src`,
-  from: [...Object.keys(LAYERS), 'e2e', 'bench', 'scripts']
+  from: [...Object.keys(LAYERS), 'e2e', 'bench', 'demo', 'packaging', 'scripts']
     .filter(other => other !== layer && !allowed.includes(other))
     .map(other => `./${other}`),
 }));
@@ -49,10 +49,13 @@ module.exports = {
   ignorePatterns: ['dist/', 'test-results/', 'app/android/', 'app/ios/'],
   env: { es2022: true },
   settings: {
-    'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
+    'import/resolver': {
+      // A workspace imported by name must resolve to its real folder for the zones to see it.
+      node: { extensions: ['.ts', '.tsx', '.js'], preserveSymlinks: false },
+    },
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
     'import/extensions': ['.ts', '.tsx'],
-    'import/ignore': ['node_modules/(?!@league/)'],
+    'import/ignore': ['node_modules'],
   },
   rules: {
     'no-void': ['error', { allowAsStatement: true }],
