@@ -47,6 +47,10 @@ test('an invited newcomer signs up, gets the history, records, and is removed', 
   await expect(guest.field('Invite by e-mail')).toHaveCount(0);
   await expect(guest.button(/^Remove|Edit group/)).toHaveCount(0);
 
+  await phone.goto(`/app/athletes/${a1.id}`);
+  await expect(guest.button('Share player card')).toBeVisible();
+  await expect(guest.button('Edit athlete')).toHaveCount(0);
+
   const report = reportPage(phone);
   await report.open(match);
   await expect(report.score).toHaveText('1–0');

@@ -47,8 +47,11 @@ test('each refusal shows in the form, which keeps what was typed', async ({
 }) => {
   const app = accountPage(page);
   await page.goto('/');
-  await app.fill({ 'E-mail': owner.email, Password: 'not the password' });
-  await app.tap('Sign in');
+  await app.fill({ 'E-mail': owner.email });
+  await page.keyboard.press('Enter');
+  await expect(app.field('Password')).toBeFocused();
+  await page.keyboard.insertText('not the password');
+  await page.keyboard.press('Enter');
   await expect(app.alert('or the password is wrong')).toBeVisible();
 
   await context.setOffline(true);

@@ -17,6 +17,10 @@ import { aGroup } from '../../../server/test/support/records';
 import { startServer } from '../../../server/test/support/server';
 
 jest.mock('../../src/device/serverAddress', () => ({ serverAddress: '' }));
+jest.mock('../../src/database/adapter', () => ({
+  openAdapter: () =>
+    jest.requireActual('../../src/database/adapter').openAdapter(':memory:'),
+}));
 jest.setTimeout(120_000);
 
 const PATIENCE = { timeout: 20_000 };

@@ -14,7 +14,7 @@ import { AppText } from '../../components/Text/AppText';
 import { Heading } from '../../components/Text/Heading';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
-import { selectAthlete, selectTeam } from '../../store/selectors';
+import { selectAthlete, selectRole, selectTeam } from '../../store/selectors';
 import { useCareer } from '../../store/sheetHooks';
 import { commonTexts } from '../../texts/common';
 import { profileTexts as texts } from '../../texts/share';
@@ -28,6 +28,7 @@ export const AthleteProfile = ({
   const { athleteId } = route.params;
   const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
   const team = useStoreSelector(state => selectTeam(state, athlete?.teamId));
+  const role = useStoreSelector(state => selectRole(state, athlete?.groupId));
   const career = useCareer(athleteId);
   if (!athlete) {
     return <MissingScreen />;
@@ -53,7 +54,9 @@ export const AthleteProfile = ({
       scroll
       header={
         <Header title={texts.title}>
-          <IconButton icon={Pencil} label={texts.edit} onPress={edit} />
+          {role === 'owner' && (
+            <IconButton icon={Pencil} label={texts.edit} onPress={edit} />
+          )}
         </Header>
       }
       footer={<Button label={texts.share} icon={Share2} onPress={share} />}
