@@ -14,7 +14,10 @@ export const signIn = async (page: Page, { email, password }) => {
 
 /** Resolves once the app can start with no connection. Needs `serviceWorkers: 'allow'`. */
 export const waitForOfflineCopy = (page: Page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  // A page that was loading while the worker took over has no controller, but the next load has.
+  page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+  });
 
 /** Fails on any breach of WCAG 2.2 A or AA that axe finds in what is on screen. */
 export const expectAccessible = async (page: Page) => {
