@@ -22,8 +22,15 @@ export const expectRanking = async (
   await expect
     .poll(() =>
       page
-        .getByRole('button', { name: /^\d+\. / })
-        .evaluateAll(rows => rows.map(row => row.getAttribute('aria-label'))),
+        .getByTestId('ranking-row')
+        .filter({ visible: true })
+        .allInnerTexts()
+        .then(rows =>
+          rows.map(row => {
+            const [rank, name, ...rest] = row.split(/\n+/);
+            return `${rank}. ${name}, ${rest.at(-1)}`;
+          }),
+        ),
     )
     .toEqual(lines);
 };

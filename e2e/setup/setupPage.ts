@@ -16,6 +16,8 @@ export const setupPage = (page: Page) => {
     radio: named('radio'),
     checkbox: named('checkbox'),
     dialog: page.getByRole('dialog'),
+    /** The messages beside the form's fields. */
+    errors: page.getByRole('main').getByRole('alert'),
     alert: (text: string | RegExp) =>
       page.getByRole('alert').filter({ hasText: text }),
     row: (text: string | RegExp) =>

@@ -20,6 +20,7 @@ export const groupTexts = {
   title: 'Groups',
   settings: 'Settings',
   inProgress: 'In progress',
+  allInProgress: (count: number): string => `Show all ${count} in progress`,
   yours: 'Your groups',
   owner: 'Organizer',
   coorganizer: 'Co-organizer',
@@ -48,6 +49,7 @@ export const groupTexts = {
 };
 
 export const editorTexts = {
+  notSaved: 'Not saved yet. Check the form.',
   addAnother: 'Add another',
   added: (name: string): string => `${name} was added.`,
   archive: 'Archive',

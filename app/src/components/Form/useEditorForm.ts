@@ -10,7 +10,7 @@ import {
 import type { z } from 'zod';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useStoreDispatch } from '../../store/hooks';
-import { showToast } from '../../store/slices/toast';
+import { dismissToast, showToast } from '../../store/slices/toast';
 import { editorTexts } from '../../texts/setup';
 
 export type EditorForm<Values extends FieldValues, Parsed> = UseFormReturn<
@@ -52,6 +52,15 @@ export const useEditorForm = <Values extends FieldValues, Parsed>(
     dispatch(showToast({ tone: 'success', text: editorTexts.added(added) }));
     setNext(values);
   };
+  // The field with the error can be scrolled out of sight.
+  const handleSubmit: typeof form.handleSubmit = onValid =>
+    form.handleSubmit(
+      values => {
+        dispatch(dismissToast());
+        return onValid(values);
+      },
+      () => dispatch(showToast({ tone: 'error', text: editorTexts.notSaved })),
+    );
   const isFinished = next !== undefined && !form.formState.isDirty;
-  return { ...form, allowLeaving, restart, isFinished };
+  return { ...form, handleSubmit, allowLeaving, restart, isFinished };
 };

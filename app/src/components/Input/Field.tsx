@@ -22,7 +22,7 @@ export const Field = ({
   error,
   style,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement => (
+}: FieldProps & { children?: ReactNode }): ReactElement => (
   <View className="mb-4" style={style}>
     <AppText weight="semibold" className="mb-1.5 text-sm text-muted">
       {label}

@@ -27,6 +27,8 @@ export const TextField = <Values extends FieldValues, Parsed>({
   return (
     <Field label={label} hint={hint} error={error?.message} style={style}>
       <Input
+        // First, since NativeWind hands a null `ref` to whatever has a class name.
+        {...props}
         ref={field.ref}
         label={label}
         invalid={error !== undefined}
@@ -36,7 +38,6 @@ export const TextField = <Values extends FieldValues, Parsed>({
           field.onChange(text);
           onChangeText?.(text);
         }}
-        {...props}
       />
     </Field>
   );

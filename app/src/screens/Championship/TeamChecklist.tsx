@@ -43,7 +43,12 @@ export const TeamChecklist = ({
   }, [chosen, onChange, teams]);
 
   return (
-    <Field label={texts.teams} error={fieldState.error?.message}>
+    <>
+      <Field
+        label={texts.teams}
+        error={fieldState.error?.message}
+        className="mb-0"
+      />
       {teams.map(team => (
         <CheckboxRow
           key={team.id}
@@ -75,6 +80,6 @@ export const TeamChecklist = ({
           />
         )}
       </Row>
-    </Field>
+    </>
   );
 };

@@ -1,9 +1,10 @@
 import type { Group } from '@league/rules';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Badge } from '../../components/Badge/Badge';
 import { IconTile } from '../../components/Badge/IconTile';
+import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/Button/IconButton';
 import { Loading } from '../../components/Feedback/Loading';
 import { useIsAwaitingData } from '../../components/Feedback/useIsAwaitingData';
@@ -24,20 +25,28 @@ import {
 } from '../../store/selectors';
 import { groupTexts as texts, MODALITY_NAMES } from '../../texts/setup';
 
-/** The rest are in their championships, so that forgotten ones do not bury the groups. */
+/** At first only the latest, so that forgotten ones do not bury the groups. */
 const MATCHES_SHOWN = 4;
 
 const MatchesInProgress = (): ReactElement | null => {
   const matches = useShownSelector(selectMatchesInProgress);
+  const [count, setCount] = useState(MATCHES_SHOWN);
   return matches.length === 0 ? null : (
     <>
       <SectionTitle>{texts.inProgress}</SectionTitle>
       {matches
-        .slice(-MATCHES_SHOWN)
+        .slice(-count)
         .reverse()
         .map(match => (
           <MatchRow key={match.id} match={match} />
         ))}
+      {matches.length > count && (
+        <Button
+          variant="link"
+          label={texts.allInProgress(matches.length)}
+          onPress={() => setCount(Infinity)}
+        />
+      )}
       <SectionTitle>{texts.yours}</SectionTitle>
     </>
   );

@@ -1,0 +1,101 @@
+import { addCoorganizer } from '../../server/test/support/members';
+import { setupPage } from '../setup/setupPage';
+import { expect, signIn, test } from '../support';
+import { seedDemoLeague, shoot } from './shoot';
+
+test('a new organizer', async ({ page, owner }) => {
+  const setup = setupPage(page);
+  await signIn(page, owner);
+  await expect(setup.heading('Create your first group')).toBeVisible();
+  await shoot(page, 'groups-empty');
+  await setup.tap('New group');
+  await setup.fill({ Name: 'T' });
+  await shoot(page, 'group-editor');
+  await setup.tap('Back');
+  await shoot(page, 'discard-question');
+  await setup.answer('Discard');
+  await setup.addGroup('Thursday Kickabout');
+  await shoot(page, 'group-empty');
+  await setup.tap('New team');
+  await setup.fill({ Name: 'Associação Atlética Independente' });
+  await shoot(page, 'team-new');
+  await setup.tap('Add another');
+  await expect(setup.field('Name')).toHaveValue('');
+  await setup.fill({ Name: 'Wolverhampton' });
+  await setup.radio('Black').click();
+  await setup.tap('Save and add athletes');
+  await expect(setup.heading('New athlete')).toBeVisible();
+  await setup.fill({ Name: 'Nando' });
+  await setup.tap('Add another');
+  await shoot(page, 'athlete-new');
+  await setup.tap('Back');
+  await page.reload();
+  await setup.tap('New championship');
+  await setup.checkbox('Wolverhampton').click();
+  await setup.tap('Save');
+  await shoot(page, 'championship-errors');
+  await setup.checkbox('Wolverhampton').click();
+  await setup.fill({ Name: 'Winter Cup' });
+  await setup.tap('Save');
+  await shoot(page, 'table-empty');
+  await setup.tab('Matches');
+  await shoot(page, 'matches-empty');
+  await setup.tap('New match');
+  await shoot(page, 'match-new');
+  await setup.tap('Open the calendar');
+  await shoot(page, 'match-calendar');
+});
+
+test('a league under way', async ({ page, owner }) => {
+  const setup = setupPage(page);
+  await seedDemoLeague(owner);
+  await signIn(page, owner);
+  await expect(setup.heading('In progress')).toBeVisible();
+  await shoot(page, 'groups');
+  await setup.row('Sunday League').click();
+  await shoot(page, 'group-championships');
+  await setup.tab('Teams');
+  await shoot(page, 'group-teams');
+  await setup.row('Praia FC').click();
+  await shoot(page, 'team-editor');
+  await setup.button('Delete').scrollIntoViewIfNeeded();
+  await shoot(page, 'team-roster');
+  await setup.tap('Back');
+  await setup.tab('Athletes');
+  await shoot(page, 'group-athletes');
+  await setup
+    .button(/^Edit Beto/)
+    .first()
+    .click();
+  await shoot(page, 'athlete-editor');
+  await setup.tap(/^Team:/);
+  await shoot(page, 'team-picker');
+  await setup.tap('Close');
+  await setup.tap('Back');
+  await setup.tab('Championships');
+  await setup.row('City Cup').click();
+  await shoot(page, 'table');
+  await setup.tap('Edit championship');
+  await shoot(page, 'championship-editor');
+  await setup.tap('Back');
+  await setup.tab('Matches');
+  await shoot(page, 'matches');
+  await setup.tab('Rankings');
+  await setup.radio('Whole year').click();
+  await shoot(page, 'rankings-year');
+  await setup.radio('This season').click();
+  await shoot(page, 'rankings');
+});
+
+test('a co-organizer', async ({ page, owner, server }) => {
+  const setup = setupPage(page);
+  const { group } = await seedDemoLeague(owner);
+  const helper = await server.signUp({ tier: 'free' });
+  await addCoorganizer(owner, group, helper);
+  await signIn(page, helper);
+  await setup.row('Co-organizer').click();
+  await setup.tab('Teams');
+  await shoot(page, 'coorganizer-teams');
+  await setup.row('Praia FC').click();
+  await shoot(page, 'coorganizer-roster');
+});

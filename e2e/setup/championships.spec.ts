@@ -1,0 +1,171 @@
+import {
+  aGroup,
+  aMatch,
+  anEvent,
+  aTeam,
+  createLeague,
+  expect,
+  signIn,
+  test,
+} from '../support';
+import { expectRanking, expectTable } from './championshipPage';
+import { expectStored, play, setupPage } from './setupPage';
+
+const openChampionship = async (page, owner) => {
+  const setup = setupPage(page);
+  await signIn(page, owner);
+  await setup.row('Organizer').click();
+  await setup.row('Spring Cup').click();
+  return setup;
+};
+
+test('a championship needs two teams, which can be added without leaving its form', async ({
+  page,
+  owner,
+}) => {
+  const setup = setupPage(page);
+  const group = await owner.save('groups', aGroup());
+  await owner.save('teams', aTeam(group));
+  await signIn(page, owner);
+  await setup.row('Sunday League').click();
+  await setup.tap('New championship');
+
+  await setup.fill({ Name: 'Cup', Year: '27', 'Win points': '' });
+  await setup.tap('Save');
+  await expect(setup.errors).toHaveText([
+    'Year must be a whole number from 1850 to 2200.',
+    'Enter the points, or 0.',
+    'Choose at least 2 teams.',
+  ]);
+  await expect(setup.alert('Not saved yet')).toBeVisible();
+  await setup.fill({ Year: 2027, 'Win points': 2, 'Season label': 'Autumn' });
+  await setup.radio('Single round-robin').click();
+  await setup.tap('New team');
+  await expect(setup.heading('New team')).toBeVisible();
+  await setup.fill({ Name: 'United' });
+  await setup.tap('Save');
+  await expect(setup.checkbox('United')).toBeChecked();
+  await setup.tap('Save');
+
+  await expectStored(owner, 'championships', {
+    name: 'Cup',
+    year: 2027,
+    seasonLabel: 'Autumn',
+    format: 'single_round_robin',
+    ptsWin: 2,
+    ptsDraw: 1,
+    ptsLoss: 0,
+  });
+  await setup.tap('Edit championship');
+  await setup.tap('Delete championship');
+  await setup.answer('Delete');
+  await expect(setup.heading('No championships yet')).toBeVisible();
+});
+
+test('new points recompute the table, and what has matches cannot be taken away', async ({
+  page,
+  owner,
+}) => {
+  const { group, championship, teamA, teamB, a1 } = await createLeague(owner);
+  await owner.save('teams', aTeam(group, { name: 'C' }));
+  await play(owner, championship, [teamA, teamB], [a1]);
+  const setup = await openChampionship(page, owner);
+  await setup.tap('Edit championship');
+
+  await setup.tap('Delete championship');
+  await expect(setup.alert('Cancel them before deleting it')).toBeVisible();
+  await setup.checkbox('C').click();
+  await setup.checkbox('B').click();
+  await expect(setup.alert('cannot be taken out')).toBeVisible();
+  await setup.checkbox('B').click();
+  await setup.fill({ 'Win points': 5, 'Loss points': 1 });
+  await setup.tap('Save');
+
+  await expectTable(page, [
+    [1, 'A', 1, 1, 0, 0, 1, 0, '+1', 5],
+    [2, 'B', 1, 0, 0, 1, 0, 1, '−1', 1],
+    [3, 'C', 0, 0, 0, 0, 0, 0, 0, 0],
+  ]);
+});
+
+test('the table names the matches that it leaves out', async ({
+  page,
+  owner,
+}) => {
+  const { championship, teamA, teamB, a1, match } = await createLeague(owner);
+  const reopened = await play(owner, championship, [teamB, teamA], [a1], {
+    kickoff: '2026-06-01T10:00:00Z',
+  });
+  await owner.saveAll({
+    events: [anEvent(match, 'goal', a1), anEvent(reopened, 'foul', a1)],
+  });
+  await openChampionship(page, owner);
+
+  await expectTable(page, [
+    [1, 'A', 0, 0, 0, 0, 0, 0, 0, 0],
+    [2, 'B', 0, 0, 0, 0, 0, 0, 0, 0],
+  ]);
+  await expect(
+    page.getByTestId('match-row').filter({ visible: true }),
+  ).toHaveText([/In progress/, /Reopened/]);
+});
+
+test('matches list the next fixtures, then the latest results', async ({
+  page,
+  owner,
+}) => {
+  const { championship, teamA, teamB } = await createLeague(owner);
+  const on = day => ({ kickoff: `2026-05-${day}T10:00:00-03:00` });
+  await owner.saveAll({
+    matches: ['24', '10', '17'].map(day =>
+      aMatch(championship, teamA, teamB, on(day)),
+    ),
+  });
+  await play(owner, championship, [teamA, teamB], [], on('02'));
+  await play(owner, championship, [teamA, teamB], [], on('01'));
+  const setup = await openChampionship(page, owner);
+  const expectDays = days =>
+    expect(page.getByTestId('match-row')).toHaveText(
+      days.map(day => new RegExp(` ${day} May 2026, 10:00`)),
+    );
+
+  await setup.tab('Matches');
+  await expectDays([3, 10, 17, 2, 1]);
+  await setup.tap('Show all 4 fixtures');
+  await expectDays([3, 10, 17, 24, 2, 1]);
+});
+
+test.describe('on a phone in Tokyo', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test('case 10: a goal counts in the year where it was scored, and ties share a rank', async ({
+    page,
+    owner,
+  }) => {
+    const { championship, teamA, teamB, a1, a2, b1, b2 } =
+      await createLeague(owner);
+    const teams = [teamA, teamB];
+    await play(owner, championship, teams, [a1], {
+      kickoff: '2026-12-31T22:00:00-03:00',
+    });
+    await play(owner, championship, teams, [b2, b2, b2, b1, b1, a2, a2], {
+      kickoff: '2027-01-03T10:00:00-03:00',
+    });
+    const setup = await openChampionship(page, owner);
+
+    await expectRanking(page, 'Assists', []);
+    await expectRanking(page, 'Scorers', [
+      '1. B2, 3',
+      '2. A2, 2',
+      '2. B1, 2',
+      '4. A1, 1',
+    ]);
+    await setup.radio('Whole year').click();
+    await expectRanking(page, 'Scorers', ['1. B2, 3', '2. A2, 2', '2. B1, 2']);
+    await setup.radio('2026').click();
+    await expectRanking(page, 'Scorers', ['1. A1, 1']);
+
+    await page.getByTestId('ranking-row').click();
+    await expect(setup.button('Share player card')).toBeVisible();
+  });
+});

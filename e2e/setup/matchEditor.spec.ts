@@ -1,0 +1,128 @@
+import { reportPage } from '../editor/reportPage';
+import {
+  aMatch,
+  anEvent,
+  createLeague,
+  edited,
+  expect,
+  signIn,
+  test,
+} from '../support';
+import { expectStored, play, setupPage } from './setupPage';
+
+test.use({ timezoneId: 'Europe/Lisbon' });
+
+const open = async (page, owner, championship, matchId = '') => {
+  await signIn(page, owner);
+  const editor = matchId && `/match?matchId=${matchId}`;
+  await page.goto(`/app/championships/${championship.id}${editor}`);
+  return setupPage(page);
+};
+
+test('a new match takes a typed or picked day, and the offset of that day', async ({
+  page,
+  owner,
+}) => {
+  const { championship, teamB } = await createLeague(owner);
+  const setup = await open(page, owner, championship);
+  await setup.tap('New match');
+
+  await setup.chooseTeam('Home team', 'B');
+  await expect(setup.alert('must be different teams')).toBeVisible();
+  await setup.chooseTeam('Away team', 'A');
+  await setup.fill({ Date: '31/06/2026', Time: '25:00' });
+  await setup.tap('Save');
+  await expect(setup.errors).toHaveText([
+    /a day that exists/,
+    /a time such as/,
+  ]);
+  await setup.fill({ Date: '1/6/1066' });
+  await expect(setup.alert('from 1850 to 2200')).toBeVisible();
+  await setup.fill({ Date: '30.6.26', Time: '7:30pm', Venue: ' Campo  2 ' });
+  await setup.tap('Open the calendar');
+  await setup.tap('Next month');
+  await setup.tap('Tuesday 14 July 2026');
+  await expect(setup.field('Date')).toHaveValue('14 Jul 2026');
+  await setup.tap('Save');
+
+  await expect(reportPage(page).score).toBeVisible();
+  await expectStored(owner, 'matches', {
+    homeTeamId: teamB.id,
+    kickoff: '2026-07-14T19:30:00+01:00',
+    venue: 'Campo 2',
+    status: 'scheduled',
+  });
+  await setup.tap('Back');
+  await expect(setup.heading('Spring Cup')).toBeVisible();
+});
+
+test('an edit keeps the offset and the result, and cannot change teams that have events', async ({
+  page,
+  owner,
+}) => {
+  const { championship, teamA, teamB, a1 } = await createLeague(owner);
+  const { id } = await play(owner, championship, [teamA, teamB], [a1]);
+  const setup = await open(page, owner, championship, id);
+  await expect(setup.field('Time')).toHaveValue('10:00');
+
+  await setup.chooseTeam('Home team', 'B');
+  await setup.chooseTeam('Away team', 'A');
+  await expect(
+    setup.alert('cannot change once the match has events'),
+  ).toBeVisible();
+  await setup.chooseTeam('Home team', 'A');
+  await setup.chooseTeam('Away team', 'B');
+  await setup.fill({ Time: '1115' });
+  await setup.tap('Save');
+
+  await expectStored(owner, 'matches', {
+    id,
+    kickoff: '2026-05-03T11:15:00-03:00',
+    status: 'finished',
+    homeGoals: 1,
+  });
+});
+
+test('a single round-robin refuses a second meeting until the first is cancelled', async ({
+  page,
+  owner,
+}) => {
+  const { championship, match } = await createLeague(owner);
+  await owner.save(
+    'championships',
+    edited(championship, { format: 'single_round_robin' }),
+  );
+  const setup = await open(page, owner, championship);
+
+  await setup.addMatch('B', 'A');
+  await expect(setup.alert('already have a match')).toBeVisible();
+
+  await owner.save('matches', edited(match, { status: 'cancelled' }));
+  await page.goto(`/app/championships/${championship.id}`);
+  await setup.tab('Matches');
+  await expect(setup.row('Cancelled')).toBeVisible();
+  await setup.addMatch('B', 'A');
+  await expect(reportPage(page).score).toBeVisible();
+});
+
+test('meetings repeated from two phones are flagged, and stay editable', async ({
+  page,
+  owner,
+}) => {
+  const { championship, teamA, teamB, b1 } = await createLeague(owner);
+  const again = aMatch(championship, teamB, teamA);
+  await owner.saveAll({
+    championships: [edited(championship, { format: 'single_round_robin' })],
+    matches: [again],
+    events: [anEvent(again, 'goal', b1)],
+  });
+  const setup = await open(page, owner, championship, again.id);
+
+  await setup.fill({ Venue: 'Back pitch' });
+  await setup.tap('Save');
+  await expectStored(owner, 'matches', { id: again.id, venue: 'Back pitch' });
+
+  await page.goto(`/app/championships/${championship.id}`);
+  await setup.tab('Matches');
+  await expect(setup.row('These teams meet twice')).toHaveCount(2);
+});
