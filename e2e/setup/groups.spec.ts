@@ -124,7 +124,7 @@ test('a co-organizer is offered matches and guests, and nothing of the owner’s
   server,
 }) => {
   const setup = setupPage(page);
-  const { group } = await createLeague(owner);
+  const { group, championship, a1 } = await createLeague(owner);
   const helper = await server.signUp({ tier: 'free' });
   await addCoorganizer(owner, group, helper);
   await signIn(page, helper);
@@ -150,4 +150,13 @@ test('a co-organizer is offered matches and guests, and nothing of the owner’s
   await setup.row('Spring Cup').click();
   await expect(setup.button('New match')).toBeVisible();
   await expect(ownersActions).toHaveCount(0);
+
+  for (const editor of [
+    `group-editor?groupId=${group.id}`,
+    `groups/${group.id}/athlete?athleteId=${a1.id}`,
+    `groups/${group.id}/championship?championshipId=${championship.id}`,
+  ]) {
+    await page.goto(`/app/${editor}`);
+    await expect(setup.heading('Not available')).toBeVisible();
+  }
 });

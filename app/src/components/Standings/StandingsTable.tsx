@@ -4,7 +4,7 @@ import keyBy from 'lodash-es/keyBy.js';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { standingsTexts as texts } from '../../texts/common';
 import { colors } from '../../theme';
 import { useIsNarrow } from '../../theme/useIsNarrow';
@@ -15,6 +15,8 @@ type Row = StandingRow & { moved?: number };
 type Figure = keyof typeof texts.columns;
 
 const FIGURES = Object.keys(texts.columns) as Figure[];
+
+const TABLET_WIDTH = 600;
 
 const WIDTHS: Record<Figure, number> = {
   played: 20,
@@ -63,7 +65,9 @@ interface StandingsTableProps {
 /** Does not scroll by itself: put it in a `Scroll`. */
 export const StandingsTable = memo(
   ({ rows, teams, highlightedTeamIds }: StandingsTableProps): ReactElement => {
-    const spare = useIsNarrow() ? 0 : 3;
+    const isNarrow = useIsNarrow();
+    const spare =
+      useWindowDimensions().width >= TABLET_WIDTH ? 22 : Number(!isNarrow) * 3;
     const teamsById = keyBy(teams, team => team.id);
     const nameOf = (row?: Row): string =>
       (row && teamsById[row.teamId]?.name) ?? '';
@@ -121,7 +125,7 @@ export const StandingsTable = memo(
                   weight="semibold"
                   numberOfLines={LONG_WORD.test(nameOf(row)) ? 1 : 2}
                   tabular={false}
-                  style={styles.name}
+                  style={[styles.name, isNarrow && styles.narrowName]}
                 >
                   {nameOf(row)}
                 </Cell>
@@ -166,9 +170,10 @@ const styles = StyleSheet.create({
   },
   highlighted: { backgroundColor: colors.raised },
   cell: { fontSize: 12.5, textAlign: 'center' },
-  position: { width: 22 },
+  position: { width: 22, paddingRight: 3 },
   team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flex: 1, textAlign: 'left' },
+  narrowName: { fontSize: 11.5 },
   dot: {
     width: 9,
     height: 9,

@@ -74,7 +74,7 @@ export const AthleteEditorScreen = ({
     form.restart(saved.name, athleteValues({ teamId: saved.teamId })),
   );
 
-  if (athleteId && !athlete) {
+  if (athleteId && !(athlete && role === 'owner')) {
     return <MissingScreen />;
   }
   return (

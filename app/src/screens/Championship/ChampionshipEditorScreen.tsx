@@ -20,6 +20,7 @@ import { useStoreSelector } from '../../store/hooks';
 import {
   selectChampionship,
   selectMatches,
+  selectRole,
   selectTeams,
 } from '../../store/selectors';
 import {
@@ -44,6 +45,7 @@ export const ChampionshipEditorScreen = ({
   const matches = useStoreSelector(state =>
     selectMatches(state, championshipId),
   );
+  const role = useStoreSelector(state => selectRole(state, groupId));
   const teams = useStoreSelector(state => selectTeams(state, groupId));
   const { control, handleSubmit, allowLeaving } = useEditorForm(
     championshipForm(matches),
@@ -75,7 +77,7 @@ export const ChampionshipEditorScreen = ({
     }
   };
 
-  if (championshipId && !stored) {
+  if (role !== 'owner' || (championshipId && !stored)) {
     return <MissingScreen />;
   }
   return (

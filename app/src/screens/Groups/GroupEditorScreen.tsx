@@ -13,7 +13,7 @@ import { TextField } from '../../components/Input/TextField';
 import { randomId } from '../../device/randomId';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
-import { selectGroup } from '../../store/selectors';
+import { selectGroup, selectRole } from '../../store/selectors';
 import {
   editorTexts,
   groupTexts as texts,
@@ -28,6 +28,7 @@ export const GroupEditorScreen = ({
 }: ScreenProps<'GroupEditor'>): ReactElement => {
   const groupId = route.params?.groupId;
   const group = useStoreSelector(state => selectGroup(state, groupId));
+  const role = useStoreSelector(state => selectRole(state, groupId));
   const save = useSave();
   const confirm = useConfirm();
   const { control, handleSubmit, allowLeaving } = useEditorForm(schema, {
@@ -58,7 +59,7 @@ export const GroupEditorScreen = ({
     }
   };
 
-  if (groupId && !group) {
+  if (groupId && role !== 'owner') {
     return <MissingScreen />;
   }
   return (
