@@ -1,5 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { colors } from '../../cards/src/tokens.json';
 import { inRepository, output, reactNative, scratchFolder } from '../support';
 
 const LARGEST_BYTES = 5_500_000;
@@ -57,9 +58,8 @@ describe.each([
   });
 
   test('has its class names compiled to styles', () => {
-    expect(readFileSync(bundle, 'utf8')).toMatch(
-      /"font-bold": \{\s*"fontFamily": "Inter-ExtraBold"\s*\}/,
-    );
+    const style = /"bg-card": \{\s*"backgroundColor": "(#\w+)"/;
+    expect(style.exec(readFileSync(bundle, 'utf8'))?.[1]).toBe(colors.card);
   });
 
   test('leaves out the parts of libraries that the app never calls', () => {
