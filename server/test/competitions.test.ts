@@ -29,6 +29,7 @@ const rankingOf = counts => {
 };
 
 if (competitionFiles.length === 0) {
+  // eslint-disable-next-line jest/no-disabled-tests
   test.skip('real competitions (their folder is absent)', () => {});
 }
 

@@ -1,0 +1,48 @@
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
+import known from './fixtures/first-release.json';
+import { clientOf } from './support/client';
+import { edited } from './support/records';
+import { startServer } from './support/server';
+import { storesForTests } from './support/storage';
+
+const newStore = storesForTests();
+
+test('a database of the first release opens, with its account, records and cursors', async () => {
+  const { DATA_DIR } = await newStore();
+  copyFileSync(
+    join(__dirname, 'fixtures/first-release.sqlite'),
+    join(DATA_DIR, 'league.sqlite'),
+  );
+  const server = await startServer({ DATA_DIR, DATABASE_URL: '' });
+  try {
+    const { email, password, cursor, picture } = known;
+    const { token } = await server.nobody.must('POST', '/auth/signin', {
+      email,
+      password,
+    });
+    const owner = clientOf(server.url, token);
+    const pulled = await owner.pull();
+    expect(pulled).toMatchObject({
+      memberships: [{ role: 'owner' }, { status: 'invited' }],
+      matches: [{ status: 'finished', homeGoals: 1, awayGoals: 0 }],
+      events: [{ type: 'goal' }, { type: 'assist' }, { type: 'yellow' }],
+      attendance: { length: 6 },
+    });
+    expect((await owner.get(picture)).status).toBe(200);
+
+    await owner.save(
+      'events',
+      edited(pulled.events[0], {
+        deleted: true,
+        updatedAt: '2200-01-01T00:00:00Z',
+      }),
+    );
+    expect(await owner.pull(cursor)).toMatchObject({
+      events: [{ deleted: true }],
+      matches: [{ homeGoals: 0 }],
+    });
+  } finally {
+    await server.stop();
+  }
+});
