@@ -19,7 +19,7 @@ async function fontStyle(): Promise<string> {
       return `@font-face{font-family:${family};src:url(${source})}`;
     }),
   );
-  return `<style>${faces.join('')}text{font-synthesis:none}</style>`;
+  return `<style>${faces.join('')}text{font-synthesis:none;text-rendering:geometricPrecision}</style>`;
 }
 
 /** Draws the SVG itself: a capture of the page would lose the font and blur. */

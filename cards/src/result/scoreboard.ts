@@ -139,9 +139,8 @@ export const drawScoreboard = (
         anchor: 'middle',
         face: 'bold',
         size: Math.round(Math.min(176, board.height * 0.4)),
-        letterSpacing: 6,
       },
-      { width: Math.min(316, board.height - 108), smallest: 48 },
+      { width: Math.min(332, board.height - 92), smallest: 48 },
     ),
     statusPill(shared, middle + Math.min(96, board.height * 0.21)),
   ].join('');

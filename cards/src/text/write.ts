@@ -8,7 +8,6 @@ export interface TextStyle extends Font {
   y: number;
   fill?: string;
   anchor?: 'start' | 'middle' | 'end';
-  letterSpacing?: number;
 }
 
 export interface Run {
@@ -39,7 +38,6 @@ const textElement = (style: TextStyle, content: Markup): Markup =>
       fontSize: style.size,
       fill: style.fill ?? tokens.colors.ink,
       textAnchor: style.anchor ?? 'start',
-      ...(style.letterSpacing && { letterSpacing: style.letterSpacing }),
     },
     content,
   );

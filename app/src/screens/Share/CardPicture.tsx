@@ -13,6 +13,9 @@ const withPlainText = (node: XmlAST): XmlAST => ({
   ),
 });
 
+/** In points it would round the size down. */
+const FILL = { width: '100%', height: '100%' };
+
 interface CardPictureProps {
   card: Card;
   /** Gets the view to capture. */
@@ -40,8 +43,13 @@ export const CardPicture = ({ card, ref }: CardPictureProps): ReactElement => {
           style={{ width: size.width * scale, height: size.height * scale }}
         >
           <View style={{ transform: [{ scale }] }}>
-            <View ref={ref} collapsable={false} className="bg-screen">
-              <SvgAst ast={drawing} override={size} />
+            <View
+              ref={ref}
+              collapsable={false}
+              className="bg-screen"
+              style={size}
+            >
+              <SvgAst ast={drawing} override={FILL} />
             </View>
           </View>
         </View>

@@ -1,0 +1,122 @@
+import { reportPage } from '../editor/reportPage';
+import {
+  anEvent,
+  edited,
+  expect,
+  expectAccessible,
+  newId,
+  signIn,
+  test,
+} from '../support';
+import { openLinkWarm, playedLeague, shownCard } from './sharePage';
+
+test('the page shows the card and names as typed, without JavaScript', async ({
+  owner,
+  server,
+  newPhone,
+}) => {
+  const { played, teamA } = await playedLeague(owner);
+  const name = `<script>&"'`;
+  await owner.save('teams', edited(teamA, { name }));
+  const page = await newPhone({ javaScriptEnabled: false });
+  await page.goto(`${server.url}/m/${played.shareToken}`);
+
+  await expect(page.getByRole('heading')).toHaveText(`${name} 2–1 B`);
+  await expect(page.locator('meta[property="og:title"]')).toHaveAttribute(
+    'content',
+    `${name} 2–1 B`,
+  );
+  await expect(page.getByRole('img')).toHaveJSProperty('naturalWidth', 1080);
+  await expect(page.getByRole('row').last()).toHaveText('A1 ×2GoalsB1');
+});
+
+test('signed out, a link shows the result card, and the report after signing in', async ({
+  page,
+  owner,
+  server,
+}) => {
+  const { played } = await playedLeague(owner);
+  const friend = await server.signUp();
+  const report = reportPage(page);
+  await page.goto(`/m/${played.shareToken}`);
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Open in the browser' }).click();
+  await expect(shownCard(page, 'A 2–1 B')).toContainText('FULL TIME');
+  await expectAccessible(page);
+
+  await report.button('Sign in for the full report').click();
+  const form = page.getByRole('main');
+  await form.getByRole('textbox', { name: 'E-mail' }).fill(friend.email);
+  await form.getByLabel('Password', { exact: true }).fill(friend.password);
+  await report.button('Sign in').click();
+  await expect(report.score).toHaveText('2–1');
+  await report.button('Back').click();
+  await expect(page.getByRole('heading', { name: 'Groups' })).toBeVisible();
+});
+
+test("a member's link opens read-only while the app runs, offline too, and leads to the editor", async ({
+  page,
+  context,
+  owner,
+}) => {
+  const { group, played } = await playedLeague(owner);
+  const report = reportPage(page);
+  await signIn(page, owner);
+  await expect(page.getByText(group.name)).toBeVisible();
+  await context.setOffline(true);
+  await openLinkWarm(page, played);
+
+  await expect(report.score).toHaveText('2–1');
+  await expect(page.getByRole('tab')).toHaveCount(3);
+  await expect(report.pad).toBeHidden();
+  await report.button('Edit').click();
+  await expect(report.pad).toBeVisible();
+});
+
+test("a visitor's report follows the match until it is cancelled", async ({
+  page,
+  owner,
+  server,
+}) => {
+  const { match, b1 } = await playedLeague(owner);
+  const report = reportPage(page);
+  await owner.save('events', anEvent(match, 'goal', b1));
+  await page.clock.install();
+  await signIn(page, await server.signUp());
+  await openLinkWarm(page, match);
+  await expect(report.score).toHaveText('0–1');
+
+  await owner.save('events', anEvent(match, 'goal', b1));
+  await page.clock.fastForward(10_000);
+  await expect(report.score).toHaveText('0–2');
+
+  await owner.save('matches', edited(match, { status: 'cancelled' }));
+  await page.clock.fastForward(10_000);
+  await expect(page.getByText('Match unavailable')).toBeVisible();
+});
+
+test('an unknown or cancelled match is unavailable, to a member too', async ({
+  page,
+  owner,
+}) => {
+  const { played } = await playedLeague(owner);
+  await owner.save('matches', edited(played, { status: 'cancelled' }));
+  await signIn(page, owner);
+  for (const token of [played.shareToken, newId()]) {
+    await page.goto(`/app/m/${token}`);
+    await expect(page.getByText('Match unavailable')).toBeVisible();
+  }
+});
+
+test('a link that cannot be loaded says so, and can be tried again', async ({
+  page,
+  owner,
+  server,
+}) => {
+  const { played } = await playedLeague(owner);
+  await page.route(`${server.url}/m/*`, route => route.abort(), { times: 1 });
+  await page.goto(`/app/m/${played.shareToken}`);
+  await expect(page.getByText('Could not load the match')).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(shownCard(page, 'A 2–1 B')).toBeVisible();
+});
