@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+import { aMark, aMatch, anAthlete, edited, expect, signIn } from '../support';
+import { test } from './fixtures';
+import { reportPage } from './reportPage';
+
+const side = (page: Page, team: string) =>
+  page.getByRole('group', { name: team, exact: true }).getByRole('checkbox');
+
+test('an athlete with an event cannot be absent, and an event makes an absent one present', async ({
+  page,
+  report,
+}) => {
+  const box = (name: string) => page.getByRole('checkbox', { name });
+  await report.record('foul', 'Caio');
+  await report.tab('Attendance');
+  await box('Caio').click();
+  await expect(page.getByRole('alert')).toContainText(
+    'has events in this match',
+  );
+  await expect(box('Caio')).toBeChecked();
+  await box('Duda').click();
+  await box('Tico').click();
+  await report.undo.click();
+  await expect(page.getByText('6 of 7 present')).toBeVisible();
+
+  await report.tab('Events');
+  await report.chooseType('goal');
+  await expect(report.athlete('Duda')).toHaveAccessibleName('5 Duda, absent');
+  await report.athlete('Duda').click();
+  await report.tab('Attendance');
+  await expect(box('Duda')).toBeChecked();
+});
+
+test('a new athlete is added by name in the middle of a goal, which keeps its minute', async ({
+  page,
+  owner,
+  report,
+}) => {
+  await report.chooseType('goal');
+  await report.minute.fill('18');
+  await report.button('Add athlete').click();
+  await page.getByRole('textbox').fill('  leo ');
+  await report.button('Add leo to Praia FC').click();
+  await expect(page.getByText('Léo is already in this group')).toBeVisible();
+  await report.button('Cancel').click();
+  await page.getByRole('textbox').fill('Bruninho');
+  await report.button('Add Bruninho to Praia FC').click();
+  await report.button('Done').click();
+  await report.athlete('Bruninho').click();
+  await report.expectTimeline(["Goal · Bruninho · Praia FC · 18' · 0–1"]);
+  await expect
+    .poll(async () =>
+      (await owner.pull()).athletes.find(({ name }) => name === 'Bruninho'),
+    )
+    .toMatchObject({ teamId: null });
+});
+
+test('anyone can change sides or be taken off, unless they have an event', async ({
+  page,
+  report,
+}) => {
+  const place = (name: string) =>
+    report.sheet.getByRole('checkbox', { name }).click();
+  await report.record('goal', 'Nando');
+  await report.tab('Attendance');
+  await report.button('Guests and sides').click();
+  await place('Caio plays for Praia FC');
+  await place('Duda plays for Vila Nova');
+  await place('Nando plays for Praia FC');
+  await expect(report.sheet.getByRole('alert')).toContainText(
+    'has events for the other team',
+  );
+  await report.button('Done').click();
+  await expect(side(page, 'Vila Nova')).toHaveText([
+    /Tico/,
+    /Léo/,
+    /Nando/,
+    /Zeca/,
+    /Gato/,
+  ]);
+  await expect(
+    side(page, 'Praia FC').filter({ hasText: 'Caio' }),
+  ).toContainText('guest');
+});
+
+test('the last match’s line-ups are repeated without its absences', async ({
+  page,
+  owner,
+  league,
+}) => {
+  const { named, home, away, match } = league;
+  const guest = await owner.save(
+    'athletes',
+    anAthlete(home, { name: 'Convidado', teamId: null }),
+  );
+  for (const mark of [
+    aMark(match, guest, true, { teamId: home.id }),
+    aMark(match, named.Caio, true, { teamId: away.id }),
+    aMark(match, named.Duda, true, { deleted: true }),
+    aMark(match, named.Tico, false),
+  ]) {
+    await owner.save('attendance', mark);
+  }
+  await owner.save('matches', edited(match, { status: 'finished' }));
+  const next = await owner.save(
+    'matches',
+    aMatch(league.championship, away, home, {
+      kickoff: '2026-05-10T10:00:00-03:00',
+    }),
+  );
+
+  const report = reportPage(page);
+  await signIn(page, owner);
+  await report.open(next);
+  await report.tab('Attendance');
+  await report.button('Same line-ups as the last match').click();
+  await expect(side(page, 'Vila Nova')).toHaveText([
+    /Tico$/,
+    /Léo/,
+    /Nando/,
+    /Zeca/,
+    /Gato/,
+    /Convidado/,
+  ]);
+  await expect(side(page, 'Praia FC')).toHaveCount(8);
+  await report.undo.click();
+  await expect(side(page, 'Vila Nova')).toHaveText([
+    /Caio/,
+    /Duda/,
+    /Tico/,
+    /Léo/,
+    /Nando/,
+    /Zeca/,
+    /Gato/,
+  ]);
+});

@@ -1,0 +1,96 @@
+import { anEvent, edited, expect } from '../support';
+import { test } from './fixtures';
+
+test('case 15: removing the first yellow takes the automatic red with it', async ({
+  report,
+}) => {
+  await report.record('yellow', 'Duda', { minute: 10 });
+  await report.record('yellow', 'Duda', { minute: 20 });
+  await report.remove(report.row(/10'/));
+  await report.expectTimeline(["Yellow card · Duda · Vila Nova · 20'"]);
+});
+
+test('case 16: a goal’s assist goes with it, and Undo brings both back', async ({
+  report,
+}) => {
+  await report.record('goal', 'Nando', { assist: 'Tico' });
+  await report.remove(report.rows);
+  await expect(report.score).toHaveText('0–0');
+  await report.expectTimeline([]);
+  await report.undo.click();
+  await report.expectTimeline([/^Goal · Nando.*1–0 · assist Tico$/]);
+});
+
+test('an event’s type, minute, athlete and assist can each be changed', async ({
+  report,
+}) => {
+  await report.record('save', 'Rafa', { minute: 5 });
+  await report.rows.click();
+  await report.sheet.getByRole('radio', { name: 'Goal', exact: true }).click();
+  await report.button('One minute later').click();
+  await report.button('Save changes').click();
+  await report.expectTimeline(["Goal · Rafa · Praia FC · 6' · 0–1"]);
+
+  await report.rows.click();
+  await report.minute.fill('');
+  await report.button(/Change athlete/).click();
+  await report.athlete('Nando').click();
+  await report.rows.click();
+  await report.button(/Add assist/).click();
+  await report.athlete('Tico').click();
+  await report.rows.click();
+  await report.button(/Change assist/).click();
+  await report.athlete('Caio').click();
+  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0 · assist Caio']);
+
+  await report.rows.click();
+  await report.button(/Change assist/).click();
+  await report.button('Remove assist').click();
+  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0']);
+});
+
+test('a correction that breaks the assist says so, removes it, and is one Undo', async ({
+  page,
+  report,
+}) => {
+  await report.record('goal', 'Nando', { assist: 'Tico' });
+  await report.rows.click();
+  await report.button(/Change athlete/).click();
+  await report.athlete('Tico').click();
+  await expect(page.getByText(/assist by Tico .* was removed/)).toBeVisible();
+  await report.expectTimeline(['Goal · Tico · Vila Nova · 1–0']);
+  await report.undo.click();
+  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0 · assist Tico']);
+});
+
+test('Undo goes back action by action, and Redo forward', async ({
+  report,
+}) => {
+  await expect(report.undo).toBeDisabled();
+  await report.record('goal', 'Nando');
+  await report.record('goal', 'Didi');
+  await expect(report.undo).toHaveAccessibleName('Undo: Goal · Didi');
+  await report.undo.click();
+  await report.undo.click();
+  await expect(report.score).toHaveText('0–0');
+  await expect(report.scoreboard).toContainText('Scheduled');
+  await report.redo.click();
+  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0']);
+  await report.record('foul', 'Rafa');
+  await expect(report.redo).toBeHidden();
+});
+
+test('an event that another phone removes closes its open sheet', async ({
+  owner,
+  league,
+  report,
+}) => {
+  const goal = await owner.save(
+    'events',
+    anEvent(league.match, 'goal', league.named.Nando),
+  );
+  await report.rows.click();
+  await owner.save('events', edited(goal, { deleted: true }));
+  await expect(report.sheet).toBeHidden();
+  await expect(report.score).toHaveText('0–0');
+});

@@ -1,0 +1,114 @@
+import type { Page } from '@playwright/test';
+import { anEvent, expect } from '../support';
+import { reportPage } from './reportPage';
+
+/** Takes the open editor of a `seedMatch` league through each of its states. */
+export const visitEditorStates = async (
+  page: Page,
+  owner,
+  league,
+  visit: (name: string) => Promise<void>,
+) => {
+  const report = reportPage(page);
+  const at = async (name: string, shown) => {
+    await expect(shown).toBeVisible();
+    await expect(page.getByTestId('double-tap-shield')).toHaveCount(0);
+    await visit(name);
+  };
+  const close = () => report.button('Close').click();
+
+  await at('empty', page.getByText('Nothing recorded yet'));
+  await report.button(/^Set clock/).click();
+  await report.minute.fill('34');
+  await at('clock', report.sheet);
+  await report.button('Set clock').click();
+  await report.record('goal', 'Tico', { minute: 9, assist: 'Caio' });
+  await report.record('yellow', 'Beto', { minute: 15 });
+  await report.record('own_goal', 'Caio', { minute: 22 });
+  await report.record('yellow', 'Duda', { minute: 27 });
+  await report.record('yellow', 'Beto', { minute: 31 });
+  await at('second-yellow', page.getByText('a red card was added'));
+  await expect(page.getByText('a red card was added')).toBeHidden();
+  await report.chooseType('goal');
+  await at('who-scored', report.sheet);
+  await report.athlete('Nando').click();
+  await at('assist-offer', report.offer);
+  await report.button('No assist').click();
+  await at('timeline', report.row(/Nando/));
+  await report.chooseType('red');
+  await report.athlete('Beto').click();
+  await at('refused', report.sheet.getByRole('alert'));
+  await close();
+  await report.chooseType('own_goal');
+  await at('own-goal', report.sheet);
+  await report.button('Add athlete').click();
+  await at('line-ups', report.button('Done'));
+  await page.getByRole('textbox').fill('Ca');
+  await at('new-guest', page.getByText('New athlete'));
+  await report.button('Done').click();
+  await close();
+  await report.chooseType('assist');
+  await at('which-goal', report.sheet);
+  await report.sheet.getByRole('button', { name: /Nando/ }).click();
+  await at('who-assisted', report.athlete('Tico'));
+  await report.athlete('Tico').click();
+  await report.row(/Nando/).click();
+  await at('change-event', report.sheet);
+  await close();
+  await report.undo.click();
+  await owner.save(
+    'events',
+    anEvent(league.match, 'goal', league.named.Nando, {
+      minute: 35,
+      deviceId: 'anotherPhone00001',
+    }),
+  );
+  await at('duplicate', report.button('Remove one'));
+  await report.button('Remove one').click();
+  await report.tab('Attendance');
+  await page.getByRole('checkbox', { name: 'Rafa' }).click();
+  await at('attendance', page.getByText('absent', { exact: true }));
+  await report.tab('Table');
+  await at('table', page.getByRole('table'));
+  await report.tab('Events');
+  await report.button('Finish match').click();
+  await at('finish', report.sheet);
+  await report.button('Confirm result').click();
+  await expect(page.getByText('Match finished')).toBeVisible();
+  await expect(page.getByText('Match finished')).toBeHidden();
+  await at('finished', report.button('Share result card'));
+  await report.button('Match options').click();
+  await at('options', report.sheet);
+  await report.button('Reopen match').click();
+  await at('reopened', page.getByText('Out of the table'));
+  await report.button('Back').click();
+  await at('finish-again', report.sheet);
+  await close();
+  await report.button('Match options').click();
+  await report.button('Cancel match').click();
+  await at('cancel-question', report.button('Keep it'));
+  await report.button('Cancel match').click();
+  await at('cancelled', report.button('Restore match'));
+};
+
+/** Stands in for a phone's text size setting, which a browser build cannot read. */
+export const enlargeText = (page: Page, scale: number) =>
+  page.evaluate(factor => {
+    const done = new WeakSet();
+    const enlarge = () =>
+      document
+        .querySelectorAll<HTMLElement>('#root [dir=auto], #root input')
+        .forEach(text => {
+          if (!done.has(text) && !text.closest('[aria-hidden=true]')) {
+            done.add(text);
+            const { fontSize, lineHeight } = getComputedStyle(text);
+            text.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+            text.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+          }
+        });
+    new window.MutationObserver(enlarge).observe(document.body, {
+      childList: true,
+      subtree: true,
+    });
+    enlarge();
+  }, scale);
