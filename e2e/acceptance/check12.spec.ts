@@ -9,5 +9,5 @@ test('check 12: an assist by the scorer is refused with a message', async ({
   await expect(report.offer.getByRole('alert')).toHaveText(message);
   await report.addAssist(/Nando/, 'Nando');
   await expect(report.sheet.getByRole('alert')).toHaveText(message);
-  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0']);
+  await report.expectTimeline(['Goal · Nando · 1–0 · Vila Nova']);
 });

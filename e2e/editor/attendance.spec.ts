@@ -40,14 +40,14 @@ test('a new athlete is added by name in the middle of a goal, which keeps its mi
   await report.minute.fill('18');
   await report.button('Add athlete').click();
   await page.getByRole('textbox').fill('  leo ');
-  await report.button('Add leo to Praia FC').click();
+  await report.button('PRA: Add leo to Praia FC').click();
   await expect(page.getByText('Léo is already in this group')).toBeVisible();
   await report.button('Cancel').click();
   await page.getByRole('textbox').fill('Bruninho');
-  await report.button('Add Bruninho to Praia FC').click();
+  await report.button('PRA: Add Bruninho to Praia FC').click();
   await report.button('Done').click();
   await report.athlete('Bruninho').click();
-  await report.expectTimeline(["Goal · Bruninho · Praia FC · 18' · 0–1"]);
+  await report.expectTimeline(["Goal · Bruninho · 18' · 0–1 · Praia FC"]);
   await expect
     .poll(async () =>
       (await owner.pull()).athletes.find(({ name }) => name === 'Bruninho'),

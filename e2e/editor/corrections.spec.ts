@@ -7,7 +7,7 @@ test('case 15: removing the first yellow takes the automatic red with it', async
   await report.record('yellow', 'Duda', { minute: 10 });
   await report.record('yellow', 'Duda', { minute: 20 });
   await report.remove(report.row(/10'/));
-  await report.expectTimeline(["Yellow card · Duda · Vila Nova · 20'"]);
+  await report.expectTimeline(["Yellow card · Duda · 20' · Vila Nova"]);
 });
 
 test('case 16: a goal’s assist goes with it, and Undo brings both back', async ({
@@ -18,7 +18,7 @@ test('case 16: a goal’s assist goes with it, and Undo brings both back', async
   await expect(report.score).toHaveText('0–0');
   await report.expectTimeline([]);
   await report.undo.click();
-  await report.expectTimeline([/^Goal · Nando.*1–0 · assist Tico$/]);
+  await report.expectTimeline(['Goal · Nando · 1–0 · assist Tico · Vila Nova']);
 });
 
 test('an event’s type, minute, athlete and assist can each be changed', async ({
@@ -29,7 +29,7 @@ test('an event’s type, minute, athlete and assist can each be changed', async 
   await report.sheet.getByRole('radio', { name: 'Goal', exact: true }).click();
   await report.button('One minute later').click();
   await report.button('Save changes').click();
-  await report.expectTimeline(["Goal · Rafa · Praia FC · 6' · 0–1"]);
+  await report.expectTimeline(["Goal · Rafa · 6' · 0–1 · Praia FC"]);
 
   await report.rows.click();
   await report.minute.fill('');
@@ -41,12 +41,12 @@ test('an event’s type, minute, athlete and assist can each be changed', async 
   await report.rows.click();
   await report.button(/Change assist/).click();
   await report.athlete('Caio').click();
-  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0 · assist Caio']);
+  await report.expectTimeline(['Goal · Nando · 1–0 · assist Caio · Vila Nova']);
 
   await report.rows.click();
   await report.button(/Change assist/).click();
   await report.button('Remove assist').click();
-  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0']);
+  await report.expectTimeline(['Goal · Nando · 1–0 · Vila Nova']);
 });
 
 test('a correction that breaks the assist says so, removes it, and is one Undo', async ({
@@ -58,9 +58,9 @@ test('a correction that breaks the assist says so, removes it, and is one Undo',
   await report.button(/Change athlete/).click();
   await report.athlete('Tico').click();
   await expect(page.getByText(/assist by Tico .* was removed/)).toBeVisible();
-  await report.expectTimeline(['Goal · Tico · Vila Nova · 1–0']);
+  await report.expectTimeline(['Goal · Tico · 1–0 · Vila Nova']);
   await report.undo.click();
-  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0 · assist Tico']);
+  await report.expectTimeline(['Goal · Nando · 1–0 · assist Tico · Vila Nova']);
 });
 
 test('Undo goes back action by action, and Redo forward', async ({
@@ -75,7 +75,7 @@ test('Undo goes back action by action, and Redo forward', async ({
   await expect(report.score).toHaveText('0–0');
   await expect(report.scoreboard).toContainText('Scheduled');
   await report.redo.click();
-  await report.expectTimeline(['Goal · Nando · Vila Nova · 1–0']);
+  await report.expectTimeline(['Goal · Nando · 1–0 · Vila Nova']);
   await report.record('foul', 'Rafa');
   await expect(report.redo).toBeHidden();
 });

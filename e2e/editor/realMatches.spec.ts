@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import escapeRegExp from 'lodash-es/escapeRegExp.js';
 import {
   competitionFiles,
   readCompetition,
@@ -54,7 +55,9 @@ for (const { file, key, home, away, events, expected } of busiest) {
       await report.open(league.match);
 
       const lineOf = (event, name = nameOf(event.athlete)) =>
-        `${TYPE_KEYS[event.type]} · ${name} · ${teamOf(event.team)} · ${event.minute}'`;
+        new RegExp(
+          `^${TYPE_KEYS[event.type]} · ${escapeRegExp(name)} ·.* ${event.minute}'`,
+        );
       const assistOf = goal => events.find(event => event.goal === goal.key);
       const played = events.filter(event => event.type !== 'assist');
       const [entered] =
@@ -64,7 +67,7 @@ for (const { file, key, home, away, events, expected } of busiest) {
               { seed: 17, numRuns: 1 },
             )
           : [played];
-      const openRow = async (line: string) => {
+      const openRow = async (line: RegExp) => {
         const list = page.getByRole('group', { name: 'Events' });
         await expect(async () => {
           await list.evaluate(element =>

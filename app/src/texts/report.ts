@@ -33,7 +33,6 @@ export const reportTexts = {
   spokenScore: (home: string, away: string, score: Score): string =>
     `${home} ${score.homeGoals}, ${away} ${score.awayGoals}`,
   unknown: 'Unknown',
-  cardLetters: { yellow: 'Y', red: 'R' },
   asItStands: 'As it stands, if the match ended now',
   withThisResult: 'With this result',
   withoutThisMatch: 'This match is cancelled and does not count',
@@ -57,12 +56,7 @@ export const timelineTexts = {
   assistBy: (name: string): string => `assist ${name}`,
   ownGoalFor: (team: string): string => `own goal for ${team}`,
   automaticRed: 'automatic red',
-  plainLabels: {
-    save: 'save',
-    foul: 'foul',
-    yellow: 'yellow card',
-    red: 'red card',
-  },
+  plainLabels: { save: 'save', foul: 'foul', yellow: '', red: '' },
   enteredBy: (who: string): string => `entered by ${who}`,
   yourOtherPhone: 'your other phone',
   formerMember: 'a former member',

@@ -3,13 +3,15 @@ import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Hand from 'lucide-react-native/icons/hand';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
-import { AppText } from '../../components/Text/AppText';
-import { reportTexts } from '../../texts/report';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 
 const OUTLINES = { assist: Footprints, save: Hand, foul: Flag };
+/** A Y and an R, so that colour is never the only difference. */
+const CARD_LETTERS = {
+  yellow: 'M5 7l4 5.5L13 7M9 12.5V17',
+  red: 'M6 17V7h3.5a2.8 2.8 0 010 5.6H6M9.5 12.6l3 4.4',
+};
 const BALL_PANELS =
   'M12.0 8.0 15.8 10.8 14.4 15.2 9.6 15.2 8.2 10.8zM12.0 4.2 9.1 2.4 12.0 1.6 14.9 2.4zM19.4 9.6 20.2 6.3 21.9 8.8 22.0 11.8zM16.6 18.3 20.0 18.0 18.1 20.4 15.3 21.5zM7.4 18.3 8.7 21.5 5.9 20.4 4.0 18.0zM4.6 9.6 2.0 11.8 2.1 8.8 3.8 6.3zM12.0 8.0 12.0 4.2M15.8 10.8 19.4 9.6M14.4 15.2 16.6 18.3M9.6 15.2 7.4 18.3M8.2 10.8 4.6 9.6';
 
@@ -38,24 +40,17 @@ export const EventIcon = memo(
     }
     if (type === 'yellow' || type === 'red') {
       return (
-        <View
-          aria-hidden
-          className="items-center justify-center rounded-[3px]"
-          style={{
-            width: size * 0.76,
-            height: size,
-            backgroundColor: colors[`${type}Card`],
-          }}
-        >
-          <AppText
-            weight="bold"
-            allowFontScaling={false}
-            className="text-inkDark"
-            style={{ fontSize: size * 0.58 }}
-          >
-            {reportTexts.cardLetters[type]}
-          </AppText>
-        </View>
+        <Svg aria-hidden width={size * 0.75} height={size} viewBox="0 0 18 24">
+          <Rect width={18} height={24} rx={3.5} fill={colors[`${type}Card`]} />
+          <Path
+            d={CARD_LETTERS[type]}
+            fill="none"
+            stroke={colors.inkDark}
+            strokeWidth={2.4}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
       );
     }
     const Outline = OUTLINES[type];

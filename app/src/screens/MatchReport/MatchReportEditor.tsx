@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Loading } from '../../components/Feedback/Loading';
 import { MissingScreen } from '../../components/Feedback/MissingScreen';
 import { Header } from '../../components/Layout/Header';
@@ -9,6 +9,7 @@ import { selectMatch } from '../../store/selectors';
 import { reportTexts } from '../../texts/report';
 import { useOpenMatch } from './model/useOpenMatch';
 import { Recorder } from './Recorder';
+import { LatestReport } from './Scoreboard/LiveScore';
 
 export const MatchReportEditor = ({
   route,
@@ -18,8 +19,17 @@ export const MatchReportEditor = ({
   const exists = useStoreSelector(
     state => selectMatch(state, matchId) !== undefined,
   );
+  // A tap paints the score alone; the rest of the editor follows a frame later.
+  const settled = useDeferredValue(open);
   if (open) {
-    return <Recorder key={matchId} open={open} />;
+    return (
+      <LatestReport value={open}>
+        <Recorder
+          key={matchId}
+          open={settled?.match.id === matchId ? settled : open}
+        />
+      </LatestReport>
+    );
   }
   return exists ? (
     <Screen header={<Header title={reportTexts.title} />}>

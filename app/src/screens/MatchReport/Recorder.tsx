@@ -1,11 +1,6 @@
 import { isReopened, type EventType } from '@league/rules';
 import { usePreventRemove } from '@react-navigation/native';
-import {
-  useCallback,
-  useDeferredValue,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StatusBadge } from '../../components/Badge/StatusBadge';
 import { Button } from '../../components/Button/Button';
@@ -31,7 +26,7 @@ import { StepSheet } from './StepSheet';
 import { useStage } from './useStage';
 
 /** The editor of a match that is loaded. */
-export const Recorder = ({ open }: { open: OpenMatch }): ReactElement => {
+export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   const { match } = open;
   const { id: matchId, status } = match;
   const navigation = useAppNavigation();
@@ -49,12 +44,6 @@ export const Recorder = ({ open }: { open: OpenMatch }): ReactElement => {
     (next: Step | null) =>
       setPlace(place => ({ step: next, moves: place.moves + 1 })),
     [],
-  );
-
-  // The score paints first; the timeline and the assist offer follow a frame later.
-  const settled = useDeferredValue(open);
-  const offeredGoalId = useDeferredValue(
-    step?.kind === 'assistOffer' ? step.goalId : undefined,
   );
 
   usePreventRemove(isReopened(match), ({ data }) =>
@@ -154,12 +143,12 @@ export const Recorder = ({ open }: { open: OpenMatch }): ReactElement => {
       />
       <View className="flex-1" {...bodyProps}>
         <ReportBody
-          open={settled}
+          open={open}
           apply={history.apply}
           goTo={goTo}
           tab={tab}
           onTab={chooseTab}
-          offeredGoalId={offeredGoalId}
+          offeredGoalId={step?.kind === 'assistOffer' ? step.goalId : undefined}
           width={stage.width}
           height={bodyHeight}
         />
@@ -176,4 +165,4 @@ export const Recorder = ({ open }: { open: OpenMatch }): ReactElement => {
       {moves > 0 && <DoubleTapShield key={moves} />}
     </Screen>
   );
-};
+});

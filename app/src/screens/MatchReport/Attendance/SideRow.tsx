@@ -47,7 +47,7 @@ export const SideRow = ({
             role: 'checkbox',
             'aria-checked': isOn,
           })}
-          aria-label={labelFor(name, team.name)}
+          aria-label={`${team.shortName}: ${labelFor(name, team.name)}`}
           className={`min-h-[44px] min-w-[60px] items-center justify-center rounded-xl border px-1 ${isOn ? 'border-amber bg-amber' : 'border-lineStrong'}`}
           onPress={() => onChoose(team)}
         >

@@ -39,8 +39,8 @@ export const AthleteTile = ({
   const isDimmed = isRefused || !present;
   const label = [
     `${athlete.number ?? ''} ${name}`.trim(),
-    card && CARD_STATES[card],
     note,
+    card && CARD_STATES[card],
     isRefused && states.refused,
   ];
   return (

@@ -49,25 +49,36 @@ export const GoalPicker = ({
               }
             >
               <EventIcon type={line.type} />
+              <View
+                className="h-6 w-1.5 rounded-full border border-ink/30"
+                style={{ backgroundColor: open.teams[line.side].color }}
+              />
               <View className="flex-1">
-                <AppText
-                  weight="semibold"
-                  numberOfLines={1}
-                  className={refusal ? 'text-muted' : ''}
-                >
-                  {dotted(line.name, line.minute)}
-                </AppText>
-                <AppText numberOfLines={1} className="text-xs text-muted">
-                  {line.detail || open.teams[line.side].name}
-                </AppText>
+                <View className="flex-row items-center" style={gaps.medium}>
+                  <AppText
+                    weight="semibold"
+                    numberOfLines={1}
+                    className={`flex-1 ${refusal ? 'text-muted' : ''}`}
+                  >
+                    {line.name}
+                  </AppText>
+                  <AppText tabular className="text-sm text-muted">
+                    {line.minute}
+                  </AppText>
+                  <AppText
+                    tabular
+                    weight="bold"
+                    className={refusal ? 'text-muted' : 'text-gold'}
+                  >
+                    {line.score}
+                  </AppText>
+                </View>
+                {line.detail ? (
+                  <AppText numberOfLines={1} className="text-xs text-muted">
+                    {line.detail}
+                  </AppText>
+                ) : null}
               </View>
-              <AppText
-                tabular
-                weight="bold"
-                className={refusal ? 'text-muted' : 'text-gold'}
-              >
-                {line.score}
-              </AppText>
             </Tappable>
           );
         })}

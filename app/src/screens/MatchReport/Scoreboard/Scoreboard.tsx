@@ -1,18 +1,12 @@
 import type { PublicTeam } from '@league/rules';
-import {
-  memo,
-  useEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TeamBadge } from '../../../components/Badge/TeamBadge';
 import { AppText } from '../../../components/Text/AppText';
-import { announce } from '../../../device/announce';
-import { reportTexts, scoreText } from '../../../texts/report';
+import { reportTexts } from '../../../texts/report';
 import type { ReportView } from '../model/reportView';
 import { useIsShort } from '../useIsShort';
+import { LiveScore } from './LiveScore';
 
 const TeamSide = memo(
   ({ team, isShort }: { team: PublicTeam; isShort: boolean }): ReactElement => (
@@ -37,23 +31,11 @@ interface ScoreboardProps {
 }
 
 export const Scoreboard = ({
-  view: { teams, report },
+  view,
   status,
   clock,
 }: ScoreboardProps): ReactElement => {
   const isShort = useIsShort();
-  const spokenScore = reportTexts.spokenScore(
-    teams.home.name,
-    teams.away.name,
-    report,
-  );
-  const lastSpoken = useRef(spokenScore);
-  useEffect(() => {
-    if (lastSpoken.current !== spokenScore) {
-      lastSpoken.current = spokenScore;
-      announce(spokenScore);
-    }
-  }, [spokenScore]);
 
   return (
     <View
@@ -64,27 +46,12 @@ export const Scoreboard = ({
       <View
         className={`flex-row items-center rounded-3xl border border-gold bg-card px-1.5 ${clock ? 'pt-3' : 'py-4'}`}
       >
-        <TeamSide team={teams.home} isShort={isShort} />
+        <TeamSide team={view.teams.home} isShort={isShort} />
         <View className="items-center px-1">
-          <AppText
-            tabular
-            testID="score"
-            role="heading"
-            aria-level={2}
-            aria-label={spokenScore}
-            weight="bold"
-            maxFontSizeMultiplier={1.2}
-            className={
-              isShort
-                ? 'text-[32px] leading-[36px]'
-                : 'text-[46px] leading-[54px]'
-            }
-          >
-            {scoreText(report)}
-          </AppText>
+          <LiveScore view={view} isShort={isShort} />
           {clock}
         </View>
-        <TeamSide team={teams.away} isShort={isShort} />
+        <TeamSide team={view.teams.away} isShort={isShort} />
       </View>
       <View className="absolute -top-2.5 self-center rounded-full bg-screen">
         {status}

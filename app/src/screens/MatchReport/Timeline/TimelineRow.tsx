@@ -23,48 +23,51 @@ export const TimelineRow = memo(
         role={onOpen ? 'button' : 'img'}
         aria-label={line.spoken}
         testID="timeline-row"
-        className={`min-h-[48px] items-center border-b border-line py-1 ${direction}`}
+        className="min-h-[48px] justify-center border-b border-line py-1"
         onPress={onOpen && (() => onOpen(line.eventId))}
       >
-        <View className={`flex-1 items-center ${direction}`} style={gaps.small}>
-          <View className="flex-1">
+        <View className={`items-center ${direction}`}>
+          <View
+            className={`flex-1 items-center ${direction}`}
+            style={gaps.small}
+          >
             <AppText
               weight="semibold"
               numberOfLines={2}
-              className={`text-[15px] ${align}`}
+              className={`flex-1 text-[15px] ${align}`}
             >
               {line.name}
             </AppText>
-            {[line.detail, line.enteredBy].filter(Boolean).map(note => (
-              <AppText
-                key={note}
-                numberOfLines={2}
-                className={`text-xs text-muted ${align}`}
-              >
-                {note}
-              </AppText>
-            ))}
+            <EventIcon type={line.type} />
           </View>
-          <EventIcon type={line.type} />
+          <AppText
+            tabular
+            weight="semibold"
+            className="min-w-[44px] text-center text-[13px] text-gold"
+          >
+            {line.minute || '·'}
+          </AppText>
+          <View className={`flex-1 ${direction}`}>
+            {line.score ? (
+              <AppText
+                tabular
+                weight="bold"
+                className="overflow-hidden rounded-lg bg-raised px-2 py-0.5 text-[15px]"
+              >
+                {line.score}
+              </AppText>
+            ) : null}
+          </View>
         </View>
-        <AppText
-          tabular
-          weight="semibold"
-          className="min-w-[44px] text-center text-[13px] text-gold"
-        >
-          {line.minute || '·'}
-        </AppText>
-        <View className={`flex-1 ${direction}`}>
-          {line.score ? (
-            <AppText
-              tabular
-              weight="bold"
-              className="overflow-hidden rounded-lg bg-raised px-2 py-0.5 text-[15px]"
-            >
-              {line.score}
-            </AppText>
-          ) : null}
-        </View>
+        {[line.detail, line.enteredBy].filter(Boolean).map(note => (
+          <AppText
+            key={note}
+            numberOfLines={2}
+            className={`w-1/2 text-xs text-muted ${align} ${isHome ? 'pr-[22px]' : 'self-end pl-[22px]'}`}
+          >
+            {note}
+          </AppText>
+        ))}
       </Row>
     );
   },

@@ -56,7 +56,6 @@ export const timelineLines = <E extends PublicEvent>(
       const detail = detailOf(entry, view);
       const recorder = recorderOf?.(event);
       const enteredBy = recorder ? texts.enteredBy(recorder) : '';
-      const addsToType = entry.score || entry.automatic;
       return {
         eventId: event.id,
         type,
@@ -66,14 +65,15 @@ export const timelineLines = <E extends PublicEvent>(
         score,
         detail,
         enteredBy,
+        // In the order shown, so that voice control finds the row by what it reads.
         spoken: dotted(
           EVENT_NAMES[type],
           name,
-          view.teams[side].name,
           minute,
           score,
-          addsToType ? detail : '',
+          detail,
           enteredBy,
+          view.teams[side].name,
         ),
       };
     })

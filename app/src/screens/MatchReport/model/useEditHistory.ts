@@ -1,5 +1,5 @@
 import type { Refusal } from '@league/rules';
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { vibrate } from '../../../device/vibrate';
 import { saveAll, type DraftWrite } from '../../../store/actions/save';
 import { useStoreDispatch } from '../../../store/hooks';
@@ -36,10 +36,12 @@ export const useEditHistory = (): EditHistory => {
       apply: (edit: Edit): Refusal | null => {
         const refusal = write([...(edit.first ?? []), ...edit.writes]);
         if (!refusal) {
-          setHistory(history => ({
-            done: [edit, ...history.done],
-            undone: [],
-          }));
+          startTransition(() =>
+            setHistory(history => ({
+              done: [edit, ...history.done],
+              undone: [],
+            })),
+          );
         }
         return refusal;
       },

@@ -4,7 +4,7 @@ import {
   sentOffBefore,
   type MatchEvent,
 } from '@league/rules';
-import { useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useConfirm } from '../../../components/Feedback/Confirm';
 import { randomId } from '../../../device/randomId';
 import { useStoreDispatch } from '../../../store/hooks';
@@ -56,9 +56,14 @@ export const useRecordEvent = ({
 }: Omit<StepProps, 'goTo'>): Recording => {
   const dispatch = useStoreDispatch();
   const confirm = useConfirm();
+  // The keys stay on screen for a frame after the score changes.
+  const hasRecorded = useRef(false);
   const [problem, setProblem] = useState<string>();
 
   const record: Recording['record'] = (fields, stored, onRecorded) => {
+    if (hasRecorded.current) {
+      return;
+    }
     const id = stored?.id ?? randomId();
     const commit = (): void => {
       const refusal = apply(
@@ -73,7 +78,8 @@ export const useRecordEvent = ({
       if (text) {
         dispatch(showToast({ tone: 'info', text }));
       }
-      onRecorded(id);
+      hasRecorded.current = true;
+      startTransition(() => onRecorded(id));
     };
 
     const { athleteId, minute } = fields;
