@@ -6,7 +6,7 @@ import {
 } from '@league/rules';
 import sortBy from 'lodash-es/sortBy.js';
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { readSheet } from '../../../store/actions/sheets';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
@@ -28,12 +28,16 @@ export const RepeatLineUpsButton = ({
     selectGroupMatches(state, match.groupId),
   );
   // Oldest first: someone who played for both teams stays with the one they played for last.
-  const sources = sortBy(
-    [match.homeTeamId, match.awayTeamId].flatMap(teamId => {
-      const previous = previousMatchOf(teamId, match, matches);
-      return previous ? [{ teamId, previous }] : [];
-    }),
-    ({ previous }) => Date.parse(previous.kickoff),
+  const sources = useMemo(
+    () =>
+      sortBy(
+        [match.homeTeamId, match.awayTeamId].flatMap(teamId => {
+          const previous = previousMatchOf(teamId, match, matches);
+          return previous ? [{ teamId, previous }] : [];
+        }),
+        ({ previous }) => Date.parse(previous.kickoff),
+      ),
+    [match, matches],
   );
 
   const athletesOf = async (
