@@ -26,7 +26,10 @@ export type EditorForm<Values extends FieldValues, Parsed> = UseFormReturn<
   isFinished: boolean;
 };
 
-/** A form that is checked as it is typed, and asks before its changes are dropped. */
+/**
+ * A form that is checked as it is typed, and asks before its changes are dropped.
+ * It reads `defaultValues` once, so mount it only when its record has arrived.
+ */
 export const useEditorForm = <Values extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Values>,
   defaultValues: DefaultValues<NoInfer<Values>>,

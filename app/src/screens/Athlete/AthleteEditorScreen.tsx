@@ -1,4 +1,4 @@
-import { POSITIONS } from '@league/rules';
+import { POSITIONS, type Athlete } from '@league/rules';
 import Cake from 'lucide-react-native/icons/cake';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Tag from 'lucide-react-native/icons/tag';
@@ -15,6 +15,7 @@ import { ChoiceField } from '../../components/Input/Choices';
 import { NumberField, TextField } from '../../components/Input/TextField';
 import { Row } from '../../components/Layout/Row';
 import { randomId } from '../../device/randomId';
+import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { changePhoto } from '../../store/actions/photos';
 import { athleteHasHistory } from '../../store/actions/sheets';
@@ -35,18 +36,26 @@ const POSITION_OPTIONS = [
   { value: null, label: texts.noPosition },
 ];
 
+interface AthleteEditorProps {
+  groupId: string;
+  athlete: Athlete | undefined;
+  /** The team that a new athlete starts in. */
+  teamId: string | undefined;
+  isOwner: boolean;
+}
+
 /** A squad goes in without leaving the keyboard: name, Enter, number, Enter. */
-export const AthleteEditorScreen = ({
-  navigation,
-  route,
-}: ScreenProps<'AthleteEditor'>): ReactElement => {
-  const { groupId, athleteId, teamId } = route.params;
+const AthleteEditor = ({
+  groupId,
+  athlete,
+  teamId,
+  isOwner,
+}: AthleteEditorProps): ReactElement => {
+  const navigation = useAppNavigation();
   const dispatch = useStoreDispatch();
   const save = useSave(groupId);
-  const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
   const athletes = useStoreSelector(state => selectAthletes(state, groupId));
   const teams = useStoreSelector(state => selectTeams(state, groupId));
-  const role = useStoreSelector(state => selectRole(state, groupId));
   const acceptsName = useNamesakeCheck(athletes, texts.namesake);
   const form = useEditorForm(athleteForm, athleteValues(athlete ?? { teamId }));
   const { control } = form;
@@ -74,9 +83,6 @@ export const AthleteEditorScreen = ({
     form.restart(saved.name, athleteValues({ teamId: saved.teamId })),
   );
 
-  if (athleteId && !(athlete && role === 'owner')) {
-    return <MissingScreen />;
-  }
   return (
     <EditorScreen
       title={athlete ? texts.edit : texts.add}
@@ -139,7 +145,7 @@ export const AthleteEditorScreen = ({
         placeholder={texts.optional}
         autoCapitalize="words"
       />
-      {role === 'owner' && (
+      {isOwner && (
         <PhotoField
           control={control}
           name="photo"
@@ -162,5 +168,24 @@ export const AthleteEditorScreen = ({
         />
       )}
     </EditorScreen>
+  );
+};
+
+export const AthleteEditorScreen = ({
+  route,
+}: ScreenProps<'AthleteEditor'>): ReactElement => {
+  const { groupId, athleteId, teamId } = route.params;
+  const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
+  const role = useStoreSelector(state => selectRole(state, groupId));
+  const isOwner = role === 'owner';
+  return (athleteId ? athlete && isOwner : role) ? (
+    <AthleteEditor
+      groupId={groupId}
+      athlete={athlete}
+      teamId={teamId}
+      isOwner={isOwner}
+    />
+  ) : (
+    <MissingScreen />
   );
 };

@@ -1,4 +1,4 @@
-import { checkChampionship } from '@league/rules';
+import { checkChampionship, type Championship } from '@league/rules';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { useConfirm } from '../../components/Feedback/Confirm';
 import { MissingScreen } from '../../components/Feedback/MissingScreen';
+import { useIsAwaitingData } from '../../components/Feedback/useIsAwaitingData';
 import { EditorScreen } from '../../components/Form/EditorScreen';
 import { useEditorForm } from '../../components/Form/useEditorForm';
 import { useSave } from '../../components/Form/useSave';
@@ -14,6 +15,7 @@ import { ChoiceField, optionsFrom } from '../../components/Input/Choices';
 import { NumberField, TextField } from '../../components/Input/TextField';
 import { Row } from '../../components/Layout/Row';
 import { randomId } from '../../device/randomId';
+import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenNew } from '../../navigation/useOpenNew';
 import { useStoreSelector } from '../../store/hooks';
@@ -31,21 +33,20 @@ import {
 import { championshipForm, championshipValues } from './championshipForm';
 import { TeamChecklist } from './TeamChecklist';
 
-export const ChampionshipEditorScreen = ({
-  navigation,
-  route,
-}: ScreenProps<'ChampionshipEditor'>): ReactElement => {
-  const { groupId, championshipId } = route.params;
+interface ChampionshipEditorProps {
+  groupId: string;
+  stored: Championship | undefined;
+}
+
+const ChampionshipEditor = ({
+  groupId,
+  stored,
+}: ChampionshipEditorProps): ReactElement => {
+  const navigation = useAppNavigation();
   const save = useSave(groupId);
   const confirm = useConfirm();
   const openNew = useOpenNew(groupId);
-  const stored = useStoreSelector(state =>
-    selectChampionship(state, championshipId),
-  );
-  const matches = useStoreSelector(state =>
-    selectMatches(state, championshipId),
-  );
-  const role = useStoreSelector(state => selectRole(state, groupId));
+  const matches = useStoreSelector(state => selectMatches(state, stored?.id));
   const teams = useStoreSelector(state => selectTeams(state, groupId));
   const { control, handleSubmit, allowLeaving } = useEditorForm(
     championshipForm(matches),
@@ -77,9 +78,6 @@ export const ChampionshipEditorScreen = ({
     }
   };
 
-  if (role !== 'owner' || (championshipId && !stored)) {
-    return <MissingScreen />;
-  }
   return (
     <EditorScreen title={stored ? texts.edit : texts.add} onSave={submit}>
       <TextField
@@ -142,5 +140,23 @@ export const ChampionshipEditorScreen = ({
         />
       )}
     </EditorScreen>
+  );
+};
+
+export const ChampionshipEditorScreen = ({
+  route,
+}: ScreenProps<'ChampionshipEditor'>): ReactElement => {
+  const { groupId, championshipId } = route.params;
+  const stored = useStoreSelector(state =>
+    selectChampionship(state, championshipId),
+  );
+  const role = useStoreSelector(state => selectRole(state, groupId));
+  // Its teams can arrive after it, and a form without them would save it without them.
+  const isAwaitingTeams = useIsAwaitingData();
+  return role === 'owner' &&
+    (!championshipId || (stored && !isAwaitingTeams)) ? (
+    <ChampionshipEditor groupId={groupId} stored={stored} />
+  ) : (
+    <MissingScreen />
   );
 };

@@ -1,4 +1,4 @@
-import { groupSchema } from '@league/rules';
+import { groupSchema, type Group } from '@league/rules';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -11,6 +11,7 @@ import { useSave } from '../../components/Form/useSave';
 import { ChoiceField, optionsFrom } from '../../components/Input/Choices';
 import { TextField } from '../../components/Input/TextField';
 import { randomId } from '../../device/randomId';
+import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
 import { selectGroup, selectRole } from '../../store/selectors';
@@ -22,13 +23,8 @@ import {
 
 const schema = groupSchema.pick({ name: true, modality: true });
 
-export const GroupEditorScreen = ({
-  navigation,
-  route,
-}: ScreenProps<'GroupEditor'>): ReactElement => {
-  const groupId = route.params?.groupId;
-  const group = useStoreSelector(state => selectGroup(state, groupId));
-  const role = useStoreSelector(state => selectRole(state, groupId));
+const GroupEditor = ({ group }: { group: Group | undefined }): ReactElement => {
+  const navigation = useAppNavigation();
   const save = useSave();
   const confirm = useConfirm();
   const { control, handleSubmit, allowLeaving } = useEditorForm(schema, {
@@ -59,9 +55,6 @@ export const GroupEditorScreen = ({
     }
   };
 
-  if (groupId && role !== 'owner') {
-    return <MissingScreen />;
-  }
   return (
     <EditorScreen title={group ? texts.edit : texts.add} onSave={submit}>
       <TextField
@@ -90,5 +83,18 @@ export const GroupEditorScreen = ({
         />
       )}
     </EditorScreen>
+  );
+};
+
+export const GroupEditorScreen = ({
+  route,
+}: ScreenProps<'GroupEditor'>): ReactElement => {
+  const groupId = route.params?.groupId;
+  const group = useStoreSelector(state => selectGroup(state, groupId));
+  const role = useStoreSelector(state => selectRole(state, groupId));
+  return !groupId || (group && role === 'owner') ? (
+    <GroupEditor group={group} />
+  ) : (
+    <MissingScreen />
   );
 };
