@@ -10,6 +10,7 @@ import type { FastifyInstance } from 'fastify';
 import { sessionKey } from '../access/sessions';
 import { ApiError, readInput } from '../http/errors';
 import { changeTier } from '../league/tiers';
+import { removeLetters } from '../mail/mailer';
 import { createAppleSignIn } from './apple';
 import { forgetOldAttempts } from './attempts';
 import { deleteAccount } from './deletion';
@@ -78,6 +79,7 @@ export const accountRoutes = async (app: FastifyInstance): Promise<void> => {
 
   app.delete('/account', async ({ user, body }) => {
     readInput(accountDeletionSchema, body ?? {});
+    await removeLetters(app.settings, user.email);
     await deleteAccount(database, user.id);
     return DONE;
   });

@@ -1,8 +1,9 @@
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { createTransport } from 'nodemailer';
-import { randomToken } from '../access/secrets';
+import { fingerprint, randomToken } from '../access/secrets';
 import type { Settings } from '../settings';
 
 /** Always plain text, so that nothing a user typed can become markup. */
@@ -23,6 +24,9 @@ export const describeMail = (settings: Settings): string =>
     ? `Mail is sent through ${new URL(settings.SMTP_URL).host}`
     : `SMTP_URL is not set, so mail is written to ${mailFolder(settings)}`;
 
+/** Ends the name of each file for this address, so that they can be found again. */
+const fileEnding = (address: string): string => `-${fingerprint(address)}.txt`;
+
 const writeToFolder = async (
   folder: string,
   { to, subject, text }: Letter,
@@ -31,7 +35,19 @@ const writeToFolder = async (
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await writeFile(file, `To: ${to}\nSubject: ${subject}\n\n${text}\n`);
   // Whoever watches the folder sees a letter only once it is whole.
-  await rename(file, `${file}.txt`);
+  await rename(file, file + fileEnding(to));
+};
+
+/** Removes what was written to the folder for this address. */
+export const removeLetters = async (
+  settings: Settings,
+  address: string,
+): Promise<void> => {
+  const folder = mailFolder(settings);
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  for (const name of names.filter(each => each.endsWith(fileEnding(address)))) {
+    await rm(join(folder, name), { force: true });
+  }
 };
 
 /** Tells whether a mail server took the letter. A failure is logged, never thrown. */

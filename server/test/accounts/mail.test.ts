@@ -28,6 +28,22 @@ test('with no SMTP_URL a letter goes to the data folder, and the start-up line s
   expect(describeMail(server.settings)).toContain(folder);
 });
 
+test('deleting an account removes the letters to it, and no others', async () => {
+  server = await startServer();
+  const leaver = await server.signUp();
+  const other = newEmail();
+  await sendInvite(leaver.user.email.toUpperCase());
+  await sendInvite(other);
+  const folder = join(server.settings.DATA_DIR, 'mail');
+  expect(readdirSync(folder)).toHaveLength(2);
+
+  await leaver.must('DELETE', '/account', { confirm: 'DELETE' });
+
+  expect(
+    readdirSync(folder).map(file => readFileSync(join(folder, file), 'utf8')),
+  ).toEqual([expect.stringContaining(`To: ${other}\n`)]);
+});
+
 test('an invite that the mail server refuses still works, and no secret is printed', async () => {
   const mailbox = await startMailbox();
   const SMTP_URL = mailbox.url.replace('smtp-secret', 'outdated-secret');
