@@ -35,7 +35,7 @@ const noTotals = (): AthleteTotals => ({
 
 /** Each athlete's totals over the finished matches among `sheets`. */
 export const totalsByAthlete = (
-  sheets: readonly MatchSheet[],
+  sheets: Iterable<MatchSheet>,
 ): Map<string, AthleteTotals> => {
   const all = new Map<string, AthleteTotals>();
   for (const sheet of sheets) {

@@ -18,6 +18,14 @@ export const enforce = (refusal: Refusal | null, status = 422): void => {
   }
 };
 
+/** Fields bring their own messages. This one is for a request that has no fields at all. */
+export const PARSING: z.core.ParseContext<z.core.$ZodIssue> = {
+  error: issue =>
+    issue.code === 'invalid_type' && issue.expected === 'object'
+      ? 'Send the fields as a JSON object.'
+      : undefined,
+};
+
 export const invalidInput = ({ issues, message }: z.ZodError): ApiError =>
   new ApiError(400, {
     code: 'invalid_input',
@@ -29,7 +37,7 @@ export const readInput = <S extends z.ZodType>(
   schema: S,
   input: unknown,
 ): z.output<S> => {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, PARSING);
   if (!result.success) {
     throw invalidInput(result.error);
   }

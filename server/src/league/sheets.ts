@@ -1,34 +1,51 @@
 import type { Match, MatchSheet, RankingScope } from '@league/rules';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import groupBy from 'lodash-es/groupBy.js';
-import memoize from 'lodash-es/memoize.js';
+import {
+  sql,
+  type AliasedRawBuilder,
+  type Expression,
+  type ExpressionBuilder,
+  type RawBuilder,
+  type SqlBool,
+} from 'kysely';
 import { precompile } from '../database/precompile';
 import type { Database, Tables } from '../database/tables';
 import { parseBodies } from './records';
 
 type SheetKind = 'events' | 'attendance';
 
-const selectOfMatch = memoize((kind: SheetKind) =>
-  precompile((database, args: { matchId: string }) =>
-    database
-      .selectFrom(kind)
-      .select('body')
-      .where('matchId', '=', args.matchId),
-  ),
+/** A match's rows of one kind as a single JSON list, which is far less to allocate than rows. */
+const listOf = (
+  kind: SheetKind,
+  matchId: Expression<string> | string,
+): RawBuilder<string> =>
+  sql`(select '[' || coalesce(string_agg(body, ','), '') || ']' from ${sql.table(kind)} where "matchId" = ${matchId})`;
+
+const listsOf = (
+  matchId: Expression<string> | string,
+): AliasedRawBuilder<string, SheetKind>[] =>
+  (['events', 'attendance'] as const).map(kind =>
+    listOf(kind, matchId).as(kind),
+  );
+
+const toSheet = (
+  match: Match,
+  lists: Record<SheetKind, string>,
+): MatchSheet => ({
+  match,
+  events: JSON.parse(lists.events),
+  attendance: JSON.parse(lists.attendance),
+});
+
+const selectLists = precompile((database, args: { matchId: string }) =>
+  database.selectNoFrom(listsOf(args.matchId)),
 );
 
 export const loadSheet = async (
   database: Database,
   match: Match,
 ): Promise<MatchSheet> => {
-  const args = { matchId: match.id };
-  const events = await selectOfMatch('events')(database, args);
-  const attendance = await selectOfMatch('attendance')(database, args);
-  return {
-    match,
-    events: parseBodies<'events'>(events),
-    attendance: parseBodies<'attendance'>(attendance),
-  };
+  const [lists] = await selectLists(database, { matchId: match.id });
+  return toSheet(match, lists ?? { events: '[]', attendance: '[]' });
 };
 
 export const findMatchByToken = async (
@@ -62,34 +79,23 @@ export const listMatches = async (
       .execute(),
   );
 
+/** Each sheet is parsed as it is reached, so that a whole year is never in memory as objects. */
 export const listSheets = async (
   database: Database,
   groupId: string,
   scope: RankingScope,
-): Promise<MatchSheet[]> => {
-  const matchIds = database
+): Promise<Iterable<MatchSheet>> => {
+  const rows = await database
     .selectFrom('matches')
-    .select('id')
-    .where(inScope(groupId, scope));
-  const rowsOf = (kind: SheetKind): Promise<{ body: string }[]> =>
-    database
-      .selectFrom(kind)
-      .select('body')
-      .where('matchId', 'in', matchIds)
-      .execute();
-
-  const matches = await listMatches(database, groupId, scope);
-  const events = groupBy(
-    parseBodies<'events'>(await rowsOf('events')),
-    'matchId',
-  );
-  const marks = groupBy(
-    parseBodies<'attendance'>(await rowsOf('attendance')),
-    'matchId',
-  );
-  return matches.map(match => ({
-    match,
-    events: events[match.id] ?? [],
-    attendance: marks[match.id] ?? [],
-  }));
+    .select('body')
+    .select(listsOf(sql.ref('matches.id')))
+    .where(inScope(groupId, scope))
+    .execute();
+  return {
+    *[Symbol.iterator]() {
+      for (const row of rows) {
+        yield toSheet(JSON.parse(row.body), row);
+      }
+    },
+  };
 };

@@ -8,7 +8,7 @@ import {
 } from '@league/rules';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { ApiError, invalidInput, readInput } from '../http/errors';
+import { ApiError, invalidInput, PARSING, readInput } from '../http/errors';
 import { applyWrites, type ReadWrite } from './apply';
 
 const KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
@@ -31,7 +31,10 @@ const readWrite = (input: unknown): ReadWrite => {
     return invalidInput(entry.error);
   }
   const { kind } = entry.data;
-  const { data, error } = RECORD_SCHEMAS[kind].safeParse(entry.data.record);
+  const { data, error } = RECORD_SCHEMAS[kind].safeParse(
+    entry.data.record,
+    PARSING,
+  );
   return error ? invalidInput(error) : ({ kind, record: data } as Write);
 };
 
