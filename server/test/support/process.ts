@@ -24,8 +24,8 @@ export const runCommand = (args, environment = {}) =>
   });
 
 /** The server in a process of its own. `onLog` gets each line of its log. */
-export const launch = async (environment, onLog = console.log) => {
-  const child = spawn(process.execPath, MAIN, {
+export const launch = async (environment, onLog = console.log, main = MAIN) => {
+  const child = spawn(process.execPath, main, {
     ...optionsWith({ PORT: '0', LOG_LEVEL: 'error', ...environment }),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
