@@ -44,6 +44,14 @@ export const buildServer = async (
     );
     done();
   });
+  // Some clients call every request JSON, also one that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send(NOT_FOUND));
 
