@@ -65,9 +65,12 @@ class DurableLokiAdapter extends LokiJSAdapter {
       if ('error' in result) {
         saved(result.error);
       } else {
-        this.unsafeExecute(
-          { loki: loki => loki.saveDatabase(saved) },
-          () => {},
+        // The journal holds a new write meanwhile, so the tap can paint first.
+        setTimeout(() =>
+          this.unsafeExecute(
+            { loki: loki => loki.saveDatabase(saved) },
+            () => {},
+          ),
         );
       }
     });

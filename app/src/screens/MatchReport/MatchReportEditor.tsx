@@ -9,7 +9,6 @@ import { selectMatch } from '../../store/selectors';
 import { reportTexts } from '../../texts/report';
 import { useOpenMatch } from './model/useOpenMatch';
 import { Recorder } from './Recorder';
-import { LatestReport } from './Scoreboard/LiveScore';
 
 export const MatchReportEditor = ({
   route,
@@ -23,12 +22,10 @@ export const MatchReportEditor = ({
   const settled = useDeferredValue(open);
   if (open) {
     return (
-      <LatestReport value={open}>
-        <Recorder
-          key={matchId}
-          open={settled?.match.id === matchId ? settled : open}
-        />
-      </LatestReport>
+      <Recorder
+        key={matchId}
+        open={settled?.match.id === matchId ? settled : open}
+      />
     );
   }
   return exists ? (

@@ -134,6 +134,7 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
     >
       <Scoreboard
         view={open}
+        liveMatchId={matchId}
         status={<StatusBadge match={match} />}
         clock={
           isUnderWay && (

@@ -1,31 +1,34 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useRef,
-  type ReactElement,
-} from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/Text/AppText';
 import { announce } from '../../../device/announce';
+import { useStoreSelector } from '../../../store/hooks';
+import { selectMatch } from '../../../store/selectors';
 import { reportTexts, scoreText } from '../../../texts/report';
 import type { ReportView } from '../model/reportView';
 
-/** The report as of the last tap, which the rest of the editor has yet to catch up with. */
-export const LatestReport = createContext<ReportView | null>(null);
+/** Widths of the score's characters, in font sizes. */
+const DIGIT = 0.7;
+const DASH = 0.6;
+
+interface LiveScoreProps {
+  view: ReportView;
+  /** Set in the editor, where the score follows the store a frame ahead of `view`. */
+  matchId: string | undefined;
+  fontSize: number;
+}
 
 export const LiveScore = ({
-  view,
-  isShort,
-}: {
-  view: ReportView;
-  isShort: boolean;
-}): ReactElement => {
-  const { teams, report } = useContext(LatestReport) ?? view;
+  view: { teams, report },
+  matchId,
+  fontSize,
+}: LiveScoreProps): ReactElement => {
+  const score =
+    useStoreSelector(state => selectMatch(state, matchId)) ?? report;
   const spoken = reportTexts.spokenScore(
     teams.home.name,
     teams.away.name,
-    report,
+    score,
   );
   const lastSpoken = useRef(spoken);
   useEffect(() => {
@@ -35,23 +38,37 @@ export const LiveScore = ({
     }
   }, [spoken]);
 
+  const text = scoreText(score);
+  // A box of its own size, so that a goal lays out nothing else.
+  const height = Math.round(fontSize * 1.15);
+  const box = {
+    width: Math.ceil(((text.length - 1) * DIGIT + DASH) * fontSize),
+    height,
+  };
   return (
-    <AppText
-      tabular
-      testID="score"
-      role="heading"
-      aria-level={2}
-      aria-label={spoken}
-      weight="bold"
-      maxFontSizeMultiplier={1.2}
-      style={isShort ? styles.short : styles.tall}
-    >
-      {scoreText(report)}
-    </AppText>
+    <View style={box}>
+      <AppText
+        tabular
+        testID="score"
+        role="heading"
+        aria-level={2}
+        aria-label={spoken}
+        weight="bold"
+        allowFontScaling={false}
+        style={[styles.score, box, { fontSize, lineHeight: height }]}
+      >
+        {text}
+      </AppText>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  short: { fontSize: 32, lineHeight: 36 },
-  tall: { fontSize: 46, lineHeight: 54 },
+  score: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    overflow: 'hidden',
+    textAlign: 'center',
+  },
 });

@@ -26,12 +26,14 @@ const TeamSide = memo(
 
 interface ScoreboardProps {
   view: ReportView;
+  liveMatchId?: string;
   status: ReactNode;
   clock?: ReactNode;
 }
 
 export const Scoreboard = ({
   view,
+  liveMatchId,
   status,
   clock,
 }: ScoreboardProps): ReactElement => {
@@ -48,7 +50,11 @@ export const Scoreboard = ({
       >
         <TeamSide team={view.teams.home} isShort={isShort} />
         <View className="items-center px-1">
-          <LiveScore view={view} isShort={isShort} />
+          <LiveScore
+            view={view}
+            matchId={liveMatchId}
+            fontSize={isShort ? 32 : 46}
+          />
           {clock}
         </View>
         <TeamSide team={view.teams.away} isShort={isShort} />
