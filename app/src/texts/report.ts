@@ -61,7 +61,8 @@ export const timelineTexts = {
   yourOtherPhone: 'your other phone',
   formerMember: 'a former member',
   duplicate: 'Possible duplicate',
-  enteredTwice: (what: string): string => `${what} was entered on two phones.`,
+  enteredTwice: (what: string): string =>
+    `${what} may have been entered on two phones.`,
   removeOne: 'Remove one',
   keepBoth: 'Keep both',
 };
