@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { readSettings } from '../src/settings';
 import { clientOf, register } from './support/client';
 import { createLeague, refusal } from './support/league';
@@ -64,6 +65,16 @@ test('--help names the commands, and an unknown one fails with the same help', a
     code: 1,
     stderr: expect.stringContaining(help.stdout),
   });
+});
+
+test('SIGTERM stops the server although a connection stays open and silent', async () => {
+  const running = await launch(await newStore());
+  const { hostname, port } = new URL(running.url);
+  const silent = connect(Number(port), hostname).on('error', () => {});
+  await once(silent, 'connect');
+  silent.write('GET /health');
+  await fetch(`${running.url}/health`);
+  expect(await running.halt()).toBe(0);
 });
 
 test('SIGTERM lets a write in flight finish, and the log holds no secret', async () => {

@@ -1,7 +1,18 @@
+import type { FastifyInstance } from 'fastify';
 import { buildServer } from '../app';
 import { describeStore, openDatabase } from '../database/open';
 import { describeMail } from '../mail/mailer';
 import type { Settings } from '../settings';
+
+const GRACE_MS = 10_000;
+
+/** Requests under way may finish, but a connection that stays open must not hold up the stop. */
+const stop = async (app: FastifyInstance): Promise<void> => {
+  const { server } = app;
+  setInterval(() => server.closeIdleConnections(), 100).unref();
+  setTimeout(() => server.closeAllConnections(), GRACE_MS).unref();
+  await app.close();
+};
 
 /** Gives the address that it listens on. */
 export const serve = async (settings: Settings): Promise<string> => {
@@ -11,7 +22,7 @@ export const serve = async (settings: Settings): Promise<string> => {
   await app.listen({ port: settings.PORT, host: settings.HOST });
 
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => app.close());
+    process.once(signal, () => stop(app));
   }
   console.log(`League Manager is running at ${app.listeningOrigin}`);
   console.log(`Data is kept in ${describeStore(settings)}`);
