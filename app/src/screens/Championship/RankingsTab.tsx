@@ -65,15 +65,13 @@ export const RankingsTab = ({
         renderItem={({ item }) => <RankedAthlete {...item} />}
         ListHeaderComponent={
           <View className="mb-3" style={gaps.small}>
-            <Sideways>
-              <Choices
-                pills
-                label={texts.category}
-                options={CATEGORIES}
-                value={category}
-                onChange={setCategory}
-              />
-            </Sideways>
+            <Choices
+              label={texts.category}
+              options={CATEGORIES}
+              value={category}
+              onChange={setCategory}
+            />
+            <View className="my-1 h-px bg-line" />
             <Choices
               label={texts.scope}
               options={SCOPES}

@@ -1,4 +1,4 @@
-import type { Team } from '@league/rules';
+import { LIMITS, type Team } from '@league/rules';
 import differenceBy from 'lodash-es/differenceBy.js';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, type ReactElement } from 'react';
@@ -46,6 +46,11 @@ export const TeamChecklist = ({
     <>
       <Field
         label={texts.teams}
+        hint={
+          teams.length < LIMITS.teamsPerChampionship.min
+            ? texts.tooFewTeams
+            : undefined
+        }
         error={fieldState.error?.message}
         className="mb-0"
       />
