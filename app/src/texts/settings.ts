@@ -13,7 +13,7 @@ export const settingsTexts = {
     open: 'Delete account',
     title: 'Delete your account?',
     message:
-      'This removes the groups you own for everyone, with all their teams, athletes, matches, photos and links. It cannot be undone.',
+      'This removes the groups you own for everyone, with all their teams, athletes, matches, photos and links. It cannot be undone. Other devices where you signed in keep their copy until you remove the app.',
     field: 'Type DELETE to confirm',
     confirm: 'Delete',
     done: 'Your account was deleted.',
