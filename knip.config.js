@@ -6,13 +6,20 @@ module.exports = {
   ignoreUnresolved: ['react-native-gesture-handler/jestSetup'],
   workspaces: {
     '.': {
-      entry: ['packaging/**/*.test.ts', 'e2e/**/*.{spec,shots}.ts'],
+      entry: [
+        'packaging/**/*.test.ts',
+        'e2e/**/*.{spec,shots}.ts',
+        'bench/phone/counter.tsx',
+        'bench/server/tableRounds.ts',
+      ],
       ignoreDependencies: [
         '@babel/preset-(env|typescript)',
         '@league/rules',
         '@nozbe/watermelondb',
         '@react-native/jest-preset',
         'axios',
+        'react',
+        'react-native',
       ],
     },
     rules: { entry: [tests] },

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { useConfirm } from '../../components/Feedback/Confirm';
 import { MissingScreen } from '../../components/Feedback/MissingScreen';
-import { useIsAwaitingData } from '../../components/Feedback/useIsAwaitingData';
 import { EditorScreen } from '../../components/Form/EditorScreen';
 import { useEditorForm } from '../../components/Form/useEditorForm';
 import { useSave } from '../../components/Form/useSave';
@@ -23,6 +22,7 @@ import {
   selectChampionship,
   selectMatches,
   selectRole,
+  selectSyncStatus,
   selectTeams,
 } from '../../store/selectors';
 import {
@@ -152,7 +152,9 @@ export const ChampionshipEditorScreen = ({
   );
   const role = useStoreSelector(state => selectRole(state, groupId));
   // Its teams can arrive after it, and a form without them would save it without them.
-  const isAwaitingTeams = useIsAwaitingData();
+  const isAwaitingTeams = useStoreSelector(
+    state => selectSyncStatus(state).progress !== null,
+  );
   return role === 'owner' &&
     (!championshipId || (stored && !isAwaitingTeams)) ? (
     <ChampionshipEditor groupId={groupId} stored={stored} />
