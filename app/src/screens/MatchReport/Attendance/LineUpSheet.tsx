@@ -1,7 +1,6 @@
 import { dotted } from '@league/cards';
 import {
   calledName,
-  findNamesake,
   foldName,
   LIMITS,
   type Athlete,
@@ -12,7 +11,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
-import { useConfirm } from '../../../components/Feedback/Confirm';
+import { useNamesakeCheck } from '../../../components/Form/useNamesakeCheck';
 import { Input } from '../../../components/Input/Input';
 import { Sheet } from '../../../components/Layout/Sheet';
 import { List } from '../../../components/List/List';
@@ -38,7 +37,6 @@ export const LineUpSheet = ({
   onDone,
 }: LineUpSheetProps): ReactElement => {
   const { teams, match } = open;
-  const confirm = useConfirm();
   const groupTeams = useStoreSelector(state =>
     selectTeams(state, match.groupId),
   );
@@ -46,6 +44,7 @@ export const LineUpSheet = ({
   const [problem, setProblem] = useState<string>();
   const lineUp = lineUpOf(open);
   const everyone = [...open.athletes.values()];
+  const acceptsName = useNamesakeCheck(everyone, texts.namesake);
   const sought = foldName(typed);
   // Those without a team come first, as the likely guests. Placing someone does not move their row.
   const listed = sortBy(
@@ -74,8 +73,7 @@ export const LineUpSheet = ({
   };
 
   const create = async (team: PublicTeam): Promise<void> => {
-    const namesake = findNamesake(typed, everyone);
-    if (namesake && !(await confirm(texts.namesake(namesake.name)))) {
+    if (!(await acceptsName(typed))) {
       return;
     }
     const draft = { id: randomId(), groupId: match.groupId, name: typed };

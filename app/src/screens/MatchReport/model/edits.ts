@@ -4,7 +4,6 @@ import {
   type EventDraft,
   type MatchEvent,
 } from '@league/rules';
-import { randomId } from '../../../device/randomId';
 import type { DraftWrite } from '../../../store/actions/save';
 import { correctionTexts } from '../../../texts/report';
 import { describeEvent } from './reportView';
@@ -34,7 +33,7 @@ const eventWrite = (
 export const addEvent = (
   open: OpenMatch,
   fields: EventFields,
-  id = randomId(),
+  id: string,
 ): Edit => {
   const event = { ...fields, id, matchId: open.match.id };
   return {
