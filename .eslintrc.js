@@ -10,11 +10,15 @@ const LAYERS = {
 
 /** Inside the app, a folder may not import those before it. */
 const APP_FOLDERS = [
+  ['shell'],
   ['screens'],
   ['components'],
-  ['store', 'sync'],
+  ['navigation', 'billing'],
+  ['store'],
+  ['sync'],
   ['database'],
   ['device'],
+  ['texts', 'theme'],
 ];
 
 const layerZones = Object.entries(LAYERS).map(([layer, allowed]) => ({
@@ -30,7 +34,7 @@ const appZones = APP_FOLDERS.slice(1).map((folders, above) => ({
   from: appPaths(APP_FOLDERS.slice(0, above + 1).flat()),
 }));
 const screensZone = {
-  target: appPaths(['screens', 'components']),
+  target: appPaths(['shell', 'screens', 'components', 'navigation']),
   from: appPaths(['database']),
   message: 'Screens read and write through the store.',
 };

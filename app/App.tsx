@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Feedback/Confirm';
 import { Toast } from './src/components/Feedback/Toast';
 import { StoreGate } from './src/components/Sync/StoreGate';
-import { Navigator } from './src/navigation/Navigator';
+import { Navigator } from './src/shell/Navigator';
 
 const App = (): ReactElement => (
   <GestureHandlerRootView>

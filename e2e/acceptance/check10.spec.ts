@@ -1,5 +1,5 @@
 import { reportPage } from '../editor/reportPage';
-import { addShareSheet, playedLeague } from '../share/sharePage';
+import { addSystemShare, playedLeague } from '../share/sharePage';
 import { expect, signIn, test } from '../support';
 
 test('check 10: a shared result link opens the match report read-only', async ({
@@ -9,7 +9,7 @@ test('check 10: a shared result link opens the match report read-only', async ({
   newPhone,
 }) => {
   const { played } = await playedLeague(owner);
-  const nextShared = await addShareSheet(page);
+  const nextShared = await addSystemShare(page);
   const editor = reportPage(page);
   await signIn(page, owner);
   await editor.open(played);

@@ -1,6 +1,6 @@
 import { setupPage } from '../setup/setupPage';
 import {
-  addShareSheet,
+  addSystemShare,
   decode,
   playedLeague,
   shownCard,
@@ -13,7 +13,7 @@ test('check 11: the player card shows name, number and career totals, and the sh
 }) => {
   const { group, a1 } = await playedLeague(owner);
   await owner.save('athletes', edited(a1, { name: 'Ana Lima', number: 17 }));
-  const nextShared = await addShareSheet(page);
+  const nextShared = await addSystemShare(page);
   const app = setupPage(page);
   await signIn(page, owner);
   await app.row(group.name).click();

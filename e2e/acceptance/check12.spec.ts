@@ -8,6 +8,6 @@ test('check 12: an assist by the scorer is refused with a message', async ({
   await report.record('goal', 'Nando', { assist: 'Nando' });
   await expect(report.offer.getByRole('alert')).toHaveText(message);
   await report.addAssist(/Nando/, 'Nando');
-  await expect(report.sheet.getByRole('alert')).toHaveText(message);
+  await expect(report.panel.getByRole('alert')).toHaveText(message);
   await report.expectTimeline(['Goal · Nando · 1–0 · Vila Nova']);
 });

@@ -60,14 +60,14 @@ test('anyone can change sides or be taken off, unless they have an event', async
   report,
 }) => {
   const place = (name: string) =>
-    report.sheet.getByRole('checkbox', { name }).click();
+    report.panel.getByRole('checkbox', { name }).click();
   await report.record('goal', 'Nando');
   await report.tab('Attendance');
   await report.button('Guests and sides').click();
   await place('Caio plays for Praia FC');
   await place('Duda plays for Vila Nova');
   await place('Nando plays for Praia FC');
-  await expect(report.sheet.getByRole('alert')).toContainText(
+  await expect(report.panel.getByRole('alert')).toContainText(
     'has events for the other team',
   );
   await report.button('Done').click();

@@ -1,7 +1,7 @@
 import { anEvent, edited, expect } from '../support';
 import { test } from './fixtures';
 
-test('case 15: removing the first yellow takes the automatic red with it', async ({
+test('removing the first yellow takes the automatic red with it', async ({
   report,
 }) => {
   await report.record('yellow', 'Duda', { minute: 10 });
@@ -10,7 +10,7 @@ test('case 15: removing the first yellow takes the automatic red with it', async
   await report.expectTimeline(["Yellow card · Duda · 20' · Vila Nova"]);
 });
 
-test('case 16: a goal’s assist goes with it, and Undo brings both back', async ({
+test('a goal’s assist goes with it, and Undo brings both back', async ({
   report,
 }) => {
   await report.record('goal', 'Nando', { assist: 'Tico' });
@@ -26,7 +26,7 @@ test('an event’s type, minute, athlete and assist can each be changed', async 
 }) => {
   await report.record('save', 'Rafa', { minute: 5 });
   await report.rows.click();
-  await report.sheet.getByRole('radio', { name: 'Goal', exact: true }).click();
+  await report.panel.getByRole('radio', { name: 'Goal', exact: true }).click();
   await report.button('One minute later').click();
   await report.button('Save changes').click();
   await report.expectTimeline(["Goal · Rafa · 6' · 0–1 · Praia FC"]);
@@ -80,7 +80,7 @@ test('Undo goes back action by action, and Redo forward', async ({
   await expect(report.redo).toBeHidden();
 });
 
-test('an event that another phone removes closes its open sheet', async ({
+test('an event that another phone removes closes its open panel', async ({
   owner,
   league,
   report,
@@ -91,6 +91,6 @@ test('an event that another phone removes closes its open sheet', async ({
   );
   await report.rows.click();
   await owner.save('events', edited(goal, { deleted: true }));
-  await expect(report.sheet).toBeHidden();
+  await expect(report.panel).toBeHidden();
   await expect(report.score).toHaveText('0–0');
 });

@@ -13,7 +13,7 @@ test('any event takes 2 taps, a goal with its assist or a later assist 3, and un
     await page.evaluate(() => ((window as any).taps = 0));
     await action();
     await expect(report.rows.first()).toHaveAccessibleName(newestRow);
-    await expect(report.sheet).toBeHidden();
+    await expect(report.panel).toBeHidden();
     return page.evaluate(() => (window as any).taps);
   };
 
@@ -62,7 +62,7 @@ test('a bare 3–2 needs no athlete, but a card does', async ({ report }) => {
   }
   await expect(report.score).toHaveText('3–2');
   await report.record('yellow', null, { team: 'Praia FC' });
-  await expect(report.sheet.getByRole('alert')).toHaveText(
+  await expect(report.panel.getByRole('alert')).toHaveText(
     'Cards and assists need an athlete.',
   );
 });
@@ -84,7 +84,7 @@ test('an event vibrates and its score is announced; a refusal does neither', asy
 });
 
 test('a save lists goalkeepers first', async ({ report }) => {
-  const first = report.sheet
+  const first = report.panel
     .getByRole('group', { name: 'Vila Nova' })
     .getByRole('button')
     .first();
@@ -95,7 +95,7 @@ test('a save lists goalkeepers first', async ({ report }) => {
   await expect(first).toHaveAccessibleName('12 Gato');
 });
 
-test('case 13: after two yellows, a red and a third yellow are dimmed and say why', async ({
+test('after two yellows, a red and a third yellow are dimmed and say why', async ({
   page,
   report,
 }) => {
@@ -111,7 +111,7 @@ test('case 13: after two yellows, a red and a third yellow are dimmed and say wh
     await expect(report.athlete('Duda')).toHaveAccessibleName(
       '5 Duda, sent off, not allowed',
     );
-    await expect(report.sheet.getByRole('alert')).toContainText(
+    await expect(report.panel.getByRole('alert')).toContainText(
       'already sent off for two yellow cards',
     );
     await report.button('Close').click();
@@ -123,13 +123,13 @@ test('case 13: after two yellows, a red and a third yellow are dimmed and say wh
   ]);
 });
 
-test('case 14: after a red and a yellow, another yellow is refused', async ({
+test('after a red and a yellow, another yellow is refused', async ({
   report,
 }) => {
   for (const type of ['red', 'yellow', 'yellow']) {
     await report.record(type, 'Duda');
   }
-  await expect(report.sheet.getByRole('alert')).toContainText(
+  await expect(report.panel.getByRole('alert')).toContainText(
     'would bring a second red',
   );
   await report.expectTimeline([/^Yellow card/, 'Red card · Duda · Vila Nova']);
@@ -150,7 +150,7 @@ test('an event after the red asks first, and one before it does not', async ({
   await report.expectTimeline([/^Goal.*50'/, /^Red card.*30'/, /^Foul.*12'/]);
 });
 
-test('case 17: an assist is offered only for this match’s goals and from the scoring team', async ({
+test('an assist is offered only for this match’s goals and from the scoring team', async ({
   owner,
   league,
   report,
@@ -161,21 +161,21 @@ test('case 17: an assist is offered only for this match’s goals and from the s
   );
   await owner.save('events', anEvent(other, 'goal', league.named.Zeca));
   await report.chooseType('assist');
-  await expect(report.sheet).toContainText('Record the goal first');
+  await expect(report.panel).toContainText('Record the goal first');
   await report.button('Close').click();
   await report.record('own_goal', 'Rafa');
   await report.record('goal', 'Tico', { assist: 'Caio' });
   await report.record('goal', 'Nando');
 
   await report.chooseType('assist');
-  const goals = report.sheet.getByRole('button', { name: /goal ·/i });
+  const goals = report.panel.getByRole('button', { name: /goal ·/i });
   await expect(goals).toHaveCount(3);
   await goals.nth(2).click();
-  await expect(report.sheet.getByRole('alert')).toHaveText(
+  await expect(report.panel.getByRole('alert')).toHaveText(
     'An own goal cannot have an assist.',
   );
   await goals.nth(1).click();
-  await expect(report.sheet.getByRole('alert')).toHaveText(
+  await expect(report.panel.getByRole('alert')).toHaveText(
     'That goal already has an assist.',
   );
   await goals.nth(0).click();
@@ -183,7 +183,7 @@ test('case 17: an assist is offered only for this match’s goals and from the s
   await expect(report.athlete('Rafa')).toHaveCount(0);
 });
 
-test('case 18: minutes are kept as typed, added up, or refused with a message', async ({
+test('minutes are kept as typed, added up, or refused with a message', async ({
   report,
 }) => {
   for (const minute of ['', '0', '130', '45+2']) {
@@ -191,7 +191,7 @@ test('case 18: minutes are kept as typed, added up, or refused with a message', 
   }
   for (const minute of ['131', '-1', '4x']) {
     await report.record('goal', 'Caio', { minute });
-    await expect(report.sheet.getByRole('alert')).toContainText(
+    await expect(report.panel.getByRole('alert')).toContainText(
       'from 0 to 130',
     );
     await report.button('Close').click();
@@ -204,7 +204,7 @@ test('case 18: minutes are kept as typed, added up, or refused with a message', 
   ]);
 });
 
-test('case 19: a double tap records one goal and nothing else, wherever the scorer is', async ({
+test('a double tap records one goal and nothing else, wherever the scorer is', async ({
   page,
   report,
 }) => {
@@ -220,7 +220,7 @@ test('case 19: a double tap records one goal and nothing else, wherever the scor
     );
     await doubleTap(report.athlete(name));
     await expect(report.offer).toContainText(name);
-    await expect(report.sheet).toBeHidden();
+    await expect(report.panel).toBeHidden();
   }
   await report.expectTimeline(
     scorers.map(name => new RegExp(`^Goal · ${name} · \\d`)).reverse(),
@@ -229,7 +229,7 @@ test('case 19: a double tap records one goal and nothing else, wherever the scor
   await expect(report.score).toHaveText('4–1');
 });
 
-test('case 20: the goal stays when its assist is dismissed or the app is killed', async ({
+test('the goal stays when its assist is dismissed or the app is killed', async ({
   page,
   context,
   report,

@@ -62,7 +62,7 @@ for (const { name, width, height, data, textScale } of SETTINGS) {
       await expectAccessible(page);
       if (['who-scored', 'who-assisted', 'change-event'].includes(state)) {
         const board = await report.scoreboard.boundingBox();
-        const title = await report.sheet.getByRole('heading').boundingBox();
+        const title = await report.panel.getByRole('heading').boundingBox();
         expect(title.y, state).toBeGreaterThan(board.y + board.height);
       }
     });

@@ -20,13 +20,13 @@ const athleteKey = (name: string) =>
 
 /** Drives the match report editor that is open on `page`. Athletes go by the name on their key. */
 export const reportPage = (page: Page) => {
-  const sheet = page.getByRole('dialog');
+  const panel = page.getByRole('dialog');
   const offer = page.getByRole('group', { name: 'Assist?' });
   const pad = page.getByRole('group', { name: 'Record an event' });
   const rows = page.getByTestId('timeline-row');
 
   const report = {
-    sheet,
+    panel,
     offer,
     pad,
     /** Newest first. */
@@ -34,14 +34,14 @@ export const reportPage = (page: Page) => {
     scoreboard: page.getByRole('region', { name: 'Scoreboard' }),
     /** Such as "2–1". */
     score: page.getByTestId('score'),
-    minute: sheet.getByRole('textbox', { name: 'Minute' }),
+    minute: panel.getByRole('textbox', { name: 'Minute' }),
     undo: page.getByRole('button', { name: /^Undo/ }),
     redo: page.getByRole('button', { name: /^Redo/ }),
     button: (name: string | RegExp) => button(page, name),
     row: (name: string | RegExp) => rows.and(page.getByLabel(name)),
     athlete: (name: string, team?: string) =>
       button(
-        team ? sheet.getByRole('group', { name: team, exact: true }) : sheet,
+        team ? panel.getByRole('group', { name: team, exact: true }) : panel,
         athleteKey(name),
       ),
     assister: (name: string) => button(offer, athleteKey(name)),
@@ -73,7 +73,7 @@ export const reportPage = (page: Page) => {
         await report.minute.fill(String(minute));
       }
       await (
-        name ? report.athlete(name, team) : button(sheet, `Unknown, ${team}`)
+        name ? report.athlete(name, team) : button(panel, `Unknown, ${team}`)
       ).click();
       if (assist) {
         await report.assister(assist).click();
@@ -83,18 +83,18 @@ export const reportPage = (page: Page) => {
     /** `goal` matches the goal's line, such as /Nando.*34'/. */
     addAssist: async (goal: string | RegExp, name: string) => {
       await report.chooseType('assist');
-      await sheet.getByRole('button', { name: goal }).click();
+      await panel.getByRole('button', { name: goal }).click();
       await report.athlete(name).click();
     },
 
     remove: async (row: Locator) => {
       await row.click();
-      await button(sheet, 'Remove').click();
+      await button(panel, 'Remove').click();
     },
 
     finish: async () => {
       await button(page, 'Finish match').click();
-      await button(sheet, 'Confirm result').click();
+      await button(panel, 'Confirm result').click();
       await expect(report.scoreboard).toContainText('Finished');
     },
 

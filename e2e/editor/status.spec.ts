@@ -51,7 +51,7 @@ test('finishing shows the result first, and looking afterwards changes nothing',
 }) => {
   await report.record('goal', 'Nando', { minute: 12 });
   await report.button('Finish match').click();
-  await expect(report.sheet).toContainText("Vila NovaNando 12'1");
+  await expect(report.panel).toContainText("Vila NovaNando 12'1");
   await report.button('Confirm result').click();
   await report.rows.click();
   await report.button('Save changes').click();
@@ -75,7 +75,7 @@ test('an edit reopens a finished match, and leaving asks to finish it again', as
     page.getByText('Out of the table until you finish it again.'),
   ).toBeVisible();
   await report.button('Back').click();
-  await expect(report.sheet).toHaveAccessibleName('Finish again?');
+  await expect(report.panel).toHaveAccessibleName('Finish again?');
   await report.button('Leave it open').click();
   await statusOn(owner, league.match).toBe('in_progress');
 

@@ -81,7 +81,7 @@ test('case and accents hide a name from neither the search nor the namesake ques
   await expect(listed).toHaveCount(2);
 });
 
-test('case 11: an athlete with goals is archived and keeps them, and one without is deleted', async ({
+test('an athlete with goals is archived and keeps them, and one without is deleted', async ({
   page,
   owner,
 }) => {

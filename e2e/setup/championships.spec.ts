@@ -138,7 +138,7 @@ test('matches list the next fixtures, then the latest results', async ({
 test.describe('on a phone in Tokyo', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
 
-  test('case 10: a goal counts in the year where it was scored, and ties share a rank', async ({
+  test('a goal counts in the year where it was scored, and ties share a rank', async ({
     page,
     owner,
   }) => {

@@ -4,7 +4,7 @@ import { pictureForm, plainPicture } from '../../server/test/support/pictures';
 import { reportPage } from '../editor/reportPage';
 import { play, setupPage } from '../setup/setupPage';
 import { edited, expect, signIn, test } from '../support';
-import { addShareSheet, decode, playedLeague, shownCard } from './sharePage';
+import { addSystemShare, decode, playedLeague, shownCard } from './sharePage';
 
 const MAGENTA = [255, 0, 255];
 
@@ -36,7 +36,7 @@ test('the result card goes with its link or alone, and is the image that the lin
       edited(teamB, { crestUrl: await uploadMagenta(owner, group) }),
     ],
   });
-  const nextShared = await addShareSheet(page);
+  const nextShared = await addSystemShare(page);
   const app = setupPage(page);
   await signIn(page, owner);
   await reportPage(page).open(played);
@@ -65,7 +65,7 @@ test('offline, the card has the new goal and says that its link must wait', asyn
   owner,
 }) => {
   const { match } = await playedLeague(owner);
-  const nextShared = await addShareSheet(page);
+  const nextShared = await addSystemShare(page);
   const report = reportPage(page);
   await signIn(page, owner);
   await report.open(match);
@@ -115,7 +115,7 @@ test('the table and a ranking are shared as an image, or as a link once online',
 }) => {
   const owner = await server.signUp({ tier: 'free' });
   const { championship } = await playedLeague(owner);
-  const nextShared = await addShareSheet(page);
+  const nextShared = await addSystemShare(page);
   const app = setupPage(page);
   await signIn(page, owner);
   await page.goto(`/app/championships/${championship.id}`);
@@ -156,7 +156,7 @@ test('a profile adds up its years, and its card has the photo', async ({
   });
   const photoUrl = await uploadMagenta(owner, group);
   await owner.save('athletes', edited(a1, { photoUrl }));
-  const nextShared = await addShareSheet(page);
+  const nextShared = await addSystemShare(page);
   const app = setupPage(page);
   await signIn(page, owner);
   await page.goto(`/app/athletes/${a1.id}`);

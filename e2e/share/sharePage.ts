@@ -16,7 +16,7 @@ export const playedLeague = async owner => {
  * Desktop Chromium has no share sheet, so this gives the page one. Call it before the first
  * `goto`; the result waits for the next thing that the app hands to it.
  */
-export const addShareSheet = async (page: Page) => {
+export const addSystemShare = async (page: Page) => {
   const received = [];
   await page.exposeFunction('onShared', shared => received.push(shared));
   await page.addInitScript(`

@@ -88,7 +88,7 @@ test('a goal that the browser cannot store is taken back, with a message', async
   expect((await owner.pull()).events).toEqual([]);
 });
 
-test('case 31: signing out warns of pending changes, which wait for their user', async ({
+test('signing out warns of pending changes, which wait for their user', async ({
   page,
   server,
   owner,

@@ -21,7 +21,7 @@ test("an open match shows the other phone's events, and who entered them", async
   await expect(report.score).toHaveText('1–1');
 });
 
-test('case 25: a refused red is listed with its reason, and can be retried or discarded', async ({
+test('a refused red is listed with its reason, and can be retried or discarded', async ({
   page,
   context,
   owner,
@@ -64,7 +64,7 @@ test('case 25: a refused red is listed with its reason, and can be retried or di
   await expect(report.rows).toHaveCount(2);
 });
 
-test('case 22: the banner leads to a new sign-in, after which the queue is sent', async ({
+test('the banner leads to a new sign-in, after which the queue is sent', async ({
   page,
   owner,
   report,

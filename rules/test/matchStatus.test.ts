@@ -20,7 +20,7 @@ test('an event starts a scheduled match, and undoing it goes back', () => {
   expect(shownStatus(sheet([goal], { status: 'cancelled' }))).toBe('cancelled');
 });
 
-test('case 26: only a change made after the finish reopens a match', () => {
+test('only a change made after the finish reopens a match', () => {
   const early = event('goal', 'A9');
   const done = finished();
   expect(deriveMatch({ ...done, events: [early] })).toMatchObject({
@@ -37,7 +37,7 @@ test('case 26: only a change made after the finish reopens a match', () => {
   );
 });
 
-test('case 28: a slow clock still writes after everything seen', () => {
+test('a slow clock still writes after everything seen', () => {
   expect(
     writeTime(Date.parse('2026-03-13T12:00:00Z'), [
       '2026-03-14T09:00:00-03:00',
@@ -45,7 +45,7 @@ test('case 28: a slow clock still writes after everything seen', () => {
   ).toBe('2026-03-14T12:00:00.001Z');
 });
 
-test('case 32: status and details merge apart, in either order', () => {
+test('status and details merge apart, in either order', () => {
   const { match } = sheet();
   const finish = {
     ...matchAsWritten(match),

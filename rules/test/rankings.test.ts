@@ -28,7 +28,7 @@ const goals = (who, count) =>
 const places = (...ids) =>
   ids.map(athleteId => ({ athleteId, teamId: athleteId[0] }));
 
-test('case 6: unfinished and cancelled matches list no scorer', () => {
+test('unfinished and cancelled matches list no scorer', () => {
   expect(
     ranking('scorers', [
       sheet(goals('A9', 1)),
@@ -38,13 +38,13 @@ test('case 6: unfinished and cancelled matches list no scorer', () => {
   ).toEqual([]);
 });
 
-test('case 7: an own goal is not a goal for its maker', () => {
+test('an own goal is not a goal for its maker', () => {
   const match = finished([event('goal', 'B4'), event('own_goal', 'B4')]);
   expect(match.match).toMatchObject({ homeGoals: 1, awayGoals: 1 });
   expect(ranking('scorers', [match])).toEqual(['1 B4 1']);
 });
 
-test('case 8: a corrected goal moves to its scorer', () => {
+test('a corrected goal moves to its scorer', () => {
   expect(
     ranking('scorers', [
       finished([changed(event('goal', 'A9'), { athleteId: 'A7' })]),
@@ -52,7 +52,7 @@ test('case 8: a corrected goal moves to its scorer', () => {
   ).toEqual(['1 A7 1']);
 });
 
-test('case 9: a career follows an athlete across teams and years', () => {
+test('a career follows an athlete across teams and years', () => {
   const first = finished(goals('A9', 2));
   const second = finished([event('goal', 'A9', { teamId: 'B' })], {
     kickoff: '2027-01-02T10:00:00Z',
@@ -72,7 +72,7 @@ test('case 9: a career follows an athlete across teams and years', () => {
   ).toBe('A');
 });
 
-test('case 10: a match counts in the year where it was played', () => {
+test('a match counts in the year where it was played', () => {
   const { match } = finished([], { kickoff: '2026-12-31T22:00:00-03:00' });
   expect([2026, 2027].map(year => countsInScope(match, { year }))).toEqual([
     true,
@@ -85,7 +85,7 @@ test('case 10: a match counts in the year where it was played', () => {
   ).toEqual([true, false]);
 });
 
-test('case 12: a later signing is in no finished match', () => {
+test('a later signing is in no finished match', () => {
   const roster = [
     athlete('A1'),
     athlete('A2'),
@@ -98,7 +98,7 @@ test('case 12: a later signing is in no finished match', () => {
   ]).toEqual(['A1']);
 });
 
-test('case 27: a mark beats the default, an event beats an absence, and taking off is no absence', () => {
+test('a mark beats the default, an event beats an absence, and taking off is no absence', () => {
   const match = finished([event('foul', 'A4')], {
     attendance: [
       mark('A3', { present: false }),

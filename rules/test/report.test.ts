@@ -62,7 +62,7 @@ describe('score', () => {
 });
 
 describe('cards', () => {
-  test('case 13: two yellows bring one automatic red, and no further card', () => {
+  test('two yellows bring one automatic red, and no further card', () => {
     const yellows = cards('yellow', 'yellow');
     expect(
       report(yellows).timeline.map(entry => [entry.type, entry.automatic]),
@@ -75,7 +75,7 @@ describe('cards', () => {
     expect(refusal(event('yellow', 'A5'), yellows)).toBe('third_yellow');
   });
 
-  test('case 14: a red and a yellow are allowed, a second yellow is not', () => {
+  test('a red and a yellow are allowed, a second yellow is not', () => {
     expect(refusal(event('yellow', 'A5'), cards('red'))).toBeNull();
     expect(refusal(event('yellow', 'A5'), cards('red', 'yellow'))).toBe(
       'second_red',
@@ -83,7 +83,7 @@ describe('cards', () => {
     expect(refusal(event('red', 'A5'), cards('red'))).toBe('second_red');
   });
 
-  test('case 15: the automatic red goes with either yellow', () => {
+  test('the automatic red goes with either yellow', () => {
     const [first, second] = cards('yellow', 'yellow');
     expect(
       report([changed(first, { deleted: true }), second]).totals.home,
@@ -109,7 +109,7 @@ describe('cards', () => {
 describe('assists', () => {
   const goal = event('goal', 'A9');
 
-  test('case 16: an assist is hidden with its goal and comes back with it', () => {
+  test('an assist is hidden with its goal and comes back with it', () => {
     const pass = assist('A7', goal);
     const removed = changed(goal, { deleted: true });
     expect(refusal(pass, [removed])).toBeNull();
@@ -119,7 +119,7 @@ describe('assists', () => {
     ).toBe(pass);
   });
 
-  test('case 17: each bad assist has its own message', () => {
+  test('each bad assist has its own message', () => {
     const ownGoal = event('own_goal', 'A3');
     const assisted = event('goal', 'A9');
     const foul = event('foul', 'A3');
@@ -207,7 +207,7 @@ describe('possible duplicates', () => {
     event(type, who, { deviceId: 'other', ...fields });
   const pairs = events => findPossibleDuplicates(report(events));
 
-  test('case 24: the same goal or card from two phones is paired once', () => {
+  test('the same goal or card from two phones is paired once', () => {
     const events = [
       event('goal', 'A9', { minute: 10 }),
       elsewhere('goal', 'A9', { minute: 11 }),
@@ -237,7 +237,7 @@ describe('possible duplicates', () => {
   });
 });
 
-test('case 18: minutes as people type them', () => {
+test('minutes as people type them', () => {
   const typed = ['0', '130', '', ' 45 + 2 ', "90'+3'", '07', '３４'];
   expect(typed.map(text => readMinute(text).minute)).toEqual([
     0,

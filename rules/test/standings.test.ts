@@ -21,7 +21,7 @@ const table = (names, results) =>
   computeStandings(teamsOf(names), results.split(', ').map(result), POINTS);
 const order = rows => rows.map(row => row.teamId).join('');
 
-test('case 1: head-to-head is a mini-table of exactly the level teams', () => {
+test('head-to-head is a mini-table of exactly the level teams', () => {
   const rows = table(
     'ABCDE',
     'C 1-0 A, C 1-0 B, B 1-0 A, B 1-0 D, A 1-0 D, A 1-0 E, D 1-0 C, E 1-0 B, E 1-0 C',
@@ -36,11 +36,11 @@ test('case 1: head-to-head is a mini-table of exactly the level teams', () => {
   ]);
 });
 
-test('case 2: goal difference comes before head-to-head', () => {
+test('goal difference comes before head-to-head', () => {
   expect(order(table('ABC', 'B 1-0 A, A 4-0 C'))).toBe('ABC');
 });
 
-test('case 3: wins come before goal difference', () => {
+test('wins come before goal difference', () => {
   const rows = table(
     'ABCDE',
     'A 1-0 C, A 0-5 D, A 0-5 E, B 0-0 C, B 0-0 D, B 0-0 E',
@@ -51,13 +51,13 @@ test('case 3: wins come before goal difference', () => {
   ]);
 });
 
-test('case 4: a circle of wins goes by name', () => {
+test('a circle of wins goes by name', () => {
   const rows = table('CBA', 'A 1-0 B, B 1-0 C, C 1-0 A');
   expect(order(rows)).toBe('ABC');
   expect(rows[0].aheadOn).toBe('name');
 });
 
-test('case 5: names sort without case or accents', () => {
+test('names sort without case or accents', () => {
   const rows = computeStandings(
     teamsOf(['Zebra', 'bravo', 'Águia', 'Øster']),
     [],
@@ -71,7 +71,7 @@ test('case 5: names sort without case or accents', () => {
   ]);
 });
 
-test('case 6: only finished matches count', () => {
+test('only finished matches count', () => {
   const results = [
     { ...result('A 0-0 B'), status: 'scheduled' },
     { ...result('A 2-0 B'), status: 'cancelled' },

@@ -7,7 +7,7 @@ import { serverForTests } from './support/server';
 
 const server = serverForTests();
 
-test('case 13: no card follows two yellows', async () => {
+test('no card follows two yellows', async () => {
   const { a1, record, attempt, finish, ranking } = await openLeague(server);
   await record('yellow', a1);
   await record('yellow', a1);
@@ -20,14 +20,14 @@ test('case 13: no card follows two yellows', async () => {
   expect(await ranking('yellow')).toEqual({ [a1.id]: 2 });
 });
 
-test('case 14: after a red and a yellow, a second yellow is refused', async () => {
+test('after a red and a yellow, a second yellow is refused', async () => {
   const { a1, record, attempt } = await openLeague(server);
   await record('red', a1);
   await record('yellow', a1);
   expect(await attempt('yellow', a1)).toMatchObject(refusal(422, 'second_red'));
 });
 
-test('case 15: the automatic red goes with either yellow', async () => {
+test('the automatic red goes with either yellow', async () => {
   const { owner, a1, record, finish, ranking } = await openLeague(server);
   const first = await record('yellow', a1);
   await record('yellow', a1);
@@ -37,7 +37,7 @@ test('case 15: the automatic red goes with either yellow', async () => {
   expect(await ranking('red')).toEqual({});
 });
 
-test('case 17: each wrong assist is refused with its own message', async () => {
+test('each wrong assist is refused with its own message', async () => {
   const { owner, championship, teamA, teamB, a1, a2, a3, b1, record, attempt } =
     await openLeague(server);
   const other = await owner.save('matches', aMatch(championship, teamA, teamB));
@@ -62,7 +62,7 @@ test('case 17: each wrong assist is refused with its own message', async () => {
   expect(messages.size).toBe(5);
 });
 
-test('case 21: a write sent twice counts once', async () => {
+test('a write sent twice counts once', async () => {
   const { owner, a1, record, result } = await openLeague(server);
   const goal = await record('goal', a1);
   const { cursor } = await owner.pull();
@@ -71,7 +71,7 @@ test('case 21: a write sent twice counts once', async () => {
   expect((await owner.pull(cursor)).events).toEqual([]);
 });
 
-test('case 26: a goal from before the finish counts without reopening the match', async () => {
+test('a goal from before the finish counts without reopening the match', async () => {
   const { owner, match, b1, finish } = await openLeague(server);
   const lateGoal = anEvent(match, 'goal', b1);
   await finish();
@@ -84,7 +84,7 @@ test('case 26: a goal from before the finish counts without reopening the match'
 });
 
 test.each(['before', 'after'])(
-  'case 27: an absence that arrives %s the finish stands',
+  'an absence that arrives %s the finish stands',
   async when => {
     const { owner, match, a3, result, ranking } = await openLeague(server);
     const attendance = [aMark(match, a3, false)];
@@ -98,7 +98,7 @@ test.each(['before', 'after'])(
   },
 );
 
-test('case 29: an assist for a removed goal is accepted, and hidden until the goal is back', async () => {
+test('an assist for a removed goal is accepted, and hidden until the goal is back', async () => {
   const { owner, a1, a2, record, finish, result, ranking } =
     await openLeague(server);
   const goal = await record('goal', a1);
@@ -114,7 +114,7 @@ test('case 29: an assist for a removed goal is accepted, and hidden until the go
 });
 
 test.each(['finished', 'cancelled'])(
-  'case 32: a stale change of venue leaves a match %s',
+  'a stale change of venue leaves a match %s',
   async status => {
     const { owner, match, pulled } = await openLeague(server);
     await owner.save('matches', { ...match, status, statusAt: tick() });
@@ -129,7 +129,7 @@ test.each(['finished', 'cancelled'])(
   },
 );
 
-test('case 33: a goal by a deleted athlete brings them back, archived', async () => {
+test('a goal by a deleted athlete brings them back, archived', async () => {
   const { owner, a1, record, result, pulled } = await openLeague(server);
   await owner.save('athletes', edited(a1, { deleted: true }));
   expect(await pulled('athletes', a1.id)).toMatchObject({ deleted: true });

@@ -46,19 +46,19 @@ const orderAfter = async (names, results) => {
   return rows.map(row => teams.find(({ id }) => id === row.teamId).name);
 };
 
-test('case 1: head-to-head is a mini-table of only the teams that are level', async () => {
+test('head-to-head is a mini-table of only the teams that are level', async () => {
   const wins = ['CA', 'CB', 'BA', 'BD', 'AD', 'AE', 'DC', 'EB', 'EC'];
   const results = wins.map(([winner, loser]) => `${winner} 1-0 ${loser}`);
   expect(await orderAfter([...'ABCDE'], results)).toEqual([...'ECBAD']);
 });
 
-test('case 2: goal difference comes before head-to-head', async () => {
+test('goal difference comes before head-to-head', async () => {
   expect(await orderAfter([...'BAC'], ['B 1-0 A', 'A 4-0 C'])).toEqual([
     ...'ABC',
   ]);
 });
 
-test('case 3: wins come before goal difference', async () => {
+test('wins come before goal difference', async () => {
   const results = [
     'A 1-0 C',
     'A 0-5 D',
@@ -70,13 +70,13 @@ test('case 3: wins come before goal difference', async () => {
   expect(await orderAfter([...'ABCDE'], results)).toEqual([...'DEABC']);
 });
 
-test('case 4: a circle of wins goes by name', async () => {
+test('a circle of wins goes by name', async () => {
   expect(
     await orderAfter([...'CBA'], ['A 1-0 B', 'B 1-0 C', 'C 1-0 A']),
   ).toEqual([...'ABC']);
 });
 
-test('case 5: names sort without case and accents', async () => {
+test('names sort without case and accents', async () => {
   expect(await orderAfter(['Zebra', 'bravo', 'Águia'], [])).toEqual([
     'Águia',
     'bravo',
@@ -84,7 +84,7 @@ test('case 5: names sort without case and accents', async () => {
   ]);
 });
 
-test('case 6: scheduled and cancelled matches count nowhere', async () => {
+test('scheduled and cancelled matches count nowhere', async () => {
   const { owner, championship, teamA, teamB, match, a1, ...league } =
     await openLeague(server);
   await league.record('goal', a1);
@@ -101,7 +101,7 @@ test('case 6: scheduled and cancelled matches count nowhere', async () => {
   expect(await league.ranking('scorers')).toEqual({});
 });
 
-test('case 7: an own goal counts for the other team and not for its scorer', async () => {
+test('an own goal counts for the other team and not for its scorer', async () => {
   const { b1, record, finish, result, ranking } = await openLeague(server);
   await record('goal', b1);
   await record('own_goal', b1);
@@ -110,7 +110,7 @@ test('case 7: an own goal counts for the other team and not for its scorer', asy
   expect(await ranking('scorers')).toEqual({ [b1.id]: 1 });
 });
 
-test('case 8: a corrected goal moves to its new scorer', async () => {
+test('a corrected goal moves to its new scorer', async () => {
   const { owner, a1, a2, record, finish, result, ranking } =
     await openLeague(server);
   const goal = await record('goal', a1);
@@ -122,7 +122,7 @@ test('case 8: a corrected goal moves to its new scorer', async () => {
   expect(await ranking('scorers')).toEqual({ [a2.id]: 1 });
 });
 
-test('case 9: a transfer changes no past match', async () => {
+test('a transfer changes no past match', async () => {
   const { owner, championship, teamA, teamB, match, a1, ...league } =
     await openLeague(server);
   await league.record('goal', a1);
@@ -147,7 +147,7 @@ test('case 9: a transfer changes no past match', async () => {
   );
 });
 
-test('case 10: a match counts in the year where it was played', async () => {
+test('a match counts in the year where it was played', async () => {
   const { match, a1, record, finish, ranking } = await openLeague(server);
   await record('goal', a1);
   await finish(match, { kickoff: '2027-06-01T10:00:00Z' });
@@ -156,7 +156,7 @@ test('case 10: a match counts in the year where it was played', async () => {
   expect(await ranking('scorers', 'year=2027')).toEqual({});
 });
 
-test('case 11: removing an athlete with goals archives them', async () => {
+test('removing an athlete with goals archives them', async () => {
   const { owner, a1, record, finish, result, pulled } =
     await openLeague(server);
   await record('goal', a1);
@@ -169,7 +169,7 @@ test('case 11: removing an athlete with goals archives them', async () => {
   expect(await result()).toBe('1-0 finished');
 });
 
-test('case 12: a later signing is not in a finished match', async () => {
+test('a later signing is not in a finished match', async () => {
   const { owner, teamA, finish } = await openLeague(server);
   await finish();
   const signing = await owner.save('athletes', anAthlete(teamA));

@@ -1,5 +1,13 @@
 import type { MatchStatus, Tiebreak } from '@league/rules';
 
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
 export const commonTexts = {
   back: 'Back',
   cancel: 'Cancel',

@@ -1,5 +1,5 @@
 import type { EventType, Score } from '@league/rules';
-import type { Question } from '../components/Feedback/Confirm';
+import type { Question } from './common';
 
 export const EVENT_NAMES: Record<EventType, string> = {
   goal: 'Goal',

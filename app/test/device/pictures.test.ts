@@ -10,7 +10,7 @@ import {
   keepPhoto,
   keptPhotoFile,
 } from '../../src/device/keptPhotos';
-import { shareSheet } from '../../src/device/shareSheet';
+import { systemShare } from '../../src/device/systemShare';
 
 const launchImageLibrary = jest.fn();
 NativeModules.ImagePicker = { launchImageLibrary };
@@ -77,13 +77,13 @@ describe('the share sheet', () => {
     [{ link }, { message: link }],
   ])('is given %j', async (content, expected) => {
     open.mockResolvedValue({ success: true, message: '' });
-    expect(await shareSheet(content)).toBe('shared');
+    expect(await systemShare(content)).toBe('shared');
     const { url, urls = [], message } = open.mock.lastCall[0];
     expect({ url: url ?? urls[0], message }).toEqual(expected);
   });
 
   test('can be closed without an error', async () => {
     open.mockResolvedValue({ success: false, message: 'CANCELED' });
-    expect(await shareSheet({ link })).toBe('cancelled');
+    expect(await systemShare({ link })).toBe('cancelled');
   });
 });

@@ -6,7 +6,7 @@ import { twoPhones } from './twoPhones';
 
 const server = standInForTests();
 
-describe.each(['goal', 'yellow'])('case 24: one %s on two phones', type => {
+describe.each(['goal', 'yellow'])('one %s on two phones', type => {
   const recordTwice = async () => {
     const scene = await twoPhones(server);
     const { first, second, match, a1 } = scene;

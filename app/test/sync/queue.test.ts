@@ -47,7 +47,7 @@ describe('a tap', () => {
     expect(first.dispatch(save('events', late)).message).toContain('0 to 130');
     const reds = [1, 2].map(() => ({
       kind: 'events',
-      draft: anEvent(match, 'red', a1),
+      record: anEvent(match, 'red', a1),
     }));
     expect(first.dispatch(saveAll(reds)).code).toBe('second_red');
     expect(first.sheet(match).events).toEqual([]);

@@ -22,9 +22,9 @@ export const line = (label: string, max: number): z.ZodString =>
 export const requiredLine = (label: string, max: number): z.ZodString =>
   line(label, max).min(1, `${label} is required.`);
 
-export const optional = <T>(
-  schema: z.ZodType<T, T>,
-): z.ZodType<T | null, T | null | undefined> =>
+export const optional = <T, Input>(
+  schema: z.ZodType<T, Input>,
+): z.ZodType<T | null, Input | null | undefined> =>
   schema.nullish().transform(value => (value === '' ? null : (value ?? null)));
 
 export const withDefault = <T>(

@@ -49,8 +49,17 @@ export const mergeMatch = (
     ? write.updatedAt
     : (write.statusAt ?? write.updatedAt);
   const status = { status: declaredStatus, declaredStatus, statusAt };
-  const { homeTeamId, awayTeamId, kickoff, venue, updatedAt } = write;
-  const details = { homeTeamId, awayTeamId, kickoff, venue, updatedAt };
+  const { homeTeamId, awayTeamId, kickoff, venue, length, award, updatedAt } =
+    write;
+  const details = {
+    homeTeamId,
+    awayTeamId,
+    kickoff,
+    venue,
+    length,
+    award,
+    updatedAt,
+  };
 
   if (!stored) {
     return {
@@ -89,6 +98,8 @@ export const matchAsWritten = (match: Match): Written<'matches'> => ({
   awayTeamId: match.awayTeamId,
   kickoff: match.kickoff,
   venue: match.venue,
+  length: match.length,
+  award: match.award,
   status: match.declaredStatus,
   statusAt: match.statusAt,
   shareToken: match.shareToken,

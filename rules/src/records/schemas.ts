@@ -18,6 +18,8 @@ import {
 export const MODALITIES = ['field', 'society'] as const;
 export const POSITIONS = ['GK', 'DEF', 'MID', 'FWD'] as const;
 export const FORMATS = ['league', 'single_round_robin'] as const;
+export const TIEBREAKS = ['wins', 'goal_difference', 'head_to_head'] as const;
+export const AWARDED_TO = ['home', 'away', 'neither'] as const;
 export const MATCH_STATUSES = [
   'scheduled',
   'in_progress',
@@ -90,6 +92,12 @@ export const championshipSchema = z.object({
   ptsWin: withDefault(wholeNumber('Points for a win', LIMITS.points), 3),
   ptsDraw: withDefault(wholeNumber('Points for a draw', LIMITS.points), 1),
   ptsLoss: withDefault(wholeNumber('Points for a loss', LIMITS.points), 0),
+  tiebreak: withDefault(oneOf('Tiebreak', TIEBREAKS), 'wins'),
+  /** With this and `yellowsPerBan` null, nobody is ever suspended. */
+  redBanMatches: optional(wholeNumber('Matches for a red', LIMITS.banMatches)),
+  yellowsPerBan: optional(
+    wholeNumber('Yellows for a ban', LIMITS.yellowsPerBan),
+  ),
   teamIds: z
     .array(id('A team id'), { error: tooFewTeams })
     .min(fewestTeams, tooFewTeams)
@@ -106,6 +114,25 @@ const placeSchema = z.object({
   teamId: id('The team id'),
 });
 
+const awardSchema = z.object(
+  {
+    to: oneOf("The award's side", AWARDED_TO),
+    goals: wholeNumber('The margin', {
+      min: 0,
+      max: LIMITS.awardedGoals.max,
+    }).default(3),
+  },
+  'An award must be {to, goals}.',
+);
+
+const lengthSchema = z.object(
+  {
+    periods: wholeNumber('Periods', LIMITS.periods),
+    minutes: wholeNumber('Minutes in a period', LIMITS.periodMinutes),
+  },
+  'A length must be {periods, minutes}.',
+);
+
 export const matchSchema = z.object({
   id: id('The id'),
   championshipId: id('The championship id'),
@@ -113,6 +140,8 @@ export const matchSchema = z.object({
   awayTeamId: id('The away team id'),
   kickoff: time('Kickoff'),
   venue: optional(line('Venue', LIMITS.venue)),
+  length: optional(lengthSchema),
+  award: optional(awardSchema),
   status: withDefault(oneOf('Status', MATCH_STATUSES), 'scheduled'),
   statusAt: optional(time('statusAt')),
   shareToken,
@@ -143,6 +172,7 @@ export const eventSchema = z.object({
   athleteId: optional(id('The athlete id')),
   relatedEventId: optional(id('The goal id')),
   minute: optional(wholeNumber('Minute', LIMITS.minute)),
+  addedTime: optional(wholeNumber('Added time', LIMITS.addedTime)),
   /** The phone that entered it, which tells two recorders on one account apart. */
   deviceId: optional(id('The device id')),
   /** Someone looked at its lookalike from another recorder and kept both. */

@@ -3,12 +3,16 @@ import { join } from 'node:path';
 import { Kysely, Migrator, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
 import { firstRelease } from './migrations/firstRelease';
+import { revisions } from './migrations/revisions';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
 /** Run in the order of their names. Add to the list; never edit one that was released. */
-const MIGRATIONS = { '001-first-release': { up: firstRelease } };
+const MIGRATIONS = {
+  '001-first-release': { up: firstRelease },
+  '002-revisions': { up: revisions },
+};
 
 export const openMigrated = async (dialect: Dialect): Promise<Database> => {
   const database = new Kysely<Tables>({ dialect });

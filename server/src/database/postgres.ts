@@ -1,7 +1,7 @@
 import { PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 
-// Marks, times and counts all fit a JavaScript number.
+// Revisions, times and counts all fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export const postgresDialect = (connectionString: string): Dialect => {

@@ -7,7 +7,7 @@ type Flag = 0 | 1;
 /** A row that phones pull. */
 interface Synced {
   /** When the server accepted its last change, in microseconds. Unique within its group. */
-  mark: number;
+  revision: number;
 }
 
 /** A record is kept as the JSON that phones receive; other columns are only for finding it. */
@@ -33,8 +33,8 @@ export interface Tables {
   groups: Synced & {
     id: string;
     ownerId: string;
-    /** The highest mark of anything in the group. */
-    lastMark: number;
+    /** The highest revision of anything in the group. */
+    lastRevision: number;
     body: string;
   };
   deletedGroups: { idHash: string };

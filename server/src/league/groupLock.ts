@@ -15,8 +15,8 @@ export interface LockedGroup {
   ownerId: string;
   /** The owner's. */
   tier: Tier;
-  /** The mark for one changed row. Each row needs its own, or a page of a pull could skip it. */
-  nextMark(): number;
+  /** The revision for one changed row. Each row needs its own, or a page of a pull could skip it. */
+  nextRevision(): number;
 }
 
 /** Locks a user and the groups they own until the transaction ends, and gives their tier. */
@@ -45,22 +45,25 @@ const lockOwner = precompile((database, args: { id: string }) =>
     .returning(['id', 'tier']),
 );
 
-const selectLastMark = precompile((database, args: { id: string }) =>
-  database.selectFrom('groups').select('lastMark').where('id', '=', args.id),
+const selectLastRevision = precompile((database, args: { id: string }) =>
+  database
+    .selectFrom('groups')
+    .select('lastRevision')
+    .where('id', '=', args.id),
 );
 
-const updateLastMark = precompile(
-  (database, args: { id: string; lastMark: number }) =>
+const updateLastRevision = precompile(
+  (database, args: { id: string; lastRevision: number }) =>
     database
       .updateTable('groups')
-      .set({ lastMark: args.lastMark })
+      .set({ lastRevision: args.lastRevision })
       .where('id', '=', args.id),
 );
 
-export const markAt = (milliseconds: number): number => milliseconds * 1000;
+export const revisionAt = (milliseconds: number): number => milliseconds * 1000;
 
 /**
- * Runs `work` in a transaction under the group's lock, so that marks rise in the order of
+ * Runs `work` in a transaction under the group's lock, so that revisions rise in the order of
  * commits. 404 if there is no such group. It does not check who is calling, and must not be
  * nested for one group.
  */
@@ -71,21 +74,22 @@ export const changeGroup = <T>(
 ): Promise<T> =>
   inTransaction(database, async transaction => {
     const [owner] = await lockOwner(transaction, { id });
-    const [group] = await selectLastMark(transaction, { id });
+    const [group] = await selectLastRevision(transaction, { id });
     if (!owner || !group) {
       throw noAccess();
     }
-    let { lastMark } = group;
+    let { lastRevision } = group;
     const result = await work({
       transaction,
       id,
       ownerId: owner.id,
       tier: owner.tier,
       // Never the first of its millisecond, so `since` as a timestamp includes that millisecond.
-      nextMark: () => (lastMark = Math.max(lastMark, markAt(Date.now())) + 1),
+      nextRevision: () =>
+        (lastRevision = Math.max(lastRevision, revisionAt(Date.now())) + 1),
     });
-    if (lastMark !== group.lastMark) {
-      await updateLastMark(transaction, { id, lastMark });
+    if (lastRevision !== group.lastRevision) {
+      await updateLastRevision(transaction, { id, lastRevision });
     }
     return result;
   });

@@ -22,7 +22,7 @@ export const storeGroup = async (
 ): Promise<void> => {
   await group.transaction
     .updateTable('groups')
-    .set({ mark: group.nextMark(), body: JSON.stringify(record) })
+    .set({ revision: group.nextRevision(), body: JSON.stringify(record) })
     .where('id', '=', group.id)
     .execute();
 };
@@ -35,7 +35,7 @@ export const createGroup = async (
   const { id, ownerId } = record;
   await transaction
     .insertInto('groups')
-    .values({ id, ownerId, lastMark: 0, mark: 0, body: '' })
+    .values({ id, ownerId, lastRevision: 0, revision: 0, body: '' })
     .execute();
   await changeGroup(transaction, id, async group => {
     await storeGroup(group, record);
@@ -48,7 +48,7 @@ export const createGroup = async (
         role: 'owner',
         status: 'active',
         deleted: 0,
-        mark: group.nextMark(),
+        revision: group.nextRevision(),
       })
       .execute();
   });

@@ -1,7 +1,7 @@
 import type { Membership, Role } from '@league/rules';
 import type { Database } from '../database/tables';
 
-/** A group's memberships changed after mark `after`, up to `upTo`, as a member in `role` may see them. */
+/** A group's memberships changed after revision `after`, up to `upTo`, as a member in `role` may see them. */
 export const listMemberships = async (
   database: Database,
   groupId: string,
@@ -22,9 +22,9 @@ export const listMemberships = async (
       'deleted',
     ])
     .where('groupId', '=', groupId)
-    .where('mark', '>', after)
-    .where('mark', '<=', upTo)
-    .orderBy('mark')
+    .where('revision', '>', after)
+    .where('revision', '<=', upTo)
+    .orderBy('revision')
     .execute();
   return rows.map(row => ({
     ...row,

@@ -49,7 +49,7 @@ export const listRecords = async <K extends ChildKind>(
 const LOOKUP_COLUMNS: {
   [K in ChildKind]: (
     record: StoredRecords[K],
-  ) => Omit<Tables[K], 'groupId' | 'mark' | 'body'>;
+  ) => Omit<Tables[K], 'groupId' | 'revision' | 'body'>;
 } = {
   teams: ({ id }) => ({ id }),
   athletes: ({ id }) => ({ id }),
@@ -66,7 +66,7 @@ const LOOKUP_COLUMNS: {
 
 const upsert = memoize((kind: ChildKind) =>
   precompile(
-    (database, row: Pick<Tables[ChildKind], 'groupId' | 'mark' | 'body'>) =>
+    (database, row: Pick<Tables[ChildKind], 'groupId' | 'revision' | 'body'>) =>
       database
         .insertInto(kind)
         .values(row)
@@ -76,11 +76,11 @@ const upsert = memoize((kind: ChildKind) =>
             .doUpdateSet(row)
             .whereRef(`${kind}.groupId`, '=', 'excluded.groupId'),
         )
-        .returning('mark'),
+        .returning('revision'),
   ),
 );
 
-/** Creates or replaces a record, and marks it for the next pull. */
+/** Creates or replaces a record, and revisions it for the next pull. */
 export const storeRecord = async <K extends ChildKind>(
   group: LockedGroup,
   kind: K,
@@ -89,7 +89,7 @@ export const storeRecord = async <K extends ChildKind>(
   const stored = await upsert(kind)(group.transaction, {
     ...LOOKUP_COLUMNS[kind](record),
     groupId: group.id,
-    mark: group.nextMark(),
+    revision: group.nextRevision(),
     body: JSON.stringify(record),
   });
   if (stored.length === 0) {

@@ -12,7 +12,7 @@ import { changeGroup, lockAccount, type LockedGroup } from './groupLock';
 import { listOwnedGroups, storeGroup } from './groups';
 import { listRecords } from './records';
 
-type LockedScope = Omit<LockedGroup, 'nextMark'>;
+type LockedScope = Omit<LockedGroup, 'nextRevision'>;
 
 const loadTierUsage = async ({
   transaction,

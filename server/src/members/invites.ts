@@ -58,7 +58,10 @@ const storeInvite = async (
     status: 'invited',
     email,
   } as const;
-  const link = { inviteHash: fingerprint(token), mark: group.nextMark() };
+  const link = {
+    inviteHash: fingerprint(token),
+    revision: group.nextRevision(),
+  };
   await transaction
     .insertInto('memberships')
     .values({ ...invite, ...link, deleted: 0 })
@@ -131,7 +134,7 @@ export const acceptInvite = async (
     }
     await group.transaction
       .updateTable('memberships')
-      .set({ userId, status: 'active', mark: group.nextMark() })
+      .set({ userId, status: 'active', revision: group.nextRevision() })
       .where('inviteHash', '=', inviteHash)
       .where('status', '=', 'invited')
       .returning('id')

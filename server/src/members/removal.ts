@@ -21,7 +21,12 @@ export const endMembership = async (
 ): Promise<void> => {
   await group.transaction
     .updateTable('memberships')
-    .set({ deleted: 1, email: null, inviteHash: null, mark: group.nextMark() })
+    .set({
+      deleted: 1,
+      email: null,
+      inviteHash: null,
+      revision: group.nextRevision(),
+    })
     .where('id', '=', id)
     .execute();
 };

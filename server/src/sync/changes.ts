@@ -7,8 +7,8 @@ export interface ReadableGroup {
   id: string;
   role: Role;
   /** When the member joined. */
-  joinedMark: number;
-  lastMark: number;
+  joinedRevision: number;
+  lastRevision: number;
 }
 
 export const selectReadableGroups = precompile<
@@ -18,7 +18,12 @@ export const selectReadableGroups = precompile<
   database
     .selectFrom('memberships')
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
-    .select(['groups.id', 'role', 'memberships.mark as joinedMark', 'lastMark'])
+    .select([
+      'groups.id',
+      'role',
+      'memberships.revision as joinedRevision',
+      'lastRevision',
+    ])
     .where('userId', '=', args.userId)
     .where('status', '=', 'active')
     .where('deleted', '=', 0)
@@ -29,7 +34,7 @@ type Range = { groupId: string; after: number };
 
 interface Change {
   kind: RecordKind;
-  mark: number;
+  revision: number;
   body: string;
 }
 
@@ -52,19 +57,19 @@ const changesIn = (
   ): SelectQueryBuilder<Tables, RecordKind, Change> =>
     database
       .selectFrom(kind)
-      .select([sql.lit(kind).as('kind'), 'mark', 'body'])
+      .select([sql.lit(kind).as('kind'), 'revision', 'body'])
       .where(kind === 'groups' ? 'id' : 'groupId', '=', groupId)
-      .where('mark', '>', after);
+      .where('revision', '>', after);
   return CHILD_KINDS.reduce(
     (all, kind) => all.unionAll(changed(kind)),
     changed('groups'),
   );
 };
 
-/** The oldest `limit` changes after a mark. */
+/** The oldest `limit` changes after a revision. */
 export const selectChanges = precompile(
   (database, args: Range & { limit: number }) =>
-    changesIn(database, args).orderBy('mark').limit(args.limit),
+    changesIn(database, args).orderBy('revision').limit(args.limit),
 );
 
 export const countChanges = async (

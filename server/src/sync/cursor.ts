@@ -2,12 +2,12 @@ import { refuse } from '@league/rules';
 import attempt from 'lodash-es/attempt.js';
 import { z } from 'zod';
 import { ApiError } from '../http/errors';
-import { markAt } from '../league/groupLock';
+import { revisionAt } from '../league/groupLock';
 
 const count = z.int().nonnegative();
 
 const cursorSchema = z.object({
-  /** For each group that the phone knows, the mark up to which it has everything. */
+  /** For each group that the phone knows, the revision up to which it has everything. */
   marks: z.array(z.tuple([z.string(), count])),
   /** Counted on the first page of a long pull and carried along, so that later pages need not. */
   remaining: count,
@@ -16,7 +16,7 @@ const cursorSchema = z.object({
 export type Cursor = z.output<typeof cursorSchema>;
 
 export interface Since extends Cursor {
-  /** The mark of a timestamp, and otherwise 0. */
+  /** The revision of a timestamp, and otherwise 0. */
   time: number;
 }
 
@@ -33,7 +33,7 @@ export const readSince = (since = ''): Since => {
   // A plus that was not escaped in the address arrives as a space.
   const timestamp = timestampSchema.safeParse(since.replace(' ', '+')).data;
   if (!since || timestamp) {
-    const time = timestamp ? Math.max(0, markAt(Date.parse(timestamp))) : 0;
+    const time = timestamp ? Math.max(0, revisionAt(Date.parse(timestamp))) : 0;
     return { marks: [], remaining: 0, time };
   }
   const cursor = cursorSchema.safeParse(

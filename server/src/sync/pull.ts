@@ -28,7 +28,7 @@ export const pullPage = async (
 ): Promise<string> => {
   const groups = await selectReadableGroups(database, { userId: user.id });
   const known = new Map(since.marks);
-  const marks = new Map<string, number>();
+  const revisions = new Map<string, number>();
   const memberships: SyncReply['memberships'] = [];
   const bodies: Bodies = {
     groups: [],
@@ -41,13 +41,13 @@ export const pullPage = async (
   };
   let room = PAGE_SIZE;
 
-  for (const { id: groupId, role, joinedMark, lastMark } of groups) {
+  for (const { id: groupId, role, joinedRevision, lastRevision } of groups) {
     // A group that is new to the caller comes with its whole history.
     const after =
       known.get(groupId) ??
-      (joinedMark > since.time ? 0 : Math.min(since.time, lastMark));
+      (joinedRevision > since.time ? 0 : Math.min(since.time, lastRevision));
     let upTo = after;
-    if (lastMark > after && room > 0) {
+    if (lastRevision > after && room > 0) {
       const changes = await selectChanges(database, {
         groupId,
         after,
@@ -55,16 +55,19 @@ export const pullPage = async (
       });
       changes.forEach(({ kind, body }) => bodies[kind].push(body));
       room -= changes.length;
-      upTo = Math.max(changes.at(-1)?.mark ?? 0, room > 0 ? lastMark : 0);
+      upTo = Math.max(
+        changes.at(-1)?.revision ?? 0,
+        room > 0 ? lastRevision : 0,
+      );
       memberships.push(
         ...(await listMemberships(database, groupId, role, { after, upTo })),
       );
     }
-    marks.set(groupId, upTo);
+    revisions.set(groupId, upTo);
   }
 
   for (const id of known.keys()) {
-    if (!marks.has(id)) {
+    if (!revisions.has(id)) {
       bodies.groups.push(
         JSON.stringify({ id, deleted: true } satisfies LostGroup),
       );
@@ -72,21 +75,21 @@ export const pullPage = async (
   }
 
   const hasMore = groups.some(
-    ({ id, lastMark }) => lastMark > (marks.get(id) ?? 0),
+    ({ id, lastRevision }) => lastRevision > (revisions.get(id) ?? 0),
   );
   let remaining = hasMore ? Math.max(0, since.remaining - PAGE_SIZE) : 0;
   if (hasMore && remaining === 0) {
-    for (const [groupId, after] of marks) {
+    for (const [groupId, after] of revisions) {
       remaining += await countChanges(database, { groupId, after });
     }
   }
 
   return printReply(bodies, {
     memberships,
-    cursor: writeCursor({ marks: [...marks], remaining }),
+    cursor: writeCursor({ marks: [...revisions], remaining }),
     hasMore,
     remaining,
-    groupIds: [...marks.keys()],
+    groupIds: [...revisions.keys()],
     user,
     serverTime: new Date().toISOString(),
   });

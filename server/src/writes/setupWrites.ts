@@ -44,7 +44,7 @@ const hasHistory = async (
   const appearsIn = (kind: 'events' | 'attendance'): Promise<unknown> =>
     database
       .selectFrom(kind)
-      .select('mark')
+      .select('revision')
       .where('athleteId', '=', athleteId)
       .limit(1)
       .executeTakeFirst();

@@ -7,20 +7,12 @@ import {
   type ReactNode,
 } from 'react';
 import { Modal, View } from 'react-native';
-import { commonTexts } from '../../texts/common';
+import { commonTexts, type Question } from '../../texts/common';
 import { gaps } from '../../theme';
 import { Button } from '../Button/Button';
 import { Scroll } from '../Layout/Scroll';
 import { AppText } from '../Text/AppText';
 import { Heading } from '../Text/Heading';
-
-export interface Question {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  danger?: boolean;
-}
 
 type Confirm = (question: Question) => Promise<boolean>;
 

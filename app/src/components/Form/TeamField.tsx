@@ -11,7 +11,7 @@ import { TeamBadge } from '../Badge/TeamBadge';
 import { Tappable } from '../Button/Tappable';
 import { Field, type Bound, type FieldProps } from '../Input/Field';
 import { Scroll } from '../Layout/Scroll';
-import { Sheet } from '../Layout/Sheet';
+import { Panel } from '../Layout/Panel';
 import { AppText } from '../Text/AppText';
 
 interface TeamFieldProps extends FieldProps {
@@ -21,7 +21,7 @@ interface TeamFieldProps extends FieldProps {
   onChange?: () => void;
 }
 
-/** Holds a team's id, or null, chosen from a sheet. */
+/** Holds a team's id, or null, chosen from a panel. */
 export const TeamField = <Values extends FieldValues, Parsed>({
   control,
   name,
@@ -82,14 +82,14 @@ export const TeamField = <Values extends FieldValues, Parsed>({
         )}
       </View>
       {isOpen && (
-        <Sheet title={props.label} onClose={() => setOpen(false)}>
+        <Panel title={props.label} onClose={() => setOpen(false)}>
           <Scroll>
             <View role="radiogroup" aria-label={props.label}>
               {noneLabel ? option() : null}
               {teams.map(option)}
             </View>
           </Scroll>
-        </Sheet>
+        </Panel>
       )}
     </Field>
   );

@@ -8,7 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useStoreDispatch } from '../../store/hooks';
 import { dismissToast, showToast } from '../../store/slices/toast';
 import { editorTexts } from '../../texts/setup';

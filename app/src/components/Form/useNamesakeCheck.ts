@@ -1,5 +1,6 @@
 import { findNamesake, foldName, type Named } from '@league/rules';
-import { useConfirm, type Question } from '../Feedback/Confirm';
+import { useConfirm } from '../Feedback/Confirm';
+import type { Question } from '../../texts/common';
 
 /** Asks before a record takes a name that another one has, but for case or accents. */
 export const useNamesakeCheck = (

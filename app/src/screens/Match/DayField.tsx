@@ -8,7 +8,7 @@ import { Field } from '../../components/Input/Field';
 import { Input } from '../../components/Input/Input';
 import { Row } from '../../components/Layout/Row';
 import { matchTexts as texts } from '../../texts/setup';
-import { CalendarSheet } from './CalendarSheet';
+import { CalendarPanel } from './CalendarPanel';
 import { DAY_SHOWN, type MatchValues, type ParsedMatch } from './matchForm';
 import { readDay } from './typedKickoff';
 
@@ -46,7 +46,7 @@ export const DayField = ({
         />
       </Row>
       {isOpen && (
-        <CalendarSheet
+        <CalendarPanel
           day={day}
           onPick={picked => {
             field.onChange(dayjs(picked).format(DAY_SHOWN));

@@ -22,7 +22,7 @@ import { Scoreboard } from './Scoreboard/Scoreboard';
 import { useMatchClock } from './Scoreboard/useMatchClock';
 import { ActionBar } from './Status/ActionBar';
 import { useSetStatus } from './Status/useSetStatus';
-import { StepSheet } from './StepSheet';
+import { StepPanel } from './StepPanel';
 import { useStage } from './useStage';
 
 /** The editor of a match that is loaded. */
@@ -154,7 +154,7 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
           height={bodyHeight}
         />
       </View>
-      <StepSheet
+      <StepPanel
         open={open}
         apply={history.apply}
         goTo={goTo}

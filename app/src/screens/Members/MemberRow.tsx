@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../components/Badge/IconTile';
 import { IconButton } from '../../components/Button/IconButton';
-import type { Question } from '../../components/Feedback/Confirm';
+import type { Question } from '../../texts/common';
 import { ListRow } from '../../components/List/ListRow';
 import { memberTexts as texts } from '../../texts/members';
 

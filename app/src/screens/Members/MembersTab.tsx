@@ -2,7 +2,8 @@ import type { Membership } from '@league/rules';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
-import { useConfirm, type Question } from '../../components/Feedback/Confirm';
+import { useConfirm } from '../../components/Feedback/Confirm';
+import type { Question } from '../../texts/common';
 import { List } from '../../components/List/List';
 import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -14,7 +15,7 @@ import { showToast } from '../../store/slices/toast';
 import { memberTexts as texts } from '../../texts/members';
 import type { GroupTabProps } from '../Groups/tab';
 import { InviteForm } from './InviteForm';
-import { InviteSheet } from './InviteSheet';
+import { InvitePanel } from './InvitePanel';
 import { MemberRow } from './MemberRow';
 import { useInviting } from './useInviting';
 
@@ -93,7 +94,7 @@ export const MembersTab = ({
           ) : null
         }
       />
-      {sent && <InviteSheet invite={sent} onClose={dismiss} />}
+      {sent && <InvitePanel invite={sent} onClose={dismiss} />}
     </>
   );
 };

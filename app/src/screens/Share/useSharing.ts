@@ -3,7 +3,7 @@ import { foldName } from '@league/rules';
 import { useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { cardImage } from '../../device/cardImage';
-import { shareSheet } from '../../device/shareSheet';
+import { systemShare } from '../../device/systemShare';
 import type { LocalFile, ShareContent } from '../../device/types';
 import type { ServerError } from '../../store/api/serverApi';
 import { useUploadCardMutation } from '../../store/api/sharingApi';
@@ -68,7 +68,7 @@ export const useSharing = (
   const share = async (choice: ShareChoice): Promise<void> => {
     setUnderWay(choice);
     try {
-      const outcome = await shareSheet(await contentOf(choice));
+      const outcome = await systemShare(await contentOf(choice));
       if (outcome !== 'shared' && outcome !== 'cancelled') {
         dispatch(showToast({ tone: 'success', text: texts.outcomes[outcome] }));
       }

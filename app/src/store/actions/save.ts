@@ -37,7 +37,7 @@ export type Draft<K extends RecordKind> = Omit<
 >;
 
 export type DraftWrite = {
-  [K in RecordKind]: { kind: K; draft: Draft<K> };
+  [K in RecordKind]: { kind: K; record: Draft<K> };
 }[RecordKind];
 
 export interface SaveOptions {
@@ -48,7 +48,7 @@ export interface SaveOptions {
 /** The draft with a time that is later than all this phone has seen of the record and its match. */
 const stamp = (
   state: StoreState,
-  { kind, draft }: DraftWrite,
+  { kind, record: draft }: DraftWrite,
   now: number,
   { justAfterStored }: SaveOptions,
 ): object => {
@@ -127,7 +127,7 @@ export const save = <K extends RecordKind>(
   draft: Draft<K>,
   options?: SaveOptions,
 ): StoreThunk<Refusal | null> => {
-  const write: { kind: RecordKind; draft: object } = { kind, draft };
+  const write: { kind: RecordKind; record: object } = { kind, record: draft };
   return saveAll([write as DraftWrite], options);
 };
 

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/Button/IconButton';
 import { Tappable } from '../../../components/Button/Tappable';
 import { Scroll } from '../../../components/Layout/Scroll';
-import { Sheet } from '../../../components/Layout/Sheet';
+import { Panel } from '../../../components/Layout/Panel';
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts as texts, reportTexts } from '../../../texts/report';
 import { gaps } from '../../../theme';
@@ -27,7 +27,7 @@ import { AthleteGrid, useGridLayout } from './AthleteGrid';
 import { MinuteStepper } from './MinuteStepper';
 import { Problem } from './Problem';
 
-/** The sheet's title, the team names and the row of "Unknown" keys. */
+/** The panel's title, the team names and the row of "Unknown" keys. */
 const FRAME_HEIGHT = 172;
 
 interface AthletePickerProps extends StepProps {
@@ -96,7 +96,7 @@ export const AthletePicker = ({
   );
 
   return (
-    <Sheet
+    <Panel
       dim={false}
       clearTop={stage.top}
       title={texts.questions[type]}
@@ -161,6 +161,6 @@ export const AthletePicker = ({
           ))}
         </View>
       </Scroll>
-    </Sheet>
+    </Panel>
   );
 };

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lastTap } from '../../../components/Button/lastTap';
-import { OverScreen } from '../../../components/Layout/SheetHost';
+import { OverScreen } from '../../../components/Layout/PanelHost';
 
 const REACH = 32;
 const DOUBLE_TAP_MS = 450;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Tappable } from '../../../components/Button/Tappable';
 import { Notice } from '../../../components/Feedback/Notice';
 import { Scroll } from '../../../components/Layout/Scroll';
-import { Sheet } from '../../../components/Layout/Sheet';
+import { Panel } from '../../../components/Layout/Panel';
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts as texts } from '../../../texts/report';
 import { gaps } from '../../../theme';
@@ -24,7 +24,7 @@ export const GoalPicker = ({
   const [problem, setProblem] = useState<string>();
   const goals = timelineLines(open).filter(line => line.score);
   return (
-    <Sheet
+    <Panel
       dim={false}
       clearTop={stage.top}
       title={texts.whichGoal}
@@ -83,6 +83,6 @@ export const GoalPicker = ({
           );
         })}
       </Scroll>
-    </Sheet>
+    </Panel>
   );
 };

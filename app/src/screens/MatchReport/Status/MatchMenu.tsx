@@ -2,7 +2,7 @@ import type { Match, MatchStatus } from '@league/rules';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { useConfirm } from '../../../components/Feedback/Confirm';
-import { Sheet } from '../../../components/Layout/Sheet';
+import { Panel } from '../../../components/Layout/Panel';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { statusTexts as texts } from '../../../texts/report';
 import { useSetStatus } from './useSetStatus';
@@ -32,7 +32,7 @@ export const MatchMenu = ({
   };
 
   return (
-    <Sheet
+    <Panel
       title={texts.menu}
       onClose={onClose}
       footer={

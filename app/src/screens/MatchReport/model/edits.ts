@@ -26,9 +26,9 @@ export type Mark = Pick<
 >;
 
 const eventWrite = (
-  draft: EventFields & Pick<MatchEvent, 'id' | 'matchId'>,
+  event: EventFields & Pick<MatchEvent, 'id' | 'matchId'>,
   deleted = false,
-): DraftWrite => ({ kind: 'events', draft: { ...draft, deleted } });
+): DraftWrite => ({ kind: 'events', record: { ...event, deleted } });
 
 export const addEvent = (
   open: OpenMatch,
@@ -76,7 +76,7 @@ export const markAttendance = (
   const lineUp = lineUpOf(open);
   const write = (mark: Mark): DraftWrite => ({
     kind: 'attendance',
-    draft: { ...mark, matchId: open.match.id },
+    record: { ...mark, matchId: open.match.id },
   });
   return {
     label,

@@ -11,7 +11,7 @@ export interface AthleteStep {
   eventId?: string;
 }
 
-/** What the recorder is being asked. All but the assist offer are sheets. */
+/** What the recorder is being asked. All but the assist offer are panels. */
 export type Step =
   | AthleteStep
   | { kind: 'assistOffer'; goalId: string }

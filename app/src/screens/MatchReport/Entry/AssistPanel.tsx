@@ -1,7 +1,7 @@
 import type { MatchEvent, TimelineEntry } from '@league/rules';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button/Button';
-import { Sheet } from '../../../components/Layout/Sheet';
+import { Panel } from '../../../components/Layout/Panel';
 import { entryTexts as texts } from '../../../texts/report';
 import { removeEvent } from '../model/edits';
 import { describeEvent } from '../model/reportView';
@@ -11,22 +11,22 @@ import { AssistChoices } from './AssistChoices';
 
 const FRAME_HEIGHT = 140;
 
-interface AssistSheetProps extends StepProps {
+interface AssistPanelProps extends StepProps {
   goal: TimelineEntry<MatchEvent>;
   step: Step;
   stage: Stage;
 }
 
-export const AssistSheet = ({
+export const AssistPanel = ({
   goal,
   step,
   stage,
   ...props
-}: AssistSheetProps): ReactElement => {
+}: AssistPanelProps): ReactElement => {
   const { open, apply, goTo } = props;
   const { assist } = goal;
   return (
-    <Sheet
+    <Panel
       dim={false}
       clearTop={stage.top}
       title={texts.whoAssisted}
@@ -56,6 +56,6 @@ export const AssistSheet = ({
         goal={goal}
         room={{ width: stage.width, height: stage.height - FRAME_HEIGHT }}
       />
-    </Sheet>
+    </Panel>
   );
 };

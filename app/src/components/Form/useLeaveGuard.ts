@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from '../components/Feedback/Confirm';
-import { commonTexts } from '../texts/common';
-import { useAppNavigation } from './hooks';
+import { useConfirm } from '../Feedback/Confirm';
+import { commonTexts } from '../../texts/common';
+import { useAppNavigation } from '../../navigation/hooks';
 
 /** Asks before a changed form is left. Call the result once it is saved, then navigate. */
 export const useLeaveGuard = (isDirty: boolean): (() => void) => {

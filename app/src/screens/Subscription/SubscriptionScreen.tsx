@@ -11,7 +11,7 @@ import { subscriptionTexts as texts } from '../../texts/subscription';
 import { TierChooser } from './TierChooser';
 
 /** A group follows its owner's tier, so a co-organizer is offered nothing to buy for it. */
-export const Subscription = ({
+export const SubscriptionScreen = ({
   route,
 }: ScreenProps<'Subscription'>): ReactElement => {
   const { limit, groupId } = route.params ?? {};

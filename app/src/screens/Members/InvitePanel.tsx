@@ -3,31 +3,31 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { Scroll } from '../../components/Layout/Scroll';
-import { Sheet } from '../../components/Layout/Sheet';
+import { Panel } from '../../components/Layout/Panel';
 import { AppText } from '../../components/Text/AppText';
-import { shareSheet } from '../../device/shareSheet';
+import { systemShare } from '../../device/systemShare';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
 import { memberTexts } from '../../texts/members';
 
 const texts = memberTexts.sent;
 
-interface InviteSheetProps {
+interface InvitePanelProps {
   invite: InviteReply;
   onClose: () => void;
 }
 
 /** The only time the link can be shown: the server keeps just its hash. */
-export const InviteSheet = ({
+export const InvitePanel = ({
   invite: { link, mailed, membership },
   onClose,
-}: InviteSheetProps): ReactElement => {
+}: InvitePanelProps): ReactElement => {
   const dispatch = useStoreDispatch();
   const explain = mailed ? texts.mailedTo : texts.notMailedTo;
 
   const share = async (): Promise<void> => {
     try {
-      if ((await shareSheet({ link })) === 'copied') {
+      if ((await systemShare({ link })) === 'copied') {
         dispatch(showToast({ tone: 'success', text: texts.copied }));
       }
     } catch {
@@ -36,7 +36,7 @@ export const InviteSheet = ({
   };
 
   return (
-    <Sheet
+    <Panel
       title={mailed ? texts.mailed : texts.notMailed}
       footer={<Button icon={Share2} label={texts.share} onPress={share} />}
       onClose={onClose}
@@ -53,6 +53,6 @@ export const InviteSheet = ({
         </AppText>
         <AppText className="text-[13px] text-muted">{texts.once}</AppText>
       </Scroll>
-    </Sheet>
+    </Panel>
   );
 };

@@ -18,7 +18,7 @@ import { AS_YOU_TYPE, EMAIL_FIELD, PASSWORD_FIELD } from './fields';
 const texts = accountTexts.signIn;
 
 /** Also renews an expired session, on top of the user's own screens. */
-export const SignIn = ({
+export const AccountSignInScreen = ({
   navigation,
   route,
 }: ScreenProps<'SignIn' | 'RenewSession'>): ReactElement => {

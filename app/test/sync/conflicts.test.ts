@@ -26,7 +26,7 @@ import { everywhere, expireSessions, twoPhones } from './twoPhones';
 holdTheClock();
 const server = standInForTests();
 
-test('case 21: a goal whose reply is lost counts once', async () => {
+test('a goal whose reply is lost counts once', async () => {
   const { first, second, owner, match, a1, results } = await twoPhones(server);
   first.network.mode = 'slow';
   first.save('events', anEvent(match, 'goal', a1));
@@ -44,7 +44,7 @@ test('case 21: a goal whose reply is lost counts once', async () => {
   expect(await results()).toEqual(everywhere('1–0 in_progress'));
 });
 
-test('case 22: events that meet an expired session are sent after sign-in', async () => {
+test('events that meet an expired session are sent after sign-in', async () => {
   const { first, owner, match, a1, a2, b1 } = await twoPhones(server);
   await first.goOffline();
   [a1, a2, b1].forEach(by => first.save('events', anEvent(match, 'goal', by)));
@@ -63,7 +63,7 @@ test('case 22: events that meet an expired session are sent after sign-in', asyn
   expect((await Phone.of(server, owner)).result(match)).toBe('2–1 in_progress');
 });
 
-test('case 23: a goal on each offline phone ends 1–1', async () => {
+test('a goal on each offline phone ends 1–1', async () => {
   const { first, second, match, a1, b1, ...both } = await twoPhones(server);
   await both.bothOffline();
   first.save('events', anEvent(match, 'goal', a1));
@@ -72,7 +72,7 @@ test('case 23: a goal on each offline phone ends 1–1', async () => {
   expect(await both.results()).toEqual(everywhere('1–1 in_progress'));
 });
 
-test('case 25: of two reds for one athlete, the second needs attention', async () => {
+test('of two reds for one athlete, the second needs attention', async () => {
   const { first, second, owner, match, a1, ...both } = await twoPhones(server);
   await both.bothOffline();
   const red = first.save('events', anEvent(match, 'red', a1));
@@ -91,7 +91,7 @@ test.each([
   ['right', 0],
   ['a day fast', DAY],
 ])(
-  'case 26: a late goal from a phone whose clock is %s leaves the match finished',
+  'a late goal from a phone whose clock is %s leaves the match finished',
   async (_, clockError) => {
     const { first, second, match, b1, ...both } = await twoPhones(server, {
       clockError,
@@ -108,7 +108,7 @@ test.each([
   },
 );
 
-test('case 27: an absence marked offline survives the finish on another phone', async () => {
+test('an absence marked offline survives the finish on another phone', async () => {
   const { first, second, match, a1, a3, ...both } = await twoPhones(server);
   await second.goOffline();
   second.save('attendance', aMark(match, a3, false));
@@ -126,7 +126,7 @@ test('case 27: an absence marked offline survives the finish on another phone', 
 });
 
 test.each(['before its last sync', 'since its last sync'])(
-  'case 28: a correction wins though the clock went a day slow %s',
+  'a correction wins though the clock went a day slow %s',
   async when => {
     const { first, second, match, a1, a2, ...both } = await twoPhones(server, {
       clockError: when.startsWith('before') ? -DAY : 0,
@@ -144,7 +144,7 @@ test.each(['before its last sync', 'since its last sync'])(
   },
 );
 
-test('case 29: an assist for a goal removed elsewhere counts nowhere and is not stuck', async () => {
+test('an assist for a goal removed elsewhere counts nowhere and is not stuck', async () => {
   const { first, second, match, a1, a2, ...both } = await twoPhones(server);
   const goal = first.save('events', anEvent(match, 'goal', a1));
   await both.bothOnline();
@@ -165,7 +165,7 @@ test('case 29: an assist for a goal removed elsewhere counts nowhere and is not 
   }
 });
 
-test('case 30: a league made wholly offline arrives', async () => {
+test('a league made wholly offline arrives', async () => {
   const owner = await server.signUp();
   const phone = await Phone.of(server, owner);
   await phone.goOffline();
@@ -196,7 +196,7 @@ test('case 30: a league made wholly offline arrives', async () => {
   expect(await seenOn(await Phone.of(server, owner))).toEqual(offline);
 });
 
-test('case 31: pending changes wait for their own user', async () => {
+test('pending changes wait for their own user', async () => {
   const { first, owner, match, a1 } = await twoPhones(server);
   await first.goOffline();
   first.save('events', anEvent(match, 'goal', a1));
@@ -220,7 +220,7 @@ test('case 31: pending changes wait for their own user', async () => {
 });
 
 test.each(['finished', 'cancelled'])(
-  'case 32: a stale venue edit leaves the match %s',
+  'a stale venue edit leaves the match %s',
   async status => {
     const { first, second, match, ...both } = await twoPhones(server);
     await second.goOffline();
@@ -233,7 +233,7 @@ test.each(['finished', 'cancelled'])(
   },
 );
 
-test('case 33: an athlete deleted elsewhere comes back archived with their goal', async () => {
+test('an athlete deleted elsewhere comes back archived with their goal', async () => {
   const { first, second, match, a1, ...both } = await twoPhones(server);
   await second.goOffline();
   first.save('athletes', { ...a1, deleted: true });
@@ -248,7 +248,7 @@ test('case 33: an athlete deleted elsewhere comes back archived with their goal'
   }
 });
 
-test("case 34: a refused correction falls back to the server's version", async () => {
+test("a refused correction falls back to the server's version", async () => {
   const { first, second, match, a1, a2, ...both } = await twoPhones(server);
   const card = first.save('events', anEvent(match, 'yellow', a1));
   await both.bothOnline();

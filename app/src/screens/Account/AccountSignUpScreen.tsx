@@ -12,7 +12,7 @@ import { AS_YOU_TYPE, EMAIL_FIELD, NEW_PASSWORD_FIELD } from './fields';
 
 const texts = accountTexts.signUp;
 
-export const SignUp = (): ReactElement => {
+export const AccountSignUpScreen = (): ReactElement => {
   const [signUp, { error, isLoading }] = accountsApi.useSignUpMutation();
   const { control, handleSubmit, setFocus } = useForm({
     ...AS_YOU_TYPE,

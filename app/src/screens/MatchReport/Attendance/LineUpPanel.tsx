@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { useNamesakeCheck } from '../../../components/Form/useNamesakeCheck';
 import { Input } from '../../../components/Input/Input';
-import { Sheet } from '../../../components/Layout/Sheet';
+import { Panel } from '../../../components/Layout/Panel';
 import { List } from '../../../components/List/List';
 import { AppText } from '../../../components/Text/AppText';
 import { randomId } from '../../../device/randomId';
@@ -26,16 +26,16 @@ import { lineUpOf } from '../model/squads';
 import type { StepProps } from '../model/steps';
 import { SideRow } from './SideRow';
 
-interface LineUpSheetProps extends Omit<StepProps, 'goTo'> {
+interface LineUpPanelProps extends Omit<StepProps, 'goTo'> {
   onDone: () => void;
 }
 
 /** Puts anyone of the group, or someone new, on either side for this one match. */
-export const LineUpSheet = ({
+export const LineUpPanel = ({
   open,
   apply,
   onDone,
-}: LineUpSheetProps): ReactElement => {
+}: LineUpPanelProps): ReactElement => {
   const { teams, match } = open;
   const groupTeams = useStoreSelector(state =>
     selectTeams(state, match.groupId),
@@ -88,7 +88,10 @@ export const LineUpSheet = ({
       [mark],
       texts.playsFor(typed.trim(), team.name),
     );
-    const refusal = apply({ ...edit, first: [{ kind: 'athletes', draft }] });
+    const refusal = apply({
+      ...edit,
+      first: [{ kind: 'athletes', record: draft }],
+    });
     setProblem(refusal?.message);
     if (!refusal) {
       setTyped('');
@@ -96,7 +99,7 @@ export const LineUpSheet = ({
   };
 
   return (
-    <Sheet
+    <Panel
       fills
       title={texts.lineUps}
       onClose={onDone}
@@ -149,6 +152,6 @@ export const LineUpSheet = ({
           ) : null
         }
       />
-    </Sheet>
+    </Panel>
   );
 };

@@ -8,7 +8,7 @@ function download({ uri, name }: LocalFile): void {
   anchor.click();
 }
 
-export async function shareSheet({
+export async function systemShare({
   image,
   link,
 }: ShareContent): Promise<ShareOutcome> {

@@ -6,31 +6,31 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
-import { SheetHost } from '../components/Layout/SheetHost';
-import { PasswordReset } from '../screens/Account/PasswordReset';
-import { SignIn } from '../screens/Account/SignIn';
-import { SignUp } from '../screens/Account/SignUp';
+import { PanelHost } from '../components/Layout/PanelHost';
+import { PasswordResetScreen } from '../screens/Account/PasswordResetScreen';
+import { AccountSignInScreen } from '../screens/Account/AccountSignInScreen';
+import { AccountSignUpScreen } from '../screens/Account/AccountSignUpScreen';
 import { AthleteEditorScreen } from '../screens/Athlete/AthleteEditorScreen';
-import { AthleteProfile } from '../screens/AthleteProfile/AthleteProfile';
+import { AthleteProfileScreen } from '../screens/AthleteProfile/AthleteProfileScreen';
 import { ChampionshipScreen } from '../screens/Championship/ChampionshipScreen';
 import { ChampionshipEditorScreen } from '../screens/Championship/ChampionshipEditorScreen';
 import { GroupScreen } from '../screens/Groups/GroupScreen';
 import { GroupEditorScreen } from '../screens/Groups/GroupEditorScreen';
 import { GroupsScreen } from '../screens/Groups/GroupsScreen';
 import { MatchEditorScreen } from '../screens/Match/MatchEditorScreen';
-import { MatchLink } from '../screens/MatchLink/MatchLink';
-import { MatchReportEditor } from '../screens/MatchReport/MatchReportEditor';
-import { SharePreview } from '../screens/Share/SharePreview';
-import { InviteLink } from '../screens/Members/InviteLink';
-import { Settings } from '../screens/Settings/Settings';
-import { Subscription } from '../screens/Subscription/Subscription';
+import { MatchLinkScreen } from '../screens/MatchLink/MatchLinkScreen';
+import { MatchReportScreen } from '../screens/MatchReport/MatchReportScreen';
+import { SharePreviewScreen } from '../screens/Share/SharePreviewScreen';
+import { InviteScreen } from '../screens/Members/InviteScreen';
+import { AccountSettingsScreen } from '../screens/Settings/AccountSettingsScreen';
+import { SubscriptionScreen } from '../screens/Subscription/SubscriptionScreen';
 import { NeedsAttentionScreen } from '../screens/Sync/NeedsAttentionScreen';
 import { TeamEditorScreen } from '../screens/Team/TeamEditorScreen';
 import { useStoreSelector } from '../store/hooks';
 import { selectSessionPhase, selectUser } from '../store/selectors';
 import { colors } from '../theme';
-import { linksOver } from './links';
-import type { Routes } from './routes';
+import { linksOver } from '../navigation/links';
+import type { Routes } from '../navigation/routes';
 import { useReachedLimit } from './useReachedLimit';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -41,8 +41,8 @@ const THEME = {
 };
 const DOCUMENT_TITLE = { formatter: (): string => APP_NAME };
 
-const withSheets = ({ children }: { children: ReactElement }): ReactElement => (
-  <SheetHost>{children}</SheetHost>
+const withPanels = ({ children }: { children: ReactElement }): ReactElement => (
+  <PanelHost>{children}</PanelHost>
 );
 
 export const Navigator = (): ReactElement => {
@@ -62,7 +62,7 @@ export const Navigator = (): ReactElement => {
       documentTitle={DOCUMENT_TITLE}
     >
       <Stack.Navigator
-        screenLayout={withSheets}
+        screenLayout={withPanels}
         screenOptions={{ headerShown: false }}
       >
         {signedIn ? (
@@ -85,26 +85,29 @@ export const Navigator = (): ReactElement => {
               component={NeedsAttentionScreen}
             />
             <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
-            <Stack.Screen name="MatchReport" component={MatchReportEditor} />
-            <Stack.Screen name="AthleteProfile" component={AthleteProfile} />
-            <Stack.Screen name="SharePreview" component={SharePreview} />
-            <Stack.Screen name="Subscription" component={Subscription} />
-            <Stack.Screen name="Settings" component={Settings} />
+            <Stack.Screen name="MatchReport" component={MatchReportScreen} />
+            <Stack.Screen
+              name="AthleteProfile"
+              component={AthleteProfileScreen}
+            />
+            <Stack.Screen name="SharePreview" component={SharePreviewScreen} />
+            <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+            <Stack.Screen name="Settings" component={AccountSettingsScreen} />
           </Stack.Group>
         ) : (
           <Stack.Group>
-            <Stack.Screen name="SignIn" component={SignIn} />
-            <Stack.Screen name="SignUp" component={SignUp} />
+            <Stack.Screen name="SignIn" component={AccountSignInScreen} />
+            <Stack.Screen name="SignUp" component={AccountSignUpScreen} />
           </Stack.Group>
         )}
         {phase === 'expired' && (
-          <Stack.Screen name="RenewSession" component={SignIn} />
+          <Stack.Screen name="RenewSession" component={AccountSignInScreen} />
         )}
         {phase !== 'active' && (
-          <Stack.Screen name="PasswordReset" component={PasswordReset} />
+          <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
         )}
-        <Stack.Screen name="MatchLink" component={MatchLink} />
-        <Stack.Screen name="Invite" component={InviteLink} />
+        <Stack.Screen name="MatchLink" component={MatchLinkScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

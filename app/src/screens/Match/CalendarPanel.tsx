@@ -9,7 +9,7 @@ import type { DateData } from 'react-native-calendars/src/types';
 import { IconButton } from '../../components/Button/IconButton';
 import { Tappable } from '../../components/Button/Tappable';
 import { Scroll } from '../../components/Layout/Scroll';
-import { Sheet } from '../../components/Layout/Sheet';
+import { Panel } from '../../components/Layout/Panel';
 import { AppText } from '../../components/Text/AppText';
 import { matchTexts as texts } from '../../texts/setup';
 import { colors } from '../../theme';
@@ -74,19 +74,19 @@ const Day = ({
   );
 };
 
-interface CalendarSheetProps {
+interface CalendarPanelProps {
   /** As `YYYY-MM-DD`. */
   day: string | undefined;
   onPick: (day: string) => void;
   onClose: () => void;
 }
 
-export const CalendarSheet = ({
+export const CalendarPanel = ({
   day,
   onPick,
   onClose,
-}: CalendarSheetProps): ReactElement => (
-  <Sheet title={texts.date} onClose={onClose}>
+}: CalendarPanelProps): ReactElement => (
+  <Panel title={texts.date} onClose={onClose}>
     <Scroll>
       <Calendar
         showSixWeeks
@@ -99,5 +99,5 @@ export const CalendarSheet = ({
         onDayPress={({ dateString }) => onPick(dateString)}
       />
     </Scroll>
-  </Sheet>
+  </Panel>
 );

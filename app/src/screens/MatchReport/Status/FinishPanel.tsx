@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { Notice } from '../../../components/Feedback/Notice';
 import { Scroll } from '../../../components/Layout/Scroll';
-import { Sheet } from '../../../components/Layout/Sheet';
+import { Panel } from '../../../components/Layout/Panel';
 import { AppText } from '../../../components/Text/AppText';
 import { statusTexts as texts } from '../../../texts/report';
 import { gaps } from '../../../theme';
@@ -14,7 +14,7 @@ import type { OpenMatch } from '../model/useOpenMatch';
 import { timelineLines } from '../Timeline/timelineLines';
 import { TeamBadge } from '../../../components/Badge/TeamBadge';
 
-interface FinishSheetProps {
+interface FinishPanelProps {
   open: OpenMatch;
   onFinish: () => void;
   /** Set when the recorder was leaving a reopened match. */
@@ -23,12 +23,12 @@ interface FinishSheetProps {
 }
 
 /** The result, to be read once more before it enters the table. */
-export const FinishSheet = ({
+export const FinishPanel = ({
   open,
   onFinish,
   onLeave,
   onClose,
-}: FinishSheetProps): ReactElement => {
+}: FinishPanelProps): ReactElement => {
   const squads = squadsOf(open);
   const goals = timelineLines(open)
     .filter(line => line.score)
@@ -47,7 +47,7 @@ export const FinishSheet = ({
   };
 
   return (
-    <Sheet
+    <Panel
       title={onLeave ? texts.finishAgain : texts.finishQuestion}
       subtitle={onLeave && texts.finishAgainReason}
       onClose={onClose}
@@ -94,6 +94,6 @@ export const FinishSheet = ({
           ))}
         </View>
       </Scroll>
-    </Sheet>
+    </Panel>
   );
 };

@@ -87,7 +87,7 @@ const VisitorView = ({ shareToken }: { shareToken: string }): ReactElement => {
   );
 };
 
-export const MatchLink = ({
+export const MatchLinkScreen = ({
   route,
   navigation,
 }: ScreenProps<'MatchLink'>): ReactElement => {

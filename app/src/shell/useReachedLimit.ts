@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useStoreDispatch, useStoreSelector } from '../store/hooks';
 import { selectReachedLimit } from '../store/selectors';
 import { limitShown } from '../store/slices/session';
-import type { Routes } from './routes';
+import type { Routes } from '../navigation/routes';
 
 /** Opens Subscription when the server refuses a queued write for a tier limit. */
 export const useReachedLimit = (

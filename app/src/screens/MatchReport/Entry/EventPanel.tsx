@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { Choices } from '../../../components/Input/Choices';
 import { Scroll } from '../../../components/Layout/Scroll';
-import { Sheet } from '../../../components/Layout/Sheet';
+import { Panel } from '../../../components/Layout/Panel';
 import { ListRow } from '../../../components/List/ListRow';
 import {
   correctionTexts as texts,
@@ -27,19 +27,19 @@ const TYPES = (
   label: SHORT_EVENT_NAMES[value],
 }));
 
-interface EventSheetProps extends StepProps {
+interface EventPanelProps extends StepProps {
   entry: TimelineEntry<MatchEvent>;
   stage: Stage;
 }
 
 /** Changes or removes one event. An automatic red opens the second yellow behind it. */
-export const EventSheet = ({
+export const EventPanel = ({
   open,
   apply,
   goTo,
   entry,
   stage,
-}: EventSheetProps): ReactElement => {
+}: EventPanelProps): ReactElement => {
   const { event, assist } = entry;
   const [type, setType] = useState(entry.type);
   const [minute, setMinute] = useState(String(event.minute ?? ''));
@@ -63,7 +63,7 @@ export const EventSheet = ({
   };
 
   return (
-    <Sheet
+    <Panel
       dim={false}
       clearTop={stage.top}
       title={texts.title}
@@ -112,6 +112,6 @@ export const EventSheet = ({
           onChange={setType}
         />
       </Scroll>
-    </Sheet>
+    </Panel>
   );
 };

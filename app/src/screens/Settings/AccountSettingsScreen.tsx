@@ -20,7 +20,7 @@ import { settingsTexts as texts } from '../../texts/settings';
 import { subscriptionTexts } from '../../texts/subscription';
 import { DeletionDialog } from './DeletionDialog';
 
-export const Settings = ({
+export const AccountSettingsScreen = ({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement => {
   const dispatch = useStoreDispatch();

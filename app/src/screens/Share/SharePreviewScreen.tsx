@@ -48,7 +48,7 @@ const previewOf = (subject: ShareSubject, group: Group): ReactElement => {
   }
 };
 
-export const SharePreview = ({
+export const SharePreviewScreen = ({
   route,
 }: ScreenProps<'SharePreview'>): ReactElement => {
   const { subject } = route.params;

@@ -2,7 +2,7 @@ import { readMinute, type Modality } from '@league/rules';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
-import { Sheet } from '../../../components/Layout/Sheet';
+import { Panel } from '../../../components/Layout/Panel';
 import { useStoreSelector } from '../../../store/hooks';
 import { selectGroup } from '../../../store/selectors';
 import { clockTexts } from '../../../texts/report';
@@ -17,17 +17,17 @@ const SHORTCUTS: Record<Modality, number[]> = {
   society: [0, 20, 25],
 };
 
-interface ClockSheetProps {
+interface ClockPanelProps {
   clock: MatchClock;
   groupId: string;
   onClose: () => void;
 }
 
-export const ClockSheet = ({
+export const ClockPanel = ({
   clock,
   groupId,
   onClose,
-}: ClockSheetProps): ReactElement => {
+}: ClockPanelProps): ReactElement => {
   const modality = useStoreSelector(
     state => selectGroup(state, groupId)?.modality ?? 'field',
   );
@@ -43,7 +43,7 @@ export const ClockSheet = ({
   };
 
   return (
-    <Sheet
+    <Panel
       title={clockTexts.set}
       subtitle={clockTexts.hint}
       onClose={onClose}
@@ -80,6 +80,6 @@ export const ClockSheet = ({
           ))}
         </View>
       </View>
-    </Sheet>
+    </Panel>
   );
 };

@@ -9,9 +9,9 @@ import { IconButton } from '../Button/IconButton';
 import { AppText } from '../Text/AppText';
 import { Heading } from '../Text/Heading';
 import { Column } from './Column';
-import { OverScreen } from './SheetHost';
+import { OverScreen } from './PanelHost';
 
-interface SheetProps {
+interface PanelProps {
   title: string;
   subtitle?: string;
   /** Beside the title, before the close button. */
@@ -28,8 +28,8 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is rendered anywhere in a screen. */
-export const Sheet = ({
+/** A bottom panel, open for as long as it is rendered anywhere in a screen. */
+export const Panel = ({
   title,
   subtitle,
   accessory,
@@ -39,7 +39,7 @@ export const Sheet = ({
   fills,
   onClose,
   children,
-}: SheetProps): ReactElement => {
+}: PanelProps): ReactElement => {
   const insets = useSafeAreaInsets();
   useBackKey(onClose);
   useLayoutEffect(() => Keyboard.dismiss(), []);

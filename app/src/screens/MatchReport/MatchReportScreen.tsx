@@ -10,7 +10,7 @@ import { reportTexts } from '../../texts/report';
 import { useOpenMatch } from './model/useOpenMatch';
 import { Recorder } from './Recorder';
 
-export const MatchReportEditor = ({
+export const MatchReportScreen = ({
   route,
 }: ScreenProps<'MatchReport'>): ReactElement => {
   const { matchId } = route.params;

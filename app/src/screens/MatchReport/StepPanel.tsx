@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
-import { LineUpSheet } from './Attendance/LineUpSheet';
-import { AssistSheet } from './Entry/AssistSheet';
+import { LineUpPanel } from './Attendance/LineUpPanel';
+import { AssistPanel } from './Entry/AssistPanel';
 import { AthletePicker } from './Entry/AthletePicker';
-import { EventSheet } from './Entry/EventSheet';
+import { EventPanel } from './Entry/EventPanel';
 import { GoalPicker } from './Entry/GoalPicker';
 import { entryOf, type Step, type StepProps } from './model/steps';
-import { ClockSheet } from './Scoreboard/ClockSheet';
+import { ClockPanel } from './Scoreboard/ClockPanel';
 import type { MatchClock } from './Scoreboard/useMatchClock';
-import { FinishSheet } from './Status/FinishSheet';
+import { FinishPanel } from './Status/FinishPanel';
 import { MatchMenu } from './Status/MatchMenu';
 import type { Stage } from './useStage';
 
-interface StepSheetProps extends StepProps {
+interface StepPanelProps extends StepProps {
   step: Step | null;
   stage: Stage;
   clock: MatchClock;
   onFinish: () => Promise<void>;
 }
 
-export const StepSheet = ({
+export const StepPanel = ({
   step,
   clock,
   onFinish,
   ...props
-}: StepSheetProps): ReactElement | null => {
+}: StepPanelProps): ReactElement | null => {
   const { open, apply, goTo } = props;
   const close = (): void => goTo(null);
   switch (step?.kind) {
@@ -35,17 +35,17 @@ export const StepSheet = ({
       return <GoalPicker {...props} />;
     case 'assist': {
       const goal = entryOf(open, step.goalId);
-      return goal ? <AssistSheet {...props} step={step} goal={goal} /> : null;
+      return goal ? <AssistPanel {...props} step={step} goal={goal} /> : null;
     }
     case 'event': {
       const entry = entryOf(open, step.eventId);
       return entry ? (
-        <EventSheet key={entry.event.updatedAt} {...props} entry={entry} />
+        <EventPanel key={entry.event.updatedAt} {...props} entry={entry} />
       ) : null;
     }
     case 'lineUps':
       return (
-        <LineUpSheet
+        <LineUpPanel
           open={open}
           apply={apply}
           onDone={() => goTo(step.from ?? null)}
@@ -53,7 +53,7 @@ export const StepSheet = ({
       );
     case 'clock':
       return (
-        <ClockSheet
+        <ClockPanel
           clock={clock}
           groupId={open.match.groupId}
           onClose={close}
@@ -63,7 +63,7 @@ export const StepSheet = ({
       return <MatchMenu match={open.match} onClose={close} />;
     case 'finish':
       return (
-        <FinishSheet
+        <FinishPanel
           open={open}
           onFinish={() => onFinish().then(step.leave)}
           onLeave={step.leave}

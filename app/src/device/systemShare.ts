@@ -2,7 +2,7 @@ import Share from 'react-native-share';
 import type { ShareContent, ShareOutcome } from './types';
 
 /** The image must lie in the app's cache folder: Android can share from nowhere else. */
-export async function shareSheet({
+export async function systemShare({
   image,
   link,
 }: ShareContent): Promise<ShareOutcome> {

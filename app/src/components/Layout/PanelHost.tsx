@@ -14,14 +14,14 @@ import {
 type Layers = Record<string, ReactNode>;
 
 const LayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
-  throw new Error('A Sheet must be inside a screen of the navigator.');
+  throw new Error('A Panel must be inside a screen of the navigator.');
 });
 
 /**
- * Draws a screen's sheets over it. They are not native modals, so they open at once, a toast
+ * Draws a screen's panels over it. They are not native modals, so they open at once, a toast
  * shows above them, and iOS, which presents one modal at a time, can still ask a question.
  */
-export const SheetHost = ({
+export const PanelHost = ({
   children,
 }: {
   children: ReactNode;

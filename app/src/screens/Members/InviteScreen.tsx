@@ -59,7 +59,9 @@ const Acceptance = ({ token }: { token: string }): ReactElement => {
   );
 };
 
-export const InviteLink = ({ route }: ScreenProps<'Invite'>): ReactElement => {
+export const InviteScreen = ({
+  route,
+}: ScreenProps<'Invite'>): ReactElement => {
   const { token } = route.params;
   const { currentData, error, isFetching, refetch } =
     membersApi.usePreviewInviteQuery(token);

@@ -156,7 +156,7 @@ const PasswordStep = ({ email, code, goTo }: StepProps): ReactElement => {
 
 const STEPS = { address: AddressStep, code: CodeStep, password: PasswordStep };
 
-export const PasswordReset = ({
+export const PasswordResetScreen = ({
   route,
 }: ScreenProps<'PasswordReset'>): ReactElement => {
   const [progress, goTo] = useState<Progress>({

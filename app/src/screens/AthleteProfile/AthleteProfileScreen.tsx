@@ -21,7 +21,7 @@ import { profileTexts as texts } from '../../texts/share';
 import { colors } from '../../theme';
 import { CareerTotals } from './CareerTotals';
 
-export const AthleteProfile = ({
+export const AthleteProfileScreen = ({
   route,
   navigation,
 }: ScreenProps<'AthleteProfile'>): ReactElement => {
