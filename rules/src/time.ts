@@ -1,3 +1,5 @@
+import { compareText } from './names';
+
 /** The time of a default, which any real write beats. */
 export const DEFAULT_TIME = '1970-01-01T00:00:00.000Z';
 
@@ -13,3 +15,12 @@ export const writeTime = (now: number, seen: readonly string[]): string =>
 /** A kickoff carries its UTC offset, so its own digits give the year where it was played. */
 export const kickoffYear = (kickoff: string): number =>
   Number(kickoff.slice(0, 4));
+
+/** The day where it was played, as `YYYY-MM-DD`. */
+export const kickoffDay = (kickoff: string): string => kickoff.slice(0, 10);
+
+type Timed = Record<'id' | 'kickoff', string>;
+
+/** By the day and time as shown, which an offset left from before a clock change cannot upset. */
+export const byKickoff = (a: Timed, b: Timed): number =>
+  compareText(a.kickoff, b.kickoff) || compareText(a.id, b.id);

@@ -1,5 +1,5 @@
 import {
-  compareText,
+  byKickoff,
   computeStandings,
   type Match,
   type MatchSheet,
@@ -22,13 +22,6 @@ import {
 type Season = ById<Match>;
 
 const NO_MATCHES: Season = new Map();
-
-const kickoffTime = weakMapMemoize((match: Match): number =>
-  Date.parse(match.kickoff),
-);
-
-const byKickoff = (a: Match, b: Match): number =>
-  kickoffTime(a) - kickoffTime(b) || compareText(a.id, b.id);
 
 const inOrder = weakMapMemoize((season: Season): Match[] =>
   [...season.values()].sort(byKickoff),
