@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
+import { RoomCheck } from './database/room';
 import type { Database } from './database/tables';
 import './http/context';
 import { NOT_FOUND, replyWithError } from './http/errorReplies';
@@ -25,6 +26,7 @@ export const buildServer = async (
 
   app.decorate('settings', settings);
   app.decorate('database', database);
+  app.decorate('room', new RoomCheck(database));
   app.decorate('publicUrl', () => settings.PUBLIC_URL ?? app.listeningOrigin);
   app.decorate('routeNames', []);
   app.addHook('onRoute', ({ method, url }) => {

@@ -1,5 +1,6 @@
 import { refuse, type User } from '@league/rules';
 import { precompile } from '../database/precompile';
+import { isDiskFull } from '../database/room';
 import type { Database } from '../database/tables';
 import { ApiError } from '../http/errors';
 import { fingerprint, randomToken } from './secrets';
@@ -67,7 +68,9 @@ export const authenticate = async (
       .updateTable('sessions')
       .set({ expiresAt: now + SESSION_LIFE })
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      // The session is valid as it is, so reading goes on, and a later request extends it.
+      .catch(error => (isDiskFull(error) ? undefined : Promise.reject(error)));
   }
   return user;
 };

@@ -7,6 +7,7 @@ const TABLE_KEYS: { [T in keyof Tables]: (keyof Tables[T] & string)[] } = {
   sessions: ['tokenHash'],
   resetCodes: ['userId'],
   attempts: ['key'],
+  probes: ['bytes'],
   groups: ['id'],
   deletedGroups: ['idHash'],
   memberships: ['id'],

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { Kysely, Migrator, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
 import { firstRelease } from './migrations/firstRelease';
+import { probes } from './migrations/probes';
 import { revisions } from './migrations/revisions';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -12,6 +13,7 @@ import type { Database, Tables } from './tables';
 const MIGRATIONS = {
   '001-first-release': { up: firstRelease },
   '002-revisions': { up: revisions },
+  '003-probes': { up: probes },
 };
 
 export const openMigrated = async (dialect: Dialect): Promise<Database> => {

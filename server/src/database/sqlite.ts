@@ -6,11 +6,19 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDialectConfig,
   type TransactionSettings,
 } from 'kysely';
 import memoize from 'lodash-es/memoize.js';
 
 class WriteLockingDriver extends SqliteDriver {
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly sqlite: Sqlite.Database,
+  ) {
+    super(config);
+  }
+
   /** Takes the write lock at once: upgrading to it later fails instead of waiting. */
   override async beginTransaction(
     connection: DatabaseConnection,
@@ -21,6 +29,15 @@ class WriteLockingDriver extends SqliteDriver {
         settings?.accessMode === 'read only' ? 'begin' : 'begin immediate',
       ),
     );
+  }
+
+  /** On a full disk SQLite has rolled back by itself, and a second time would hide that error. */
+  override async rollbackTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    if (this.sqlite.inTransaction) {
+      await super.rollbackTransaction(connection);
+    }
   }
 }
 
@@ -46,7 +63,7 @@ export const sqliteDialect = (file: string): Dialect => {
     },
   };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriteLockingDriver(config),
+    createDriver: () => new WriteLockingDriver(config, sqlite),
     createAdapter: () => new AtomicMigrationAdapter(),
   });
 };

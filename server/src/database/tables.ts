@@ -30,6 +30,8 @@ export interface Tables {
     tries: number;
   };
   attempts: { key: string; count: number; lastAt: number };
+  /** Empty but for the moment in which `/health` tries a write. */
+  probes: { bytes: Buffer };
   groups: Synced & {
     id: string;
     ownerId: string;

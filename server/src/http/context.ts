@@ -1,4 +1,5 @@
 import type { User } from '@league/rules';
+import type { RoomCheck } from '../database/room';
 import type { Database } from '../database/tables';
 import type { Settings } from '../settings';
 
@@ -6,6 +7,7 @@ declare module 'fastify' {
   interface FastifyInstance {
     settings: Settings;
     database: Database;
+    room: RoomCheck;
     /** What links start with: `PUBLIC_URL`, or else the address being listened on. */
     publicUrl(): string;
     /** Every route, as `METHOD /path`. */

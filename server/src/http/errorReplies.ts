@@ -1,5 +1,6 @@
 import { refuse, type Refusal } from '@league/rules';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDiskFull } from '../database/room';
 import { ApiError } from './errors';
 
 export const NOT_FOUND = refuse(
@@ -8,6 +9,11 @@ export const NOT_FOUND = refuse(
 );
 
 const UNREADABLE = refuse('bad_request', 'The request could not be read.');
+
+const DISK_FULL = refuse(
+  'disk_full',
+  "The server's disk is full, so it can save nothing until its operator frees some space.",
+);
 
 /** What to say for the faults that Fastify and its plugins find. */
 const BY_STATUS: Record<number, Refusal> = {
@@ -32,6 +38,10 @@ export const replyWithError = (
   }
   // Only the stack: a database error's other fields quote the row.
   request.log.error({ stack: error.stack }, 'Request failed');
+  request.server.room.doubt();
+  if (isDiskFull(error)) {
+    return reply.code(507).send(DISK_FULL);
+  }
   return reply
     .code(500)
     .send(refuse('server_error', 'The server had a problem. Try again soon.'));
