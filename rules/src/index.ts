@@ -15,6 +15,8 @@ export * from './match/repeatLineUps';
 export * from './match/report';
 export * from './match/sharedMatch';
 export * from './match/status';
+export * from './matchDay/nextGame';
+export * from './matchDay/shuffle';
 export * from './names';
 export * from './records/accounts';
 export * from './records/merge';
