@@ -2,7 +2,7 @@ export { contrast, readableTextOn } from './color';
 export { CARD_SIZE, type Card } from './frame';
 export { drawPlayerCard } from './playerCard';
 export { drawRankingCard } from './rankingCard';
-export { creditsText, readCredits } from './result/credits';
+export { creditLines, readCredits } from './result/credits';
 export { drawResultCard } from './result/resultCard';
 export type { Crests } from './result/scoreboard';
 export { drawTableCard } from './tableCard';

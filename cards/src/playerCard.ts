@@ -1,8 +1,9 @@
 import type { Athlete, AthleteTotals, PublicTeam } from '@league/rules';
-import { badge } from './badge';
+import { lettersBadge, photoFrame } from './badge';
 import { AREA, frame, glow, panel, type Card } from './frame';
 import { element, type Markup } from './svg';
-import { drawable, write, writeFitted } from './text/write';
+import { drawable, drawnAthleteName } from './text/names';
+import { write, writeFitted } from './text/write';
 import { cardTexts, dotted, TOTAL_NAMES } from './texts';
 import tokens from './tokens.json';
 
@@ -13,7 +14,7 @@ export interface PlayerCardData {
   team: Pick<PublicTeam, 'name' | 'color'> | null;
   groupName: string;
   totals: AthleteTotals;
-  /** A `data:` address. Without it the card shows initials. */
+  /** An address that needs no network. Without it the card shows initials. */
   photo: string | null;
   showsFooter: boolean;
 }
@@ -22,8 +23,8 @@ const LEADING = ['played', 'scorers', 'assists'] as const;
 const FURTHER = ['saves', 'yellow', 'red', 'fouls'] as const;
 const GAP = 20;
 
-export const initialsOf = (name: string): string =>
-  drawable(name)
+const initialsOf = (name: string): string =>
+  name
     .split(' ')
     .filter((_, index, words) => index === 0 || index === words.length - 1)
     .map(word => [...word][0])
@@ -65,17 +66,22 @@ const tiles = (
     .join('');
 };
 
-const portrait = ({ athlete, team, photo }: PlayerCardData): Markup => {
+const portrait = (
+  { athlete, team, photo }: PlayerCardData,
+  name: string,
+): Markup => {
   const color = team?.color ?? colors.action;
   const circle = { cx: AREA.middle, cy: 300, r: 184 };
   const corner = { y: 150, face: 'bold', fill: colors.gold } as const;
   return [
     glow('team', color, 0.5, { cx: 540, cy: 330, rx: 480, ry: 274 }),
-    element('circle', { ...circle, r: circle.r + 12, fill: colors.screen }),
-    badge(
-      { id: 'photo', color, letters: initialsOf(athlete.name), picture: photo },
-      circle,
-    ),
+    photo
+      ? photoFrame(photo, color, { x: 378, y: 90, width: 324, height: 432 })
+      : element('circle', {
+          ...circle,
+          r: circle.r + 12,
+          fill: colors.screen,
+        }) + lettersBadge(initialsOf(name), color, circle),
     athlete.number === null
       ? ''
       : write(athlete.number, { ...corner, x: 104, size: 136 }),
@@ -89,9 +95,11 @@ export const drawPlayerCard = (data: PlayerCardData): Card => {
   const { athlete, totals } = data;
   const centred = { x: AREA.middle, anchor: 'middle' } as const;
   const width = AREA.width - 80;
+  const nickname = drawable(athlete.nickname ?? '');
+  const name = drawable(athlete.name) || nickname || drawnAthleteName(athlete);
   const about = dotted(
-    athlete.nickname && `“${athlete.nickname}”`,
-    data.team?.name,
+    nickname && nickname !== name && `“${nickname}”`,
+    drawable(data.team?.name ?? ''),
   );
   return {
     title: athlete.name,
@@ -105,9 +113,9 @@ export const drawPlayerCard = (data: PlayerCardData): Card => {
     svg: frame(
       data.showsFooter,
       panel({ y: 56, height: 690 }, colors.gold),
-      portrait(data),
+      portrait(data, name),
       writeFitted(
-        athlete.name,
+        name,
         { ...centred, y: about ? 588 : 620, face: 'bold', size: 84 },
         { width, smallest: 36 },
       ),

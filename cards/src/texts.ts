@@ -1,5 +1,7 @@
 import type { AthleteTotals, MatchStatus } from '@league/rules';
 import dayjs from 'dayjs';
+import compact from 'lodash-es/compact.js';
+import { isolated } from './text/direction';
 
 export const APP_NAME = 'League Manager';
 
@@ -27,6 +29,8 @@ export const cardTexts = {
   status,
   versus: 'vs',
   unknownAthlete: 'Unknown',
+  /** For a text of which nothing can be drawn. */
+  undrawable: 'Unnamed',
   ownGoal: '(own goal)',
   yellow: 'Yellow',
   red: 'Red',
@@ -56,7 +60,7 @@ export const cardTexts = {
 /** The parts that exist, on one line. */
 export const dotted = (
   ...parts: (string | false | null | undefined)[]
-): string => parts.filter(Boolean).join(' · ');
+): string => compact(parts).map(isolated).join(' · ');
 
 export const signed = (value: number): string =>
   value > 0 ? `+${value}` : String(value).replace('-', '−');

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import fc from 'fast-check';
 import unescape from 'lodash-es/unescape.js';
-import { contrast, drawResultCard, readableTextOn } from '../src';
+import { contrast, drawResultCard, readableTextOn, tokens } from '../src';
 import { textWidth } from '../src/text/measure';
 import { write } from '../src/text/write';
 import {
@@ -162,6 +162,49 @@ test('emoji are left out rather than drawn as boxes', () => {
     expect(linesOf(card)).toContain('Águia FC');
   }
 });
+
+test('a name made only of emoji gives way to what else tells who it is', () => {
+  const shared = sharedMatch([['home', 'goal', '🔥', 9]], { home: '🦁🦁' });
+  shared.homeTeam.shortName = 'LEO';
+  shared.athletes[0].number = 7;
+  const result = linesOf(drawResultCard(shared));
+  expect(result.filter(line => line === 'LEO')).toHaveLength(2);
+  expect(result).toContain('Number 7 9’');
+
+  expect(linesOf(playerCard({ name: '🔥', nickname: 'Fogo' }))).toEqual(
+    expect.arrayContaining(['F', 'Fogo', 'Vila Nova']),
+  );
+  expect(linesOf(playerCard({ name: 'Ana', nickname: '🔥' }))).toContain(
+    'Vila Nova',
+  );
+  const counts = name => everyKind(name).map(card => linesOf(card).length);
+  expect(counts('🦁')).toEqual(counts('Leo'));
+});
+
+test.each(['محمد', 'محمد صلاح', 'דוד'])(
+  'the minutes stay together after the right-to-left name %s',
+  name => {
+    const plays = [9, 71].map(minute => ['away', 'goal', name, minute]);
+    const line = textElements(drawResultCard(sharedMatch(plays)).svg).at(-2);
+    const { pixels } = new Resvg(
+      `<svg xmlns="http://www.w3.org/2000/svg" width="1080" height="1350">${line}</svg>`,
+      { font },
+    ).render();
+    const columnsOf = color => {
+      const columns = [];
+      for (let at = 0; at < pixels.length; at += 4) {
+        if (pixels.readUInt32BE(at) === parseInt(`${color.slice(1)}FF`, 16)) {
+          columns.push((at / 4) % 1080);
+        }
+      }
+      expect(columns).not.toHaveLength(0);
+      return columns;
+    };
+    expect(Math.max(...columnsOf(tokens.colors.ink))).toBeLessThan(
+      Math.min(...columnsOf(tokens.colors.gold)),
+    );
+  },
+);
 
 test('any name gives an image that the engine can read', () => {
   const names = fc.string({ unit: 'binary', minLength: 1, maxLength: 80 });

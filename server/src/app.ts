@@ -18,6 +18,8 @@ export const buildServer = async (
   const app = fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: 120_000,
+    // Chat apps and people add a slash to a link.
+    routerOptions: { ignoreTrailingSlash: true },
     trustProxy: settings.TRUST_PROXY ?? false,
     logger: { level: settings.LOG_LEVEL },
     logController: new LogController({ disableRequestLogging: true }),

@@ -64,6 +64,19 @@ test('the page has the result, its preview tags, a way into the app and no scrip
   expect(body).not.toContain('<script');
 });
 
+test('the page gives each athlete a line of their own', async () => {
+  const { body } = await openLink((await playedMatch()).match);
+  expect(body).toContain('<li>A1 9’</li><li>B1 30’ (own goal)</li>');
+});
+
+test('a link with a slash after it is the same link', async () => {
+  const { match } = await playedMatch();
+  const slashed = await server.nobody.get(`/m/${match.shareToken}/`);
+  expect(slashed.body).toBe((await openLink(match)).body);
+  const unknown = await server.nobody.get(`/m/${newId()}/`);
+  expect(unknown.body).toContain('<h1>Match unavailable</h1>');
+});
+
 test('the JSON has the score and only the events that stand', async () => {
   const { body } = await openLink((await playedMatch()).match, AS_JSON);
   expect(body.match).toMatchObject({

@@ -1,5 +1,7 @@
+import { isolated } from '../text/direction';
 import { clip, packLines, textWidth, type Font } from '../text/measure';
-import { drawable, type Run } from '../text/write';
+import { drawnAthleteName } from '../text/names';
+import type { Run } from '../text/write';
 import { cardTexts } from '../texts';
 import tokens from '../tokens.json';
 import {
@@ -68,14 +70,15 @@ const creditWords = (
   density: Density,
 ): Run[] => {
   const font = fontOf(density);
-  const name = drawable(credit.name);
+  const fullName = drawnAthleteName(credit);
+  const name = (density.shortNames ? shorten(fullName, font) : fullName)
+    .split(' ')
+    .map(word => clip(word, font, COLUMN_WIDTH - font.size))
+    .join(' ');
   return [
-    ...(density.shortNames ? shorten(name, font) : name)
+    ...isolated(name)
       .split(' ')
-      .map(word => ({
-        text: clip(word, font, COLUMN_WIDTH - font.size),
-        fill: colors.ink,
-      })),
+      .map(text => ({ text, fill: colors.ink })),
     ...creditFigures(kind, credit, density.listed).map(text => ({
       text,
       fill: colors.gold,

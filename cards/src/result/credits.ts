@@ -4,11 +4,13 @@ import {
   type SharedMatch,
   type Side,
 } from '@league/rules';
+import { isolated } from '../text/direction';
 import { cardTexts, TOTAL_NAMES } from '../texts';
 
 /** One athlete's part in one kind of event. */
 export interface Credit {
   name: string;
+  number: number | null;
   isOwnGoal: boolean;
   /** One per event; null where no minute was entered. */
   minutes: (number | null)[];
@@ -31,7 +33,7 @@ const LABELS: [CreditKind, string][] = [
 
 /** Who did what, without the empty sections. An own goal is under the team that it counts for. */
 export const readCredits = (shared: SharedMatch): CreditSection[] => {
-  const names = new Map(shared.athletes.map(({ id, name }) => [id, name]));
+  const athletes = new Map(shared.athletes.map(each => [each.id, each]));
   const { timeline } = readReport(shared.match, shared.events);
 
   const creditsOf = (kind: CreditKind, side: Side): Credit[] => {
@@ -42,8 +44,10 @@ export const readCredits = (shared: SharedMatch): CreditSection[] => {
       const event = kind === 'assist' ? entry.assist : isOfKind && entry.event;
       if (event && (isOwnGoal ? otherSide(entry.side) : entry.side) === side) {
         const key = `${entry.type} ${event.athleteId}`;
+        const athlete = athletes.get(event.athleteId ?? '');
         const credit = credits.get(key) ?? {
-          name: names.get(event.athleteId ?? '') ?? cardTexts.unknownAthlete,
+          name: athlete?.name ?? cardTexts.unknownAthlete,
+          number: athlete?.number ?? null,
           isOwnGoal,
           minutes: [],
         };
@@ -75,14 +79,12 @@ export const creditFigures = (
   return minutes.length > 1 || kind === 'save' ? [`×${minutes.length}`] : [];
 };
 
-/** One side of a section as plain text. */
-export const creditsText = (section: CreditSection, side: Side): string =>
-  section[side]
-    .map(credit =>
-      [
-        credit.name,
-        ...creditFigures(section.kind, credit, true),
-        ...(credit.isOwnGoal ? [cardTexts.ownGoal] : []),
-      ].join(' '),
-    )
-    .join(', ');
+/** One side of a section as plain text, a line per athlete. */
+export const creditLines = (section: CreditSection, side: Side): string[] =>
+  section[side].map(credit =>
+    [
+      isolated(credit.name),
+      ...creditFigures(section.kind, credit, true),
+      ...(credit.isOwnGoal ? [cardTexts.ownGoal] : []),
+    ].join(' '),
+  );

@@ -2,11 +2,12 @@ import type { SharedMatch } from '@league/rules';
 import clamp from 'lodash-es/clamp.js';
 import { AREA, divider, frame, heading, panel, type Card } from '../frame';
 import type { Markup } from '../svg';
+import { isolated } from '../text/direction';
 import { write, writeRuns, type Run } from '../text/write';
 import { cardTexts, dotted, kickoffText } from '../texts';
 import tokens from '../tokens.json';
 import { layOutCredits, type CreditLayout } from './creditLayout';
-import { creditsText, readCredits, type CreditSection } from './credits';
+import { creditLines, readCredits, type CreditSection } from './credits';
 import { creditIcon } from './icons';
 import {
   drawScoreboard,
@@ -64,7 +65,8 @@ const scorersText = (
       (['home', 'away'] as const)
         .filter(side => goals[side].length)
         .map(
-          side => `${shared[`${side}Team`].name}: ${creditsText(goals, side)}`,
+          side =>
+            `${isolated(shared[`${side}Team`].name)}: ${creditLines(goals, side).join(', ')}`,
         ),
     );
 
@@ -85,7 +87,7 @@ export const drawResultCard = (
   const y = TOP + (room - layout.height - height) * 0.4;
   const whenAndWhere = dotted(kickoffText(match.kickoff), match.venue);
   return {
-    title: `${homeTeam.name} ${scoreText(shared)} ${awayTeam.name}`,
+    title: `${isolated(homeTeam.name)} ${scoreText(shared)} ${isolated(awayTeam.name)}`,
     description: dotted(
       cardTexts.status[match.status],
       championshipName,

@@ -1,15 +1,16 @@
 import type { SharedMatch, Side } from '@league/rules';
-import { badge } from '../badge';
+import { crestPlate, lettersBadge } from '../badge';
 import { AREA, panel } from '../frame';
 import { element, type Markup } from '../svg';
 import { textWidth } from '../text/measure';
+import { drawnTeamName } from '../text/names';
 import { write, writeFitted } from '../text/write';
 import { cardTexts } from '../texts';
 import tokens from '../tokens.json';
 
 const { colors } = tokens;
 
-/** `data:` addresses. A team without one shows its short name. */
+/** Addresses that need no network. A team without one shows its short name. */
 export type Crests = Partial<Record<Side, string | null>>;
 
 export const SCOREBOARD_HEIGHT = { least: 360, most: 680 } as const;
@@ -99,38 +100,34 @@ export const drawScoreboard = (
   const middle = board.y + board.height / 2;
   const r = Math.min(104, board.height * 0.21);
   const badgeY = middle - 56;
-  const sides = (['home', 'away'] as const).map(side => ({
-    side,
-    team: shared[`${side}Team`],
-    cx: TEAM_X[side],
-  }));
+  const drawTeam = (side: Side): Markup => {
+    const team = shared[`${side}Team`];
+    const name = drawnTeamName(team);
+    const crest = crests[side];
+    const circle = { cx: TEAM_X[side], cy: badgeY, r };
+    return (
+      (crest
+        ? crestPlate(crest, team.color, circle)
+        : lettersBadge(team.shortName, team.color, circle)) +
+      writeFitted(
+        name,
+        {
+          x: circle.cx,
+          y: badgeY + r + 76,
+          anchor: 'middle',
+          face: 'bold',
+          size: 38,
+        },
+        { width: 280, lines: name.length > 26 ? 3 : 2, smallest: 28 },
+      )
+    );
+  };
   return [
     panel(board, colors.gold),
     teamColorWash(shared, board),
     pitchMarkings(board),
-    ...sides.map(
-      ({ side, team, cx }) =>
-        badge(
-          {
-            id: `${side}Crest`,
-            color: team.color,
-            letters: team.shortName,
-            picture: crests[side],
-          },
-          { cx, cy: badgeY, r },
-        ) +
-        writeFitted(
-          team.name,
-          {
-            x: cx,
-            y: badgeY + r + 76,
-            anchor: 'middle',
-            face: 'bold',
-            size: 38,
-          },
-          { width: 280, lines: team.name.length > 26 ? 3 : 2, smallest: 28 },
-        ),
-    ),
+    drawTeam('home'),
+    drawTeam('away'),
     writeFitted(
       scoreText(shared),
       {

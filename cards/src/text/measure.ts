@@ -1,5 +1,6 @@
 import deburr from 'lodash-es/deburr.js';
 import type tokens from '../tokens.json';
+import { LEFT_TO_RIGHT_MARK } from './direction';
 import letterWidths from './letterWidths.json';
 
 export interface Font {
@@ -20,6 +21,9 @@ const STAND_INS: Record<string, string> = {
 
 /** Hundredths of the font size. Unlisted letters are taken to be wide, so that they never overlap. */
 const letterWidth = (letter: string, face: Font['face']): number => {
+  if (letter === LEFT_TO_RIGHT_MARK) {
+    return 0;
+  }
   const code = (STAND_INS[letter] ?? letter).charCodeAt(0);
   const isNarrowScript = /[α-ωа-я]/.test(letter);
   return letterWidths[face][code - FIRST_LISTED] ?? (isNarrowScript ? 72 : 104);

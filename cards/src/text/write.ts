@@ -1,6 +1,8 @@
 import { characters, element, type Markup } from '../svg';
+import { cardTexts } from '../texts';
 import tokens from '../tokens.json';
 import { fitText, type Font, type Room } from './measure';
+import { drawable } from './names';
 
 export interface TextStyle extends Font {
   x: number;
@@ -18,13 +20,6 @@ export interface Run {
 export const FONT_WEIGHTS = { regular: 400, semibold: 600, bold: 800 } as const;
 
 const HALF_CAPITAL = 0.364;
-
-/** Inter has no emoji, and XML cannot hold lone surrogates or non-characters. */
-const UNDRAWABLE =
-  /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\p{Cc}\p{Cs}\p{Noncharacter_Code_Point}\u{E0020}-\u{E007F}]|\u200D|\uFE0F|\u20E3/gu;
-
-export const drawable = (text: string): string =>
-  text.replace(UNDRAWABLE, '').replace(/\s+/g, ' ').trim();
 
 const textElement = (style: TextStyle, content: Markup): Markup =>
   element(
@@ -63,7 +58,8 @@ export const writeFitted = (
   style: TextStyle,
   room: Pick<Room, 'width'> & Partial<Room>,
 ): Markup => {
-  const { lines, size } = fitText(drawable(text), style, {
+  const drawn = drawable(text) || (text && cardTexts.undrawable);
+  const { lines, size } = fitText(drawn, style, {
     lines: 1,
     smallest: style.size,
     ...room,

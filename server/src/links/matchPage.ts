@@ -1,6 +1,6 @@
 import {
   CARD_SIZE,
-  creditsText,
+  creditLines,
   drawResultCard,
   readCredits,
 } from '@league/cards';
@@ -16,11 +16,14 @@ export const UNAVAILABLE_PAGE: Page = {
 <p>The match was cancelled or removed, or has not synced from the organizer's phone yet. Try again later, or ask for a new link.</p>`,
 };
 
+const list = (lines: string[]): Html =>
+  markup`<ul>${lines.map(line => markup`<li>${line}</li>`)}</ul>`;
+
 /** Every name in full, for screen readers and for matches too busy for the card. */
 const creditsTable = (shared: SharedMatch): Html => {
   const rows = readCredits(shared).map(
     section =>
-      markup`<tr><td>${creditsText(section, 'home')}</td><th scope="row">${section.label}</th><td>${creditsText(section, 'away')}</td></tr>`,
+      markup`<tr><td>${list(creditLines(section, 'home'))}</td><th scope="row">${section.label}</th><td>${list(creditLines(section, 'away'))}</td></tr>`,
   );
   return rows.length
     ? markup`<table><thead><tr><th>${shared.homeTeam.name}</th><td width="72"></td><th>${shared.awayTeam.name}</th></tr></thead><tbody>${rows}</tbody></table>`

@@ -39,6 +39,9 @@ a:active{opacity:.7}
 a.action{margin-top:20px;border:1px solid ${colors.actionLine};background:${colors.action};color:${colors.ink}}
 table{width:100%;margin-top:16px;border-collapse:collapse;table-layout:fixed;font-size:14px}
 th,td{padding:8px 4px;border-bottom:1px solid ${colors.line};vertical-align:top}
+ul{margin:0;padding:0;list-style:none}
+li+li{margin-top:8px}
+li{line-height:1.25}
 tbody th{color:${colors.gold}}`;
 
 /** The way into the phone app at `path`, such as `m/TOKEN`, and into its browser build. */
