@@ -13,12 +13,18 @@ export interface Named {
   name: string;
 }
 
+/** Each number is led by its length, so that "Team 2" comes before "Team 10". */
+const sortKey = (name: string): string =>
+  foldName(name).replace(
+    /0*(\d+)/g,
+    (_, digits: string) => String(digits.length).padStart(3, '0') + digits,
+  );
+
 export const sortByName = <T extends Named>(items: readonly T[]): T[] =>
   items
-    .map(item => ({ item, folded: foldName(item.name) }))
+    .map(item => ({ item, key: sortKey(item.name) }))
     .sort(
-      (a, b) =>
-        compareText(a.folded, b.folded) || compareText(a.item.id, b.item.id),
+      (a, b) => compareText(a.key, b.key) || compareText(a.item.id, b.item.id),
     )
     .map(({ item }) => item);
 

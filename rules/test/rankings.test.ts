@@ -153,3 +153,56 @@ test('everyone tied with the 50th is shown, and nobody below', () => {
   expect(rows).toHaveLength(55);
   expect(rows[54]).toBe('50 A54 2');
 });
+
+test('an overturned match keeps its appearances, cards and absences, and credits no goal', () => {
+  const goal = event('goal', 'A9');
+  const totals = totalsByAthlete([
+    finished(
+      [
+        goal,
+        assist('A7', goal),
+        event('own_goal', 'B2'),
+        event('yellow', 'B2'),
+      ],
+      {
+        award: { to: 'away', goals: 3 },
+        attendance: [mark('A3', { present: false })],
+        lineUp: places('B1'),
+      },
+    ),
+  ]);
+  expect(Object.fromEntries(totals)).toMatchObject({
+    A9: { played: 1, scorers: 0 },
+    A7: { played: 1, assists: 0 },
+    A3: { played: 0, absences: 1 },
+    B1: { played: 1 },
+    B2: { ownGoals: 0, yellow: 1 },
+  });
+});
+
+test('a walkover gives nobody an appearance, and keeps the absences that were marked', () => {
+  const totals = totalsByAthlete([
+    finished([], {
+      award: { to: 'home', goals: 3 },
+      attendance: [mark('B3', { present: false })],
+      lineUp: places('A1', 'B1'),
+    }),
+  ]);
+  expect([...totals]).toMatchObject([['B3', { played: 0, absences: 1 }]]);
+});
+
+test('an athlete stands under the team that they last played for, in any order of matches', () => {
+  const on = month => ({ kickoff: `2026-0${month}-01T10:00:00Z` });
+  const absent = who => mark(who, { teamId: 'A', present: false });
+  const sheets = [
+    finished(goals('A9', 1), on(1)),
+    finished([event('foul', 'A9', { teamId: 'B' })], on(2)),
+    finished([], { ...on(3), attendance: [absent('A9'), absent('B5')] }),
+  ];
+  for (const order of [sheets, [...sheets].reverse()]) {
+    expect(Object.fromEntries(totalsByAthlete(order))).toMatchObject({
+      A9: { teamId: 'B' },
+      B5: { teamId: 'A' },
+    });
+  }
+});

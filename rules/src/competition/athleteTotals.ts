@@ -1,7 +1,7 @@
-import { readLineUp } from '../match/lineUp';
 import { readReport } from '../match/report';
-import type { MatchSheet } from '../records/types';
+import type { Match, MatchSheet } from '../records/types';
 import { kickoffYear } from '../time';
+import { inPlayingOrder, readAppearances } from './appearances';
 
 export const RANKING_CATEGORIES = [
   'scorers',
@@ -33,32 +33,51 @@ const noTotals = (): AthleteTotals => ({
   absences: 0,
 });
 
+export interface RankedTotals extends AthleteTotals {
+  /** The team that they last played for, or else the last one that they missed a match of. */
+  teamId: string;
+}
+
 /** Each athlete's totals over the finished matches among `sheets`. */
 export const totalsByAthlete = (
   sheets: Iterable<MatchSheet>,
-): Map<string, AthleteTotals> => {
-  const all = new Map<string, AthleteTotals>();
+): Map<string, RankedTotals> => {
+  const all = new Map<string, RankedTotals>();
+  const latest = new Map<string, { present: boolean; match: Match }>();
   for (const sheet of sheets) {
-    if (sheet.match.status !== 'finished') {
+    const { match } = sheet;
+    if (match.status !== 'finished') {
       continue;
     }
-    const report = readReport(sheet.match, sheet.events);
-    for (const { athleteId, present } of readLineUp(
+    const report = readReport(match, sheet.events);
+    for (const { athleteId, teamId, present } of readAppearances(
       sheet,
-      [],
       report,
-    ).values()) {
-      const totals = all.get(athleteId) ?? noTotals();
+    )) {
+      const totals = all.get(athleteId) ?? { ...noTotals(), teamId };
       all.set(athleteId, totals);
       totals[present ? 'played' : 'absences'] += 1;
+
+      const last = latest.get(athleteId);
+      if (
+        !last ||
+        (Number(present) - Number(last.present) ||
+          inPlayingOrder(match, last.match)) > 0
+      ) {
+        latest.set(athleteId, { present, match });
+        totals.teamId = teamId;
+      }
+
       const tally = report.athletes.get(athleteId)?.tally;
       if (tally) {
-        totals.scorers += tally.goal;
-        totals.assists += tally.assist;
         totals.saves += tally.save;
         totals.yellow += tally.yellow;
         totals.red += tally.red;
         totals.fouls += tally.foul;
+      }
+      if (tally && !match.award) {
+        totals.scorers += tally.goal;
+        totals.assists += tally.assist;
         totals.ownGoals += tally.own_goal;
       }
     }

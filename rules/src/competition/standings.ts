@@ -1,9 +1,17 @@
+import { awardedScore, type Award } from '../match/award';
 import type { Score, Sides } from '../match/report';
 import { sortByName, type Named } from '../names';
 import type { Championship, Match } from '../records/types';
 
-export type Tiebreak =
-  'won' | 'goalDifference' | 'goalsFor' | 'headToHead' | 'name';
+/** What each of a championship's `tiebreak` settings compares after points, before the names. */
+export const TIEBREAK_ORDERS = {
+  wins: ['won', 'goalDifference', 'goalsFor', 'headToHead'],
+  goal_difference: ['goalDifference', 'goalsFor', 'headToHead'],
+  head_to_head: ['headToHead', 'goalDifference', 'goalsFor'],
+} as const satisfies Record<Championship['tiebreak'], unknown>;
+
+type Step = (typeof TIEBREAK_ORDERS.wins)[number];
+export type Tiebreak = Step | 'name';
 
 export interface StandingRow {
   position: number;
@@ -15,129 +23,150 @@ export interface StandingRow {
   goalsFor: number;
   goalsAgainst: number;
   goalDifference: number;
+  /** Adjustments included. */
   points: number;
   /** What puts this team above the next one, when they are level on points. */
   aheadOn: Tiebreak | null;
 }
 
-export type Result = Sides & Score & Pick<Match, 'status'>;
-export type PointsScheme = Pick<Championship, 'ptsWin' | 'ptsDraw' | 'ptsLoss'>;
+export type Result = Sides &
+  Score &
+  Pick<Match, 'status'> & { award?: Award | null };
 
-/** Unordered rows from the finished matches between `teams`. */
+/** Championships stored before `tiebreak` existed have none. */
+export type TableRules = Pick<Championship, 'ptsWin' | 'ptsDraw' | 'ptsLoss'> &
+  Partial<Pick<Championship, 'tiebreak'>>;
+
+export interface PointsChange {
+  teamId: string;
+  points: number;
+}
+
+const emptyRow = (teamId: string): StandingRow => ({
+  position: 0,
+  teamId,
+  played: 0,
+  won: 0,
+  drawn: 0,
+  lost: 0,
+  goalsFor: 0,
+  goalsAgainst: 0,
+  goalDifference: 0,
+  points: 0,
+  aheadOn: null,
+});
+
+/** A row for each team, from the finished matches among `results` between two of them. */
 const tabulate = (
-  teams: readonly Named[],
+  teamIds: readonly string[],
   results: readonly Result[],
-  scheme: PointsScheme,
-): StandingRow[] => {
-  const rows = new Map<string, StandingRow>();
-  for (const { id } of teams) {
-    rows.set(id, {
-      position: 0,
-      teamId: id,
-      played: 0,
-      won: 0,
-      drawn: 0,
-      lost: 0,
-      goalsFor: 0,
-      goalsAgainst: 0,
-      goalDifference: 0,
-      points: 0,
-      aheadOn: null,
-    });
-  }
-  results.forEach(
-    ({ status, homeTeamId, awayTeamId, homeGoals, awayGoals }) => {
-      const home = rows.get(homeTeamId);
-      const away = home && rows.get(awayTeamId);
-      if (!away || status !== 'finished') {
-        return;
-      }
-      home.goalsFor += homeGoals;
-      home.goalsAgainst += awayGoals;
-      away.goalsFor += awayGoals;
-      away.goalsAgainst += homeGoals;
-      if (homeGoals === awayGoals) {
-        home.drawn += 1;
-        away.drawn += 1;
-      } else {
-        (homeGoals > awayGoals ? home : away).won += 1;
-        (homeGoals > awayGoals ? away : home).lost += 1;
-      }
-    },
-  );
+  rules: TableRules,
+): Map<string, StandingRow> => {
+  const rows = new Map(teamIds.map(id => [id, emptyRow(id)]));
+  results.forEach(result => {
+    const home = rows.get(result.homeTeamId);
+    const away = home && rows.get(result.awayTeamId);
+    if (!away || result.status !== 'finished') {
+      return;
+    }
+    const { award } = result;
+    const { homeGoals, awayGoals } = award ? awardedScore(award) : result;
+    home.goalsFor += homeGoals;
+    home.goalsAgainst += awayGoals;
+    away.goalsFor += awayGoals;
+    away.goalsAgainst += homeGoals;
+    if (award) {
+      home[award.to === 'home' ? 'won' : 'lost'] += 1;
+      away[award.to === 'away' ? 'won' : 'lost'] += 1;
+    } else if (homeGoals === awayGoals) {
+      home.drawn += 1;
+      away.drawn += 1;
+    } else {
+      (homeGoals > awayGoals ? home : away).won += 1;
+      (homeGoals > awayGoals ? away : home).lost += 1;
+    }
+  });
   for (const row of rows.values()) {
     row.played = row.won + row.drawn + row.lost;
     row.goalDifference = row.goalsFor - row.goalsAgainst;
     row.points =
-      row.won * scheme.ptsWin +
-      row.drawn * scheme.ptsDraw +
-      row.lost * scheme.ptsLoss;
+      row.won * rules.ptsWin +
+      row.drawn * rules.ptsDraw +
+      row.lost * rules.ptsLoss;
   }
-  return [...rows.values()];
+  return rows;
 };
 
-const CRITERIA = ['points', 'won', 'goalDifference', 'goalsFor'] as const;
-
-const firstDifference = (
-  a: StandingRow,
-  b: StandingRow,
-): (typeof CRITERIA)[number] | undefined =>
-  CRITERIA.find(criterion => a[criterion] !== b[criterion]);
-
-const byRecord = (a: StandingRow, b: StandingRow): number => {
-  const criterion = firstDifference(a, b);
-  return criterion ? b[criterion] - a[criterion] : 0;
+/** Best first, in runs of rows with the same figure. */
+const runsBy = (
+  rows: readonly StandingRow[],
+  figureOf: (row: StandingRow) => number,
+): StandingRow[][] => {
+  const runs = new Map<number, StandingRow[]>();
+  for (const row of rows) {
+    const figure = figureOf(row);
+    runs.set(figure, [...(runs.get(figure) ?? []), row]);
+  }
+  return [...runs].sort(([a], [b]) => b - a).map(([, run]) => run);
 };
 
-/** Runs of rows that are level on every criterion before head-to-head. */
-const levelRuns = (sorted: readonly StandingRow[]): StandingRow[][] => {
-  const runs: StandingRow[][] = [];
-  sorted.forEach((row, index) => {
-    const above = sorted[index - 1];
-    if (above && !firstDifference(above, row)) {
-      runs[runs.length - 1]?.push(row);
-    } else {
-      runs.push([row]);
-    }
-  });
-  return runs;
-};
-
-/** Points, wins, goal difference, goals for, a mini-table of the teams still level, then name. */
+/** Points, then the championship's tiebreaks, each among the teams still level, then name. */
 export const computeStandings = (
   teams: readonly Named[],
   results: readonly Result[],
-  scheme: PointsScheme,
+  rules: TableRules,
+  adjustments: readonly PointsChange[] = [],
 ): StandingRow[] => {
-  const headToHead = new Map<string, number>();
+  const rows = tabulate(
+    teams.map(team => team.id),
+    results,
+    rules,
+  );
+  for (const { teamId, points } of adjustments) {
+    const row = rows.get(teamId);
+    if (row) {
+      row.points += points;
+    }
+  }
 
-  const breakTie = (run: StandingRow[]): StandingRow[] => {
-    const level = sortByName(
-      teams.filter(team => run.some(row => row.teamId === team.id)),
+  const headToHead = (level: StandingRow[]): StandingRow[][] => {
+    const miniTable = tabulate(
+      level.map(row => row.teamId),
+      results,
+      rules,
     );
-    return tabulate(level, results, scheme)
-      .sort((a, b) => b.points - a.points)
-      .flatMap(({ teamId, points }) => {
-        headToHead.set(teamId, points);
-        return run.filter(row => row.teamId === teamId);
-      });
+    return runsBy(level, row => miniTable.get(row.teamId)?.points ?? 0);
+  };
+  const byName = (level: StandingRow[]): StandingRow[][] =>
+    sortByName(
+      teams.filter(team => level.some(row => row.teamId === team.id)),
+    ).map(team => level.filter(row => row.teamId === team.id));
+
+  const steps = TIEBREAK_ORDERS[rules.tiebreak ?? 'wins'];
+  const breakTie = (level: StandingRow[], depth: number): StandingRow[] => {
+    if (level.length === 1) {
+      return level;
+    }
+    const step = steps[depth] ?? 'name';
+    const runs =
+      step === 'name' || step === 'headToHead'
+        ? { name: byName, headToHead }[step](level)
+        : runsBy(level, row => row[step]);
+    return runs.flatMap((run, index) => {
+      const ordered = breakTie(run, depth + 1);
+      const last = ordered[ordered.length - 1];
+      if (last && index < runs.length - 1) {
+        last.aheadOn = step;
+      }
+      return ordered;
+    });
   };
 
-  const table = levelRuns(
-    tabulate(teams, results, scheme).sort(byRecord),
-  ).flatMap(run => (run.length > 1 ? breakTie(run) : run));
-
+  const table = runsBy([...rows.values()], row => row.points).flatMap(run =>
+    breakTie(run, 0),
+  );
   table.forEach((row, index) => {
-    const below = table[index + 1];
     row.position = index + 1;
-    if (below) {
-      const criterion =
-        firstDifference(row, below) ??
-        (headToHead.get(row.teamId) === headToHead.get(below.teamId)
-          ? 'name'
-          : 'headToHead');
-      row.aheadOn = criterion === 'points' ? null : criterion;
-    }
   });
   return table;
 };
@@ -151,12 +180,13 @@ export interface ProjectedRow extends StandingRow {
 export const projectStandings = (
   teams: readonly Named[],
   results: readonly (Result & Pick<Match, 'id'>)[],
-  scheme: PointsScheme,
-  match: Sides & Score & Pick<Match, 'id'>,
+  rules: TableRules,
+  match: Result & Pick<Match, 'id'>,
+  adjustments: readonly PointsChange[] = [],
 ): ProjectedRow[] => {
   const others = results.filter(result => result.id !== match.id);
   const before = new Map(
-    computeStandings(teams, others, scheme).map(row => [
+    computeStandings(teams, others, rules, adjustments).map(row => [
       row.teamId,
       row.position,
     ]),
@@ -164,7 +194,8 @@ export const projectStandings = (
   return computeStandings(
     teams,
     [...others, { ...match, status: 'finished' }],
-    scheme,
+    rules,
+    adjustments,
   ).map(row => ({
     ...row,
     moved: (before.get(row.teamId) ?? row.position) - row.position,

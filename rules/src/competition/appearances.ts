@@ -1,0 +1,20 @@
+import { readLineUp, type LineUpEntry } from '../match/lineUp';
+import type { MatchReport } from '../match/report';
+import { compareText } from '../names';
+import type { Match, MatchSheet } from '../records/types';
+
+/** Who played in a finished match, and who was marked absent. Nobody plays in a walkover. */
+export const readAppearances = (
+  sheet: MatchSheet,
+  report: MatchReport,
+): LineUpEntry[] => {
+  const isWalkover = sheet.match.award && report.timeline.length === 0;
+  const lineUp = [...readLineUp(sheet, [], report).values()];
+  return isWalkover ? lineUp.filter(entry => !entry.present) : lineUp;
+};
+
+/** As `byKickoff`, but games given one kickoff time were played in the order they were entered. */
+export const inPlayingOrder = (a: Match, b: Match): number =>
+  compareText(a.kickoff, b.kickoff) ||
+  Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
+  compareText(a.id, b.id);

@@ -1,0 +1,161 @@
+import { currentMarks } from '../match/lineUp';
+import { readReport, sideOf, type MatchReport } from '../match/report';
+import type {
+  Athlete,
+  Championship,
+  Match,
+  MatchSheet,
+} from '../records/types';
+import { inPlayingOrder, readAppearances } from './appearances';
+
+export type BanRules = Pick<Championship, 'redBanMatches' | 'yellowsPerBan'>;
+
+/** Where an athlete who has had a card stands in one championship. */
+export interface CardRecord {
+  athleteId: string;
+  /** The team that they were last listed for. */
+  teamId: string;
+  /** Towards the next ban. */
+  yellows: number;
+  /** Above zero while they are suspended. */
+  matchesLeft: number;
+}
+
+export type CardRecords = ReadonlyMap<string, CardRecord>;
+
+/** What one match's cards bring an athlete. */
+export interface Ban {
+  athleteId: string;
+  matches: number;
+  forRed: boolean;
+  forYellows: boolean;
+}
+
+export const hasSuspensions = (rules: BanRules): boolean =>
+  Boolean(rules.redBanMatches || rules.yellowsPerBan);
+
+export const isSuspended = (record: CardRecord | undefined): boolean =>
+  record !== undefined && record.matchesLeft > 0;
+
+export const isOneCardAway = (
+  { yellows }: CardRecord,
+  { yellowsPerBan }: BanRules,
+): boolean => yellows + 1 === yellowsPerBan;
+
+/** Everyone with a card in `report`: their ban, which may be of no matches, and their yellows after it. */
+const judge = (
+  report: MatchReport,
+  before: CardRecords,
+  rules: BanRules,
+): (Ban & Omit<CardRecord, 'matchesLeft'>)[] =>
+  [...report.athletes]
+    .filter(([, { tally }]) => tally.yellow + tally.red > 0)
+    .map(([athleteId, { teamId, tally }]) => {
+      // The two yellows of a sending-off are punished as the red alone.
+      const yellows =
+        (before.get(athleteId)?.yellows ?? 0) + Number(tally.yellow === 1);
+      const forYellows = yellows === rules.yellowsPerBan;
+      const redMatches = tally.red * (rules.redBanMatches ?? 0);
+      return {
+        athleteId,
+        teamId,
+        yellows: forYellows ? 0 : yellows,
+        matches: redMatches + Number(forYellows),
+        forRed: redMatches > 0,
+        forYellows,
+      };
+    });
+
+/** The bans that a match brings, given the records from before it. */
+export const bansEarned = (
+  report: MatchReport,
+  before: CardRecords,
+  rules: BanRules,
+): Ban[] => judge(report, before, rules).filter(ban => ban.matches > 0);
+
+/**
+ * Transfers have no date, so the line-ups tell when one happened: an athlete is with the team
+ * that last listed them, until it fields a line-up without them and they are registered elsewhere.
+ */
+const teamAt = (
+  sheet: MatchSheet,
+  { athleteId, teamId }: CardRecord,
+  registeredTeamId: string | null | undefined,
+): { teamId: string; isInMatch: boolean } => {
+  const marks = currentMarks(sheet);
+  const own = marks.find(mark => mark.athleteId === athleteId);
+  if (own) {
+    return { teamId: own.teamId, isInMatch: true };
+  }
+  return registeredTeamId &&
+    registeredTeamId !== teamId &&
+    marks.some(mark => mark.teamId === teamId)
+    ? { teamId: registeredTeamId, isInMatch: false }
+    : { teamId, isInMatch: sideOf(sheet.match, teamId) !== null };
+};
+
+/** From the championship's finished matches among `sheets`, or only those played before `until`. */
+export const readCardRecords = (
+  championship: BanRules & Pick<Championship, 'id'>,
+  sheets: Iterable<MatchSheet>,
+  athletes: readonly Pick<Athlete, 'id' | 'teamId'>[],
+  until?: Match,
+): CardRecords => {
+  const records = new Map<string, CardRecord>();
+  const registered = new Map(athletes.map(({ id, teamId }) => [id, teamId]));
+  const counted = [...sheets]
+    .filter(
+      ({ match }) =>
+        match.championshipId === championship.id &&
+        match.status === 'finished' &&
+        (!until || inPlayingOrder(match, until) < 0),
+    )
+    .sort((a, b) => inPlayingOrder(a.match, b.match));
+
+  const banned = new Set<CardRecord>();
+  for (const sheet of counted) {
+    const report = readReport(sheet.match, sheet.events);
+    const played = new Set<string>();
+    for (const { athleteId, teamId, present } of readAppearances(
+      sheet,
+      report,
+    )) {
+      const record = records.get(athleteId);
+      if (record && present) {
+        record.teamId = teamId;
+        played.add(athleteId);
+      }
+    }
+
+    for (const record of banned) {
+      if (!played.has(record.athleteId)) {
+        const team = teamAt(sheet, record, registered.get(record.athleteId));
+        record.teamId = team.teamId;
+        record.matchesLeft -= Number(team.isInMatch);
+        if (record.matchesLeft === 0) {
+          banned.delete(record);
+        }
+      }
+    }
+
+    for (const { athleteId, teamId, yellows, matches } of judge(
+      report,
+      records,
+      championship,
+    )) {
+      const record = records.get(athleteId) ?? {
+        athleteId,
+        teamId,
+        yellows,
+        matchesLeft: 0,
+      };
+      record.yellows = yellows;
+      record.matchesLeft += matches;
+      records.set(athleteId, record);
+      if (matches > 0) {
+        banned.add(record);
+      }
+    }
+  }
+  return records;
+};
