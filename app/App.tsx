@@ -5,19 +5,22 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Feedback/Confirm';
 import { Toast } from './src/components/Feedback/Toast';
 import { StoreGate } from './src/components/Sync/StoreGate';
+import { DoubleTapGuard } from './src/device/DoubleTapGuard';
 import { Navigator } from './src/shell/Navigator';
 
 const App = (): ReactElement => (
   <GestureHandlerRootView>
-    <SafeAreaProvider>
-      <StatusBar barStyle="light-content" />
-      <StoreGate>
-        <ConfirmProvider>
-          <Navigator />
-        </ConfirmProvider>
-        <Toast />
-      </StoreGate>
-    </SafeAreaProvider>
+    <DoubleTapGuard>
+      <SafeAreaProvider>
+        <StatusBar barStyle="light-content" />
+        <StoreGate>
+          <ConfirmProvider>
+            <Navigator />
+          </ConfirmProvider>
+          <Toast />
+        </StoreGate>
+      </SafeAreaProvider>
+    </DoubleTapGuard>
   </GestureHandlerRootView>
 );
 

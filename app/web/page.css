@@ -39,3 +39,11 @@ svg {
   overflow: hidden;
   clip-path: inset(50%);
 }
+
+/* Lies over the spot of the last tap, and over dialogs. */
+#double-tap-shield {
+  position: fixed;
+  z-index: 10000;
+  user-select: none;
+  touch-action: manipulation;
+}

@@ -1,4 +1,4 @@
-import { aMatch, anEvent, expect } from '../support';
+import { aMatch, anEvent, doubleTap, expect } from '../support';
 import { test } from './fixtures';
 
 test('any event takes 2 taps, a goal with its assist or a later assist 3, and undo 1', async ({
@@ -205,14 +205,8 @@ test('minutes are kept as typed, added up, or refused with a message', async ({
 });
 
 test('a double tap records one goal and nothing else, wherever the scorer is', async ({
-  page,
   report,
 }) => {
-  const doubleTap = async target => {
-    await expect(page.getByTestId('double-tap-shield')).toHaveCount(0);
-    const { x, y, width, height } = await target.boundingBox();
-    await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 40 });
-  };
   const scorers = ['Caio', 'Léo', 'Zeca', 'Gato', 'Didi', 'Muralha'];
   for (const name of scorers) {
     await doubleTap(

@@ -52,7 +52,15 @@ export const reportPage = (page: Page) => {
     },
     tab: (name: 'Events' | 'Attendance' | 'Table') =>
       page.getByRole('tab', { name }).click(),
-    chooseType: (type: string) => button(pad, TYPE_KEYS[type]).click(),
+    /** On a finished report it brings out the pad first. */
+    chooseType: async (type: string) => {
+      const edit = button(page, 'Edit');
+      await expect(pad.or(edit)).toBeVisible();
+      if (await edit.isVisible()) {
+        await edit.click();
+      }
+      await button(pad, TYPE_KEYS[type]).click();
+    },
 
     /** A null `name` with a `team` records for an unknown athlete. */
     record: async (

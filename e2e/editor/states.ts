@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { anEvent, expect } from '../support';
+import { afterDoubleTap, anEvent, expect } from '../support';
 import { reportPage } from './reportPage';
 
 /** Takes the open editor of a `seedMatch` league through each of its states. */
@@ -12,7 +12,7 @@ export const visitEditorStates = async (
   const report = reportPage(page);
   const at = async (name: string, shown) => {
     await expect(shown).toBeVisible();
-    await expect(page.getByTestId('double-tap-shield')).toHaveCount(0);
+    await afterDoubleTap(page);
     await visit(name);
   };
   const close = () => report.button('Close').click();

@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 export * from '../../server/test/support/competitions';
 export * from '../../server/test/support/league';
 export * from '../../server/test/support/records';
+export * from './doubleTap';
 export * from './fixtures';
 export * from './pages';
 export * from './server';

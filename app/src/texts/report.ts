@@ -27,6 +27,7 @@ export const reportTexts = {
   title: 'Match report',
   readOnly: 'Read-only',
   edit: 'Edit',
+  doneEditing: 'Done',
   share: 'Share result card',
   tabs: { events: 'Events', attendance: 'Attendance', table: 'Table' },
   scoreboard: 'Scoreboard',

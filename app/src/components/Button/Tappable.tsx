@@ -5,14 +5,18 @@ import {
   type PressableProps,
   type ViewProps,
 } from 'react-native';
-import { noteTap } from './lastTap';
+import { allowSecondTap } from '../../device/DoubleTapGuard';
 
 export type TappableProps = Omit<PressableProps, 'style' | 'children'> &
-  Pick<ViewProps, 'style' | 'children' | 'className'>;
+  Pick<ViewProps, 'style' | 'children' | 'className'> & {
+    /** For a stepper: each of two quick taps counts, where elsewhere they are one. */
+    repeats?: boolean;
+  };
 
 /** The base of whatever can be tapped: a button that dims while it is pressed. */
 export const Tappable = ({
   style,
+  repeats,
   onPress,
   ...props
 }: TappableProps): ReactElement => (
@@ -20,7 +24,9 @@ export const Tappable = ({
     role="button"
     {...props}
     onPress={event => {
-      noteTap(event);
+      if (repeats) {
+        allowSecondTap();
+      }
       onPress?.(event);
     }}
     style={({ pressed }) => [

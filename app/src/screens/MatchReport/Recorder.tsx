@@ -1,16 +1,13 @@
-import { isReopened, type EventType } from '@league/rules';
+import { isReopened } from '@league/rules';
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StatusBadge } from '../../components/Badge/StatusBadge';
-import { Button } from '../../components/Button/Button';
 import { Screen } from '../../components/Layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
-import { reportTexts, statusTexts } from '../../texts/report';
-import { DoubleTapShield } from './Entry/DoubleTapShield';
-import { EventPad } from './Entry/EventPad';
+import { statusTexts } from '../../texts/report';
 import type { Step } from './model/steps';
 import { useEditHistory } from './model/useEditHistory';
 import type { OpenMatch } from './model/useOpenMatch';
@@ -20,8 +17,9 @@ import type { ReportTab } from './ReportTabs';
 import { ClockControl } from './Scoreboard/ClockControl';
 import { Scoreboard } from './Scoreboard/Scoreboard';
 import { useMatchClock } from './Scoreboard/useMatchClock';
-import { ActionBar } from './Status/ActionBar';
+import { ReportFooter } from './Status/ReportFooter';
 import { useSetStatus } from './Status/useSetStatus';
+import { useShareResult } from './Status/useShareResult';
 import { StepPanel } from './StepPanel';
 import { useStage } from './useStage';
 
@@ -36,32 +34,16 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   const setStatus = useSetStatus(matchId);
   const { stage, bodyHeight, ...bodyProps } = useStage();
   const [tab, setTab] = useState<ReportTab>('events');
-  const [{ step, moves }, setPlace] = useState({
-    step: null as Step | null,
-    moves: 0,
-  });
-  const goTo = useCallback(
-    (next: Step | null) =>
-      setPlace(place => ({ step: next, moves: place.moves + 1 })),
-    [],
-  );
+  const [step, goTo] = useState<Step | null>(null);
+  const share = useShareResult(matchId);
 
   usePreventRemove(isReopened(match), ({ data }) =>
     goTo({ kind: 'finish', leave: () => navigation.dispatch(data.action) }),
   );
 
-  const chooseType = useCallback(
-    (type: EventType) =>
-      goTo(
-        type === 'assist'
-          ? { kind: 'goal' }
-          : { kind: 'athlete', type, minute: String(clock.minute() ?? '') },
-      ),
-    [clock, goTo],
-  );
   const chooseTab = useCallback((next: ReportTab) => {
     setTab(next);
-    setPlace(place => ({ ...place, step: null }));
+    goTo(null);
   }, []);
   const startClock = useCallback(() => {
     clock.start();
@@ -69,19 +51,8 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
       void setStatus('in_progress');
     }
   }, [clock, setStatus, status]);
-  const setClock = useCallback(() => goTo({ kind: 'clock' }), [goTo]);
-  const openMenu = useCallback(() => goTo({ kind: 'menu' }), [goTo]);
-  const share = useCallback(
-    () =>
-      navigation.navigate('SharePreview', {
-        subject: { kind: 'result', matchId },
-      }),
-    [matchId, navigation],
-  );
-  const andClose = (action: () => void) => (): void => {
-    action();
-    goTo(null);
-  };
+  const setClock = useCallback(() => goTo({ kind: 'clock' }), []);
+  const openMenu = useCallback(() => goTo({ kind: 'menu' }), []);
   const finish = async (): Promise<void> => {
     goTo(null);
     if (await setStatus('finished')) {
@@ -93,33 +64,6 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   };
 
   const isUnderWay = status === 'scheduled' || status === 'in_progress';
-  const footer =
-    status === 'cancelled' ? (
-      <Button
-        label={statusTexts.restore}
-        onPress={() => setStatus('scheduled')}
-      />
-    ) : (
-      <>
-        {tab !== 'attendance' && <EventPad onChoose={chooseType} />}
-        {isUnderWay ? (
-          <ActionBar
-            undoLabel={history.undoable?.label}
-            redoLabel={history.redoable?.label}
-            onUndo={andClose(history.undo)}
-            onRedo={andClose(history.redo)}
-            onFinish={() => goTo({ kind: 'finish' })}
-          />
-        ) : (
-          <Button
-            variant="outline"
-            className="min-h-[48px]"
-            label={reportTexts.share}
-            onPress={share}
-          />
-        )}
-      </>
-    );
 
   return (
     <Screen
@@ -130,7 +74,15 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
           onMenu={openMenu}
         />
       }
-      footer={footer}
+      footer={
+        <ReportFooter
+          open={open}
+          goTo={goTo}
+          history={history}
+          clock={clock}
+          hasPad={tab !== 'attendance'}
+        />
+      }
     >
       <Scoreboard
         view={open}
@@ -163,7 +115,6 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
         clock={clock}
         onFinish={finish}
       />
-      {moves > 0 && <DoubleTapShield key={moves} />}
     </Screen>
   );
 });

@@ -60,7 +60,7 @@ export const StepPanel = ({
         />
       );
     case 'menu':
-      return <MatchMenu match={open.match} onClose={close} />;
+      return <MatchMenu {...props} />;
     case 'finish':
       return (
         <FinishPanel

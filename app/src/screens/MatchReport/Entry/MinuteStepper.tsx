@@ -39,6 +39,7 @@ export const MinuteStepper = ({
       {!boxOnly && (
         <IconButton
           bare
+          repeats
           icon={Minus}
           label={texts.earlier}
           onPress={() => step(-1)}
@@ -63,6 +64,7 @@ export const MinuteStepper = ({
       {!boxOnly && (
         <IconButton
           bare
+          repeats
           icon={Plus}
           label={texts.later}
           onPress={() => step(1)}

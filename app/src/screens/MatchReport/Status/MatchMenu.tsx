@@ -1,19 +1,20 @@
-import type { Match, MatchStatus } from '@league/rules';
+import type { MatchStatus } from '@league/rules';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { useConfirm } from '../../../components/Feedback/Confirm';
 import { Panel } from '../../../components/Layout/Panel';
+import { Scroll } from '../../../components/Layout/Scroll';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { statusTexts as texts } from '../../../texts/report';
+import { gaps } from '../../../theme';
+import type { StepProps } from '../model/steps';
 import { useSetStatus } from './useSetStatus';
 
 export const MatchMenu = ({
-  match,
-  onClose,
-}: {
-  match: Match;
-  onClose: () => void;
-}): ReactElement => {
+  open: { match },
+  goTo,
+}: StepProps): ReactElement => {
+  const onClose = (): void => goTo(null);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const setStatus = useSetStatus(match.id);
@@ -32,32 +33,28 @@ export const MatchMenu = ({
   };
 
   return (
-    <Panel
-      title={texts.menu}
-      onClose={onClose}
-      footer={
-        <>
+    <Panel title={texts.menu} onClose={onClose}>
+      <Scroll tabIndex={undefined} contentContainerStyle={gaps.small}>
+        <Button
+          variant="outline"
+          label={texts.editDetails}
+          onPress={editDetails}
+        />
+        {match.status === 'finished' && (
           <Button
             variant="outline"
-            label={texts.editDetails}
-            onPress={editDetails}
+            label={texts.reopen}
+            onPress={() => change('in_progress')}
           />
-          {match.status === 'finished' && (
-            <Button
-              variant="outline"
-              label={texts.reopen}
-              onPress={() => change('in_progress')}
-            />
-          )}
-          {match.status !== 'cancelled' && (
-            <Button
-              variant="danger"
-              label={texts.cancel}
-              onPress={() => change('cancelled')}
-            />
-          )}
-        </>
-      }
-    />
+        )}
+        {match.status !== 'cancelled' && (
+          <Button
+            variant="danger"
+            label={texts.cancel}
+            onPress={() => change('cancelled')}
+          />
+        )}
+      </Scroll>
+    </Panel>
   );
 };

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+} from 'react-native';
+import { DOUBLE_TAP } from './doubleTap';
+
+let lastTap: NativeTouchEvent | null = null;
+
+/** For a control that is meant to be tapped in quick succession. Call it as it is pressed. */
+export const allowSecondTap = (): void => {
+  lastTap = null;
+};
+
+// By the touches' own times, which hold when a new screen keeps the second one waiting.
+const isSecondTap = ({ nativeEvent: tap }: GestureResponderEvent): boolean => {
+  if (
+    lastTap &&
+    tap.timestamp - lastTap.timestamp < DOUBLE_TAP.ms &&
+    Math.abs(tap.pageX - lastTap.pageX) < DOUBLE_TAP.reach &&
+    Math.abs(tap.pageY - lastTap.pageY) < DOUBLE_TAP.reach
+  ) {
+    return true;
+  }
+  lastTap = tap;
+  return false;
+};
+
+/** Takes the second half of a double tap before anything inside it can, modals included. */
+export const DoubleTapGuard = ({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement => (
+  <View style={styles.fill} onStartShouldSetResponderCapture={isSecondTap}>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
