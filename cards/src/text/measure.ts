@@ -25,7 +25,7 @@ const letterWidth = (letter: string, face: Font['face']): number => {
     return 0;
   }
   const code = (STAND_INS[letter] ?? letter).charCodeAt(0);
-  const isNarrowScript = /[α-ωа-я]/.test(letter);
+  const isNarrowScript = /[α-ωа-я\u05D0-\u05EA\u0621-\u064A]/.test(letter);
   return letterWidths[face][code - FIRST_LISTED] ?? (isNarrowScript ? 72 : 104);
 };
 
