@@ -6,7 +6,7 @@ import { reportPage } from './reportPage';
 const side = (page: Page, team: string) =>
   page.getByRole('group', { name: team, exact: true }).getByRole('checkbox');
 
-test('an athlete with an event cannot be absent, and an event makes an absent one present', async ({
+test('an athlete with an event cannot be absent, and an event for an absent one asks first', async ({
   page,
   report,
 }) => {
@@ -27,8 +27,41 @@ test('an athlete with an event cannot be absent, and an event makes an absent on
   await report.chooseType('goal');
   await expect(report.athlete('Duda')).toHaveAccessibleName('5 Duda, absent');
   await report.athlete('Duda').click();
+  await expect(page.getByText('Duda is marked absent')).toBeVisible();
+  await report.button('Cancel').click();
+  await expect(report.score).toHaveText('0–0');
+  await report.athlete('Duda').click();
+  await report.button('Mark present').click();
+  await expect(report.score).toHaveText('1–0');
   await report.tab('Attendance');
   await expect(box('Duda')).toBeChecked();
+});
+
+test('moving an absent athlete, or taking them off, asks before the absence goes', async ({
+  page,
+  report,
+}) => {
+  const chip = (team: string) =>
+    report.panel.getByRole('checkbox', { name: `Duda plays for ${team}` });
+  await report.tab('Attendance');
+  await page.getByRole('checkbox', { name: 'Duda' }).click();
+  await report.button('Guests and sides').click();
+  await chip('Vila Nova').click();
+  await expect(
+    page.getByText(/off this match removes the absence/),
+  ).toBeVisible();
+  await report.button('Cancel').click();
+  await chip('Praia FC').click();
+  await report.button('Cancel').click();
+  await expect(chip('Vila Nova')).toBeChecked();
+  await expect(report.panel).toContainText('absent');
+
+  await chip('Praia FC').click();
+  await report.button('Mark present').click();
+  await report.button('Done').click();
+  await expect(
+    side(page, 'Praia FC').filter({ hasText: 'Duda' }),
+  ).toBeChecked();
 });
 
 test('a new athlete is added by name in the middle of a goal, which keeps its minute', async ({

@@ -1,30 +1,27 @@
 import { dotted } from '@league/cards';
-import {
-  calledName,
-  foldName,
-  LIMITS,
-  type Athlete,
-  type PublicTeam,
-} from '@league/rules';
+import { foldName, LIMITS, type Athlete, type PublicTeam } from '@league/rules';
 import sortBy from 'lodash-es/sortBy.js';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
+import { useConfirm } from '../../../components/Feedback/Confirm';
 import { useNamesakeCheck } from '../../../components/Form/useNamesakeCheck';
 import { Input } from '../../../components/Input/Input';
 import { Panel } from '../../../components/Layout/Panel';
 import { List } from '../../../components/List/List';
+import { PlaceRow, teamChip } from '../../../components/Match/PlaceRow';
 import { AppText } from '../../../components/Text/AppText';
 import { randomId } from '../../../device/randomId';
 import { useStoreSelector } from '../../../store/hooks';
 import { selectTeams } from '../../../store/selectors';
+import { lineUpTexts } from '../../../texts/matchDay';
 import { attendanceTexts as texts } from '../../../texts/report';
 import { Problem } from '../Entry/Problem';
 import { markAttendance } from '../model/edits';
+import { SIDES } from '../model/reportView';
 import { lineUpOf } from '../model/squads';
 import type { StepProps } from '../model/steps';
-import { SideRow } from './SideRow';
 
 interface LineUpPanelProps extends Omit<StepProps, 'goTo'> {
   onDone: () => void;
@@ -40,8 +37,10 @@ export const LineUpPanel = ({
   const groupTeams = useStoreSelector(state =>
     selectTeams(state, match.groupId),
   );
+  const confirm = useConfirm();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
+  const sides = SIDES.map(side => teams[side]);
   const lineUp = lineUpOf(open);
   const everyone = [...open.athletes.values()];
   const acceptsName = useNamesakeCheck(everyone, texts.namesake);
@@ -57,9 +56,16 @@ export const LineUpPanel = ({
     ({ teamId }) => [teams.away.id, teams.home.id, null].indexOf(teamId) * -1,
   );
 
-  const place = (athlete: Athlete, team: PublicTeam): void => {
-    const deleted = lineUp.get(athlete.id)?.teamId === team.id;
-    const name = calledName(athlete);
+  const place = async (athlete: Athlete, team: PublicTeam): Promise<void> => {
+    const entry = lineUp.get(athlete.id);
+    const deleted = entry?.teamId === team.id;
+    const name = open.nameOf(athlete.id);
+    const question = deleted
+      ? lineUpTexts.takeOffAbsent
+      : lineUpTexts.wasAbsent;
+    if (entry?.present === false && !(await confirm(question(name)))) {
+      return;
+    }
     const label = deleted
       ? texts.takenOff(name)
       : texts.playsFor(name, team.name);
@@ -102,6 +108,7 @@ export const LineUpPanel = ({
     <Panel
       fills
       title={texts.lineUps}
+      subtitle={lineUpTexts.onlyThisMatch}
       onClose={onDone}
       footer={<Button label={texts.done} onPress={onDone} />}
     >
@@ -128,26 +135,35 @@ export const LineUpPanel = ({
           )
         }
         renderItem={({ item: athlete }) => (
-          <SideRow
-            name={calledName(athlete)}
+          <PlaceRow
+            name={open.nameOf(athlete.id)}
             detail={dotted(
+              lineUp.get(athlete.id)?.present === false && texts.absent,
               athlete.nickname && athlete.name,
               groupTeams.find(({ id }) => id === athlete.teamId)?.name,
             )}
-            teams={teams}
-            teamId={lineUp.get(athlete.id)?.teamId ?? null}
-            labelFor={texts.playsFor}
-            onChoose={team => place(athlete, team)}
+            chipRole="checkbox"
+            chips={sides.map(team => ({
+              ...teamChip(
+                team,
+                texts.playsFor(open.nameOf(athlete.id), team.name),
+              ),
+              isOn: lineUp.get(athlete.id)?.teamId === team.id,
+              onPress: () => place(athlete, team),
+            }))}
           />
         )}
         ListFooterComponent={
           sought ? (
-            <SideRow
+            <PlaceRow
               name={typed.trim()}
               detail={texts.newAthlete}
-              teams={teams}
-              labelFor={texts.addTo}
-              onChoose={create}
+              chipRole="button"
+              chips={sides.map(team => ({
+                ...teamChip(team, texts.addTo(typed.trim(), team.name)),
+                isOn: false,
+                onPress: () => create(team),
+              }))}
             />
           ) : null
         }

@@ -9,8 +9,11 @@ import { useConfirm } from '../../../components/Feedback/Confirm';
 import { randomId } from '../../../device/randomId';
 import { useStoreDispatch } from '../../../store/hooks';
 import { showToast } from '../../../store/slices/toast';
+import type { Question } from '../../../texts/common';
+import { lineUpTexts } from '../../../texts/matchDay';
 import { entryTexts } from '../../../texts/report';
 import { addEvent, correctEvent, type EventFields } from './edits';
+import { lineUpOf } from './squads';
 import type { StepProps } from './steps';
 import type { OpenMatch } from './useOpenMatch';
 
@@ -50,6 +53,21 @@ const sideEffect = (
     : null;
 };
 
+/** What to ask before an event that is allowed, but more likely a slip. */
+const doubtAbout = (
+  open: OpenMatch,
+  event: EventFields & Pick<MatchEvent, 'id'>,
+): Question | null => {
+  const { athleteId, minute } = event;
+  if (athleteId && lineUpOf(open).get(athleteId)?.present === false) {
+    return lineUpTexts.wasAbsent(open.nameOf(athleteId));
+  }
+  const redMinute = sentOffBefore(event, open.report);
+  return redMinute === null || minute === null
+    ? null
+    : entryTexts.afterRed(open.nameOf(athleteId), redMinute, minute);
+};
+
 export const useRecordEvent = ({
   open,
   apply,
@@ -82,18 +100,14 @@ export const useRecordEvent = ({
       startTransition(() => onRecorded(id));
     };
 
-    const { athleteId, minute } = fields;
-    const redMinute = sentOffBefore({ id, athleteId, minute }, open.report);
+    const question = doubtAbout(open, { ...fields, id });
     if (
-      redMinute === null ||
-      minute === null ||
+      !question ||
       checkEvent({ ...fields, id, deleted: false }, open.sheet)
     ) {
       return commit();
     }
-    void confirm(
-      entryTexts.afterRed(open.nameOf(athleteId), redMinute, minute),
-    ).then(yes => yes && commit());
+    void confirm(question).then(yes => yes && commit());
   };
 
   return { problem, setProblem, record };
