@@ -33,7 +33,7 @@ module.exports = {
         '*.config.{js,mjs}',
         tests,
       ],
-      ignore: ['web/page.css', 'web/svgProps.d.ts'],
+      ignore: ['web/page.css', 'web/*.d.ts'],
       // Compiled code imports these, by way of Babel's helpers and Vite's alias.
       ignoreDependencies: ['@babel/runtime', 'react-dom', 'react-native-web'],
     },

@@ -2,7 +2,8 @@ import type { DatabaseAdapter, RawRecord } from '@nozbe/watermelondb';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
-import { writerLock } from '../device/writerLock';
+import IncrementalIndexedDBAdapter from 'lokijs/src/incremental-indexeddb-adapter';
+import { storageAccess } from '../device/storageAccess';
 import { migrations, schema } from './schema';
 
 const QUEUE = 'pending_writes';
@@ -14,6 +15,19 @@ const newWrites = (operations: BatchOperation[]): RawRecord[] =>
       ? [row]
       : [],
   );
+
+/** LokiJS takes IndexedDB's error event for an empty database, which WatermelonDB then erases. */
+class StrictIndexedDB extends IncrementalIndexedDBAdapter {
+  loadDatabase(name: string, callback: (loaded: unknown) => void): void {
+    super.loadDatabase(name, loaded =>
+      callback(
+        loaded instanceof Event
+          ? new Error('IndexedDB cannot be read.')
+          : loaded,
+      ),
+    );
+  }
+}
 
 /**
  * LokiJS works in memory and saves later. This one answers a batch only once it is in IndexedDB.
@@ -45,16 +59,22 @@ class DurableLokiAdapter extends LokiJSAdapter {
   }
 
   batch(operations: BatchOperation[], callback: ResultCallback<void>): void {
-    if (!writerLock.isHeld()) {
-      this.failure = new Error('Another tab is using the database.');
+    if (storageAccess.state() !== 'granted') {
+      this.failure = new Error('This tab may not write to the database.');
     }
     if (this.failure) {
       callback({ error: this.failure });
       return;
     }
     const rows = newWrites(operations);
-    for (const row of rows) {
-      localStorage.setItem(this.journal + row.id, JSON.stringify(row));
+    try {
+      for (const row of rows) {
+        localStorage.setItem(this.journal + row.id, JSON.stringify(row));
+      }
+    } catch (error) {
+      // Or a reload would bring back half of what was taken back.
+      this.clearJournal(rows);
+      throw error;
     }
     const saved = (error?: Error): void => {
       this.failure ??= error ?? null;
@@ -82,6 +102,8 @@ class DurableLokiAdapter extends LokiJSAdapter {
 }
 
 export const openAdapter = (dbName: string): DatabaseAdapter => {
+  // Left to choose, WatermelonDB works in memory alone where IndexedDB does not open.
+  const extraLokiOptions = { autosave: false, adapter: new StrictIndexedDB() };
   const adapter = new DurableLokiAdapter({
     dbName,
     schema,
@@ -89,8 +111,10 @@ export const openAdapter = (dbName: string): DatabaseAdapter => {
     useWebWorker: false,
     // Saves only the rows near a change, where the plain adapter would save them all.
     useIncrementalIndexedDB: true,
-    extraLokiOptions: { autosave: false },
+    extraLokiOptions,
   });
   adapter.recover();
+  // Or the browser may clear the queue when it is short of room. Only secure pages can ask.
+  navigator.storage?.persist().catch(console.warn);
   return adapter;
 };

@@ -67,9 +67,10 @@ export interface ShareContent {
 export type ShareOutcome =
   'shared' | 'cancelled' | 'downloaded' | 'copied' | 'downloadedAndCopied';
 
-/** Whether this copy of the app may write to the database. */
-export interface WriterLock {
-  isHeld(): boolean;
+/** Whether this copy of the app may write to the device's storage. */
+export interface StorageAccess {
+  state(): 'granted' | 'otherTab' | 'denied';
   subscribe(listener: () => void): () => void;
-  takeOver(): void;
+  /** Asks again, and takes over from another tab. */
+  claim(): void;
 }

@@ -36,7 +36,13 @@ export const syncTexts = {
     title: 'Open in another tab',
     message:
       'League Manager runs in one tab at a time, so that two cannot overwrite each other. Nothing was lost.',
-    takeOver: 'Use it here',
+    action: 'Use it here',
+  },
+  denied: {
+    title: 'This browser cannot save',
+    message:
+      'Its storage is blocked or full, so what you record would be lost. Allow cookies and site data for this site, or use another browser.',
+    action: 'Try again',
   },
 };
 

@@ -1,4 +1,5 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import {
   useEffect,
   useState,
@@ -8,7 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
-import { writerLock } from '../../device/writerLock';
+import { storageAccess } from '../../device/storageAccess';
 import { launch } from '../../store/actions/session';
 import { createStore } from '../../store/createStore';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
@@ -19,12 +20,16 @@ import { Button } from '../Button/Button';
 import { EmptyState } from '../Feedback/EmptyState';
 import { Loading } from '../Feedback/Loading';
 
-const OtherTab = (): ReactElement => {
-  const { title, message, takeOver } = syncTexts.otherTab;
+const NoAccess = ({
+  reason,
+}: {
+  reason: 'otherTab' | 'denied';
+}): ReactElement => {
+  const { action, ...texts } = syncTexts[reason];
   return (
     <View role="main" className="flex-1 bg-screen px-5">
-      <EmptyState icon={AppWindow} title={title} message={message}>
-        <Button label={takeOver} onPress={writerLock.takeOver} />
+      <EmptyState icon={reason === 'denied' ? HardDrive : AppWindow} {...texts}>
+        <Button label={action} onPress={storageAccess.claim} />
       </EmptyState>
     </View>
   );
@@ -45,11 +50,15 @@ const Launched = ({ children }: PropsWithChildren): ReactElement => {
 /** Provides the store, and shows the app once the last user's data is read. */
 export const StoreGate = ({ children }: PropsWithChildren): ReactElement => {
   const [store] = useState(() => createStore(thisPhone));
-  return useSyncExternalStore(writerLock.subscribe, writerLock.isHeld) ? (
+  const access = useSyncExternalStore(
+    storageAccess.subscribe,
+    storageAccess.state,
+  );
+  return access === 'granted' ? (
     <Provider store={store}>
       <Launched>{children}</Launched>
     </Provider>
   ) : (
-    <OtherTab />
+    <NoAccess reason={access} />
   );
 };
