@@ -9,6 +9,7 @@ module.exports = {
       entry: [
         'packaging/**/*.test.ts',
         'e2e/**/*.{spec,shots}.ts',
+        'e2e/sync/writeBrowser.ts',
         'bench/phone/counter.tsx',
         'bench/server/tableRounds.ts',
       ],
