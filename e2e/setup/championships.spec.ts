@@ -1,6 +1,5 @@
 import {
   aGroup,
-  aMatch,
   anEvent,
   aTeam,
   createLeague,
@@ -108,31 +107,6 @@ test('the table names the matches that it leaves out', async ({
   await expect(
     page.getByTestId('match-row').filter({ visible: true }),
   ).toHaveText([/In progress/, /Reopened/]);
-});
-
-test('matches list the next fixtures, then the latest results', async ({
-  page,
-  owner,
-}) => {
-  const { championship, teamA, teamB } = await createLeague(owner);
-  const on = day => ({ kickoff: `2026-05-${day}T10:00:00-03:00` });
-  await owner.saveAll({
-    matches: ['24', '10', '17'].map(day =>
-      aMatch(championship, teamA, teamB, on(day)),
-    ),
-  });
-  await play(owner, championship, [teamA, teamB], [], on('02'));
-  await play(owner, championship, [teamA, teamB], [], on('01'));
-  const setup = await openChampionship(page, owner);
-  const expectDays = days =>
-    expect(page.getByTestId('match-row')).toHaveText(
-      days.map(day => new RegExp(` ${day} May 2026, 10:00`)),
-    );
-
-  await setup.tab('Matches');
-  await expectDays([3, 10, 17, 2, 1]);
-  await setup.tap('Show all 4 fixtures');
-  await expectDays([3, 10, 17, 24, 2, 1]);
 });
 
 test.describe('on a phone in Tokyo', () => {

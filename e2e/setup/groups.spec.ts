@@ -113,9 +113,9 @@ test('a match in progress is one tap from Groups, which is left alone while it i
   await report.record('goal', 'B1');
   await expect(report.score).toHaveText('1–1');
 
-  await expect(row).toHaveText(/A1.*B0$/);
+  await expect(row).toHaveText(/A1–0.*B$/);
   await setupPage(page).tap('Back');
-  await expect(row).toHaveText(/A1.*B1$/);
+  await expect(row).toHaveText(/A1–1.*B$/);
 });
 
 test('a co-organizer is offered matches and guests, and nothing of the owner’s', async ({

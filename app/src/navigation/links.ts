@@ -24,6 +24,7 @@ const screens: NonNullable<LinkingOptions<Routes>['config']>['screens'] = {
   ChampionshipEditor: 'groups/:groupId/championship',
   AthleteProfile: 'athletes/:athleteId',
   Championship: 'championships/:championshipId',
+  DayTable: 'championships/:championshipId/table/:day',
   MatchEditor: 'championships/:championshipId/match',
   MatchReport: 'matches/:matchId',
   SharePreview: {

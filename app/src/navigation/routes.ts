@@ -2,7 +2,7 @@ import type { LimitName, RankingCategory, RankingScope } from '@league/rules';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type ShareSubject =
-  | { kind: 'table'; championshipId: string }
+  | { kind: 'table'; championshipId: string; day?: string }
   | {
       kind: 'ranking';
       groupId: string;
@@ -25,6 +25,7 @@ export type Routes = {
   AthleteProfile: { athleteId: string };
   ChampionshipEditor: { groupId: string; championshipId?: string };
   Championship: { championshipId: string };
+  DayTable: { championshipId: string; day: string };
   MatchEditor: { championshipId: string; matchId?: string };
   MatchReport: { matchId: string };
   SharePreview: { subject: ShareSubject };

@@ -18,6 +18,7 @@ import { GroupScreen } from '../screens/Groups/GroupScreen';
 import { GroupEditorScreen } from '../screens/Groups/GroupEditorScreen';
 import { GroupsScreen } from '../screens/Groups/GroupsScreen';
 import { MatchEditorScreen } from '../screens/Match/MatchEditorScreen';
+import { DayTableScreen } from '../screens/Matches/DayTableScreen';
 import { MatchLinkScreen } from '../screens/MatchLink/MatchLinkScreen';
 import { MatchReportScreen } from '../screens/MatchReport/MatchReportScreen';
 import { SharePreviewScreen } from '../screens/Share/SharePreviewScreen';
@@ -84,6 +85,7 @@ export const Navigator = (): ReactElement => {
               name="NeedsAttention"
               component={NeedsAttentionScreen}
             />
+            <Stack.Screen name="DayTable" component={DayTableScreen} />
             <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
             <Stack.Screen name="MatchReport" component={MatchReportScreen} />
             <Stack.Screen

@@ -21,6 +21,7 @@ export const groupTexts = {
   settings: 'Settings',
   inProgress: 'In progress',
   allInProgress: (count: number): string => `Show all ${count} in progress`,
+  nextToday: 'Next today',
   yours: 'Your groups',
   owner: 'Organizer',
   coorganizer: 'Co-organizer',
@@ -190,13 +191,6 @@ export const championshipTexts = {
 export const matchTexts = {
   add: 'New match',
   edit: 'Edit match',
-  emptyTitle: 'No matches yet',
-  emptyMessage:
-    'Add a match to record its goals and cards, now or after it was played.',
-  toPlay: 'Fixtures',
-  allFixtures: (count: number): string => `Show all ${count} fixtures`,
-  results: 'Results',
-  repeated: 'These teams meet twice. Cancel one of their matches.',
   homeTeam: 'Home team',
   awayTeam: 'Away team',
   chooseTeam: 'Choose a team',

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
 import { selectChampionship, selectRole } from '../../store/selectors';
 import { championshipTexts as texts } from '../../texts/setup';
-import { MatchesTab } from './MatchesTab';
+import { MatchesTab } from '../Matches/MatchesTab';
 import { RankingsTab } from './RankingsTab';
 import { TableTab } from './TableTab';
 

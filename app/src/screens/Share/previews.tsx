@@ -20,6 +20,7 @@ import {
   selectAthlete,
   selectAthletes,
   selectChampionship,
+  selectDayStandings,
   selectIsMatchSynced,
   selectMatch,
   selectStandings,
@@ -27,6 +28,7 @@ import {
   selectTeams,
 } from '../../store/selectors';
 import { useAthleteTotals, useCareer } from '../../store/sheetHooks';
+import { dayText } from '../../texts/matchList';
 import { shareTexts as texts } from '../../texts/share';
 import { CardPreview } from './CardPreview';
 import { usePictureData } from './usePictureData';
@@ -48,9 +50,12 @@ const seasonOf = ({ seasonLabel, year }: Championship): string =>
 export const TablePreview = ({
   group,
   championshipId: id,
+  day,
 }: PreviewProps<'table'>): ReactElement => {
   const championship = useStoreSelector(state => selectChampionship(state, id));
-  const rows = useStoreSelector(state => selectStandings(state, id));
+  const rows = useStoreSelector(state =>
+    day ? selectDayStandings(state, id, day) : selectStandings(state, id),
+  );
   const teams = keyBy(
     useStoreSelector(state => selectTeams(state, group.id)),
     'id',
@@ -60,7 +65,7 @@ export const TablePreview = ({
   }
   const card = drawTableCard({
     championshipName: championship.name,
-    season: seasonOf(championship),
+    season: day ? dayText(day) : seasonOf(championship),
     rows: rows.flatMap(row => {
       const team = teams[row.teamId];
       return team ? { ...row, team } : [];

@@ -1,3 +1,4 @@
+export * from './days';
 export * from './matches';
 export * from './session';
 export * from './setUp';

@@ -19,7 +19,7 @@ import {
 // Work on a championship's matches is remembered by their map, which only a change to one of them
 // replaces. So a goal costs nothing for the other seasons.
 
-type Season = ById<Match>;
+export type Season = ById<Match>;
 
 const NO_MATCHES: Season = new Map();
 
@@ -41,14 +41,16 @@ const merged = weakMapMemoize((...seasons: Season[]): Match[] =>
   seasons.flatMap(season => inOrder(season)).sort(byKickoff),
 );
 
-const sameList = weakMapMemoize((...matches: Match[]): Match[] => matches);
+export const sameList = weakMapMemoize(
+  (...matches: Match[]): Match[] => matches,
+);
 
-const seasonOf: ByIdSelector<Season> = (state, championshipId) =>
+export const seasonOf: ByIdSelector<Season> = (state, championshipId) =>
   (selectChampionship(state, championshipId) &&
     state.replica.ledger.matches.get(championshipId ?? '')) ??
   NO_MATCHES;
 
-const allSeasons = (state: StoreState): Season[] =>
+export const allSeasons = (state: StoreState): Season[] =>
   [...state.replica.ledger.matches.keys()].map(id => seasonOf(state, id));
 
 /** A championship's matches by kickoff, cancelled ones included. */
