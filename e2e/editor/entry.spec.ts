@@ -183,7 +183,7 @@ test('an assist is offered only for this match’s goals and from the scoring te
   await expect(report.athlete('Rafa')).toHaveCount(0);
 });
 
-test('minutes are kept as typed, added up, or refused with a message', async ({
+test('minutes are kept as typed, or refused with a message', async ({
   report,
 }) => {
   for (const minute of ['', '0', '130', '45+2']) {
@@ -198,7 +198,7 @@ test('minutes are kept as typed, added up, or refused with a message', async ({
   }
   await report.expectTimeline([
     /130'/,
-    / 47'/,
+    / 45\+2'/,
     / 0'/,
     'Foul · Caio · foul · Vila Nova',
   ]);

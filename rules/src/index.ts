@@ -1,3 +1,4 @@
+export * from './athleteNames';
 export * from './billing/additions';
 export * from './billing/tiers';
 export * from './checks/attendance';

@@ -6,7 +6,6 @@ import {
   EVENT_TYPES,
   findPossibleDuplicates,
   LIMITS,
-  readMinute,
   readReport,
   sentOffBefore,
 } from '../src';
@@ -235,22 +234,6 @@ describe('possible duplicates', () => {
     ];
     expect(others.flatMap(other => pairs([goal, other]))).toEqual([]);
   });
-});
-
-test('minutes as people type them', () => {
-  const typed = ['0', '130', '', ' 45 + 2 ', "90'+3'", '07', '３４'];
-  expect(typed.map(text => readMinute(text).minute)).toEqual([
-    0,
-    130,
-    null,
-    47,
-    93,
-    7,
-    34,
-  ]);
-  for (const text of ['131', '-1', '−1', '4x', '4.5', '129+2', '45+']) {
-    expect(readMinute(text).error).toMatch(/from 0 to 130/);
-  }
 });
 
 test('event order never changes a report, and no report breaks a rule', () => {

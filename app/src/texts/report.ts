@@ -1,4 +1,9 @@
-import type { EventType, Score } from '@league/rules';
+import {
+  writeMinute,
+  type EventType,
+  type MatchTime,
+  type Score,
+} from '@league/rules';
 import type { Question } from './common';
 
 export const EVENT_NAMES: Record<EventType, string> = {
@@ -20,8 +25,8 @@ export const SHORT_EVENT_NAMES: Record<EventType, string> = {
 export const scoreText = ({ homeGoals, awayGoals }: Score): string =>
   `${homeGoals}–${awayGoals}`;
 
-export const minuteText = (minute: number | null): string =>
-  minute === null ? '' : `${minute}'`;
+export const minuteText = (time: MatchTime): string =>
+  time.minute === null ? '' : `${writeMinute(time)}'`;
 
 export const reportTexts = {
   title: 'Match report',
@@ -104,8 +109,8 @@ export const entryTexts = {
   assistRemoved: (name: string): string =>
     `The assist by ${name} no longer fits this goal, so it was removed.`,
   afterRed: (name: string, redMinute: number, minute: number): Question => ({
-    title: `${name} was sent off at ${minuteText(redMinute)}`,
-    message: `This event is at ${minuteText(minute)}. Record it all the same?`,
+    title: `${name} was sent off at ${redMinute}'`,
+    message: `This event is at ${minute}'. Record it all the same?`,
     confirmLabel: 'Record it',
   }),
 };

@@ -57,23 +57,20 @@ export interface CreditLayout {
 
 const fontOf = ({ size }: Density): Font => ({ face: 'semibold', size });
 
-/** "Ana Maria Souza" becomes "A. Souza". */
-const shorten = (name: string, font: Font): string => {
-  const [first = '', ...rest] = name.split(' ');
-  const short = rest.length ? `${[...first][0]}. ${rest.pop()}` : name;
-  return clip(short, font, COLUMN_WIDTH * 0.6);
-};
-
 const creditWords = (
   kind: CreditKind,
   credit: Credit,
   density: Density,
 ): Run[] => {
   const font = fontOf(density);
-  const fullName = drawnAthleteName(credit);
-  const name = (density.shortNames ? shorten(fullName, font) : fullName)
+  const widest = density.shortNames
+    ? COLUMN_WIDTH * 0.6
+    : COLUMN_WIDTH - font.size;
+  const name = (
+    density.shortNames ? credit.shortName : drawnAthleteName(credit)
+  )
     .split(' ')
-    .map(word => clip(word, font, COLUMN_WIDTH - font.size))
+    .map(word => clip(word, font, widest))
     .join(' ');
   return [
     ...isolated(name)

@@ -1,19 +1,24 @@
 import {
   otherSide,
+  nameShortener,
   readReport,
+  writeMinute,
   type SharedMatch,
   type Side,
 } from '@league/rules';
 import { isolated } from '../text/direction';
+import { drawnAthleteName } from '../text/names';
 import { cardTexts, TOTAL_NAMES } from '../texts';
 
 /** One athlete's part in one kind of event. */
 export interface Credit {
   name: string;
+  /** For a crowded card. */
+  shortName: string;
   number: number | null;
   isOwnGoal: boolean;
-  /** One per event; null where no minute was entered. */
-  minutes: (number | null)[];
+  /** One per event, such as 45+3; empty where no minute was entered. */
+  minutes: string[];
 }
 
 export type CreditKind = 'goal' | 'assist' | 'save' | 'yellow' | 'red';
@@ -34,6 +39,10 @@ const LABELS: [CreditKind, string][] = [
 /** Who did what, without the empty sections. An own goal is under the team that it counts for. */
 export const readCredits = (shared: SharedMatch): CreditSection[] => {
   const athletes = new Map(shared.athletes.map(each => [each.id, each]));
+  const shorten = nameShortener(
+    shared.athletes.map(drawnAthleteName),
+    'initial',
+  );
   const { timeline } = readReport(shared.match, shared.events);
 
   const creditsOf = (kind: CreditKind, side: Side): Credit[] => {
@@ -47,11 +56,14 @@ export const readCredits = (shared: SharedMatch): CreditSection[] => {
         const athlete = athletes.get(event.athleteId ?? '');
         const credit = credits.get(key) ?? {
           name: athlete?.name ?? cardTexts.unknownAthlete,
+          shortName: athlete
+            ? shorten(drawnAthleteName(athlete))
+            : cardTexts.unknownAthlete,
           number: athlete?.number ?? null,
           isOwnGoal,
           minutes: [],
         };
-        credit.minutes.push(entry.event.minute);
+        credit.minutes.push(writeMinute(entry.event));
         credits.set(key, credit);
       }
     }
@@ -73,7 +85,7 @@ export const creditFigures = (
   withMinutes: boolean,
 ): string[] => {
   const isTimed = kind !== 'assist' && kind !== 'save';
-  if (withMinutes && isTimed && !minutes.includes(null)) {
+  if (withMinutes && isTimed && !minutes.includes('')) {
     return minutes.map(minute => `${minute}’`);
   }
   return minutes.length > 1 || kind === 'save' ? [`×${minutes.length}`] : [];

@@ -1,5 +1,6 @@
 import type { MatchEvent } from '../records/types';
 import { isLater } from '../time';
+import { minutesPlayed } from './minute';
 import type { MatchReport, TimelineEntry } from './report';
 
 const NEAR_MINUTES = 3;
@@ -12,10 +13,13 @@ export interface PossibleDuplicate {
 
 type Entry = TimelineEntry<MatchEvent>;
 
-const minutesApart = (a: MatchEvent, b: MatchEvent): number =>
-  a.minute !== null && b.minute !== null
-    ? Math.abs(a.minute - b.minute)
+const minutesApart = (a: MatchEvent, b: MatchEvent): number => {
+  const first = minutesPlayed(a);
+  const second = minutesPlayed(b);
+  return first !== null && second !== null
+    ? Math.abs(first - second)
     : Math.abs(Date.parse(a.createdAt) - Date.parse(b.createdAt)) / 60_000;
+};
 
 const lookAlike = (a: MatchEvent, b: MatchEvent): boolean =>
   a.type === b.type &&

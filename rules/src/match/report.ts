@@ -1,6 +1,7 @@
 import { compareText } from '../names';
 import type { EventType, Match } from '../records/types';
 import type { PublicEvent } from '../records/wire';
+import { placeInPlay } from './minute';
 
 export type Side = 'home' | 'away';
 export type Sides = Pick<Match, 'homeTeamId' | 'awayTeamId'>;
@@ -71,22 +72,22 @@ export const assistFault = (
   return goal.athleteId === assist.athleteId ? 'scorer' : null;
 };
 
-/** By minute. An event without one follows all that were entered before it. */
+/** By minute and added time. An event without one follows all that were entered before it. */
 const inOrderPlayed = <E extends PublicEvent>(events: readonly E[]): E[] => {
-  let latestMinute = 0;
+  let latest = 0;
   return events
-    .map(event => ({ event, entered: Date.parse(event.createdAt), minute: 0 }))
+    .map(event => ({ event, entered: Date.parse(event.createdAt), place: 0 }))
     .sort(
       (a, b) => a.entered - b.entered || compareText(a.event.id, b.event.id),
     )
     .map(item => {
-      item.minute = item.event.minute ?? latestMinute;
+      item.place = placeInPlay(item.event) ?? latest;
       if (item.event.type !== 'assist') {
-        latestMinute = Math.max(latestMinute, item.minute);
+        latest = Math.max(latest, item.place);
       }
       return item;
     })
-    .sort((a, b) => a.minute - b.minute)
+    .sort((a, b) => a.place - b.place)
     .map(item => item.event);
 };
 

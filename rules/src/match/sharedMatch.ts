@@ -1,6 +1,7 @@
+import { nameAthletes, type NameFacts } from '../athleteNames';
 import { TIER_ALLOWANCES } from '../billing/tiers';
-import { calledName, sortByName } from '../names';
-import type { Athlete, MatchSheet, Tier } from '../records/types';
+import { sortByName } from '../names';
+import type { MatchSheet, Tier } from '../records/types';
 import type { PublicTeam, SharedMatch } from '../records/wire';
 import { readReport } from './report';
 
@@ -8,8 +9,8 @@ export interface MatchSetting {
   championshipName: string;
   homeTeam: PublicTeam;
   awayTeam: PublicTeam;
-  /** Any athletes of the group. Only those with an event are shared. */
-  athletes: readonly Pick<Athlete, 'id' | 'name' | 'nickname' | 'number'>[];
+  /** The whole group, for its namesakes. Only those with an event are shared. */
+  athletes: readonly NameFacts[];
   /** The group owner's. */
   tier: Tier;
 }
@@ -28,6 +29,7 @@ export const toSharedMatch = (
   setting: MatchSetting,
 ): SharedMatch => {
   const report = readReport(match, events);
+  const names = nameAthletes(setting.athletes);
   const assists = new Set(report.timeline.map(entry => entry.assist));
   return {
     match: {
@@ -49,7 +51,7 @@ export const toSharedMatch = (
         .filter(athlete => report.athletes.has(athlete.id))
         .map(athlete => ({
           id: athlete.id,
-          name: calledName(athlete),
+          name: names.get(athlete.id) ?? '',
           number: athlete.number,
         })),
     ),
@@ -64,6 +66,7 @@ export const toSharedMatch = (
         athleteId: event.athleteId,
         relatedEventId: event.relatedEventId,
         minute: event.minute,
+        addedTime: event.addedTime ?? null,
         createdAt: event.createdAt,
         deleted: false,
       })),

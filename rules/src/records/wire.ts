@@ -62,7 +62,7 @@ export type PublicTeam = Pick<
   'id' | 'name' | 'shortName' | 'color' | 'crestUrl'
 >;
 
-/** `name` is what the athlete is called: the nickname where there is one. */
+/** `name` is the one that `nameAthletes` gives. */
 export type PublicAthlete = Pick<Athlete, 'id' | 'name' | 'number'>;
 
 export type PublicEvent = Pick<
@@ -73,6 +73,7 @@ export type PublicEvent = Pick<
   | 'athleteId'
   | 'relatedEventId'
   | 'minute'
+  | 'addedTime'
   | 'createdAt'
   | 'deleted'
 >;

@@ -23,14 +23,7 @@ export const findSharedMatch = async (
       database
         .selectFrom('athletes')
         .select('body')
-        .where(
-          'id',
-          'in',
-          database
-            .selectFrom('events')
-            .select('athleteId')
-            .where('matchId', '=', match.id),
-        )
+        .where('groupId', '=', match.groupId)
         .execute(),
     ]);
   if (!group || !championship || !homeTeam || !awayTeam) {
@@ -40,7 +33,9 @@ export const findSharedMatch = async (
     championshipName: championship.name,
     homeTeam,
     awayTeam,
-    athletes: parseBodies<'athletes'>(athletes),
+    athletes: parseBodies<'athletes'>(athletes).filter(
+      ({ deleted }) => !deleted,
+    ),
     tier: group.tier,
   });
 };

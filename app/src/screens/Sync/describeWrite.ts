@@ -1,7 +1,12 @@
 import { dotted, kickoffText } from '@league/cards';
-import { calledName, type Sides } from '@league/rules';
+import type { Sides } from '@league/rules';
 import type { StoreState } from '../../store/hooks';
-import { selectAthlete, selectMatch, selectTeam } from '../../store/selectors';
+import {
+  selectAthlete,
+  selectAthleteNames,
+  selectMatch,
+  selectTeam,
+} from '../../store/selectors';
 import type { StuckWrite } from '../../sync/queue';
 import { STATUS_NAMES } from '../../texts/common';
 import { EVENT_NAMES, minuteText } from '../../texts/report';
@@ -19,7 +24,9 @@ export const describeWrite = (
 ): Description => {
   const athleteName = (id: string | null): string | undefined => {
     const athlete = selectAthlete(state, id);
-    return athlete && calledName(athlete);
+    return (
+      athlete && selectAthleteNames(state, athlete.groupId).get(athlete.id)
+    );
   };
   const fixture = (match?: Sides & { kickoff: string }): string => {
     const home = selectTeam(state, match?.homeTeamId);
@@ -39,7 +46,7 @@ export const describeWrite = (
           EVENT_NAMES[payload.type],
           athleteName(payload.athleteId) ??
             selectTeam(state, payload.teamId)?.name,
-          minuteText(payload.minute),
+          minuteText(payload),
         ),
         detail: fixture(selectMatch(state, payload.matchId)),
       };

@@ -1,4 +1,5 @@
 import {
+  nameAthletes,
   sortByName,
   type Athlete,
   type Championship,
@@ -71,6 +72,10 @@ export const selectChampionship = one(championships);
 export const selectTeams = byName(teams);
 export const selectAthletes = byName(athletes);
 export const selectChampionships = byName(championships);
+
+/** By group id: the name to show for each athlete, with namesakes told apart. */
+export const selectAthleteNames: ByIdSelector<ReadonlyMap<string, string>> =
+  createSelector([selectAthletes], nameAthletes);
 
 export const selectChampionshipTeams: ByIdSelector<Team[]> = createSelector(
   [teams, selectChampionship],

@@ -24,6 +24,7 @@ const assistFor = (goal: MatchEvent, athleteId: string): EventFields => ({
   athleteId,
   relatedEventId: goal.id,
   minute: goal.minute,
+  addedTime: goal.addedTime,
 });
 
 /** The scoring team, to give a goal its assist or to change the one it has. */

@@ -69,13 +69,8 @@ export const AthletePicker = ({
     if ('error' in read) {
       return setProblem(read.error);
     }
-    record(
-      { ...draftFor(teamId, athleteId), minute: read.minute },
-      stored,
-      goalId =>
-        goTo(
-          type === 'goal' && !stored ? { kind: 'assistOffer', goalId } : null,
-        ),
+    record({ ...draftFor(teamId, athleteId), ...read }, stored, goalId =>
+      goTo(type === 'goal' && !stored ? { kind: 'assistOffer', goalId } : null),
     );
   };
 

@@ -1,4 +1,9 @@
-import { readMinute, type MatchEvent, type TimelineEntry } from '@league/rules';
+import {
+  readMinute,
+  writeMinute,
+  type MatchEvent,
+  type TimelineEntry,
+} from '@league/rules';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
@@ -42,18 +47,21 @@ export const EventPanel = ({
 }: EventPanelProps): ReactElement => {
   const { event, assist } = entry;
   const [type, setType] = useState(entry.type);
-  const [minute, setMinute] = useState(String(event.minute ?? ''));
+  const [minute, setMinute] = useState(writeMinute(event));
   const { problem, setProblem, record } = useRecordEvent({ open, apply });
 
   const saveThen = (next: Step | null): void => {
     const read = readMinute(minute);
     if ('error' in read) {
       setProblem(read.error);
-    } else if (type === event.type && read.minute === event.minute) {
+    } else if (
+      type === event.type &&
+      writeMinute(read) === writeMinute(event)
+    ) {
       // Saving nothing must not reopen a finished match.
       goTo(next);
     } else {
-      record({ ...event, type, minute: read.minute }, event, () => goTo(next));
+      record({ ...event, type, ...read }, event, () => goTo(next));
     }
   };
 

@@ -3,6 +3,7 @@ import {
   type Attendance,
   type EventDraft,
   type MatchEvent,
+  type MatchTime,
 } from '@league/rules';
 import type { DraftWrite } from '../../../store/actions/save';
 import { correctionTexts } from '../../../texts/report';
@@ -19,7 +20,7 @@ export interface Edit {
   inverse: DraftWrite[];
 }
 
-export type EventFields = EventDraft & Pick<MatchEvent, 'minute'>;
+export type EventFields = EventDraft & MatchTime;
 export type Mark = Pick<
   Attendance,
   'athleteId' | 'teamId' | 'present' | 'deleted'

@@ -2,6 +2,7 @@ import { dotted } from '@league/cards';
 import type {
   Match,
   MatchReport,
+  MatchTime,
   PublicEvent,
   PublicTeam,
   Side,
@@ -20,10 +21,7 @@ export const SIDES = ['home', 'away'] as const;
 
 /** Such as "Goal · Nando · 34'". */
 export const describeEvent = (
-  {
-    type,
-    athleteId,
-    minute,
-  }: Pick<PublicEvent, 'type' | 'athleteId' | 'minute'>,
+  event: Pick<PublicEvent, 'type' | 'athleteId'> & MatchTime,
   { nameOf }: Pick<ReportView, 'nameOf'>,
-): string => dotted(EVENT_NAMES[type], nameOf(athleteId), minuteText(minute));
+): string =>
+  dotted(EVENT_NAMES[event.type], nameOf(event.athleteId), minuteText(event));

@@ -1,5 +1,4 @@
 import {
-  calledName,
   readReport,
   type Athlete,
   type Championship,
@@ -10,6 +9,7 @@ import {
 import { useMemo } from 'react';
 import { useStoreSelector } from '../../../store/hooks';
 import {
+  selectAthleteNames,
   selectAthletes,
   selectChampionship,
   selectTeam,
@@ -43,21 +43,20 @@ export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
   const groupAthletes = useStoreSelector(state =>
     selectAthletes(state, groupId),
   );
+  const names = useStoreSelector(state => selectAthleteNames(state, groupId));
 
   const setting = useMemo(() => {
     const athletes = new Map(
       groupAthletes.map(athlete => [athlete.id, athlete]),
     );
-    const nameOf = (athleteId: string | null): string => {
-      const athlete = athleteId && athletes.get(athleteId);
-      return athlete ? calledName(athlete) : reportTexts.unknown;
-    };
+    const nameOf = (athleteId: string | null): string =>
+      names.get(athleteId ?? '') ?? reportTexts.unknown;
     return (
       home &&
       away &&
       championship && { teams: { home, away }, championship, athletes, nameOf }
     );
-  }, [away, championship, groupAthletes, home]);
+  }, [away, championship, groupAthletes, home, names]);
 
   return useMemo(
     () =>
