@@ -242,3 +242,24 @@ test('text on any team colour reaches a contrast of 4.5', () => {
   );
   expect(contrast('#FFFFFF', '#767676')).toBeCloseTo(4.54, 2);
 });
+
+test('the result card keeps added time, in the order of play', () => {
+  const shared = sharedMatch([
+    ['home', 'goal', 'Nando', 47],
+    ['home', 'goal', 'Nando', 45],
+  ]);
+  shared.events[1].addedTime = 3;
+  expect(linesOf(drawResultCard(shared))).toContain('Nando 45+3’ 47’');
+});
+
+test('a crowded result card does not shorten two names to the same initial', () => {
+  const names = ['João Silva', 'José Silva', 'Ana Souza'].concat(
+    Array.from({ length: 20 }, (_, index) => `Wellington Nascimento${index}`),
+  );
+  const plays = names.flatMap(name =>
+    ['goal', 'save', 'yellow'].map(type => ['home', type, name]),
+  );
+  const text = linesOf(drawResultCard(sharedMatch(plays))).join(' ');
+  expect(text).toContain('João, José, A. Souza');
+  expect(text).not.toContain('J. Silva');
+});
