@@ -6,6 +6,15 @@ export { creditLines, readCredits } from './result/credits';
 export { drawResultCard } from './result/resultCard';
 export type { Crests } from './result/scoreboard';
 export { drawTableCard } from './tableCard';
+export { fitsWhole } from './text/measure';
 export { FONT_WEIGHTS } from './text/write';
-export { APP_NAME, dotted, kickoffText, signed, TOTAL_NAMES } from './texts';
+export {
+  adjustmentText,
+  APP_NAME,
+  dotted,
+  figureText,
+  kickoffText,
+  signed,
+  TOTAL_NAMES,
+} from './texts';
 export { default as tokens } from './tokens.json';

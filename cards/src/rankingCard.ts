@@ -1,8 +1,10 @@
 import type { PublicTeam, RankingCategory } from '@league/rules';
 import { colorDisc } from './badge';
 import { AREA, frame, heading, type Card } from './frame';
-import { drawList, type RowPlace } from './list';
+import { drawList, MOST_ROWS, type Note, type RowPlace } from './list';
 import type { Markup } from './svg';
+import { keepApart } from './text/keepApart';
+import type { Room } from './text/measure';
 import { write, writeFitted } from './text/write';
 import { cardTexts, dotted, TOTAL_NAMES } from './texts';
 import tokens from './tokens.json';
@@ -24,59 +26,127 @@ export interface RankingCardData {
   showsFooter: boolean;
 }
 
-const MOST_ROWS = 15;
-const NAME_X = 160;
-const TEAM_X = 756;
-const COUNT_X = 988;
+const LOWEST_RANK = 15;
 
-const drawRow = (row: RankingCardRow, { y, height }: RowPlace): Markup => {
-  const roomy = height >= 92;
-  const size = roomy ? 40 : 32;
-  const face = 'semibold';
+/** Places across the card and sizes, for rows as wide as the panel and for those of its left half. */
+const WIDE = {
+  rank: 112,
+  name: 160,
+  team: 756,
+  count: 988,
+  figure: 96,
+  size: 40,
+  smallest: 24,
+};
+const HALF = {
+  rank: 92,
+  name: 114,
+  team: 380,
+  count: 530,
+  figure: 58,
+  size: 24,
+  smallest: 18,
+};
+const HALF_WIDTH = 466;
+
+type Layout = typeof WIDE;
+
+const nameRoom = (at: Layout): Room => ({
+  width: at.team - at.name - 12,
+  lines: 1,
+  smallest: at.smallest,
+});
+
+/** A tie is shown whole or not at all, except that joint leaders fill all the room there is. */
+const rowsToShow = (rows: readonly RankingCardRow[]): RankingCardRow[] => {
+  const crowdedRank = rows[MOST_ROWS]?.rank ?? Infinity;
+  return rows
+    .filter(
+      ({ rank }) => rank === 1 || (rank <= LOWEST_RANK && rank < crowdedRank),
+    )
+    .slice(0, MOST_ROWS * 2);
+};
+
+const leftOutNote = (
+  rows: readonly RankingCardRow[],
+  shown: number,
+): Note[] => {
+  const next = rows[shown];
+  if (!next) {
+    return [];
+  }
+  const tied = rows.slice(shown).filter(row => row.rank === next.rank).length;
   return [
-    write(row.rank, { x: 112, y, size, face, anchor: 'middle' }),
+    {
+      text:
+        next.rank <= LOWEST_RANK
+          ? cardTexts.tiedNext(tied, next.count)
+          : cardTexts.firstOf(shown, rows.length),
+    },
+  ];
+};
+
+const drawRow = (
+  row: RankingCardRow,
+  { y, height, half }: RowPlace,
+  at: Layout,
+): Markup => {
+  const roomy = height >= 92;
+  const size = Math.floor(Math.min(at.size, roomy ? 40 : 32, height * 0.72));
+  const style = { y, size, face: 'semibold' } as const;
+  const shift = half * HALF_WIDTH;
+  const figureRoom = { width: at.figure, smallest: 14 };
+  return [
+    write(row.rank, { ...style, x: at.rank + shift, anchor: 'middle' }),
     writeFitted(
       row.name,
-      { x: NAME_X, y, size, face },
-      { width: 580, lines: roomy ? 2 : 1, smallest: 24 },
+      { ...style, x: at.name + shift },
+      { ...nameRoom(at), lines: roomy ? 2 : 1 },
     ),
     row.team
-      ? colorDisc(row.team.color, { cx: TEAM_X + 10, cy: y, r: 10 }) +
+      ? colorDisc(row.team.color, { cx: at.team + shift + 10, cy: y, r: 10 }) +
         writeFitted(
           row.team.shortName,
-          { x: TEAM_X + 32, y, size: 26, face, fill: colors.muted },
-          { width: 96, smallest: 20 },
+          {
+            ...style,
+            x: at.team + shift + 28,
+            size: at.smallest + 2,
+            fill: colors.muted,
+          },
+          figureRoom,
         )
       : '',
     writeFitted(
       String(row.count),
       {
-        x: COUNT_X,
         y,
+        x: at.count + shift,
         size: size + 6,
         face: 'bold',
         anchor: 'end',
         fill: colors.amber,
       },
-      { width: 96, smallest: 20 },
+      figureRoom,
     ),
   ].join('');
 };
 
 export const drawRankingCard = (data: RankingCardData): Card => {
-  const { category, rows } = data;
+  const { category } = data;
   const name =
     category === 'scorers' ? cardTexts.topScorers : TOTAL_NAMES[category];
+  const rows = rowsToShow(data.rows);
+  const layout = rows.length > MOST_ROWS ? HALF : WIDE;
   const list = rows.length
     ? drawList({
-        rows,
-        mostRows: MOST_ROWS,
+        rows: keepApart(rows, 'semibold', nameRoom(layout)),
         titles: [
-          { text: cardTexts.athlete, x: NAME_X },
-          { text: TOTAL_NAMES[category], x: COUNT_X, anchor: 'end' },
+          { text: cardTexts.athlete, x: layout.name },
+          { text: TOTAL_NAMES[category], x: WIDE.count, anchor: 'end' },
         ],
+        notes: leftOutNote(data.rows, rows.length),
         isLeader: row => row.rank === 1,
-        drawRow,
+        drawRow: (row, place) => drawRow(row, place, layout),
       })
     : write(cardTexts.nobodyRanked, {
         x: AREA.middle,
@@ -89,10 +159,8 @@ export const drawRankingCard = (data: RankingCardData): Card => {
   return {
     title: dotted(name, data.scopeName),
     description:
-      rows
-        .slice(0, MOST_ROWS)
-        .map(row => `${row.rank}. ${row.name}, ${row.count}`)
-        .join('; ') || cardTexts.nobodyRanked,
+      rows.map(row => `${row.rank}. ${row.name}, ${row.count}`).join('; ') ||
+      cardTexts.nobodyRanked,
     svg: frame(data.showsFooter, heading(name, data.scopeName), list),
   };
 };

@@ -1,10 +1,12 @@
-import type { PublicTeam, StandingRow } from '@league/rules';
+import type { PointsChange, PublicTeam, StandingRow } from '@league/rules';
 import { colorDisc } from './badge';
 import { frame, heading, type Card } from './frame';
-import { drawList } from './list';
+import { drawList, MOST_ROWS, type Note, type RowPlace } from './list';
 import type { Markup } from './svg';
+import { keepApart } from './text/keepApart';
+import type { Room } from './text/measure';
 import { write, writeFitted } from './text/write';
-import { cardTexts, dotted, signed } from './texts';
+import { adjustmentText, cardTexts, dotted, figureText } from './texts';
 import tokens from './tokens.json';
 
 const { colors } = tokens;
@@ -17,12 +19,15 @@ export interface TableCardData {
   championshipName: string;
   season: string;
   rows: readonly TableCardRow[];
+  adjustments?: readonly (PointsChange & { reason: string })[];
+  /** Why the table may not be the whole story, such as a match that is not counted. */
+  warnings?: readonly string[];
   showsFooter: boolean;
 }
 
-const MOST_ROWS = 24;
+const MOST_FOOTNOTES = 6;
 const NAME_X = 164;
-const FIGURES_END = 1006;
+const FIGURES_END = 996;
 
 /** Each figure's width. */
 const WIDTHS = [
@@ -38,7 +43,7 @@ const WIDTHS = [
 
 interface Layout {
   roomy: boolean;
-  nameWidth: number;
+  nameRoom: Room;
   columns: { key: (typeof WIDTHS)[number][0]; x: number; width: number }[];
 }
 
@@ -51,7 +56,7 @@ const layOut = (teams: number): Layout => {
   let end = start;
   return {
     roomy,
-    nameWidth: start - NAME_X,
+    nameRoom: { width: start - NAME_X, lines: roomy ? 2 : 1, smallest: 22 },
     columns: WIDTHS.map(([key, narrow]) => {
       const width = narrow * stretch;
       end += width;
@@ -61,49 +66,83 @@ const layOut = (teams: number): Layout => {
 };
 
 const drawRow = (
-  row: TableCardRow,
-  y: number,
-  { roomy, nameWidth, columns }: Layout,
+  row: TableCardRow & { name: string; isAdjusted: boolean },
+  { y, height }: RowPlace,
+  { roomy, nameRoom, columns }: Layout,
 ): Markup => {
-  const size = roomy ? 34 : 27;
+  const size = Math.floor(
+    Math.min(roomy ? 34 : 27, height * (roomy ? 0.43 : 0.8)),
+  );
   const figure = { y, size: size - 2, anchor: 'middle' } as const;
   return [
     write(row.position, { ...figure, x: 100, face: 'semibold' }),
     colorDisc(row.team.color, { cx: 140, cy: y, r: 10 }),
-    writeFitted(
-      row.team.name,
-      { x: NAME_X, y, face: 'semibold', size },
-      { width: nameWidth, lines: roomy ? 2 : 1, smallest: 22 },
-    ),
+    writeFitted(row.name, { x: NAME_X, y, face: 'semibold', size }, nameRoom),
     ...columns.map(({ key, x, width }) =>
       writeFitted(
-        key === 'goalDifference' ? signed(row[key]) : String(row[key]),
+        figureText(row, key),
         key === 'points'
           ? { ...figure, x, size, face: 'bold', fill: colors.amber }
           : { ...figure, x, face: 'regular' },
         { width, smallest: 12 },
       ),
     ),
+    row.isAdjusted
+      ? write('*', {
+          ...figure,
+          x: FIGURES_END + 4,
+          face: 'bold',
+          fill: colors.amber,
+        })
+      : '',
   ].join('');
 };
 
+/** In the table's order. */
+const footnotes = (
+  rows: readonly TableCardRow[],
+  adjustments: NonNullable<TableCardData['adjustments']>,
+): string[] => {
+  const all = rows.flatMap(({ teamId, team }) =>
+    adjustments
+      .filter(adjustment => adjustment.teamId === teamId)
+      .map(adjustment => adjustmentText(team.name, adjustment)),
+  );
+  const kept = MOST_FOOTNOTES - 1;
+  return all.length > MOST_FOOTNOTES
+    ? [...all.slice(0, kept), cardTexts.moreAdjustments(all.length - kept)]
+    : all;
+};
+
 export const drawTableCard = (data: TableCardData): Card => {
+  const { adjustments = [], warnings = [] } = data;
   const layout = layOut(data.rows.length);
+  const rows = data.rows.slice(0, MOST_ROWS).map(row => ({
+    ...row,
+    name: row.team.name,
+    isAdjusted: adjustments.some(({ teamId }) => teamId === row.teamId),
+  }));
+  const notes: Note[] = [
+    ...(rows.length < data.rows.length
+      ? [{ text: cardTexts.firstOf(rows.length, data.rows.length) }]
+      : []),
+    ...warnings.map(text => ({ text, isWarning: true })),
+    ...footnotes(rows, adjustments).map(text => ({ text })),
+  ];
   return {
     title: dotted(data.championshipName, cardTexts.table),
-    description: data.rows
-      .slice(0, MOST_ROWS)
-      .map(
-        row =>
-          `${row.position}. ${row.team.name}, ${cardTexts.points(row.points)}`,
-      )
-      .join('; '),
+    description: [
+      ...rows.map(
+        row => `${row.position}. ${row.name}, ${cardTexts.points(row.points)}`,
+      ),
+      ...notes.map(note => note.text),
+    ].join('; '),
     svg: frame(
       data.showsFooter,
       heading(data.championshipName, dotted(cardTexts.table, data.season)),
       drawList({
-        rows: data.rows,
-        mostRows: MOST_ROWS,
+        rows: keepApart(rows, 'semibold', layout.nameRoom),
+        notes,
         titles: [
           { text: cardTexts.team, x: NAME_X },
           ...layout.columns.map(({ key, x }) => ({
@@ -113,7 +152,7 @@ export const drawTableCard = (data: TableCardData): Card => {
           })),
         ],
         isLeader: row => row.position === 1 && row.played > 0,
-        drawRow: (row, { y }) => drawRow(row, y, layout),
+        drawRow: (row, place) => drawRow(row, place, layout),
       }),
     ),
   };

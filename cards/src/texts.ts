@@ -1,4 +1,4 @@
-import type { AthleteTotals, MatchStatus } from '@league/rules';
+import type { AthleteTotals, MatchStatus, StandingRow } from '@league/rules';
 import dayjs from 'dayjs';
 import compact from 'lodash-es/compact.js';
 import { isolated } from './text/direction';
@@ -53,6 +53,10 @@ export const cardTexts = {
   nobodyRanked: 'Nobody is ranked yet',
   firstOf: (shown: number, all: number): string =>
     `Showing the first ${shown} of ${all}`,
+  tiedNext: (athletes: number, count: number): string =>
+    `${athletes} more with ${count} each`,
+  moreAdjustments: (count: number): string =>
+    `* And ${count} more points adjustments`,
   career: 'Career',
   shirtNumber: (number: number): string => `Number ${number}`,
 };
@@ -64,6 +68,22 @@ export const dotted = (
 
 export const signed = (value: number): string =>
   value > 0 ? `+${value}` : String(value).replace('-', '−');
+
+/** A cell of the table. Only goal difference shows a plus. */
+export const figureText = (
+  row: StandingRow,
+  figure: keyof typeof cardTexts.columns,
+): string =>
+  figure === 'goalDifference' || row[figure] < 0
+    ? signed(row[figure])
+    : String(row[figure]);
+
+/** The footnote of a points adjustment, under the table and on its image. */
+export const adjustmentText = (
+  teamName: string,
+  { points, reason }: { points: number; reason: string },
+): string =>
+  `* ${teamName} ${signed(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}: ${reason}`;
 
 /** The day and time on the clock where the match is played, on every device. */
 export const kickoffText = (kickoff: string): string =>

@@ -101,7 +101,7 @@ export const crowdedPlays = nameOf =>
     [side, 'red', nameOf(first + 6), 88],
   ]);
 
-export const tableCard = (names, showsFooter = true) => {
+export const tableCard = (names, showsFooter = true, more = {}) => {
   const teams = names.map(team);
   const results = teams.flatMap((home, h) =>
     teams
@@ -118,11 +118,14 @@ export const tableCard = (names, showsFooter = true) => {
   return drawTableCard({
     championshipName: 'Sunday League',
     season: 'Spring 2027',
-    rows: computeStandings(teams, results, scheme).map(row => ({
-      ...row,
-      team: teams.find(({ id }) => id === row.teamId),
-    })),
+    rows: computeStandings(teams, results, scheme, more.adjustments).map(
+      row => ({
+        ...row,
+        team: teams.find(({ id }) => id === row.teamId),
+      }),
+    ),
     showsFooter,
+    ...more,
   });
 };
 
@@ -137,6 +140,37 @@ export const rankingCard = (names, showsFooter = true) =>
       count: (names.length - index) * 3,
     })),
     showsFooter,
+  });
+
+/** `tiedRanking([2, 3])` has two leaders, and three athletes on one goal fewer. */
+export const tiedRanking = (ties, nameOf = index => `Athlete ${index}`) => {
+  const counts = ties.flatMap((size, step) =>
+    times(size, () => ties.length - step),
+  );
+  return drawRankingCard({
+    category: 'scorers',
+    scopeName: 'Sunday League · Spring 2027',
+    rows: counts.map((count, index) => ({
+      rank: counts.indexOf(count) + 1,
+      name: nameOf(index),
+      team: team('WWWW', index),
+      count,
+    })),
+    showsFooter: true,
+  });
+};
+
+const ruledTable = (names, adjusted) =>
+  tableCard(names, true, {
+    adjustments: times(adjusted, n => ({
+      teamId: `team${n}`,
+      points: n ? -10 * n : 1,
+      reason: n % 2 ? 'Fielded a suspended athlete' : longName(n).repeat(3),
+    })),
+    warnings: [
+      'One unfinished match is not counted.',
+      'One pair counts twice.',
+    ],
   });
 
 export const playerCard = (athlete, more = {}) =>
@@ -187,6 +221,11 @@ export const SAMPLE_CARDS = {
     times(20, n => (n % 2 ? longName(n) : TEAMS[n % 6])),
   ),
   'table of 40': tableCard(times(40, n => `${n}${WIDE}`)),
+  'table with rulings': ruledTable(TEAMS, 2),
+  'table of 12 with rulings': ruledTable(times(12, longName), 9),
+  'table of 30 with rulings': ruledTable(times(30, longName), 9),
+  '24 tied': tiedRanking([2, 22, 5], longName),
+  '60 joint leaders': tiedRanking([60], longName),
   ranking: rankingCard(['Nando', 'Tico', 'Rafael Souza', 'Léo', 'Didi']),
   'ranking of 52': rankingCard(times(52, longName)),
   'empty ranking': rankingCard([]),

@@ -82,24 +82,37 @@ export interface Room {
   smallest: number;
 }
 
+const wrap = (text: string, font: Font, width: number): string[] =>
+  packLines(
+    text.split(' '),
+    word => textWidth(word, font),
+    textWidth(' ', font),
+    width,
+  ).map(words => words.join(' '));
+
+/** Whether the text fits with no word split or left out. */
+export const fitsWhole = (
+  text: string,
+  font: Font,
+  room: Omit<Room, 'smallest'>,
+): boolean => {
+  const lines = wrap(text, font, room.width);
+  return (
+    lines.length <= room.lines &&
+    lines.every(line => textWidth(line, font) <= room.width)
+  );
+};
+
 /** The largest size at which the text fits its room, and its lines at that size. */
 export const fitText = (
   text: string,
   font: Font,
   room: Room,
 ): { lines: string[]; size: number } => {
-  const lines = packLines(
-    text.split(' '),
-    word => textWidth(word, font),
-    textWidth(' ', font),
-    room.width,
-  ).map(words => words.join(' '));
-  const fits =
-    lines.length <= room.lines &&
-    lines.every(line => textWidth(line, font) <= room.width);
-  if (!fits && font.size > room.smallest) {
+  if (font.size > room.smallest && !fitsWhole(text, font, room)) {
     return fitText(text, { ...font, size: font.size - 1 }, room);
   }
+  const lines = wrap(text, font, room.width);
   const rest = lines.splice(room.lines - 1).join(' ');
   return {
     lines: [...lines, rest]
