@@ -37,9 +37,9 @@ test('the clock fills in the minute, through a restart, a pause and a new half',
   await report.record('yellow', 'Beto');
   await report.expectTimeline([
     'Yellow card · Beto · Praia FC',
-    /^Save.*28'/,
-    /^Foul.*13'/,
-    /^Goal.*12'/,
+    /^Save.*29'/,
+    /^Foul.*14'/,
+    /^Goal.*13'/,
   ]);
 });
 

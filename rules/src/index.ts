@@ -9,6 +9,7 @@ export * from './competition/meetings';
 export * from './competition/rankings';
 export * from './competition/standings';
 export * from './limits';
+export * from './match/clock';
 export * from './match/duplicates';
 export * from './match/lineUp';
 export * from './match/minute';

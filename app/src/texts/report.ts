@@ -155,16 +155,6 @@ export const attendanceTexts = {
   nothingToRepeat: 'The line-ups are already the same as in the last match.',
 };
 
-export const clockTexts = {
-  start: 'Start clock',
-  pause: 'Pause clock',
-  set: 'Set clock',
-  setFrom: (time: string): string => `Set clock, now ${time}`,
-  hint: 'The clock fills in the minute of each event.',
-  shortcut: (minute: number): string => `${minute}:00`,
-  clear: 'Stop using the clock',
-};
-
 export const statusTexts = {
   finish: 'Finish match',
   finishQuestion: 'Finish with this result?',
@@ -185,6 +175,7 @@ export const statusTexts = {
   menu: 'Match options',
   editDetails: 'Edit match details',
   reopen: 'Reopen match',
+  takeBackStart: 'Take back the start',
   cancel: 'Cancel match',
   restore: 'Restore match',
   cancelQuestion: {

@@ -8,15 +8,15 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
 import { statusTexts } from '../../texts/report';
+import { ClockControl } from './Clock/ClockControl';
+import { useMatchClock } from './Clock/useMatchClock';
 import type { Step } from './model/steps';
 import { useEditHistory } from './model/useEditHistory';
 import type { OpenMatch } from './model/useOpenMatch';
 import { ReportBody } from './ReportBody';
 import { ReportHeader } from './ReportHeader';
 import type { ReportTab } from './ReportTabs';
-import { ClockControl } from './Scoreboard/ClockControl';
 import { Scoreboard } from './Scoreboard/Scoreboard';
-import { useMatchClock } from './Scoreboard/useMatchClock';
 import { ReportFooter } from './Status/ReportFooter';
 import { useSetStatus } from './Status/useSetStatus';
 import { useShareResult } from './Status/useShareResult';
@@ -30,7 +30,7 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   const navigation = useAppNavigation();
   const dispatch = useStoreDispatch();
   const history = useEditHistory();
-  const clock = useMatchClock(matchId);
+  const clock = useMatchClock(match);
   const setStatus = useSetStatus(matchId);
   const { stage, bodyHeight, ...bodyProps } = useStage();
   const [tab, setTab] = useState<ReportTab>('events');
@@ -45,18 +45,11 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
     setTab(next);
     goTo(null);
   }, []);
-  const startClock = useCallback(() => {
-    clock.start();
-    if (status === 'scheduled') {
-      void setStatus('in_progress');
-    }
-  }, [clock, setStatus, status]);
   const setClock = useCallback(() => goTo({ kind: 'clock' }), []);
   const openMenu = useCallback(() => goTo({ kind: 'menu' }), []);
   const finish = async (): Promise<void> => {
     goTo(null);
     if (await setStatus('finished')) {
-      clock.clear();
       // One stray tap on Undo must not take a finished match out of the table.
       history.forget();
       dispatch(showToast({ tone: 'success', text: statusTexts.finished }));
@@ -88,11 +81,7 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
         view={open}
         liveMatchId={matchId}
         status={<StatusBadge match={match} />}
-        clock={
-          isUnderWay && (
-            <ClockControl clock={clock} onStart={startClock} onSet={setClock} />
-          )
-        }
+        clock={isUnderWay && <ClockControl clock={clock} onSet={setClock} />}
       />
       <View className="flex-1" {...bodyProps}>
         <ReportBody

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { LineUpPanel } from './Attendance/LineUpPanel';
+import { ClockPanel } from './Clock/ClockPanel';
+import { LengthPanel } from './Clock/LengthPanel';
+import type { MatchClock } from './Clock/useMatchClock';
 import { AssistPanel } from './Entry/AssistPanel';
 import { AthletePicker } from './Entry/AthletePicker';
 import { EventPanel } from './Entry/EventPanel';
 import { GoalPicker } from './Entry/GoalPicker';
 import { entryOf, type Step, type StepProps } from './model/steps';
-import { ClockPanel } from './Scoreboard/ClockPanel';
-import type { MatchClock } from './Scoreboard/useMatchClock';
 import { FinishPanel } from './Status/FinishPanel';
 import { MatchMenu } from './Status/MatchMenu';
 import type { Stage } from './useStage';
@@ -52,15 +53,11 @@ export const StepPanel = ({
         />
       );
     case 'clock':
-      return (
-        <ClockPanel
-          clock={clock}
-          groupId={open.match.groupId}
-          onClose={close}
-        />
-      );
+      return <ClockPanel {...props} clock={clock} />;
+    case 'length':
+      return <LengthPanel {...props} clock={clock} />;
     case 'menu':
-      return <MatchMenu {...props} />;
+      return <MatchMenu {...props} clock={clock} />;
     case 'finish':
       return (
         <FinishPanel

@@ -17,8 +17,14 @@ const ROWS: EventType[][] = [
   ['yellow', 'red', 'goal'],
 ];
 
+interface EventPadProps {
+  /** Leaves the lead to another key. */
+  isCalm: boolean;
+  onChoose: (type: EventType) => void;
+}
+
 export const EventPad = memo(
-  ({ onChoose }: { onChoose: (type: EventType) => void }): ReactElement => {
+  ({ isCalm, onChoose }: EventPadProps): ReactElement => {
     const height = useIsShort() ? 'min-h-[46px]' : 'min-h-[58px]';
     return (
       <View role="group" aria-label={entryTexts.pad} className="-mx-[3px]">
@@ -33,7 +39,7 @@ export const EventPad = memo(
                 >
                   <Tappable
                     aria-label={EVENT_NAMES[type]}
-                    className={`grow items-center justify-center rounded-2xl border py-0.5 ${height} ${isGoal ? 'flex-row border-actionLine bg-action' : 'border-lineStrong bg-card'}`}
+                    className={`grow items-center justify-center rounded-2xl border py-0.5 ${height} ${isGoal ? 'flex-row' : ''} ${isGoal && !isCalm ? 'border-actionLine bg-action' : 'border-keyLine bg-card'}`}
                     onPress={() => onChoose(type)}
                   >
                     <EventIcon type={type} size={isGoal ? 24 : 20} />

@@ -1,4 +1,4 @@
-import { LIMITS, readMinute } from '@league/rules';
+import { LIMITS, NO_TIME, readMinute, writeMinute } from '@league/rules';
 import clamp from 'lodash-es/clamp.js';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +9,7 @@ import { entryTexts as texts } from '../../../texts/report';
 import { colors } from '../../../theme';
 
 interface MinuteStepperProps {
+  label?: string;
   value: string;
   onChange: (value: string) => void;
   /** Only the box, where the buttons would crowd out a title. */
@@ -16,22 +17,27 @@ interface MinuteStepperProps {
 }
 
 export const MinuteStepper = ({
+  label = texts.minute,
   value,
   onChange,
   boxOnly,
 }: MinuteStepperProps): ReactElement => {
   const read = readMinute(value);
   const isInvalid = 'error' in read;
-  const step = (by: number): void =>
+  const step = (by: number): void => {
+    const { minute, addedTime } = isInvalid ? NO_TIME : read;
+    const { min, max } = LIMITS.minute;
     onChange(
-      String(
-        clamp(
-          (isInvalid ? 0 : (read.minute ?? 0)) + by,
-          LIMITS.minute.min,
-          LIMITS.minute.max,
-        ),
+      writeMinute(
+        addedTime
+          ? {
+              minute,
+              addedTime: Math.min(addedTime + by, LIMITS.addedTime.max),
+            }
+          : { minute: clamp((minute ?? 0) + by, min, max), addedTime },
       ),
     );
+  };
   return (
     <View
       className={`flex-row items-center rounded-xl border bg-screen ${isInvalid ? 'border-danger' : 'border-lineStrong'}`}
@@ -46,7 +52,7 @@ export const MinuteStepper = ({
         />
       )}
       <TextInput
-        aria-label={texts.minute}
+        aria-label={label}
         aria-invalid={isInvalid}
         // The phone keypad is the one with digits and the plus of "45+2".
         inputMode="tel"
@@ -57,7 +63,7 @@ export const MinuteStepper = ({
         maxFontSizeMultiplier={1.2}
         placeholder={texts.minutePlaceholder}
         placeholderTextColor={colors.muted}
-        className="h-11 w-[52px] p-0 text-center font-semibold text-[17px] text-amber"
+        className="h-11 w-[60px] p-0 text-center font-semibold text-[17px] text-amber"
         value={value}
         onChangeText={onChange}
       />

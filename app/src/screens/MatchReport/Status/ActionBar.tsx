@@ -1,12 +1,11 @@
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button/Button';
 import { IconButton } from '../../../components/Button/IconButton';
 import { Tappable } from '../../../components/Button/Tappable';
 import { AppText } from '../../../components/Text/AppText';
-import { correctionTexts as texts, statusTexts } from '../../../texts/report';
+import { correctionTexts as texts } from '../../../texts/report';
 import { colors, gaps } from '../../../theme';
 
 interface ActionBarProps {
@@ -15,7 +14,8 @@ interface ActionBarProps {
   redoLabel: string | undefined;
   onUndo: () => void;
   onRedo: () => void;
-  onFinish: () => void;
+  /** Beside Undo. */
+  children: ReactNode;
 }
 
 /** Undo keeps its place when there is nothing to undo, so that no other key moves under the thumb. */
@@ -24,7 +24,7 @@ export const ActionBar = ({
   redoLabel,
   onUndo,
   onRedo,
-  onFinish,
+  children,
 }: ActionBarProps): ReactElement => (
   <View className="flex-row items-center" style={gaps.small}>
     <View className="flex-1 flex-row items-center rounded-full border border-lineStrong">
@@ -65,11 +65,6 @@ export const ActionBar = ({
         />
       ) : null}
     </View>
-    <Button
-      variant="outline"
-      className="min-h-[48px] max-w-[48%] px-4 py-0"
-      label={statusTexts.finish}
-      onPress={onFinish}
-    />
+    {children}
   </View>
 );

@@ -7,13 +7,17 @@ import { Scroll } from '../../../components/Layout/Scroll';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { statusTexts as texts } from '../../../texts/report';
 import { gaps } from '../../../theme';
+import type { MatchClock } from '../Clock/useMatchClock';
 import type { StepProps } from '../model/steps';
+import { TakeBackStartButton } from './TakeBackStartButton';
 import { useSetStatus } from './useSetStatus';
 
 export const MatchMenu = ({
-  open: { match },
+  open,
   goTo,
-}: StepProps): ReactElement => {
+  clock,
+}: StepProps & { clock: MatchClock }): ReactElement => {
+  const { match } = open;
   const onClose = (): void => goTo(null);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -40,6 +44,14 @@ export const MatchMenu = ({
           label={texts.editDetails}
           onPress={editDetails}
         />
+        {clock.phase !== 'lastPeriod' && (
+          <Button
+            variant="outline"
+            label={texts.finish}
+            onPress={() => goTo({ kind: 'finish' })}
+          />
+        )}
+        <TakeBackStartButton open={open} goTo={goTo} clock={clock} />
         {match.status === 'finished' && (
           <Button
             variant="outline"

@@ -1,9 +1,13 @@
 import type { EventType } from '@league/rules';
 import { useCallback, type ReactElement } from 'react';
+import { Button } from '../../../components/Button/Button';
+import { clockTexts } from '../../../texts/clock';
+import { statusTexts } from '../../../texts/report';
+import { KickOffBar } from '../Clock/KickOffBar';
+import type { MatchClock } from '../Clock/useMatchClock';
 import { EventPad } from '../Entry/EventPad';
 import type { StepProps } from '../model/steps';
 import type { EditHistory } from '../model/useEditHistory';
-import type { MatchClock } from '../Scoreboard/useMatchClock';
 import { ActionBar } from './ActionBar';
 import { FinishedBar } from './FinishedBar';
 import { RestoreButton } from './RestoreButton';
@@ -28,7 +32,7 @@ export const ReportFooter = ({
       goTo(
         type === 'assist'
           ? { kind: 'goal' }
-          : { kind: 'athlete', type, minute: String(clock.minute() ?? '') },
+          : { kind: 'athlete', type, minute: clock.minute() },
       ),
     [clock, goTo],
   );
@@ -36,7 +40,17 @@ export const ReportFooter = ({
     action();
     goTo(null);
   };
-  const pad = hasPad && <EventPad onChoose={chooseType} />;
+  const isScheduled = open.match.status === 'scheduled';
+  const pad = hasPad && <EventPad isCalm={isScheduled} onChoose={chooseType} />;
+  // One key takes the match on to its next phase.
+  const onward = {
+    firstHalf: { label: clockTexts.halfTime, onPress: clock.endFirstHalf },
+    halfTime: { label: clockTexts.secondHalf, onPress: clock.start },
+    lastPeriod: {
+      label: statusTexts.finish,
+      onPress: () => goTo({ kind: 'finish' }),
+    },
+  }[clock.phase];
 
   switch (open.match.status) {
     case 'cancelled':
@@ -46,14 +60,25 @@ export const ReportFooter = ({
     default:
       return (
         <>
+          {isScheduled && (
+            <KickOffBar
+              clock={clock}
+              onLength={() => goTo({ kind: 'length' })}
+            />
+          )}
           {pad}
           <ActionBar
             undoLabel={history.undoable?.label}
             redoLabel={history.redoable?.label}
             onUndo={andClose(history.undo)}
             onRedo={andClose(history.redo)}
-            onFinish={() => goTo({ kind: 'finish' })}
-          />
+          >
+            <Button
+              variant={clock.phase === 'halfTime' ? 'main' : 'outline'}
+              className="min-h-[48px] min-w-[134px] max-w-[48%] px-4 py-0"
+              {...onward}
+            />
+          </ActionBar>
         </>
       );
   }

@@ -19,7 +19,7 @@ export type Step =
   | { kind: 'assist'; goalId: string }
   | { kind: 'event'; eventId: string }
   | { kind: 'lineUps'; from?: Step }
-  | { kind: 'clock' | 'menu' }
+  | { kind: 'clock' | 'length' | 'menu' }
   | { kind: 'finish'; leave?: () => void };
 
 export interface StepProps {
