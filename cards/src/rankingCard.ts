@@ -5,6 +5,7 @@ import { drawList, MOST_ROWS, type Note, type RowPlace } from './list';
 import type { Markup } from './svg';
 import { keepApart } from './text/keepApart';
 import type { Room } from './text/measure';
+import { drawnAthleteName } from './text/names';
 import { write, writeFitted } from './text/write';
 import { cardTexts, dotted, TOTAL_NAMES } from './texts';
 import tokens from './tokens.json';
@@ -14,6 +15,7 @@ const { colors } = tokens;
 export interface RankingCardRow {
   rank: number;
   name: string;
+  number?: number | null;
   team: Pick<PublicTeam, 'shortName' | 'color'> | null;
   count: number;
 }
@@ -139,7 +141,11 @@ export const drawRankingCard = (data: RankingCardData): Card => {
   const layout = rows.length > MOST_ROWS ? HALF : WIDE;
   const list = rows.length
     ? drawList({
-        rows: keepApart(rows, 'semibold', nameRoom(layout)),
+        rows: keepApart(
+          rows.map(row => ({ ...row, name: drawnAthleteName(row) })),
+          'semibold',
+          nameRoom(layout),
+        ),
         titles: [
           { text: cardTexts.athlete, x: layout.name },
           { text: TOTAL_NAMES[category], x: WIDE.count, anchor: 'end' },

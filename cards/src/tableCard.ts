@@ -5,6 +5,7 @@ import { drawList, MOST_ROWS, type Note, type RowPlace } from './list';
 import type { Markup } from './svg';
 import { keepApart } from './text/keepApart';
 import type { Room } from './text/measure';
+import { drawnTeamName } from './text/names';
 import { write, writeFitted } from './text/write';
 import { adjustmentText, cardTexts, dotted, figureText } from './texts';
 import tokens from './tokens.json';
@@ -12,7 +13,7 @@ import tokens from './tokens.json';
 const { colors } = tokens;
 
 export interface TableCardRow extends StandingRow {
-  team: Pick<PublicTeam, 'name' | 'color'>;
+  team: Pick<PublicTeam, 'name' | 'shortName' | 'color'>;
 }
 
 export interface TableCardData {
@@ -106,7 +107,7 @@ const footnotes = (
   const all = rows.flatMap(({ teamId, team }) =>
     adjustments
       .filter(adjustment => adjustment.teamId === teamId)
-      .map(adjustment => adjustmentText(team.name, adjustment)),
+      .map(adjustment => adjustmentText(drawnTeamName(team), adjustment)),
   );
   const kept = MOST_FOOTNOTES - 1;
   return all.length > MOST_FOOTNOTES
@@ -119,7 +120,7 @@ export const drawTableCard = (data: TableCardData): Card => {
   const layout = layOut(data.rows.length);
   const rows = data.rows.slice(0, MOST_ROWS).map(row => ({
     ...row,
-    name: row.team.name,
+    name: drawnTeamName(row.team),
     isAdjusted: adjustments.some(({ teamId }) => teamId === row.teamId),
   }));
   const notes: Note[] = [

@@ -2,6 +2,7 @@ import type {
   AthleteTotals,
   Career,
   MatchSheet,
+  RankedTotals,
   RankingScope,
 } from '@league/rules';
 import { useEffect, useMemo, useState } from 'react';
@@ -48,7 +49,7 @@ const useHistory = <T>(read: StoreThunk<Promise<T>>): T | undefined => {
 export const useAthleteTotals = (
   groupId: string,
   scope: RankingScope,
-): ReadonlyMap<string, AthleteTotals> | undefined => {
+): ReadonlyMap<string, AthleteTotals & Partial<RankedTotals>> | undefined => {
   const within = 'year' in scope ? scope.year : scope.championshipId;
   return useHistory(
     useMemo(

@@ -1,4 +1,4 @@
-import type { MatchStatus, Tiebreak } from '@league/rules';
+import type { MatchStatus } from '@league/rules';
 
 export interface Question {
   title: string;
@@ -39,32 +39,3 @@ export const STATUS_NAMES: Record<MatchStatus | 'reopened', string> = {
   finished: 'Finished',
   cancelled: 'Cancelled',
 };
-
-const TIEBREAK_NAMES: Record<Tiebreak, string> = {
-  won: 'on wins',
-  goalDifference: 'on goal difference',
-  goalsFor: 'on goals scored',
-  headToHead: 'on head-to-head points',
-  name: 'by name, being level on everything else',
-};
-
-export const standingsTexts = {
-  label: 'Standings',
-  position: ['#', 'Position'],
-  team: 'Team',
-  columns: {
-    played: ['P', 'Played'],
-    won: ['W', 'Won'],
-    drawn: ['D', 'Drawn'],
-    lost: ['L', 'Lost'],
-    goalsFor: ['GF', 'Goals for'],
-    goalsAgainst: ['GA', 'Goals against'],
-    goalDifference: ['GD', 'Goal difference'],
-    points: ['Pts', 'Points'],
-  },
-  moved: (places: number): string =>
-    `${places > 0 ? 'Up' : 'Down'} ${Math.abs(places)}`,
-  tiebreaks: 'Level on points',
-  ahead: (team: string, of: string, tiebreak: Tiebreak): string =>
-    `${team} is above ${of} ${TIEBREAK_NAMES[tiebreak]}.`,
-} as const;

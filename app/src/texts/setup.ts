@@ -180,10 +180,6 @@ export const championshipTexts = {
   teams: 'Participating teams',
   remove: 'Delete championship',
   tabs: { table: 'Table', matches: 'Matches', rankings: 'Rankings' },
-  leavesOut: (matches: number): string =>
-    matches === 1
-      ? 'One unfinished match is not counted.'
-      : `${matches} unfinished matches are not counted.`,
   notCounted: 'Not in the table until finished',
   nothingPlayed: 'The table fills in as matches are finished.',
 };

@@ -8,21 +8,40 @@ type Meeting = Sides & Pick<Match, 'id' | 'status'>;
 const pairKey = ({ homeTeamId, awayTeamId }: Sides): string =>
   [homeTeamId, awayTeamId].sort().join();
 
+/** The meetings of each pair that a single round-robin has more than once. */
+const repeats = <M extends Meeting>(
+  { format }: Pick<Championship, 'format'>,
+  matches: readonly M[],
+): M[][] =>
+  format === 'single_round_robin'
+    ? Object.values(groupBy(matches, pairKey)).filter(
+        meetings => meetings.length > 1,
+      )
+    : [];
+
 /** The matches of a single round-robin whose teams meet more than once. */
 export const repeatedMeetings = (
-  { format }: Pick<Championship, 'format'>,
+  championship: Pick<Championship, 'format'>,
   matches: readonly Meeting[],
-): Set<string> => {
-  const played =
-    format === 'single_round_robin'
-      ? matches.filter(match => match.status !== 'cancelled')
-      : [];
-  return new Set(
-    Object.values(groupBy(played, pairKey))
-      .filter(meetings => meetings.length > 1)
-      .flatMap(meetings => meetings.map(match => match.id)),
+): Set<string> =>
+  new Set(
+    repeats(
+      championship,
+      matches.filter(match => match.status !== 'cancelled'),
+    )
+      .flat()
+      .map(match => match.id),
   );
-};
+
+/** The results of each pair that is in a single round-robin's table more than once. */
+export const countedTwice = <M extends Meeting>(
+  championship: Pick<Championship, 'format'>,
+  matches: readonly M[],
+): M[][] =>
+  repeats(
+    championship,
+    matches.filter(match => match.status === 'finished'),
+  );
 
 /** For the match editor only: the server keeps both meetings when two phones made one each. */
 export const checkMeeting = (

@@ -5,20 +5,28 @@ import { ListRow } from '../../components/List/ListRow';
 import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreSelector } from '../../store/hooks';
-import { selectAthlete, selectTeam } from '../../store/selectors';
+import {
+  selectAthlete,
+  selectAthleteNames,
+  selectTeam,
+} from '../../store/selectors';
 
 export const RankedAthlete = ({
   rank,
   athleteId,
   count,
-}: RankingRow): ReactElement | undefined => {
+  teamId,
+}: RankingRow & { teamId: string | undefined }): ReactElement | undefined => {
   const navigation = useAppNavigation();
   const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
-  const team = useStoreSelector(state => selectTeam(state, athlete?.teamId));
+  const team = useStoreSelector(state => selectTeam(state, teamId));
+  const name = useStoreSelector(state =>
+    selectAthleteNames(state, athlete?.groupId).get(athleteId),
+  );
   return (
     athlete && (
       <ListRow
-        title={athlete.name}
+        title={name ?? athlete.name}
         subtitle={team?.name}
         testID="ranking-row"
         leading={

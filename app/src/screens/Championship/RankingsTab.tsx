@@ -11,6 +11,7 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Loading } from '../../components/Feedback/Loading';
 import { Choices, optionsFrom } from '../../components/Input/Choices';
+import { useSidePadding } from '../../components/Layout/Column';
 import { List } from '../../components/List/List';
 import { useShownSelector } from '../../navigation/useShownSelector';
 import { useStoreSelector } from '../../store/hooks';
@@ -27,9 +28,20 @@ const SCOPES = [
   { value: true, label: texts.wholeYear },
 ];
 
-const Sideways = (props: ScrollViewProps): ReactElement => (
-  <ScrollView horizontal showsHorizontalScrollIndicator={false} {...props} />
-);
+/** Runs to the screen's edges, so that a pill cut off there shows that more follow. */
+const Sideways = (props: ScrollViewProps): ReactElement => {
+  const padding = useSidePadding();
+  return (
+    <View className="mb-2" style={{ marginHorizontal: -padding }}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[gaps.small, { paddingHorizontal: padding }]}
+        {...props}
+      />
+    </View>
+  );
+};
 
 export const RankingsTab = ({
   championship,
@@ -59,41 +71,41 @@ export const RankingsTab = ({
 
   return (
     <>
+      <Sideways>
+        <Choices
+          pills
+          label={texts.category}
+          options={CATEGORIES}
+          value={category}
+          onChange={setCategory}
+        />
+      </Sideways>
+      <Sideways>
+        <Choices
+          label={texts.scope}
+          options={SCOPES}
+          value={isWholeYear}
+          onChange={setWholeYear}
+        />
+        {isWholeYear && (
+          <Choices
+            pills
+            label={texts.year}
+            options={years.map(value => ({ value, label: String(value) }))}
+            value={year}
+            onChange={setYear}
+          />
+        )}
+      </Sideways>
       <List
         data={rows}
         keyExtractor={row => row.athleteId}
-        renderItem={({ item }) => <RankedAthlete {...item} />}
-        ListHeaderComponent={
-          <View className="mb-3" style={gaps.small}>
-            <Choices
-              label={texts.category}
-              options={CATEGORIES}
-              value={category}
-              onChange={setCategory}
-            />
-            <View className="my-1 h-px bg-line" />
-            <Choices
-              label={texts.scope}
-              options={SCOPES}
-              value={isWholeYear}
-              onChange={setWholeYear}
-            />
-            {isWholeYear && (
-              <Sideways>
-                <Choices
-                  pills
-                  label={texts.year}
-                  options={years.map(value => ({
-                    value,
-                    label: String(value),
-                  }))}
-                  value={year}
-                  onChange={setYear}
-                />
-              </Sideways>
-            )}
-          </View>
-        }
+        renderItem={({ item }) => (
+          <RankedAthlete
+            {...item}
+            teamId={totals?.get(item.athleteId)?.teamId}
+          />
+        )}
         ListEmptyComponent={
           totals ? (
             <EmptyState

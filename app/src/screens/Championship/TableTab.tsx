@@ -1,10 +1,14 @@
-import type { Championship } from '@league/rules';
+import { countedTwice, type Championship } from '@league/rules';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { Row } from '../../components/Layout/Row';
 import { Scroll } from '../../components/Layout/Scroll';
 import { MatchRow } from '../../components/Match/MatchRow';
 import { StandingsTable } from '../../components/Standings/StandingsTable';
+import {
+  TableWarnings,
+  tableWarnings,
+} from '../../components/Standings/TableWarnings';
 import { AppText } from '../../components/Text/AppText';
 import { SectionTitle } from '../../components/Text/Heading';
 import { useOpenNew } from '../../navigation/useOpenNew';
@@ -16,28 +20,31 @@ import {
   selectStandings,
 } from '../../store/selectors';
 import { championshipTexts as texts, matchTexts } from '../../texts/setup';
+import { standingsTexts } from '../../texts/table';
 import { ShareButton } from './ShareButton';
 
 export const TableTab = ({
-  championship: { id, groupId },
+  championship,
 }: {
   championship: Championship;
 }): ReactElement => {
+  const { id, groupId } = championship;
   const openNew = useOpenNew(groupId);
   const teams = useStoreSelector(state => selectChampionshipTeams(state, id));
   const rows = useShownSelector(state => selectStandings(state, id));
   const matches = useShownSelector(state => selectMatches(state, id));
   const uncounted = matches.filter(match => match.status === 'in_progress');
+  const repeated = countedTwice(championship, matches).flat();
 
   return (
     <>
       <Scroll>
-        {uncounted.length > 0 && (
-          <AppText className="mb-1 text-[13px] text-amber">
-            {texts.leavesOut(uncounted.length)}
-          </AppText>
-        )}
-        <StandingsTable rows={rows} teams={teams} />
+        <TableWarnings warnings={tableWarnings(championship, teams, matches)} />
+        <StandingsTable
+          rows={rows}
+          teams={teams}
+          tiebreak={championship.tiebreak}
+        />
         {rows.every(row => row.played === 0) && (
           <AppText className="mt-3 text-center text-sm text-muted">
             {texts.nothingPlayed}
@@ -47,6 +54,12 @@ export const TableTab = ({
           <SectionTitle>{texts.notCounted}</SectionTitle>
         )}
         {uncounted.map(match => (
+          <MatchRow key={match.id} match={match} />
+        ))}
+        {repeated.length > 0 && (
+          <SectionTitle>{standingsTexts.cancelOne}</SectionTitle>
+        )}
+        {repeated.map(match => (
           <MatchRow key={match.id} match={match} />
         ))}
       </Scroll>

@@ -38,6 +38,7 @@ export const LiveTable = ({
       <StandingsTable
         rows={rows}
         teams={teams}
+        tiebreak={championship.tiebreak}
         highlightedTeamIds={[match.homeTeamId, match.awayTeamId]}
       />
     </Scroll>

@@ -3,6 +3,10 @@ import { MissingScreen } from '../../components/Feedback/MissingScreen';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { StandingsTable } from '../../components/Standings/StandingsTable';
+import {
+  TableWarnings,
+  tableWarnings,
+} from '../../components/Standings/TableWarnings';
 import { AppText } from '../../components/Text/AppText';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
@@ -27,7 +31,6 @@ export const DayTableScreen = ({
   if (!championship || matches.length === 0) {
     return <MissingScreen />;
   }
-  const uncounted = matches.filter(match => match.status === 'in_progress');
 
   return (
     <Screen
@@ -37,12 +40,12 @@ export const DayTableScreen = ({
         <ShareButton subject={{ kind: 'table', championshipId: id, day }} />
       }
     >
-      {uncounted.length > 0 && (
-        <AppText className="mb-1 text-[13px] text-amber">
-          {texts.leavesOut(uncounted.length)}
-        </AppText>
-      )}
-      <StandingsTable rows={rows} teams={teams} />
+      <TableWarnings warnings={tableWarnings(championship, teams, matches)} />
+      <StandingsTable
+        rows={rows}
+        teams={teams}
+        tiebreak={championship.tiebreak}
+      />
       {rows.every(row => row.played === 0) && (
         <AppText className="mt-3 text-center text-sm text-muted">
           {texts.nothingPlayed}

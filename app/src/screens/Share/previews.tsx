@@ -13,16 +13,21 @@ import {
 import keyBy from 'lodash-es/keyBy.js';
 import type { ReactElement } from 'react';
 import { Loading } from '../../components/Feedback/Loading';
+import { tableWarnings } from '../../components/Standings/TableWarnings';
 import { serverAddress } from '../../device/serverAddress';
 import type { ShareSubject } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
 import {
   selectAthlete,
+  selectAthleteNames,
   selectAthletes,
   selectChampionship,
+  selectChampionshipTeams,
+  selectDayMatches,
   selectDayStandings,
   selectIsMatchSynced,
   selectMatch,
+  selectMatches,
   selectStandings,
   selectTeam,
   selectTeams,
@@ -56,10 +61,10 @@ export const TablePreview = ({
   const rows = useStoreSelector(state =>
     day ? selectDayStandings(state, id, day) : selectStandings(state, id),
   );
-  const teams = keyBy(
-    useStoreSelector(state => selectTeams(state, group.id)),
-    'id',
+  const matches = useStoreSelector(state =>
+    day ? selectDayMatches(state, id, day) : selectMatches(state, id),
   );
+  const teams = useStoreSelector(state => selectChampionshipTeams(state, id));
   if (!championship) {
     return <Loading />;
   }
@@ -67,9 +72,10 @@ export const TablePreview = ({
     championshipName: championship.name,
     season: day ? dayText(day) : seasonOf(championship),
     rows: rows.flatMap(row => {
-      const team = teams[row.teamId];
+      const team = teams.find(each => each.id === row.teamId);
       return team ? { ...row, team } : [];
     }),
+    warnings: tableWarnings(championship, teams, matches),
     showsFooter: showsFooter(group),
   });
   return <CardPreview card={card} groupId={group.id} />;
@@ -82,6 +88,7 @@ export const RankingPreview = ({
 }: PreviewProps<'ranking'>): ReactElement => {
   const totals = useAthleteTotals(group.id, scope);
   const athletes = useStoreSelector(state => selectAthletes(state, group.id));
+  const names = useStoreSelector(state => selectAthleteNames(state, group.id));
   const teams = useStoreSelector(state => selectTeams(state, group.id));
   const scopeName = useStoreSelector(state => {
     if ('year' in scope) {
@@ -97,11 +104,14 @@ export const RankingPreview = ({
   const card = drawRankingCard({
     category,
     scopeName,
-    rows: rankAthletes(category, totals, athletes).flatMap(row => {
-      const athlete = byId[row.athleteId];
-      const team = teams.find(({ id }) => id === athlete?.teamId) ?? null;
-      return athlete ? { ...row, name: athlete.name, team } : [];
-    }),
+    rows: rankAthletes(category, totals, athletes).map(row => ({
+      ...row,
+      name: names.get(row.athleteId) ?? '',
+      number: byId[row.athleteId]?.number,
+      team:
+        teams.find(({ id }) => id === totals.get(row.athleteId)?.teamId) ??
+        null,
+    })),
     showsFooter: showsFooter(group),
   });
   return <CardPreview card={card} groupId={group.id} />;
