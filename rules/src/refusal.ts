@@ -13,3 +13,9 @@ export const refuse = (code: string, message: string): Refusal => ({
   code,
   message,
 });
+
+/** The same for what does not exist and what is someone else's. */
+export const NO_ACCESS = refuse(
+  'no_access',
+  'This was not found in your groups. It may have been deleted, or you may no longer be a member.',
+);

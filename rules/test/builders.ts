@@ -1,4 +1,4 @@
-import { deriveMatch, fixLineUp, mergeMatch } from '../src';
+import { deriveMatch, pinLineUp, withDefaults } from '../src';
 
 let clock = Date.parse('2026-03-14T12:00:00Z');
 let serial = 0;
@@ -22,6 +22,8 @@ export const event = (type, who, fields = {}) => {
     authorId: 'user',
     deviceId: 'phone',
     notDuplicate: false,
+    late: false,
+    heldFor: null,
     deleted: false,
     createdAt: at,
     updatedAt: at,
@@ -62,33 +64,29 @@ export const athlete = (id, fields = {}) => ({
   ...fields,
 });
 
-export const matchWrite = (fields = {}) => ({
-  id: 'match',
-  championshipId: 'season',
-  homeTeamId: 'A',
-  awayTeamId: 'B',
-  kickoff: '2026-03-14T09:30:00-03:00',
-  venue: null,
-  status: 'scheduled',
-  statusAt: null,
-  shareToken: 'token',
-  lineUp: null,
-  deleted: false,
-  createdAt: null,
-  updatedAt: tick(),
-  ...fields,
-});
-
 export const sheet = (
   events = [],
-  { attendance = [], lineUp = [], ...fields } = {},
+  { attendance = [], lineUp = [], status = 'scheduled', ...fields } = {},
 ) => {
-  const merged = mergeMatch(matchWrite(fields), undefined, 'group');
-  const { match, added } = fixLineUp(
-    { match: merged, events, attendance },
-    lineUp,
-  );
-  const whole = { match, events, attendance: [...attendance, ...added] };
+  const at = tick();
+  const match = withDefaults('matches', {
+    id: 'match',
+    groupId: 'group',
+    championshipId: 'season',
+    homeTeamId: 'A',
+    awayTeamId: 'B',
+    kickoff: '2026-03-14T09:30:00-03:00',
+    shareToken: 'token',
+    status,
+    declaredStatus: status,
+    lineUpFixed: status === 'finished',
+    statusAt: at,
+    createdAt: at,
+    updatedAt: at,
+    ...fields,
+  });
+  const pinned = pinLineUp({ match, events, attendance }, lineUp);
+  const whole = { match, events, attendance: [...attendance, ...pinned] };
   return { ...whole, match: deriveMatch(whole) };
 };
 

@@ -136,10 +136,10 @@ test('a long history comes in pages that miss and repeat nothing while it change
     expect.objectContaining({ id: seen.id, minute: 7 }),
   );
   expect([...first.memberships, ...rest.memberships]).toHaveLength(2);
-  // Each group also has itself, two teams, six athletes, a championship and a match.
+  // Each group also has itself, two teams, six athletes with their marks, a championship and a match.
   expect([first, ...rest.pages].map(page => page.remaining)).toEqual([
-    PAGE_SIZE + 44,
-    44,
+    PAGE_SIZE + 56,
+    56,
     0,
   ]);
 });

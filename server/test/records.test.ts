@@ -109,6 +109,11 @@ test('a match needs two teams of its championship and a token of its own', async
   const { owner, group, championship, teamA, teamB, match, a1, record } =
     await openLeague(server);
   const outsider = await owner.save('teams', aTeam(group));
+  const third = await owner.save('teams', aTeam(group));
+  await owner.save(
+    'championships',
+    edited(championship, { teamIds: [...championship.teamIds, third.id] }),
+  );
   await record('goal', a1);
   const wrong = {
     same_team: aMatch(championship, teamA, teamA),
@@ -116,7 +121,7 @@ test('a match needs two teams of its championship and a token of its own', async
     share_token_taken: aMatch(championship, teamA, teamB, {
       shareToken: match.shareToken,
     }),
-    teams_locked: edited(match, { homeTeamId: teamB.id, awayTeamId: teamA.id }),
+    teams_locked: edited(match, { awayTeamId: third.id }),
   };
   for (const [code, written] of Object.entries(wrong)) {
     expect(await owner.post('/matches', written)).toMatchObject(

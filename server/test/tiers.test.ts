@@ -81,7 +81,7 @@ test('a batch counts its own teams, and its archiving frees a place', async () =
     ...times(7, () => aTeam(group)),
     edited(teamA, { archived: true }),
     aTeam(group),
-    edited(teamA),
+    edited(teamA, { archived: false }),
   ];
   const { results } = await owner.must('POST', '/writes', {
     writes: records.map(record => ({ kind: 'teams', record })),

@@ -1,14 +1,15 @@
+import { keyOf, withDefaults, type SheetRows } from '@league/rules';
 import { Q, type DatabaseAdapter } from '@nozbe/watermelondb';
 import { pack, unpack, type Packed } from './packing';
-import type {
-  Bookmark,
-  PendingWrite,
-  PulledPage,
-  RecordLists,
-  Records,
-  SheetArrival,
-  SheetRows,
-  StoredSheet,
+import {
+  noRecords,
+  type Bookmark,
+  type PendingWrite,
+  type PulledPage,
+  type RecordLists,
+  type Records,
+  type SheetArrival,
+  type StoredSheet,
 } from './rows';
 import { insert, remove, Tables, update, withId, type Table } from './tables';
 
@@ -25,7 +26,7 @@ interface RecordRow extends BodyRow {
 interface PendingRow {
   id: string;
   position: number;
-  op: PendingWrite['op'];
+  op: PendingWrite['kind'];
   payload: string;
   attempts: number;
   created_at: number;
@@ -40,19 +41,10 @@ export interface QueueChange {
 
 const GROUP_TABLES = ['records', 'sheets', 'held_sheets'] as const;
 
-export const noRecords = (): RecordLists => ({
-  groups: [],
-  memberships: [],
-  teams: [],
-  athletes: [],
-  championships: [],
-  matches: [],
-});
-
 const recordRows = (lists: RecordLists): RecordRow[] =>
   (Object.keys(lists) as (keyof Records)[]).flatMap(kind =>
     lists[kind].map(record => ({
-      id: `${kind}.${record.id}`,
+      id: `${kind}.${kind === 'memberships' ? record.id : keyOf(kind, record)}`,
       kind,
       group_id: 'groupId' in record ? record.groupId : record.id,
       body: JSON.stringify(record),
@@ -72,8 +64,12 @@ const sheetRow = (sheet: StoredSheet): BodyRow & { group_id: string } => ({
 const readSheetRow = <T extends StoredSheet>({ body }: BodyRow): T => {
   const sheet: Record<keyof SheetRows, Packed> = JSON.parse(body);
   const rows: SheetRows = {
-    events: unpack(sheet.events),
-    attendance: unpack(sheet.attendance),
+    events: unpack<object>(sheet.events).map(row =>
+      withDefaults('events', row),
+    ),
+    attendance: unpack<object>(sheet.attendance).map(row =>
+      withDefaults('attendance', row),
+    ),
   };
   return { ...sheet, ...rows } as T;
 };
@@ -84,8 +80,8 @@ const athleteIds = ({ events, attendance }: StoredSheet): string =>
 const pendingRow = (write: PendingWrite): PendingRow => ({
   id: write.id,
   position: write.position,
-  op: write.op,
-  payload: JSON.stringify(write.payload),
+  op: write.kind,
+  payload: JSON.stringify(write.record),
   attempts: write.attempts,
   created_at: write.createdAt,
   verdict: JSON.stringify(write.verdict),
@@ -102,7 +98,10 @@ export class LocalDatabase {
   async readRecords(): Promise<RecordLists> {
     const lists = noRecords();
     for (const { kind, body } of await this.tables.read<RecordRow>('records')) {
-      lists[kind].push(JSON.parse(body));
+      const record = JSON.parse(body);
+      lists[kind].push(
+        kind === 'memberships' ? record : withDefaults(kind, record),
+      );
     }
     return lists;
   }
@@ -111,11 +110,12 @@ export class LocalDatabase {
     return this.readSheetsIn('sheets', withId(matchIds));
   }
 
-  /** The sheets in which the athlete has an event or a mark. */
-  readSheetsOf(athleteId: string): Promise<StoredSheet[]> {
+  /** The sheets in which the athlete has an event or a mark, or only `limit` of them. */
+  readSheetsOf(athleteId: string, limit?: number): Promise<StoredSheet[]> {
     return this.readSheetsIn(
       'sheets',
       Q.where('athlete_ids', Q.includes(athleteId)),
+      ...(limit ? [Q.take(limit)] : []),
     );
   }
 
@@ -140,8 +140,8 @@ export class LocalDatabase {
     return rows.map(row => ({
       id: row.id,
       position: row.position,
-      op: row.op,
-      payload: JSON.parse(row.payload),
+      kind: row.op,
+      record: JSON.parse(row.payload),
       attempts: row.attempts,
       createdAt: row.created_at,
       verdict: JSON.parse(row.verdict),

@@ -1,24 +1,33 @@
-import type {
-  Attendance,
-  Match,
-  MatchEvent,
-  MatchSheet,
-  Membership,
-  RecordKind,
-  Refusal,
-  StoredRecords,
-  Tier,
-  Written,
+import {
+  mapKinds,
+  NO_ROWS,
+  type Attendance,
+  type Match,
+  type MatchEvent,
+  type Membership,
+  type Refusal,
+  type SheetRows,
+  type StoredRecords,
+  type Tier,
+  type Write,
 } from '@league/rules';
+import omit from 'lodash-es/omit.js';
 import type { KeptPhoto } from '../device/types';
 
-export type SheetRows = Omit<MatchSheet, 'match'>;
-
+/** What is stored one record to a row: all but the rows of a match's sheet. */
 export type Records = Omit<StoredRecords, keyof SheetRows> & {
   memberships: Membership;
 };
 
 export type RecordLists = { [K in keyof Records]: Records[K][] };
+
+export const noRecords = (): RecordLists => ({
+  ...omit(
+    mapKinds(() => []),
+    Object.keys(NO_ROWS) as (keyof SheetRows)[],
+  ),
+  memberships: [],
+});
 
 export interface StoredSheet extends SheetRows {
   matchId: string;
@@ -36,6 +45,8 @@ export interface SheetArrival extends StoredSheet {
 export interface Bookmark {
   cursor: string;
   groupIds: string[];
+  /** The server's data format. Format 1 stored none. */
+  format?: number;
   /** Set while later pages are still to come. */
   progress: { received: number; remaining: number } | null;
 }
@@ -47,9 +58,7 @@ export interface PhotoUpload {
   photo: KeptPhoto;
 }
 
-export type Operation =
-  | { [K in RecordKind]: { op: K; payload: Written<K> } }[RecordKind]
-  | { op: 'photo'; payload: PhotoUpload };
+export type QueuedWrite = Write | { kind: 'photo'; record: PhotoUpload };
 
 export interface Refused extends Refusal {
   state: 'refused';
@@ -60,7 +69,7 @@ export interface Refused extends Refusal {
 /** An accepted write stays in the queue until a pull has brought the server's copy. */
 export type Verdict = { state: 'waiting' | 'accepted' } | Refused;
 
-export type PendingWrite = Operation & {
+export type PendingWrite = QueuedWrite & {
   id: string;
   position: number;
   attempts: number;

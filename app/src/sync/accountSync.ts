@@ -1,20 +1,20 @@
 import {
-  writeTime,
-  type Athlete,
+  DATA_FORMAT,
   type SessionReply,
   type SyncReply,
-  type Team,
   type User,
   type WriteResult,
 } from '@league/rules';
 import type { AxiosInstance } from 'axios';
 import isEqual from 'lodash-es/isEqual.js';
 import type { LocalDatabase } from '../database/localDatabase';
-import type { Operation, PendingWrite } from '../database/rows';
+import type { PendingWrite, QueuedWrite } from '../database/rows';
 import { bearer, toServerError } from './http';
-import { uploadPhoto, withPicture, type PhotoFiles } from './photos';
+import type { Ledger } from './ledger';
+import { uploadPhotos, type PhotoFiles } from './photos';
 import { nextBatch, pushBatch, type Requester } from './push';
 import { isWaiting, writesOf, type StuckWrite } from './queue';
+import { readReply } from './readPage';
 import { Replica, type Snapshot } from './replica';
 import { RetryLoop, type Schedule } from './retryLoop';
 import type { ServerClock } from './serverClock';
@@ -24,8 +24,6 @@ import {
   underNewTier,
   type ReachedLimit,
 } from './verdicts';
-
-type PendingPhoto = PendingWrite & { op: 'photo' };
 
 export interface SyncParts {
   http: AxiosInstance;
@@ -76,7 +74,7 @@ export class AccountSync {
       schedule: parts.schedule,
     });
     this.uploads = new RetryLoop({
-      work: () => this.uploadPhotos(),
+      work: () => uploadPhotos(this, parts),
       rest: () => null,
       schedule: parts.schedule,
     });
@@ -123,17 +121,19 @@ export class AccountSync {
     };
   }
 
-  async enqueue(operations: readonly Operation[]): Promise<void> {
+  /** `ledger` is the one on screen with the writes in it. */
+  async enqueue(writes: readonly QueuedWrite[], ledger: Ledger): Promise<void> {
     const { randomId, clock } = this.parts;
     await this.replica.add(
-      operations.map(operation => ({
-        ...operation,
+      writes.map(write => ({
+        ...write,
         id: randomId(),
         position: this.replica.nextPosition(),
         attempts: 0,
         createdAt: clock.now(),
         verdict: { state: 'waiting' },
       })),
+      ledger,
     );
     this.records.nudge();
   }
@@ -145,14 +145,14 @@ export class AccountSync {
 
   async discard(writes: readonly PendingWrite[]): Promise<void> {
     await this.replica.changeQueue({ removed: writes });
-    for (const { op, payload } of writes) {
-      if (op === 'photo') {
-        await this.parts.photos.discard(payload.photo);
+    for (const { kind, record } of writes) {
+      if (kind === 'photo') {
+        await this.parts.photos.discard(record.photo);
       }
     }
   }
 
-  private readonly request: Requester = async config => {
+  readonly request: Requester = async config => {
     const { token, requests } = this;
     try {
       return await this.parts.http.request({
@@ -181,11 +181,16 @@ export class AccountSync {
     this.uploads.nudge();
   }
 
+  /** An older server would drop what it does not know, so its format must be heard first. */
+  private canPush(): boolean {
+    return (this.replica.snapshot.bookmark?.format ?? 0) >= DATA_FORMAT;
+  }
+
   private async push(): Promise<void> {
-    for (;;) {
+    while (this.canPush()) {
       const batch = nextBatch(
         (await this.replica.storedWrites()).filter(
-          write => isWaiting(write) && write.op !== 'photo',
+          write => isWaiting(write) && write.kind !== 'photo',
         ),
       );
       if (batch.length === 0) {
@@ -198,11 +203,13 @@ export class AccountSync {
   /** Takes one page, and tells whether there is more to do at once. */
   private async pull(): Promise<boolean> {
     const { live, bookmark } = this.replica.snapshot;
+    const couldPush = this.canPush();
     const accepted = live.filter(write => !isWaiting(write));
-    const { data: reply } = await this.request<SyncReply>({
+    const { data } = await this.request<SyncReply>({
       url: '/sync',
-      params: { since: bookmark?.cursor },
+      params: { since: bookmark?.cursor, format: DATA_FORMAT },
     });
+    const reply = readReply(data);
     await this.replica.takePage(reply, reply.hasMore ? [] : accepted);
     this.listener?.onReachable(true);
     if (!isEqual(reply.user, this.user)) {
@@ -211,46 +218,12 @@ export class AccountSync {
     }
     const upgraded = underNewTier(this.replica, this.user);
     await requeue(this.replica, upgraded);
-    return reply.hasMore || upgraded.length > 0;
+    return (
+      reply.hasMore || upgraded.length > 0 || (!couldPush && this.canPush())
+    );
   }
 
-  private async uploadPhotos(): Promise<void> {
-    for (const write of await this.replica.storedWrites()) {
-      if (write.op !== 'photo') {
-        continue;
-      }
-      if (!this.pictured(write)) {
-        await this.discard([write]);
-      } else if (this.replica.server.groups.has(write.payload.groupId)) {
-        await this.attempt([write], () => this.upload(write));
-      }
-    }
-  }
-
-  /** A photo that went up leaves the queue, and a write of its address takes its place. */
-  private async upload(write: PendingPhoto): Promise<WriteResult[]> {
-    const { photos, clock } = this.parts;
-    const result = await uploadPhoto(this.request, photos, write.payload);
-    if ('code' in result) {
-      return [{ ok: false, ...result }];
-    }
-    const record = this.pictured(write);
-    const { live } = this.replica.snapshot;
-    if (record && live.some(({ id }) => id === write.id)) {
-      const updatedAt = writeTime(clock.now(), [record.updatedAt]);
-      await this.enqueue([withPicture({ ...record, updatedAt }, result.url)]);
-    }
-    await this.discard([write]);
-    return [];
-  }
-
-  /** Undefined once the team or athlete is deleted, or its group is lost. */
-  private pictured({ payload }: PendingPhoto): Team | Athlete | undefined {
-    const record = this.replica.snapshot.ledger[payload.kind].get(payload.id);
-    return record?.deleted ? undefined : record;
-  }
-
-  private async attempt(
+  async attempt(
     writes: readonly PendingWrite[],
     send: () => Promise<WriteResult[]>,
   ): Promise<void> {

@@ -1,51 +1,35 @@
-import type { Match, MatchSheet, Tier, User } from '@league/rules';
-import groupBy from 'lodash-es/groupBy.js';
-import type { RecordLists, Records, SheetRows } from '../database/rows';
+import {
+  isSheetRow,
+  keyOf,
+  mergeRows,
+  NO_ROWS,
+  type Match,
+  type MatchSheet,
+  type SheetRows,
+  type Tier,
+  type User,
+  type Change,
+} from '@league/rules';
+import mapValues from 'lodash-es/mapValues.js';
+import { noRecords, type RecordLists, type Records } from '../database/rows';
 
 export type ById<T> = ReadonlyMap<string, T>;
-export type SetUpKind = Exclude<keyof Records, 'matches'>;
+type FlatKind = Exclude<keyof Records, 'matches'>;
 
 /**
- * A user's groups, never changed in place. Matches are filed by championship and only some
- * sheets are loaded, so that a change to one match copies nothing that grows with the years.
+ * A user's groups, each kind by its key, never changed in place. Matches are filed by
+ * championship and only some sheets are loaded, so that a change to one match copies nothing
+ * that grows with the years.
  */
-export type Ledger = { [K in SetUpKind]: ById<Records[K]> } & {
+export type Ledger = { [K in FlatKind]: ById<Records[K]> } & {
   matches: ById<ById<Match>>;
   sheets: ById<SheetRows>;
 };
 
-export const EMPTY_SHEET: SheetRows = { events: [], attendance: [] };
-
 export const EMPTY_LEDGER: Ledger = {
-  groups: new Map(),
-  memberships: new Map(),
-  teams: new Map(),
-  athletes: new Map(),
-  championships: new Map(),
-  matches: new Map(),
+  ...mapValues(noRecords(), () => new Map()),
   sheets: new Map(),
 };
-
-export const withEntries = <T>(
-  map: ById<T> | undefined,
-  entries: readonly (readonly [string, T])[],
-): ById<T> => {
-  if (map && entries.length === 0) {
-    return map;
-  }
-  const copy = new Map(map);
-  entries.forEach(([key, value]) => copy.set(key, value));
-  return copy;
-};
-
-export const withRecords = <T extends { id: string }>(
-  map: ById<T> | undefined,
-  records: readonly T[],
-): ById<T> =>
-  withEntries(
-    map,
-    records.map(record => [record.id, record]),
-  );
 
 export const keeping = <T>(
   map: ById<T>,
@@ -85,41 +69,68 @@ export const ownerTier = (
   return group && group.ownerId !== user.id ? group.tier : user.tier;
 };
 
-export const withMatches = (
-  ledger: Ledger,
-  matches: readonly Match[],
-): Ledger => ({
-  ...ledger,
-  matches: withEntries(
-    ledger.matches,
-    Object.entries(groupBy(matches, match => match.championshipId)).map(
-      ([id, changed]) => [id, withRecords(ledger.matches.get(id), changed)],
-    ),
-  ),
-});
+type Entry = Change | { kind: 'memberships'; record: Records['memberships'] };
+
+/** Makes the next ledger, copying each map once however many of its records change. */
+export class LedgerDraft {
+  readonly ledger: Ledger;
+  private readonly copies = new Set<unknown>();
+
+  constructor(base: Ledger) {
+    this.ledger = { ...base };
+  }
+
+  put(entry: Entry): void {
+    const { ledger } = this;
+    if (entry.kind === 'matches') {
+      const { id, championshipId } = entry.record;
+      const season = this.with(
+        ledger.matches.get(championshipId),
+        id,
+        entry.record,
+      );
+      ledger.matches = this.with(ledger.matches, championshipId, season);
+    } else if (entry.kind !== 'memberships' && isSheetRow(entry)) {
+      const { matchId } = entry.record;
+      const rows = ledger.sheets.get(matchId) ?? NO_ROWS;
+      this.putRows(matchId, mergeRows(rows, { [entry.kind]: [entry.record] }));
+    } else {
+      const { kind, record } = entry;
+      const key = kind === 'memberships' ? record.id : keyOf(kind, record);
+      Object.assign(ledger, {
+        [kind]: this.with<unknown>(ledger[kind], key, record),
+      });
+    }
+  }
+
+  putRows(matchId: string, { events, attendance }: SheetRows): void {
+    const { ledger } = this;
+    ledger.sheets = this.with(ledger.sheets, matchId, { events, attendance });
+  }
+
+  private with<T>(map: ById<T> | undefined, key: string, value: T): ById<T> {
+    const copy = this.copies.has(map) ? (map as Map<string, T>) : new Map(map);
+    this.copies.add(copy);
+    return copy.set(key, value);
+  }
+}
 
 export const withSheets = (
   ledger: Ledger,
   sheets: readonly (SheetRows & { matchId: string })[],
-): Ledger => ({
-  ...ledger,
-  sheets: withEntries(
-    ledger.sheets,
-    sheets.map(({ matchId, events, attendance }) => [
-      matchId,
-      { events, attendance },
-    ]),
-  ),
-});
+): Ledger => {
+  const draft = new LedgerDraft(ledger);
+  sheets.forEach(sheet => draft.putRows(sheet.matchId, sheet));
+  return draft.ledger;
+};
 
-export const withLists = (ledger: Ledger, lists: RecordLists): Ledger => ({
-  ...withMatches(ledger, lists.matches),
-  groups: withRecords(ledger.groups, lists.groups),
-  memberships: withRecords(ledger.memberships, lists.memberships),
-  teams: withRecords(ledger.teams, lists.teams),
-  athletes: withRecords(ledger.athletes, lists.athletes),
-  championships: withRecords(ledger.championships, lists.championships),
-});
+export const withLists = (ledger: Ledger, lists: RecordLists): Ledger => {
+  const draft = new LedgerDraft(ledger);
+  for (const [kind, records] of Object.entries(lists)) {
+    records.forEach(record => draft.put({ kind, record } as Entry));
+  }
+  return draft.ledger;
+};
 
 export const withoutGroups = (
   ledger: Ledger,
@@ -128,43 +139,21 @@ export const withoutGroups = (
   if (groupIds.length === 0) {
     return ledger;
   }
-  const stays = ({ groupId }: { groupId: string }): boolean =>
-    !groupIds.includes(groupId);
+  const { matches, sheets, ...flat } = ledger;
+  const stays = (
+    record: Records[keyof Records] | { groupId: string },
+  ): boolean =>
+    !groupIds.includes('groupId' in record ? record.groupId : record.id);
   return {
-    groups: keeping(ledger.groups, ({ id }) => stays({ groupId: id })),
-    memberships: keeping(ledger.memberships, stays),
-    teams: keeping(ledger.teams, stays),
-    athletes: keeping(ledger.athletes, stays),
-    championships: keeping(ledger.championships, stays),
-    matches: keeping(ledger.matches, ofChampionship =>
-      [...ofChampionship.values()].every(stays),
-    ),
+    ...(mapValues(flat, (records: ById<Records[FlatKind]>) =>
+      keeping(records, stays),
+    ) as typeof flat),
+    matches: keeping(matches, season => [...season.values()].every(stays)),
     sheets: new Map(
-      [...ledger.sheets].map(([matchId, { events, attendance }]) => [
+      [...sheets].map(([matchId, { events, attendance }]) => [
         matchId,
         { events: events.filter(stays), attendance: attendance.filter(stays) },
       ]),
     ),
   };
 };
-
-const replacing = <T>(
-  rows: readonly T[],
-  newer: readonly T[],
-  keyOf: (row: T) => string,
-): T[] => [
-  ...new Map([...rows, ...newer].map(row => [keyOf(row), row])).values(),
-];
-
-/** Each of `newer` takes the place of its older version. */
-export const mergeRows = (
-  rows: SheetRows,
-  newer: Partial<SheetRows>,
-): SheetRows => ({
-  events: newer.events?.length
-    ? replacing(rows.events, newer.events, event => event.id)
-    : rows.events,
-  attendance: newer.attendance?.length
-    ? replacing(rows.attendance, newer.attendance, mark => mark.athleteId)
-    : rows.attendance,
-});

@@ -1,6 +1,6 @@
 import { LIMITS, type BatchReply, type WriteResult } from '@league/rules';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
-import type { Operation } from '../database/rows';
+import type { QueuedWrite } from '../database/rows';
 import { isPassing, toServerError } from './http';
 
 export type Requester = <T>(
@@ -11,17 +11,14 @@ const TOO_LARGE = 413;
 
 const send = async (
   request: Requester,
-  writes: readonly Operation[],
+  writes: readonly QueuedWrite[],
 ): Promise<WriteResult[]> => {
   try {
     const { data } = await request<BatchReply>({
       method: 'POST',
       url: '/writes',
       data: {
-        writes: writes.map(({ op, payload }) => ({
-          kind: op,
-          record: payload,
-        })),
+        writes: writes.map(({ kind, record }) => ({ kind, record })),
       },
     });
     // A Wi-Fi portal answers 200 too.
@@ -46,7 +43,7 @@ export const nextBatch = <T>(writes: readonly T[]): T[] =>
 /** The server's final word on the first writes of the batch: at least one, or else it rejects. */
 export const pushBatch = async (
   request: Requester,
-  writes: readonly Operation[],
+  writes: readonly QueuedWrite[],
 ): Promise<WriteResult[]> => {
   const results = await send(request, writes);
   const open = results.findIndex(each => !each.ok && isPassing(each.status));

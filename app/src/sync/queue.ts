@@ -1,5 +1,13 @@
-import type { Operation, PendingWrite, Refused } from '../database/rows';
-import { findMatch, type Ledger } from './ledger';
+import {
+  keyOf,
+  KINDS,
+  parentOf,
+  referencesOf,
+  TEAMS_CHANGED,
+} from '@league/rules';
+import type { PendingWrite, QueuedWrite, Refused } from '../database/rows';
+import type { Ledger } from './ledger';
+import { findStored } from './localFacts';
 
 /** A write that the server refused, with the later ones that cannot stand without it. */
 export interface StuckWrite {
@@ -14,73 +22,51 @@ export interface SortedQueue {
   stuck: readonly StuckWrite[];
 }
 
-export const matchIdOf = ({ op, payload }: Operation): string | null => {
-  if (op === 'matches') {
-    return payload.id;
+export const matchIdOf = ({
+  kind,
+  record,
+}: {
+  kind: QueuedWrite['kind'];
+  record: object;
+}): string | null => {
+  if (kind === 'photo') {
+    return null;
   }
-  return 'matchId' in payload ? payload.matchId : null;
+  const parent = parentOf(kind, record);
+  if (parent?.kind === 'matches') {
+    return parent.id;
+  }
+  return kind === 'matches' ? keyOf(kind, record) : null;
 };
 
-export const groupIdOf = (
-  { op, payload }: Operation,
-  ledger: Ledger,
-): string | undefined => {
-  switch (op) {
-    case 'groups':
-      return payload.id;
-    case 'matches':
-      return ledger.championships.get(payload.championshipId)?.groupId;
-    case 'attendance':
-    case 'events':
-      return findMatch(ledger, payload.matchId)?.groupId;
-    default:
-      return payload.groupId;
+/** The keys of the records that must exist for the write to be accepted. */
+const neededBy = (write: PendingWrite): string[] => {
+  if (write.kind === 'photo') {
+    return [write.record.id];
   }
+  const { kind, record, verdict } = write;
+  // A later whole version can succeed where the first was refused. An edit cannot.
+  const needsItself =
+    KINDS[kind].replaces === 'fields' || verdict.state === 'refused';
+  return [
+    ...[parentOf(kind, record), ...referencesOf(kind, record)].flatMap(
+      needed => needed?.id ?? [],
+    ),
+    ...(needsItself ? [keyOf(kind, record)] : []),
+  ];
 };
 
-/** The ids of the records that must exist for the write to be accepted. */
-const parentsOf = ({ op, payload }: Operation): (string | null)[] => {
-  switch (op) {
-    case 'groups':
-      return [];
-    case 'teams':
-      return [payload.groupId];
-    case 'athletes':
-      return [payload.groupId, payload.teamId];
-    case 'championships':
-      return [payload.groupId, ...payload.teamIds];
-    case 'matches':
-      return [payload.championshipId, payload.homeTeamId, payload.awayTeamId];
-    case 'attendance':
-      return [payload.matchId, payload.athleteId];
-    case 'events':
-      return [payload.matchId, payload.athleteId, payload.relatedEventId];
-    case 'photo':
-      return [payload.id];
-  }
-};
+/** The key of the record that the write would create, if the server has no such record. */
+const createdBy = (write: QueuedWrite, copy: Ledger): string | null =>
+  write.kind === 'photo' || findStored(copy, write.kind, write.record)
+    ? null
+    : keyOf(write.kind, write.record);
 
-/** The id of the record that the write would create, if the server has no such record. */
-const createdBy = (
-  { op, payload }: Operation,
-  server: Ledger,
-): string | null => {
-  switch (op) {
-    case 'attendance':
-    case 'photo':
-      return null;
-    case 'events':
-      return server.sheets
-        .get(payload.matchId)
-        ?.events.some(event => event.id === payload.id)
-        ? null
-        : payload.id;
-    case 'matches':
-      return findMatch(server, payload.id) ? null : payload.id;
-    default:
-      return server[op].has(payload.id) ? null : payload.id;
-  }
-};
+/** A report whose teams were changed under it is one matter, however many writes it has. */
+const displacedReport = (write: PendingWrite): string | null =>
+  write.verdict.state === 'refused' && write.verdict.code === TEAMS_CHANGED.code
+    ? `report.${matchIdOf(write)}`
+    : null;
 
 /**
  * Only the server's verdicts are stored. What a refusal takes along is worked out here, so it
@@ -88,7 +74,7 @@ const createdBy = (
  */
 export const sortQueue = (
   queue: readonly PendingWrite[],
-  server: Ledger,
+  copy: Ledger,
 ): SortedQueue => {
   const live: PendingWrite[] = [];
   const stuck: StuckWrite[] = [];
@@ -97,9 +83,9 @@ export const sortQueue = (
 
   for (const write of queue) {
     const { verdict } = write;
-    const createdId = createdBy(write, server);
-    const needed = parentsOf(write);
-    let cause = [...needed, verdict.state === 'refused' ? createdId : null]
+    const createdId = createdBy(write, copy);
+    const report = displacedReport(write);
+    let cause = [report, ...neededBy(write)]
       .map(id => missingIds.get(id))
       .find(each => each && verdict.state !== 'accepted');
 
@@ -112,6 +98,9 @@ export const sortQueue = (
       live.push(write);
     }
 
+    if (report && cause) {
+      missingIds.set(report, cause);
+    }
     if (createdId && !cause) {
       comingIds.add(createdId);
       missingIds.delete(createdId);

@@ -1,34 +1,47 @@
-import { deriveMatch, type Group, type SyncReply } from '@league/rules';
-import { noRecords, type LocalDatabase } from '../database/localDatabase';
-import type {
-  Bookmark,
-  PulledPage,
-  SheetArrival,
-  SheetRows,
+import {
+  deriveMatch,
+  mapKinds,
+  mergeRows,
+  NO_ROWS,
+  RECORD_KINDS,
+  withDefaults,
+  type Group,
+  type SheetRows,
+  type SyncReply,
+} from '@league/rules';
+import type { LocalDatabase } from '../database/localDatabase';
+import {
+  noRecords,
+  type Bookmark,
+  type PulledPage,
+  type RecordLists,
+  type SheetArrival,
 } from '../database/rows';
-import { EMPTY_SHEET, findMatch, mergeRows, type Ledger } from './ledger';
+import { findMatch, type Ledger } from './ledger';
 
 interface Source {
   database: LocalDatabase;
-  server: Ledger;
+  copy: Ledger;
   bookmark: Bookmark | null;
 }
 
+/** A page as this release reads it, whatever the release of the server or of its rows. */
+export const readReply = (sent: SyncReply): SyncReply =>
+  Object.assign(
+    { ...sent, format: sent.format ?? 1 },
+    mapKinds(kind => (sent[kind] ?? []).map(row => withDefaults(kind, row))),
+  );
+
 const countRecords = (reply: SyncReply): number =>
-  [
-    reply.groups,
-    reply.memberships,
-    reply.teams,
-    reply.athletes,
-    reply.championships,
-    reply.matches,
-    reply.attendance,
-    reply.events,
-  ].reduce((sum, list) => sum + list.length, 0);
+  RECORD_KINDS.reduce(
+    (sum, kind) => sum + reply[kind].length,
+    reply.memberships.length,
+  );
 
 const nextBookmark = (reply: SyncReply, last: Bookmark | null): Bookmark => ({
   cursor: reply.cursor,
   groupIds: reply.groupIds,
+  format: reply.format,
   progress: reply.hasMore
     ? {
         received: (last?.progress?.received ?? 0) + countRecords(reply),
@@ -75,13 +88,13 @@ const matchIdsIn = (reply: SyncReply): string[] => [
 
 /** Loaded sheets come from memory, so that rows which did not change keep their identity. */
 const readStoredSheets = async (
-  { database, server }: Source,
+  { database, copy }: Source,
   matchIds: readonly string[],
 ): Promise<ReadonlyMap<string, SheetRows>> => {
-  const unloaded = matchIds.filter(id => !server.sheets.has(id));
+  const unloaded = matchIds.filter(id => !copy.sheets.has(id));
   const read = unloaded.length > 0 ? await database.readSheets(unloaded) : [];
   return new Map<string, SheetRows>([
-    ...server.sheets,
+    ...copy.sheets,
     ...read.map(sheet => [sheet.matchId, sheet] as const),
   ]);
 };
@@ -94,7 +107,7 @@ export const readPage = async (
   reply: SyncReply,
   source: Source,
 ): Promise<Omit<PulledPage, 'landedWriteIds'>> => {
-  const { database, server, bookmark } = source;
+  const { database, copy, bookmark } = source;
   const readable = new Set(reply.groupIds);
   const isReadable = ({ groupId }: { groupId: string }): boolean =>
     readable.has(groupId);
@@ -109,16 +122,18 @@ export const readPage = async (
     arrivals.map(arrival => arrival.matchId),
   );
 
+  const records = noRecords();
+  for (const kind of Object.keys(records) as (keyof RecordLists)[]) {
+    if (kind !== 'groups' && kind !== 'matches') {
+      Object.assign(records, { [kind]: reply[kind].filter(isReadable) });
+    }
+  }
   const page: Omit<PulledPage, 'landedWriteIds'> = {
     records: {
-      ...noRecords(),
+      ...records,
       groups: reply.groups.filter(
         (group): group is Group => !group.deleted && readable.has(group.id),
       ),
-      memberships: reply.memberships.filter(isReadable),
-      teams: reply.teams.filter(isReadable),
-      athletes: reply.athletes.filter(isReadable),
-      championships: reply.championships.filter(isReadable),
     },
     sheets: [],
     held: [],
@@ -129,8 +144,8 @@ export const readPage = async (
 
   for (const arrival of arrivals) {
     const { matchId, groupId } = arrival;
-    const match = arrival.match ?? findMatch(server, matchId);
-    const rows = mergeRows(stored.get(matchId) ?? EMPTY_SHEET, arrival);
+    const match = arrival.match ?? findMatch(copy, matchId);
+    const rows = mergeRows(stored.get(matchId) ?? NO_ROWS, arrival);
     if (
       reply.hasMore &&
       (!match || deriveMatch({ match, ...rows }) !== match)
@@ -155,6 +170,7 @@ export const bringsNothing = (
   bookmark: Bookmark | null,
 ): boolean =>
   bookmark?.cursor === reply.cursor &&
+  bookmark.format === reply.format &&
   !bookmark.progress &&
   !reply.hasMore &&
   countRecords(reply) === 0 &&

@@ -1,10 +1,9 @@
-import type { SyncReply, User } from '@league/rules';
+import { NO_ROWS, type SyncReply, type User } from '@league/rules';
 import type { LocalDatabase, QueueChange } from '../database/localDatabase';
-import type { Bookmark, PendingWrite } from '../database/rows';
-import { applyWrite } from './applyWrite';
+import type { Bookmark, PendingWrite, QueuedWrite } from '../database/rows';
+import { replay } from './decide';
 import {
   EMPTY_LEDGER,
-  EMPTY_SHEET,
   findMatch,
   keeping,
   withLists,
@@ -14,6 +13,7 @@ import {
 } from './ledger';
 import { matchIdOf, sortQueue, type SortedQueue } from './queue';
 import { bringsNothing, readPage } from './readPage';
+import type { DraftWrite } from './stamp';
 
 export interface Snapshot extends SortedQueue {
   /** The server's copy with the live writes on top. */
@@ -31,8 +31,15 @@ export const EMPTY_SNAPSHOT: Snapshot = {
   historyVersion: 0,
 };
 
-const matchIdsOf = (writes: readonly PendingWrite[]): string[] =>
+type Writes = readonly (QueuedWrite | DraftWrite)[];
+
+const matchIdsOf = (writes: Writes): string[] =>
   writes.flatMap(write => matchIdOf(write) ?? []);
+
+const leavingAthletes = (writes: Writes): string[] =>
+  writes.flatMap(({ kind, record }) =>
+    kind === 'athletes' && record.deleted ? (record.id ?? []) : [],
+  );
 
 /**
  * One user's data on this phone. The server's copy and the queue are kept apart, and what the
@@ -41,7 +48,8 @@ const matchIdsOf = (writes: readonly PendingWrite[]): string[] =>
  */
 export class Replica {
   snapshot = EMPTY_SNAPSHOT;
-  server = EMPTY_LEDGER;
+  /** What the server had at the last pull. */
+  copy = EMPTY_LEDGER;
   private queue: readonly PendingWrite[] = [];
   private lastPosition = 0;
   /** How many screens hold each match open. */
@@ -61,11 +69,10 @@ export class Replica {
       this.database.readQueue(),
       this.database.readBookmark(),
     ]);
-    this.server = withLists(EMPTY_LEDGER, records);
+    this.copy = withLists(EMPTY_LEDGER, records);
     this.queue = queue;
     this.lastPosition = queue[queue.length - 1]?.position ?? 0;
-    await this.loadSheets(matchIdsOf(queue));
-    this.publish({ ...this.replayed(), bookmark });
+    await this.publishReplayed({ bookmark });
   }
 
   nextPosition(): number {
@@ -73,41 +80,32 @@ export class Replica {
     return this.lastPosition;
   }
 
-  /** The ledger that checks of these writes start from: a new match has an empty sheet. */
-  private withNewSheets(
-    ledger: Ledger,
-    writes: readonly PendingWrite[],
-  ): Ledger {
-    return withSheets(
-      ledger,
-      matchIdsOf(writes)
-        .filter(id => !findMatch(this.snapshot.ledger, id))
-        .map(matchId => ({ matchId, ...EMPTY_SHEET })),
-    );
-  }
-
-  /** Shows the writes at once. If they cannot be stored, takes them back and rejects. */
-  async add(writes: readonly PendingWrite[]): Promise<void> {
+  /** Shows `ledger`, which has the writes in it, at once. If they cannot be stored, takes them back and rejects. */
+  async add(writes: readonly PendingWrite[], ledger: Ledger): Promise<void> {
     const stored = this.store({ added: writes });
-    const { ledger, live } = this.snapshot;
     const matchIds = matchIdsOf(writes);
-    this.server = this.withNewSheets(this.server, writes);
+    // A new match has no sheet to load.
+    this.copy = withSheets(
+      this.copy,
+      matchIds
+        .filter(id => !findMatch(this.snapshot.ledger, id))
+        .map(matchId => ({ matchId, ...NO_ROWS })),
+    );
     this.queue = [...this.queue, ...writes];
     this.publish(
-      {
-        ledger: this.applied(this.withNewSheets(ledger, writes), writes),
-        live: [...live, ...writes],
-      },
+      { ledger, live: [...this.snapshot.live, ...writes] },
       matchIds,
     );
     try {
       await stored;
     } catch (error) {
-      this.queue = this.queue.filter(write => !writes.includes(write));
-      this.publish(this.replayed());
+      const isKept = (write: PendingWrite): boolean => !writes.includes(write);
+      this.queue = this.queue.filter(isKept);
+      // At once, or a push could send what was never stored.
+      this.publish({ live: this.snapshot.live.filter(isKept) }, []);
+      await this.inTurn(() => this.publishReplayed());
       throw error;
     }
-    await this.showSheets(matchIds);
   }
 
   /** Stores verdicts, retries and discards, then shows them. */
@@ -128,10 +126,11 @@ export class Replica {
       const countsAsBefore =
         stuck.length + removed.length === 0 &&
         present.every(write => write.verdict.state !== 'refused');
-      this.publish(
-        countsAsBefore ? { live: live.map(latest) } : this.replayed(),
-        countsAsBefore ? [] : undefined,
-      );
+      if (countsAsBefore) {
+        this.publish({ live: live.map(latest) }, []);
+      } else {
+        await this.publishReplayed();
+      }
     });
   }
 
@@ -145,23 +144,23 @@ export class Replica {
   /** `landed` are accepted writes that the server's copy holds once this page is in. */
   takePage(reply: SyncReply, landed: readonly PendingWrite[]): Promise<void> {
     return this.inTurn(async () => {
-      const { database, server, snapshot } = this;
+      const { database, copy, snapshot } = this;
       const { bookmark } = snapshot;
       if (landed.length === 0 && bringsNothing(reply, bookmark)) {
         return;
       }
-      const page = await readPage(reply, { database, server, bookmark });
+      const page = await readPage(reply, { database, copy, bookmark });
       const landedWriteIds = landed.map(write => write.id);
       await database.storePage({ ...page, landedWriteIds });
 
       const landedIds = new Set(landedWriteIds);
       this.queue = this.queue.filter(write => !landedIds.has(write.id));
-      this.server = withSheets(
-        withLists(withoutGroups(this.server, page.lostGroupIds), page.records),
-        page.sheets.filter(sheet => this.server.sheets.has(sheet.matchId)),
+      this.copy = withSheets(
+        withLists(withoutGroups(this.copy, page.lostGroupIds), page.records),
+        page.sheets.filter(sheet => this.copy.sheets.has(sheet.matchId)),
       );
-      this.publish(
-        { ...this.replayed(), bookmark: page.bookmark },
+      await this.publishReplayed(
+        { bookmark: page.bookmark },
         page.lostGroupIds.length > 0
           ? undefined
           : [...page.sheets.map(sheet => sheet.matchId), ...matchIdsOf(landed)],
@@ -170,9 +169,33 @@ export class Replica {
   }
 
   /** Keeps the match's sheet in the ledger until `release`. */
-  hold(matchId: string): Promise<void> {
+  async hold(matchId: string): Promise<void> {
     this.holds.set(matchId, (this.holds.get(matchId) ?? 0) + 1);
-    return this.showSheets([matchId]);
+    if (!this.snapshot.ledger.sheets.has(matchId)) {
+      await this.inTurn(() => this.publishReplayed({}, []));
+    }
+  }
+
+  /** Runs `work` with the sheets that deciding the drafts reads: at once, if they are loaded. */
+  async withSheetsOf<T>(
+    drafts: readonly DraftWrite[],
+    work: () => T,
+  ): Promise<T> {
+    const { ledger } = this.snapshot;
+    const leaving = leavingAthletes(drafts);
+    const matchIds = [
+      ...matchIdsOf(drafts).filter(id => findMatch(ledger, id)),
+      ...(leaving.length > 0 ? await this.appearancesOf(leaving) : []),
+    ];
+    const loading = matchIds.map(id => this.hold(id));
+    try {
+      if (matchIds.some(id => !this.snapshot.ledger.sheets.has(id))) {
+        await Promise.all(loading);
+      }
+      return work();
+    } finally {
+      matchIds.forEach(id => this.release(id));
+    }
   }
 
   release(matchId: string): void {
@@ -188,43 +211,46 @@ export class Replica {
     await Promise.all([this.lastTask, this.queueStored]);
   }
 
-  private async showSheets(matchIds: readonly string[]): Promise<void> {
-    if (matchIds.some(id => !this.server.sheets.has(id))) {
-      await this.inTurn(async () => {
-        await this.loadSheets(matchIds);
-        this.publish(this.replayed(), []);
-      });
+  /** One match for each of the athletes who has any, which is what keeps them from being deleted. */
+  private async appearancesOf(
+    athleteIds: readonly string[],
+  ): Promise<string[]> {
+    const sheets = await Promise.all(
+      athleteIds.map(id => this.database.readSheetsOf(id, 1)),
+    );
+    return sheets.flat().map(sheet => sheet.matchId);
+  }
+
+  /** Loads the sheets that the screens and the queue need, drops the rest, and replays the queue. */
+  private async publishReplayed(
+    change: Partial<Snapshot> = {},
+    matchIds?: readonly string[],
+  ): Promise<void> {
+    const appearances = await this.appearancesOf(leavingAthletes(this.queue));
+    const needed = (): Set<string> =>
+      new Set([
+        ...this.holds.keys(),
+        ...matchIdsOf(this.queue),
+        ...appearances,
+      ]);
+    const missing = (): string[] =>
+      [...needed()].filter(id => !this.copy.sheets.has(id));
+    // A tap can queue more while the database is read.
+    for (let ids = missing(); ids.length > 0; ids = missing()) {
+      const stored = await this.database.readSheets(ids);
+      this.copy = withSheets(this.copy, [
+        ...ids.map(matchId => ({ matchId, ...NO_ROWS })),
+        ...stored,
+      ]);
     }
-  }
-
-  private async loadSheets(matchIds: readonly string[]): Promise<void> {
-    const missing = [...new Set(matchIds)].filter(
-      id => !this.server.sheets.has(id),
-    );
-    const stored = await this.database.readSheets(missing);
-    this.server = withSheets(this.server, [
-      ...missing.map(matchId => ({ matchId, ...EMPTY_SHEET })),
-      ...stored,
-    ]);
-  }
-
-  /** Also unloads the sheets that neither a screen nor the queue needs any more. */
-  private replayed(): Pick<Snapshot, 'ledger' | 'live' | 'stuck'> {
-    const needed = new Set([...this.holds.keys(), ...matchIdsOf(this.queue)]);
-    this.server = {
-      ...this.server,
-      sheets: keeping(this.server.sheets, (_, id) => needed.has(id)),
+    const kept = needed();
+    this.copy = {
+      ...this.copy,
+      sheets: keeping(this.copy.sheets, (_, id) => kept.has(id)),
     };
-    const sorted = sortQueue(this.queue, this.server);
-    return { ...sorted, ledger: this.applied(this.server, sorted.live) };
-  }
-
-  private applied(ledger: Ledger, writes: readonly PendingWrite[]): Ledger {
-    const author = this.author();
-    return writes.reduce(
-      (sofar, write) => applyWrite(sofar, write, author),
-      ledger,
-    );
+    const sorted = sortQueue(this.queue, this.copy);
+    const ledger = replay(this.copy, sorted.live, this.author());
+    this.publish({ ...change, ...sorted, ledger }, matchIds);
   }
 
   /** `matchIds` are the matches that may have changed; without it, any may have. */
@@ -253,7 +279,7 @@ export class Replica {
     return stored;
   }
 
-  /** Work that reads the database and then changes `server` must not overlap. */
+  /** Work that reads the database and then changes `copy` must not overlap. */
   private inTurn(task: () => Promise<void>): Promise<void> {
     const done = this.lastTask.then(task);
     this.lastTask = done.catch(() => {});

@@ -1,7 +1,8 @@
 import type { LimitName, Tier, User, WriteResult } from '@league/rules';
-import type { PendingWrite, Verdict } from '../database/rows';
-import { ownerTier } from './ledger';
-import { groupIdOf, isWaiting, writesOf, type StuckWrite } from './queue';
+import type { PendingWrite, QueuedWrite, Verdict } from '../database/rows';
+import { ownerTier, type Ledger } from './ledger';
+import { groupOf } from './localFacts';
+import { isWaiting, writesOf, type StuckWrite } from './queue';
 import type { Replica } from './replica';
 
 export interface ReachedLimit {
@@ -10,12 +11,23 @@ export interface ReachedLimit {
   groupId?: string;
 }
 
+/** The group whose owner's tier a write counts against. None for a group itself. */
+export const billedGroup = (
+  ledger: Ledger,
+  write: QueuedWrite,
+): string | undefined => {
+  if (write.kind === 'photo') {
+    return write.record.groupId;
+  }
+  return write.kind === 'groups' ? undefined : groupOf(ledger, write);
+};
+
 const billingOf = (
   write: PendingWrite,
   { snapshot: { ledger } }: Replica,
   user: User,
 ): { groupId?: string; tier: Tier } => {
-  const groupId = write.op === 'groups' ? undefined : groupIdOf(write, ledger);
+  const groupId = billedGroup(ledger, write);
   return { groupId, tier: ownerTier(ledger, groupId, user) };
 };
 

@@ -81,6 +81,7 @@ export const attentionTexts = {
     athletes: 'Athlete',
     championships: 'Championship',
     matches: 'Match',
+    adjustments: 'Points adjustment',
     photo: 'Photo',
   },
   present: 'Present',

@@ -90,7 +90,7 @@ export class Run {
 
   noteAction(phone, match, intent) {
     const write = phone.store.getState().replica.live.at(-1);
-    const sent = JSON.stringify(write.payload);
+    const sent = JSON.stringify(write.record);
     const action = { ...intent, phone, match, write, sent, time: Date.now() };
     this.actions.push(Object.assign(action, { verdicts: [] }));
   }
@@ -168,7 +168,7 @@ export class Run {
   private expectNothingHidden(phone) {
     for (const action of this.actions) {
       if (action.phone === phone && action.kind === 'event') {
-        const { id, updatedAt } = action.write.payload;
+        const { id, updatedAt } = action.write.record;
         const shown = phone
           .sheet(action.match)
           .events.find(event => event.id === id);

@@ -9,7 +9,6 @@ import { save } from '../../src/store/actions/save';
 import { signOut } from '../../src/store/actions/session';
 import {
   selectAthletes,
-  selectMatch,
   selectSessionPhase,
   selectStuckWrites,
 } from '../../src/store/selectors';
@@ -125,7 +124,7 @@ export const STEPS = {
     2,
     ({ run, phone, match }) => {
       const venue = `Pitch ${run.actions.length}`;
-      phone.save('matches', { ...phone.select(selectMatch, match.id), venue });
+      phone.edit('matches', match, { venue });
       run.noteAction(phone, match, { kind: 'venue', venue });
     },
   ],

@@ -146,6 +146,21 @@ export class Phone {
     return close;
   }
 
+  async openAll() {
+    const { matches, sheets } = this.store.getState().replica.ledger;
+    for (const season of matches.values()) {
+      for (const match of season.values()) {
+        await (sheets.has(match.id) || this.open(match));
+      }
+    }
+  }
+
+  /** Changes these fields of a stored record, as its form would. */
+  edit(kind, record, fields) {
+    const { id, groupId, championshipId } = record;
+    return this.save(kind, { id, groupId, championshipId, ...fields });
+  }
+
   /** Saves a record, which must not be refused, and gives it back. */
   save(kind, draft) {
     const refusal = this.dispatch(save(kind, draft));

@@ -226,7 +226,7 @@ test.each(['finished', 'cancelled'])(
     await second.goOffline();
     await first.setStatus(match, status);
     letTimePass();
-    second.save('matches', { ...match, venue: 'North pitch' });
+    second.edit('matches', match, { venue: 'North pitch' });
     await both.bothOnline();
     expect(await both.results()).toEqual(everywhere(`0–0 ${status}`));
     expect(first.select(selectMatch, match.id).venue).toBe('North pitch');

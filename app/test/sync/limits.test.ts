@@ -171,7 +171,7 @@ describe('a queued photo', () => {
     await first.dispatch(queuePhoto('teams', teamA.id, broken));
     await first.sync();
     expect(first.select(selectStuckWrites)).toMatchObject([
-      { write: { op: 'photo' } },
+      { write: { kind: 'photo' } },
     ]);
   });
 });

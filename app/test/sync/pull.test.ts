@@ -3,11 +3,7 @@ import { addCoorganizer } from '../../../server/test/support/members';
 import { aMatch, anEvent, edited } from '../../../server/test/support/records';
 import { save } from '../../src/store/actions/save';
 import { forgetAccount } from '../../src/store/actions/session';
-import {
-  athleteHasHistory,
-  readAthleteCareer,
-  readSheet,
-} from '../../src/store/actions/sheets';
+import { readAthleteCareer, readSheet } from '../../src/store/actions/sheets';
 import {
   selectGroups,
   selectMatches,
@@ -179,7 +175,9 @@ describe('a co-organizer', () => {
     const expectLoss = async () => {
       expect(phone.select(selectGroups)).toEqual([]);
       expect(phone.select(selectMatchesInProgress)).toEqual([]);
-      expect(await phone.dispatch(athleteHasHistory(a1.id))).toBe(false);
+      expect(await phone.dispatch(readAthleteCareer(a1.id))).toMatchObject({
+        years: [],
+      });
       expect(phone.status).toMatchObject({ pending: 0, attention: 1 });
     };
     await expectLoss();

@@ -214,7 +214,7 @@ describe('a refused write', () => {
     const [stuck, ...others] = second.select(selectStuckWrites);
     expect(others).toEqual([]);
     expect(stuck.refusal.message).toBe('This championship was deleted.');
-    expect(stuck.dependents.map(write => write.op)).toEqual([
+    expect(stuck.dependents.map(write => write.kind)).toEqual([
       'events',
       'events',
       'matches',
@@ -231,7 +231,7 @@ describe('a refused write', () => {
     expect(second.select(selectToast).text).toContain('refused it again');
     expect(second.status.attention).toBe(4);
 
-    first.save('championships', cup);
+    first.edit('championships', cup, { deleted: false });
     await first.sync();
     await retry();
     await first.sync();
@@ -266,20 +266,19 @@ describe('a refused write', () => {
     expect((await owner.pull()).events).toHaveLength(1);
   });
 
-  test('does not take along a finish that followed an edit of the teams', async () => {
+  test('is not what a swap of home and away becomes when a goal arrived first', async () => {
     const { first, second, match, a1, ...scene } = await twoPhones(server);
     await second.goOffline();
     first.save('events', anEvent(match, 'goal', a1));
     await first.sync();
-    second.save('matches', {
-      ...match,
+    second.edit('matches', match, {
       homeTeamId: match.awayTeamId,
       awayTeamId: match.homeTeamId,
     });
     await second.setStatus(match, 'finished');
     await scene.bothOnline();
-    expect(second.status.attention).toBe(1);
-    expect(await scene.results()).toEqual(everywhere('1–0 finished'));
+    expect(second.status.attention).toBe(0);
+    expect(await scene.results()).toEqual(everywhere('0–1 finished'));
   });
 });
 

@@ -1,8 +1,9 @@
 import { LIMITS } from '../limits';
-import { currentMarks } from '../match/lineUp';
+import { currentMarks, isDefaultMark } from '../match/lineUp';
 import {
   assistFault,
   isCard,
+  isStanding,
   needsAthlete,
   readReport,
   sideOf,
@@ -11,7 +12,6 @@ import {
 } from '../match/report';
 import type { MatchEvent, MatchSheet } from '../records/types';
 import { refuse, type Refusal } from '../refusal';
-import { DEFAULT_TIME } from '../time';
 
 export type EventDraft = Pick<
   MatchEvent,
@@ -56,7 +56,7 @@ const checkAssist = (
     );
   }
   // It stays hidden with its goal, so a phone that had not heard of the removal is not stuck.
-  if (goal.deleted) {
+  if (!isStanding(goal)) {
     return null;
   }
   const fault = assistFault(assist, goal);
@@ -110,7 +110,7 @@ const playsForOtherSide = (
           mark.teamId !== teamId &&
           mark.present &&
           !mark.deleted &&
-          mark.updatedAt !== DEFAULT_TIME,
+          !isDefaultMark(mark),
       );
 };
 
@@ -148,9 +148,11 @@ export const eventChecker = (
   };
 };
 
-/** Whether the sheet can take this version of an event. A removal breaks no football rule. */
+/** Whether the sheet can take this version of an event. One that does not count breaks no football rule. */
 export const checkEvent = (
-  event: EventDraft & Pick<MatchEvent, 'id' | 'deleted'>,
+  event: EventDraft &
+    Pick<MatchEvent, 'id' | 'deleted'> &
+    Partial<Pick<MatchEvent, 'heldFor'>>,
   sheet: MatchSheet,
 ): Refusal | null => {
   if (
@@ -162,7 +164,7 @@ export const checkEvent = (
       `A match can hold at most ${LIMITS.eventsPerMatch} events.`,
     );
   }
-  return event.deleted ? null : eventChecker(sheet, event.id)(event);
+  return isStanding(event) ? eventChecker(sheet, event.id)(event) : null;
 };
 
 /** The assist that a correction of its goal would break, which is removed with it. */

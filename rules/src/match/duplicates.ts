@@ -21,10 +21,14 @@ const minutesApart = (a: MatchEvent, b: MatchEvent): number => {
     : Math.abs(Date.parse(a.createdAt) - Date.parse(b.createdAt)) / 60_000;
 };
 
-const lookAlike = (a: MatchEvent, b: MatchEvent): boolean =>
+/** By phone where that is known: an event given back to a restored server gets a new author. */
+const recorderOf = (event: MatchEvent): string | null =>
+  event.deviceId ?? event.authorId;
+
+export const lookAlike = (a: MatchEvent, b: MatchEvent): boolean =>
   a.type === b.type &&
   a.teamId === b.teamId &&
-  (a.authorId !== b.authorId || a.deviceId !== b.deviceId) &&
+  recorderOf(a) !== recorderOf(b) &&
   (a.athleteId === b.athleteId || !a.athleteId || !b.athleteId) &&
   minutesApart(a, b) <= NEAR_MINUTES;
 

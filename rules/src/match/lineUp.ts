@@ -1,5 +1,7 @@
+import uniqBy from 'lodash-es/uniqBy.js';
 import type { Athlete, Attendance, Match, MatchSheet } from '../records/types';
 import { DEFAULT_TIME } from '../time';
+import { ask, type Deciding } from '../writes/facts';
 import { readReport, sideOf, type MatchReport, type Sides } from './report';
 
 export interface Place {
@@ -24,9 +26,24 @@ export const rosterPlaces = (
       : [],
   );
 
-/** A mark for a team that no longer plays this match says nothing. */
+/** Who is in the match until someone says otherwise. */
+export function* startingPlaces(match: Match): Deciding<Place[]> {
+  return rosterPlaces(
+    match,
+    yield* ask(facts => facts.inGroup('athletes', match.groupId)),
+  );
+}
+
+/** Made by starting or finishing the match, and not by someone. */
+export const isDefaultMark = ({ updatedAt }: Attendance): boolean =>
+  updatedAt === DEFAULT_TIME;
+
+/** A withdrawn default says nothing, nor does a mark for a team that no longer plays this match. */
 export const currentMarks = ({ match, attendance }: MatchSheet): Attendance[] =>
-  attendance.filter(mark => sideOf(match, mark.teamId));
+  attendance.filter(
+    mark =>
+      sideOf(match, mark.teamId) && !(mark.deleted && isDefaultMark(mark)),
+  );
 
 /**
  * Who is in the match, by athlete id: the rosters until the first finish, overruled by
@@ -56,37 +73,41 @@ export const readLineUp = (
   return lineUp;
 };
 
-export const needsLineUpFixed = (match: Match): boolean =>
-  match.declaredStatus === 'finished' && !match.lineUpFixed;
+/** Whether going from `before` to `match` starts it or finishes it for the first time. */
+export const pinsLineUp = (before: Match | undefined, match: Match): boolean =>
+  !match.lineUpFixed &&
+  (match.declaredStatus === 'finished' ||
+    (match.status === 'in_progress' && before?.status !== 'in_progress'));
 
 /**
- * The first finish turns `places` into attendance, only where nobody has made a mark. The new
- * marks are older than any real one, so a mark that arrives later still beats them.
+ * Turns `places` into attendance, only where nobody has made a mark. The new marks are older
+ * than any real one, so a mark that arrives later still beats them.
  */
-export const fixLineUp = (
+export const pinLineUp = (
   sheet: MatchSheet,
   places: readonly Place[],
-): { match: Match; added: Attendance[] } => {
+): Attendance[] => {
   const { match } = sheet;
-  if (!needsLineUpFixed(match)) {
-    return { match, added: [] };
-  }
   const marked = new Set(currentMarks(sheet).map(mark => mark.athleteId));
-  const added: Attendance[] = [];
-  for (const { athleteId, teamId } of places) {
-    if (!marked.has(athleteId) && sideOf(match, teamId)) {
-      marked.add(athleteId);
-      added.push({
-        groupId: match.groupId,
-        matchId: match.id,
-        athleteId,
-        teamId,
-        present: true,
-        deleted: false,
-        createdAt: DEFAULT_TIME,
-        updatedAt: DEFAULT_TIME,
-      });
-    }
-  }
-  return { match: { ...match, lineUpFixed: true }, added };
+  return uniqBy(places, place => place.athleteId)
+    .filter(
+      ({ athleteId, teamId }) =>
+        !marked.has(athleteId) && sideOf(match, teamId),
+    )
+    .map(({ athleteId, teamId }) => ({
+      groupId: match.groupId,
+      matchId: match.id,
+      athleteId,
+      teamId,
+      present: true,
+      deleted: false,
+      createdAt: DEFAULT_TIME,
+      updatedAt: DEFAULT_TIME,
+    }));
 };
+
+/** A match that is unplayed again follows the rosters again. */
+export const unpinLineUp = ({ attendance }: MatchSheet): Attendance[] =>
+  attendance
+    .filter(mark => isDefaultMark(mark) && !mark.deleted)
+    .map(mark => ({ ...mark, deleted: true }));

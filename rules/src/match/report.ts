@@ -54,6 +54,12 @@ export const otherSide = (side: Side): Side =>
 export const isCard = (type: EventType): boolean =>
   type === 'yellow' || type === 'red';
 
+/** Neither removed nor held as a late twin. */
+export const isStanding = ({
+  deleted,
+  heldFor,
+}: Pick<PublicEvent, 'deleted' | 'heldFor'>): boolean => !deleted && !heldFor;
+
 /** Cards and assists need an athlete; the rest can be the team's alone. */
 export const needsAthlete = (type: EventType): boolean =>
   isCard(type) || type === 'assist';
@@ -145,7 +151,7 @@ export const readReport = <E extends PublicEvent>(
   const goals = new Map<string | null, TimelineEntry<E>>();
   const assists: E[] = [];
 
-  for (const event of inOrderPlayed(events.filter(each => !each.deleted))) {
+  for (const event of inOrderPlayed(events.filter(isStanding))) {
     const { type, athleteId } = event;
     const side = sideOf(match, event.teamId);
     if (!side || (needsAthlete(type) && !athleteId)) {

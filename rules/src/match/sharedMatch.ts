@@ -3,7 +3,7 @@ import { TIER_ALLOWANCES } from '../billing/tiers';
 import { sortByName } from '../names';
 import type { MatchSheet, Tier } from '../records/types';
 import type { PublicTeam, SharedMatch } from '../records/wire';
-import { readReport } from './report';
+import { isStanding, readReport } from './report';
 
 export interface MatchSetting {
   championshipName: string;
@@ -57,7 +57,7 @@ export const toSharedMatch = (
     ),
     events: events
       .filter(event =>
-        event.type === 'assist' ? assists.has(event) : !event.deleted,
+        event.type === 'assist' ? assists.has(event) : isStanding(event),
       )
       .map(event => ({
         id: event.id,

@@ -1,8 +1,9 @@
 import type { Match, MatchSheet, MatchStatus } from '../records/types';
-import { readReport, type Score } from './report';
+import { awardedScore } from './award';
+import { isStanding, readReport } from './report';
 
 export const hasEvents = ({ events }: Pick<MatchSheet, 'events'>): boolean =>
-  events.some(event => !event.deleted && event.type !== 'assist');
+  events.some(event => isStanding(event) && event.type !== 'assist');
 
 /** The status to show: recording starts a match, and a change after the finish reopens it. */
 export const shownStatus = (sheet: MatchSheet): MatchStatus => {
@@ -15,7 +16,7 @@ export const shownStatus = (sheet: MatchSheet): MatchStatus => {
     const changedSince = ({ updatedAt }: { updatedAt: string }): boolean =>
       Date.parse(updatedAt) > finishedAt;
     if (
-      sheet.events.some(changedSince) ||
+      sheet.events.some(event => !event.heldFor && changedSince(event)) ||
       sheet.attendance.some(changedSince)
     ) {
       return 'in_progress';
@@ -29,13 +30,20 @@ export const isReopened = (
   match: Pick<Match, 'status' | 'lineUpFixed'>,
 ): boolean => match.status === 'in_progress' && match.lineUpFixed;
 
+/** Cancelled under format 1, a match tells only whether it was ever finished. */
+export const restoredStatus = (
+  match: Pick<Match, 'cancelledFrom' | 'lineUpFixed'>,
+): MatchStatus =>
+  match.cancelledFrom ?? (match.lineUpFixed ? 'finished' : 'scheduled');
+
 /** The match with its score and status read from its sheet; the same object if they are unchanged. */
-export const deriveMatch = (
-  sheet: MatchSheet,
-  { homeGoals, awayGoals }: Score = readReport(sheet.match, sheet.events),
-): Match => {
+export const deriveMatch = (sheet: MatchSheet): Match => {
   const { match } = sheet;
   const status = shownStatus(sheet);
+  const { homeGoals, awayGoals } =
+    status === 'finished' && match.award
+      ? awardedScore(match.award)
+      : readReport(match, sheet.events);
   return status === match.status &&
     homeGoals === match.homeGoals &&
     awayGoals === match.awayGoals

@@ -114,6 +114,39 @@ const placeSchema = z.object({
   teamId: id('The team id'),
 });
 
+const lineUpSchema = z
+  .array(placeSchema)
+  .max(
+    LIMITS.athletesPerMatch,
+    `A match can have at most ${LIMITS.athletesPerMatch} athletes.`,
+  );
+
+const sides = {
+  homeTeamId: id('The home team id'),
+  awayTeamId: id('The away team id'),
+};
+
+const eventIds = z.array(id('An event id')).max(LIMITS.eventsPerMatch);
+
+/** What a write to a match says of the writer's screen. None of it is stored. */
+const CONTEXT_FIELDS = {
+  /** The match as the writer knew it. */
+  shown: optional(
+    z.object(
+      { ...sides, finished: flag('finished') },
+      'shown must be {homeTeamId, awayTeamId, finished}.',
+    ),
+  ),
+  /** Who was present, with the write that starts or finishes the match. */
+  lineUp: optional(lineUpSchema),
+};
+
+/** The report that a finish confirms. */
+const confirmedSchema = z.object(
+  { eventIds, heldIds: eventIds, outcome: z.string() },
+  'confirmed must be {eventIds, heldIds, outcome}.',
+);
+
 const awardSchema = z.object(
   {
     to: oneOf("The award's side", AWARDED_TO),
@@ -136,8 +169,7 @@ const lengthSchema = z.object(
 export const matchSchema = z.object({
   id: id('The id'),
   championshipId: id('The championship id'),
-  homeTeamId: id('The home team id'),
-  awayTeamId: id('The away team id'),
+  ...sides,
   kickoff: time('Kickoff'),
   venue: optional(line('Venue', LIMITS.venue)),
   length: optional(lengthSchema),
@@ -145,15 +177,8 @@ export const matchSchema = z.object({
   status: withDefault(oneOf('Status', MATCH_STATUSES), 'scheduled'),
   statusAt: optional(time('statusAt')),
   shareToken,
-  /** Who the finishing phone showed as present. */
-  lineUp: optional(
-    z
-      .array(placeSchema)
-      .max(
-        LIMITS.athletesPerMatch,
-        `A match can have at most ${LIMITS.athletesPerMatch} athletes.`,
-      ),
-  ),
+  confirmed: optional(confirmedSchema),
+  ...CONTEXT_FIELDS,
   ...version,
 });
 
@@ -161,6 +186,7 @@ export const attendanceSchema = z.object({
   matchId: id('The match id'),
   ...placeSchema.shape,
   present: z.boolean({ error: 'present must be true or false.' }),
+  shown: CONTEXT_FIELDS.shown,
   ...version,
 });
 
@@ -177,10 +203,26 @@ export const eventSchema = z.object({
   deviceId: optional(id('The device id')),
   /** Someone looked at its lookalike from another recorder and kept both. */
   notDuplicate: flag('notDuplicate'),
+  ...CONTEXT_FIELDS,
   ...version,
 });
 
-/** Parents before children. Each key is also the record's route and its array in a sync reply. */
+export const adjustmentSchema = z.object({
+  id: id('The id'),
+  championshipId: id('The championship id'),
+  teamId: id('The team id'),
+  points: wholeNumber('Points', LIMITS.adjustment),
+  reason: requiredLine('Reason', LIMITS.reason),
+  ...version,
+});
+
+/**
+ * Rises with every release that adds a kind or a field. A phone that states a higher one than
+ * before is sent everything again, and so gets what it had skipped.
+ */
+export const DATA_FORMAT = 2;
+
+/** The one list of kinds, parents before children. Each key is also the record's route and its array in a sync reply. */
 export const RECORD_SCHEMAS = {
   groups: groupSchema,
   teams: teamSchema,
@@ -189,4 +231,16 @@ export const RECORD_SCHEMAS = {
   matches: matchSchema,
   attendance: attendanceSchema,
   events: eventSchema,
+  adjustments: adjustmentSchema,
 } as const;
+
+const CONTEXT = Object.keys(CONTEXT_FIELDS);
+
+/** Fields that are read from a write and not kept. */
+export const UNSTORED_FIELDS: {
+  [K in keyof typeof RECORD_SCHEMAS]?: readonly string[];
+} = {
+  matches: [...CONTEXT, 'confirmed', 'deleted'],
+  attendance: CONTEXT,
+  events: CONTEXT,
+};

@@ -19,60 +19,87 @@ export type Role = 'owner' | 'coorganizer';
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
 
-/** A record as its writer sends it, after its schema has read it. */
+/** A whole record as its writer sends it, after its schema has read it. */
 export type Written<K extends RecordKind> = z.output<
   (typeof RECORD_SCHEMAS)[K]
 >;
 
-export type Write = {
-  [K in RecordKind]: { kind: K; record: Written<K> };
-}[RecordKind];
+type Edits = {
+  [K in RecordKind]: K extends 'events' | 'attendance'
+    ? Written<K>
+    : Partial<Written<K>> & { updatedAt: string };
+};
 
-type Stored<K extends RecordKind, Owned = unknown> = Omit<
+/** What a write holds: an event or a mark whole, and of another kind the fields that change. */
+export type Edit<K extends RecordKind> = Edits[K];
+
+export type Write<Kind extends RecordKind = RecordKind> = {
+  [K in Kind]: { kind: K; record: Edit<K> };
+}[Kind];
+
+/** When each field last changed, with `rest` for those not named. Null while all are as old as `updatedAt`. */
+export type FieldTimes = Readonly<Record<string, string>> | null;
+
+type Stored<K extends RecordKind, Derived = unknown> = Omit<
   Written<K>,
-  'createdAt'
-> & {
-  createdAt: string;
-} & Owned;
+  'createdAt' | 'shown' | 'lineUp' | 'confirmed'
+> & { createdAt: string; editedAt?: FieldTimes } & Derived;
+
+type InGroup<K extends RecordKind> = Stored<K, { groupId: string }>;
 
 /** `tier` is the owner's. */
 export type Group = Stored<'groups', { ownerId: string; tier: Tier }>;
-export type Team = Stored<'teams'>;
-export type Athlete = Stored<'athletes'>;
-export type Championship = Stored<'championships'>;
+export type Team = InGroup<'teams'>;
+export type Athlete = InGroup<'athletes'>;
+export type Championship = InGroup<'championships'>;
+export type Adjustment = InGroup<'adjustments'>;
 
 /** `deleted` takes the athlete off the match without an absence. */
-export type Attendance = Stored<'attendance', { groupId: string }>;
-export type MatchEvent = Stored<
-  'events',
-  { groupId: string; authorId: string | null }
->;
+export type Attendance = InGroup<'attendance'>;
+
+export interface MatchEvent extends InGroup<'events'> {
+  authorId: string | null;
+  /** Whoever confirmed the result had not seen it. */
+  late: boolean;
+  /** The confirmed event that this late one looks like. While set, it counts nowhere. */
+  heldFor: string | null;
+}
 
 export interface Match extends Omit<
-  Stored<'matches'>,
-  'lineUp' | 'statusAt' | 'deleted'
+  InGroup<'matches'>,
+  'statusAt' | 'deleted'
 > {
-  groupId: string;
   /** The status to show, which follows the events. */
   status: MatchStatus;
   /** The status that someone last set, at `statusAt`. */
   declaredStatus: MatchStatus;
   statusAt: string;
+  /** While it is cancelled, the status that it showed before. */
+  cancelledFrom: MatchStatus | null;
+  /** The report is no longer the one that was confirmed. */
+  needsCheck: boolean;
   /** After the first finish, attendance no longer follows the rosters. */
   lineUpFixed: boolean;
   homeGoals: number;
   awayGoals: number;
 }
 
-export interface StoredRecords {
+interface WithDerivedFields {
   groups: Group;
-  teams: Team;
-  athletes: Athlete;
-  championships: Championship;
   matches: Match;
-  attendance: Attendance;
   events: MatchEvent;
 }
+
+export type StoredRecords = {
+  [K in RecordKind]: K extends keyof WithDerivedFields
+    ? WithDerivedFields[K]
+    : InGroup<K>;
+};
+
+/** A record to store. */
+export type Change<Kind extends RecordKind = RecordKind> = {
+  [K in Kind]: { kind: K; record: StoredRecords[K] };
+}[Kind];
 
 export interface User {
   id: string;
@@ -102,3 +129,5 @@ export interface MatchSheet {
   events: readonly MatchEvent[];
   attendance: readonly Attendance[];
 }
+
+export type SheetRows = Omit<MatchSheet, 'match'>;

@@ -41,10 +41,10 @@ export interface LostGroup {
   deleted: true;
 }
 
-type Changes = { [K in Exclude<RecordKind, 'groups'>]: StoredRecords[K][] };
+type Pulled = { [K in Exclude<RecordKind, 'groups'>]: StoredRecords[K][] };
 
 /** One page of `GET /sync`. A child can come on an earlier page than its parent. */
-export interface SyncReply extends Changes {
+export interface SyncReply extends Pulled {
   groups: (StoredRecords['groups'] | LostGroup)[];
   memberships: Membership[];
   cursor: string;
@@ -55,6 +55,8 @@ export interface SyncReply extends Changes {
   groupIds: string[];
   user: User;
   serverTime: string;
+  /** The server's `DATA_FORMAT`. */
+  format: number;
 }
 
 export type PublicTeam = Pick<
@@ -76,7 +78,8 @@ export type PublicEvent = Pick<
   | 'addedTime'
   | 'createdAt'
   | 'deleted'
->;
+> &
+  Partial<Pick<MatchEvent, 'heldFor'>>;
 
 /** All that a match link reveals. Youth teams use it, so it holds nothing personal. */
 export interface SharedMatch {

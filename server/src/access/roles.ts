@@ -1,17 +1,9 @@
-import { refuse, type Role } from '@league/rules';
+import { NO_ACCESS, type Role } from '@league/rules';
 import { precompile } from '../database/precompile';
 import type { Database } from '../database/tables';
 import { ApiError } from '../http/errors';
 
-/** The same for what does not exist and what is someone else's. */
-export const noAccess = (): ApiError =>
-  new ApiError(
-    404,
-    refuse(
-      'no_access',
-      'This was not found in your groups. It may have been deleted, or you may no longer be a member.',
-    ),
-  );
+export const noAccess = (): ApiError => new ApiError(404, NO_ACCESS);
 
 const selectRole = precompile(
   (database, args: { groupId: string; userId: string }) =>
@@ -24,15 +16,22 @@ const selectRole = precompile(
       .where('deleted', '=', 0),
 );
 
+export const findRole = async (
+  database: Database,
+  groupId: string,
+  userId: string,
+): Promise<Role | undefined> =>
+  (await selectRole(database, { groupId, userId }))[0]?.role;
+
 /** The user's role in the group, or a 404 unless they are an active member. */
 export const requireRole = async (
   database: Database,
   groupId: string,
   userId: string,
 ): Promise<Role> => {
-  const [membership] = await selectRole(database, { groupId, userId });
-  if (!membership) {
+  const role = await findRole(database, groupId, userId);
+  if (!role) {
     throw noAccess();
   }
-  return membership.role;
+  return role;
 };

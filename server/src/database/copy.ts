@@ -1,22 +1,17 @@
+import { KINDS, mapKinds } from '@league/rules';
 import { sql, type Transaction } from 'kysely';
 import type { Database, Tables } from './tables';
 
 /** Every table with its primary key, parents first. */
-const TABLE_KEYS: { [T in keyof Tables]: (keyof Tables[T] & string)[] } = {
+const TABLE_KEYS: Record<keyof Tables, readonly string[]> = {
   users: ['id'],
   sessions: ['tokenHash'],
   resetCodes: ['userId'],
   attempts: ['key'],
   probes: ['bytes'],
-  groups: ['id'],
   deletedGroups: ['idHash'],
+  ...mapKinds(kind => KINDS[kind].key),
   memberships: ['id'],
-  teams: ['id'],
-  athletes: ['id'],
-  championships: ['id'],
-  matches: ['id'],
-  attendance: ['matchId', 'athleteId'],
-  events: ['id'],
   media: ['name'],
 };
 
@@ -30,7 +25,7 @@ const copyTable = async (
   from: Untyped,
   to: Untyped,
   table: string,
-  key: string[],
+  key: readonly string[],
 ): Promise<void> => {
   const columns = sql.join(key.map(column => sql.ref(column)));
   const first = from

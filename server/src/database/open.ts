@@ -4,6 +4,7 @@ import { Kysely, Migrator, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
 import { firstRelease } from './migrations/firstRelease';
 import { probes } from './migrations/probes';
+import { RECORD_TABLES } from './migrations/recordTables';
 import { revisions } from './migrations/revisions';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -13,6 +14,7 @@ import type { Database, Tables } from './tables';
 const MIGRATIONS = {
   '001-first-release': { up: firstRelease },
   '002-revisions': { up: revisions },
+  ...RECORD_TABLES,
   '003-probes': { up: probes },
 };
 
@@ -20,6 +22,8 @@ export const openMigrated = async (dialect: Dialect): Promise<Database> => {
   const database = new Kysely<Tables>({ dialect });
   const { error } = await new Migrator({
     db: database,
+    // A later release's new kind sorts among the earlier ones.
+    allowUnorderedMigrations: true,
     provider: { getMigrations: async () => MIGRATIONS },
   }).migrateToLatest();
   if (error) {

@@ -1,5 +1,13 @@
-import type { Membership, Role, User } from '@league/rules';
+import {
+  KINDS,
+  type ChildKind,
+  type Membership,
+  type RecordKind,
+  type Role,
+  type User,
+} from '@league/rules';
 import type { Kysely } from 'kysely';
+import union from 'lodash-es/union.js';
 
 /** Neither database's boolean works on the other. */
 type Flag = 0 | 1;
@@ -19,7 +27,7 @@ interface RecordRow extends Synced {
 type Keyed = RecordRow & { id: string };
 
 /** Times are ISO text where they are sent out, and milliseconds where they are compared. */
-export interface Tables {
+export interface Tables extends Record<ChildKind, RecordRow> {
   /** `authId` is unique; `email` is not, since an Apple account may share one. */
   users: User & { passwordHash: string | null };
   sessions: { tokenHash: string; userId: string; expiresAt: number };
@@ -50,9 +58,6 @@ export interface Tables {
     inviteHash: string | null;
     deleted: Flag;
   };
-  teams: Keyed;
-  athletes: Keyed;
-  championships: Keyed;
   matches: Keyed & { championshipId: string; shareToken: string; year: number };
   attendance: RecordRow & { matchId: string; athleteId: string };
   events: Keyed & { matchId: string; athleteId: string | null };
@@ -70,3 +75,9 @@ export interface Tables {
 
 /** The database, or a transaction on it. Inside a transaction, use only the transaction. */
 export type Database = Kysely<Tables>;
+
+/** A record's key and its parent's id are columns, as its group's id always is. */
+export const keyColumns = (kind: RecordKind): string[] => {
+  const { key, parent } = KINDS[kind];
+  return union(key, parent && parent.kind !== 'groups' ? [parent.field] : []);
+};

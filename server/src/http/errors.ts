@@ -11,22 +11,26 @@ export class ApiError extends Error {
   }
 }
 
-/** Throws what a rule refused: 402 for a tier limit, otherwise `status`. */
-export const enforce = (refusal: Refusal | null, status = 422): void => {
-  if (refusal) {
-    throw new ApiError(refusal.limit ? 402 : status, refusal);
-  }
+const STATUSES: Record<string, number> = {
+  invalid_input: 400,
+  tier_limit: 402,
+  owner_only: 403,
+  id_taken: 403,
+  no_access: 404,
 };
 
+/** The HTTP status for what a rule refused. */
+export const statusOf = ({ code }: Refusal): number => STATUSES[code] ?? 422;
+
 /** Fields bring their own messages. This one is for a request that has no fields at all. */
-export const PARSING: z.core.ParseContext<z.core.$ZodIssue> = {
+const PARSING: z.core.ParseContext<z.core.$ZodIssue> = {
   error: issue =>
     issue.code === 'invalid_type' && issue.expected === 'object'
       ? 'Send the fields as a JSON object.'
       : undefined,
 };
 
-export const invalidInput = ({ issues, message }: z.ZodError): ApiError =>
+const invalidInput = ({ issues, message }: z.ZodError): ApiError =>
   new ApiError(400, {
     code: 'invalid_input',
     message: issues[0]?.message ?? message,

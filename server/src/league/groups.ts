@@ -8,7 +8,8 @@ export const listOwnedGroups = async (
   database: Database,
   ownerId: string,
 ): Promise<Group[]> =>
-  parseBodies<'groups'>(
+  parseBodies(
+    'groups',
     await database
       .selectFrom('groups')
       .select('body')

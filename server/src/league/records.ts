@@ -1,35 +1,51 @@
 import {
+  KINDS,
   kickoffYear,
+  withDefaults,
+  type Change,
+  type ChildKind,
   type RecordKind,
   type StoredRecords,
 } from '@league/rules';
 import memoize from 'lodash-es/memoize.js';
+import pick from 'lodash-es/pick.js';
 import { precompile } from '../database/precompile';
-import type { Database, Tables } from '../database/tables';
+import { keyColumns, type Database } from '../database/tables';
 import type { LockedGroup } from './groupLock';
 
-/** What a group holds. */
-export type ChildKind = Exclude<RecordKind, 'groups'>;
-
-type KindWithId = Exclude<RecordKind, 'attendance'>;
+type Columns = Record<string, string | number | null>;
 
 export const parseBodies = <K extends RecordKind>(
+  kind: K,
   rows: readonly { body: string }[],
-): StoredRecords[K][] => rows.map(({ body }) => JSON.parse(body));
+): StoredRecords[K][] =>
+  rows.map(({ body }) => withDefaults(kind, JSON.parse(body)));
 
-const selectById = memoize((kind: KindWithId) =>
-  precompile((database, args: { id: string }) =>
-    database.selectFrom(kind).select('body').where('id', '=', args.id),
+const selectByKey = memoize((kind: RecordKind) =>
+  precompile((database, key: Columns) =>
+    database
+      .selectFrom(kind)
+      .select('body')
+      .where(row => row.and(key)),
   ),
 );
 
+export const findByKey = async <K extends RecordKind>(
+  database: Database,
+  kind: K,
+  key: object,
+): Promise<StoredRecords[K] | undefined> =>
+  parseBodies(
+    kind,
+    await selectByKey(kind)(database, pick(key as Columns, KINDS[kind].key)),
+  )[0];
+
 /** A record of any group, a deleted one too. */
-export const findRecord = async <K extends KindWithId>(
+export const findRecord = <K extends RecordKind>(
   database: Database,
   kind: K,
   id: string,
-): Promise<StoredRecords[K] | undefined> =>
-  parseBodies<K>(await selectById(kind)(database, { id }))[0];
+): Promise<StoredRecords[K] | undefined> => findByKey(database, kind, { id });
 
 /** All of one kind in a group, deleted ones too. */
 export const listRecords = async <K extends ChildKind>(
@@ -37,7 +53,8 @@ export const listRecords = async <K extends ChildKind>(
   kind: K,
   groupId: string,
 ): Promise<StoredRecords[K][]> =>
-  parseBodies<K>(
+  parseBodies(
+    kind,
     await database
       .selectFrom<ChildKind>(kind)
       .select('body')
@@ -45,49 +62,39 @@ export const listRecords = async <K extends ChildKind>(
       .execute(),
   );
 
-/** The columns that each kind is found by. */
-const LOOKUP_COLUMNS: {
-  [K in ChildKind]: (
-    record: StoredRecords[K],
-  ) => Omit<Tables[K], 'groupId' | 'revision' | 'body'>;
-} = {
-  teams: ({ id }) => ({ id }),
-  athletes: ({ id }) => ({ id }),
-  championships: ({ id }) => ({ id }),
-  matches: ({ id, championshipId, shareToken, kickoff }) => ({
-    id,
-    championshipId,
-    shareToken,
-    year: kickoffYear(kickoff),
-  }),
-  attendance: ({ matchId, athleteId }) => ({ matchId, athleteId }),
-  events: ({ id, matchId, athleteId }) => ({ id, matchId, athleteId }),
+/** What a kind is found by, besides its key and its parent. */
+const lookupColumns = ({ kind, record }: Change): Columns => {
+  if (kind === 'matches') {
+    return { shareToken: record.shareToken, year: kickoffYear(record.kickoff) };
+  }
+  return kind === 'events' ? { athleteId: record.athleteId } : {};
 };
 
 const upsert = memoize((kind: ChildKind) =>
-  precompile(
-    (database, row: Pick<Tables[ChildKind], 'groupId' | 'revision' | 'body'>) =>
-      database
-        .insertInto(kind)
-        .values(row)
-        .onConflict(conflict =>
-          conflict
-            .columns(kind === 'attendance' ? ['matchId', 'athleteId'] : ['id'])
-            .doUpdateSet(row)
-            .whereRef(`${kind}.groupId`, '=', 'excluded.groupId'),
-        )
-        .returning('revision'),
+  precompile((database, row: Columns) =>
+    database
+      .withTables<Record<string, Columns>>()
+      .insertInto<string>(kind)
+      .values(row)
+      .onConflict(conflict =>
+        conflict
+          .columns(KINDS[kind].key)
+          .doUpdateSet(row)
+          .whereRef(`${kind}.groupId`, '=', 'excluded.groupId'),
+      )
+      .returning('revision'),
   ),
 );
 
-/** Creates or replaces a record, and revisions it for the next pull. */
+/** Creates or replaces a record, and numbers it for the next pull. */
 export const storeRecord = async <K extends ChildKind>(
   group: LockedGroup,
   kind: K,
   record: StoredRecords[K],
 ): Promise<void> => {
   const stored = await upsert(kind)(group.transaction, {
-    ...LOOKUP_COLUMNS[kind](record),
+    ...(pick(record, keyColumns(kind)) as Columns),
+    ...lookupColumns({ kind, record } as Change),
     groupId: group.id,
     revision: group.nextRevision(),
     body: JSON.stringify(record),

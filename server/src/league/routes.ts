@@ -82,7 +82,7 @@ export const competitionRoutes = async (
     const teams = await listRecords(database, 'teams', groupId);
     const rows = computeStandings(
       teams.filter(team => !team.deleted && teamIds.includes(team.id)),
-      await listMatches(database, groupId, { championshipId }),
+      await listMatches(database, championshipId),
       championship,
     );
     return { rows: rows.map(row => omit(row, 'aheadOn')) };

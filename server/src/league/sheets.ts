@@ -1,4 +1,11 @@
-import type { Match, MatchSheet, RankingScope } from '@league/rules';
+import {
+  withDefaults,
+  type Match,
+  type MatchSheet,
+  type RankingScope,
+  type SheetRows,
+  type StoredRecords,
+} from '@league/rules';
 import {
   sql,
   type AliasedRawBuilder,
@@ -11,7 +18,7 @@ import { precompile } from '../database/precompile';
 import type { Database, Tables } from '../database/tables';
 import { parseBodies } from './records';
 
-type SheetKind = 'events' | 'attendance';
+type SheetKind = keyof SheetRows;
 
 /** A match's rows of one kind as a single JSON list, which is far less to allocate than rows. */
 const listOf = (
@@ -27,32 +34,51 @@ const listsOf = (
     listOf(kind, matchId).as(kind),
   );
 
-const toSheet = (
-  match: Match,
-  lists: Record<SheetKind, string>,
-): MatchSheet => ({
-  match,
-  events: JSON.parse(lists.events),
-  attendance: JSON.parse(lists.attendance),
-});
+const toRows = (lists: Record<SheetKind, string>): SheetRows => {
+  const parse = <K extends SheetKind>(kind: K): StoredRecords[K][] =>
+    JSON.parse(lists[kind]).map((row: object) => withDefaults(kind, row));
+  return { events: parse('events'), attendance: parse('attendance') };
+};
 
 const selectLists = precompile((database, args: { matchId: string }) =>
   database.selectNoFrom(listsOf(args.matchId)),
 );
 
+export const loadRows = async (
+  database: Database,
+  matchId: string,
+): Promise<SheetRows> => {
+  const [lists] = await selectLists(database, { matchId });
+  return toRows(lists ?? { events: '[]', attendance: '[]' });
+};
+
 export const loadSheet = async (
   database: Database,
   match: Match,
-): Promise<MatchSheet> => {
-  const [lists] = await selectLists(database, { matchId: match.id });
-  return toSheet(match, lists ?? { events: '[]', attendance: '[]' });
+): Promise<MatchSheet> => ({ match, ...(await loadRows(database, match.id)) });
+
+export const hasAppeared = async (
+  database: Database,
+  athleteId: string,
+): Promise<boolean> => {
+  const appearsIn = (kind: SheetKind): Promise<unknown> =>
+    database
+      .selectFrom(kind)
+      .select('revision')
+      .where('athleteId', '=', athleteId)
+      .limit(1)
+      .executeTakeFirst();
+  return Boolean(
+    (await appearsIn('events')) ?? (await appearsIn('attendance')),
+  );
 };
 
 export const findMatchByToken = async (
   database: Database,
   shareToken: string,
 ): Promise<Match | undefined> =>
-  parseBodies<'matches'>(
+  parseBodies(
+    'matches',
     await database
       .selectFrom('matches')
       .select('body')
@@ -65,17 +91,17 @@ const inScope =
   (where: ExpressionBuilder<Tables, 'matches'>): Expression<SqlBool> =>
     where.and({ groupId, ...scope });
 
-/** The matches of one championship or year, whatever their status. */
+/** Whatever their status. */
 export const listMatches = async (
   database: Database,
-  groupId: string,
-  scope: RankingScope,
+  championshipId: string,
 ): Promise<Match[]> =>
-  parseBodies<'matches'>(
+  parseBodies(
+    'matches',
     await database
       .selectFrom('matches')
       .select('body')
-      .where(inScope(groupId, scope))
+      .where('championshipId', '=', championshipId)
       .execute(),
   );
 
@@ -94,7 +120,8 @@ export const listSheets = async (
   return {
     *[Symbol.iterator]() {
       for (const row of rows) {
-        yield toSheet(JSON.parse(row.body), row);
+        const match = withDefaults('matches', JSON.parse(row.body));
+        yield { match, ...toRows(row) };
       }
     },
   };

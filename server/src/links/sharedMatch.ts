@@ -33,7 +33,7 @@ export const findSharedMatch = async (
     championshipName: championship.name,
     homeTeam,
     awayTeam,
-    athletes: parseBodies<'athletes'>(athletes).filter(
+    athletes: parseBodies('athletes', athletes).filter(
       ({ deleted }) => !deleted,
     ),
     tier: group.tier,

@@ -1,4 +1,4 @@
-import type { RecordKind, Role } from '@league/rules';
+import { RECORD_KINDS, type RecordKind, type Role } from '@league/rules';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { precompile } from '../database/precompile';
 import type { Database, Tables } from '../database/tables';
@@ -38,15 +38,6 @@ interface Change {
   body: string;
 }
 
-const CHILD_KINDS = [
-  'teams',
-  'athletes',
-  'championships',
-  'matches',
-  'attendance',
-  'events',
-] as const;
-
 /** One statement, so that every table is read at the same moment and no commit is seen in part. */
 const changesIn = (
   database: Database,
@@ -60,10 +51,7 @@ const changesIn = (
       .select([sql.lit(kind).as('kind'), 'revision', 'body'])
       .where(kind === 'groups' ? 'id' : 'groupId', '=', groupId)
       .where('revision', '>', after);
-  return CHILD_KINDS.reduce(
-    (all, kind) => all.unionAll(changed(kind)),
-    changed('groups'),
-  );
+  return RECORD_KINDS.map(changed).reduce((all, next) => all.unionAll(next));
 };
 
 /** The oldest `limit` changes after a revision. */

@@ -11,6 +11,8 @@ const cursorSchema = z.object({
   marks: z.array(z.tuple([z.string(), count])),
   /** Counted on the first page of a long pull and carried along, so that later pages need not. */
   remaining: count,
+  /** The format that its phone could read. */
+  format: count.default(1),
 });
 
 export type Cursor = z.output<typeof cursorSchema>;
@@ -28,13 +30,13 @@ const timestampSchema = z.union([
   z.iso.date(),
 ]);
 
-/** Reads nothing, a timestamp or a cursor. */
-export const readSince = (since = ''): Since => {
+/** Reads nothing, a timestamp or a cursor, from a phone that can read `format`. */
+export const readSince = (since: string, format: number): Since => {
   // A plus that was not escaped in the address arrives as a space.
   const timestamp = timestampSchema.safeParse(since.replace(' ', '+')).data;
   if (!since || timestamp) {
     const time = timestamp ? Math.max(0, revisionAt(Date.parse(timestamp))) : 0;
-    return { marks: [], remaining: 0, time };
+    return { marks: [], remaining: 0, time, format };
   }
   const cursor = cursorSchema.safeParse(
     attempt(() => JSON.parse(Buffer.from(since, 'base64url').toString())),
@@ -48,5 +50,10 @@ export const readSince = (since = ''): Since => {
       ),
     );
   }
-  return { ...cursor, time: 0 };
+  // An updated phone starts again, and so gets what it could not read before.
+  const marks = cursor.marks.map(([id, revision]): [string, number] => [
+    id,
+    format > cursor.format ? 0 : revision,
+  ]);
+  return { ...cursor, marks, format, time: 0 };
 };

@@ -1,4 +1,11 @@
-import type { LostGroup, RecordKind, SyncReply, User } from '@league/rules';
+import {
+  DATA_FORMAT,
+  mapKinds,
+  type LostGroup,
+  type RecordKind,
+  type SyncReply,
+  type User,
+} from '@league/rules';
 import type { Database } from '../database/tables';
 import { listMemberships } from '../league/memberships';
 import { countChanges, selectChanges, selectReadableGroups } from './changes';
@@ -30,15 +37,7 @@ export const pullPage = async (
   const known = new Map(since.marks);
   const revisions = new Map<string, number>();
   const memberships: SyncReply['memberships'] = [];
-  const bodies: Bodies = {
-    groups: [],
-    teams: [],
-    athletes: [],
-    championships: [],
-    matches: [],
-    attendance: [],
-    events: [],
-  };
+  const bodies = mapKinds((): string[] => []);
   let room = PAGE_SIZE;
 
   for (const { id: groupId, role, joinedRevision, lastRevision } of groups) {
@@ -86,7 +85,12 @@ export const pullPage = async (
 
   return printReply(bodies, {
     memberships,
-    cursor: writeCursor({ marks: [...revisions], remaining }),
+    cursor: writeCursor({
+      marks: [...revisions],
+      remaining,
+      format: since.format,
+    }),
+    format: DATA_FORMAT,
     hasMore,
     remaining,
     groupIds: [...revisions.keys()],

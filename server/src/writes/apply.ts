@@ -1,104 +1,125 @@
-import type { Write, WriteResult } from '@league/rules';
-import { noAccess, requireRole } from '../access/roles';
+import {
+  answer,
+  decideWrite,
+  groupIdOf,
+  NO_ACCESS,
+  type Change,
+  type Refusal,
+  type Write,
+  type WriteResult,
+} from '@league/rules';
+import { findRole } from '../access/roles';
 import type { Database } from '../database/tables';
-import { ApiError } from '../http/errors';
-import { changeGroup } from '../league/groupLock';
-import { findRecord } from '../league/records';
-import type { Writer } from './context';
-import { writeGroup } from './groupWrites';
-import { writeMatch } from './matchWrites';
-import { writeAttendance, writeEvent } from './reportWrites';
-import { writeAthlete, writeChampionship, writeTeam } from './setupWrites';
+import { inTransaction } from '../database/transaction';
+import { ApiError, statusOf } from '../http/errors';
+import { factsIn } from '../league/facts';
+import {
+  changeGroup,
+  lockAccount,
+  type LockedGroup,
+} from '../league/groupLock';
+import { createGroup, deleteGroup, storeGroup } from '../league/groups';
+import { findRecord, storeRecord } from '../league/records';
 
-type ChildWrite = Exclude<Write, { kind: 'groups' }>;
+/** A write as read from a request, or why it could not be read. */
+export type ReadWrite = Write | Refusal;
 
-/** A write as read from a request: what its schema refused is already an error. */
-export type ReadWrite = Write | ApiError;
+const resultOf = (decision: Change[] | Refusal): WriteResult =>
+  'code' in decision
+    ? { ok: false, status: statusOf(decision), ...decision }
+    : { ok: true };
 
-const isChildWrite = (write: ReadWrite | undefined): write is ChildWrite =>
-  write !== undefined && 'kind' in write && write.kind !== 'groups';
+const storeChange = (group: LockedGroup, change: Change): Promise<void> => {
+  if (change.kind !== 'groups') {
+    return storeRecord(group, change.kind, change.record);
+  }
+  return change.record.deleted
+    ? deleteGroup(group.transaction, group.id)
+    : storeGroup(group, change.record);
+};
 
-const groupIdOf = async (
+/** Null if the group turns out to exist, which is known for sure only under the lock. */
+const applyToNewGroup = (
   database: Database,
-  { kind, record }: ChildWrite,
-): Promise<string | undefined> => {
-  switch (kind) {
-    case 'matches':
-      return (
-        await findRecord(database, 'championships', record.championshipId)
-      )?.groupId;
-    case 'attendance':
-    case 'events':
-      return (await findRecord(database, 'matches', record.matchId))?.groupId;
-    default:
-      return record.groupId;
-  }
-};
+  userId: string,
+  groupId: string,
+  write: Write,
+): Promise<WriteResult | null> =>
+  inTransaction(database, async transaction => {
+    const tier = await lockAccount(transaction, userId);
+    if (await findRecord(transaction, 'groups', groupId)) {
+      return null;
+    }
+    const decision = await answer(
+      decideWrite(write, {
+        userId,
+        role: 'owner',
+        groupId,
+        ownerId: userId,
+        tier,
+      }),
+      factsIn(transaction),
+    );
+    for (const { kind, record } of 'code' in decision ? [] : decision) {
+      if (kind === 'groups' && !record.deleted) {
+        await createGroup(transaction, record);
+      }
+    }
+    return resultOf(decision);
+  });
 
-const applyInGroup = (
-  writer: Writer,
-  { kind, record }: ChildWrite,
-): Promise<void> => {
-  switch (kind) {
-    case 'teams':
-      return writeTeam(writer, record);
-    case 'athletes':
-      return writeAthlete(writer, record);
-    case 'championships':
-      return writeChampionship(writer, record);
-    case 'matches':
-      return writeMatch(writer, record);
-    case 'attendance':
-      return writeAttendance(writer, record);
-    case 'events':
-      return writeEvent(writer, record);
-  }
-};
-
-const accepted = (): WriteResult => ({ ok: true });
-
-const refused = (error: unknown): WriteResult => {
-  if (error instanceof ApiError) {
-    return { ok: false, status: error.status, ...error.refusal };
-  }
-  throw error;
-};
-
-/** Applies `first`, and those straight after it that are for the same group, in one commit. */
+/** Applies the first write, and those straight after it that are for the same group, in one commit. */
 const applyRun = async (
   database: Database,
   userId: string,
   first: ReadWrite,
   rest: readonly ReadWrite[],
 ): Promise<WriteResult[]> => {
-  if (first instanceof ApiError) {
-    throw first;
+  if ('code' in first) {
+    return [resultOf(first)];
   }
-  if (first.kind === 'groups') {
-    return [await writeGroup(database, userId, first.record).then(accepted)];
-  }
-  const groupId = await groupIdOf(database, first);
+  const groupId = await answer(groupIdOf(first), factsIn(database));
   if (!groupId) {
-    throw noAccess();
+    return [resultOf(NO_ACCESS)];
+  }
+  const created =
+    first.kind === 'groups' &&
+    (await applyToNewGroup(database, userId, groupId, first));
+  if (created) {
+    return [created];
   }
   return changeGroup(database, groupId, async group => {
-    const { transaction } = group;
-    const role = await requireRole(transaction, groupId, userId);
-    const apply = (write: ChildWrite): Promise<WriteResult> =>
-      applyInGroup({ group, userId, role }, write).then(accepted, refused);
-
-    const results = [await apply(first)];
-    for (const write of rest) {
+    const { transaction, ownerId, tier } = group;
+    const facts = factsIn(transaction);
+    const role = await findRole(transaction, groupId, userId);
+    const writer = role && { userId, role, groupId, ownerId, tier };
+    const results: WriteResult[] = [];
+    for (const write of [first, ...rest]) {
       if (
-        !isChildWrite(write) ||
-        (await groupIdOf(transaction, write)) !== groupId
+        write !== first &&
+        // A write to the group itself may delete it, so it has a commit of its own.
+        ('code' in write ||
+          [first.kind, write.kind].includes('groups') ||
+          (await answer(groupIdOf(write), facts)) !== groupId)
       ) {
         break;
       }
-      results.push(await apply(write));
+      const decision = await answer(decideWrite(write, writer), facts);
+      for (const change of 'code' in decision ? [] : decision) {
+        await storeChange(group, change);
+        facts.learn(change);
+      }
+      results.push(resultOf(decision));
     }
     return results;
   });
+};
+
+const refused = (error: unknown): WriteResult[] => {
+  if (error instanceof ApiError) {
+    return [{ ok: false, status: error.status, ...error.refusal }];
+  }
+  throw error;
 };
 
 /** Applies writes in order. A refused one changes nothing and does not stop the rest. */
@@ -111,7 +132,7 @@ export const applyWrites = async (
   for (const [index, write] of writes.entries()) {
     if (index === results.length) {
       const run = applyRun(database, userId, write, writes.slice(index + 1));
-      results.push(...(await run.catch(error => [refused(error)])));
+      results.push(...(await run.catch(refused)));
     }
   }
   return results;

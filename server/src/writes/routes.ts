@@ -1,17 +1,14 @@
 import {
   LIMITS,
-  RECORD_SCHEMAS,
+  readWrite,
+  RECORD_KINDS,
   refuse,
   type BatchReply,
-  type RecordKind,
-  type Write,
 } from '@league/rules';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { ApiError, invalidInput, PARSING, readInput } from '../http/errors';
+import { ApiError, readInput } from '../http/errors';
 import { applyWrites, type ReadWrite } from './apply';
-
-const KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
 
 const batchError = 'Send {"writes": [{"kind", "record"}, ...]}.';
 const batchSchema = z.object(
@@ -19,30 +16,26 @@ const batchSchema = z.object(
   batchError,
 );
 
-const entryError = `A write needs a record and a kind, one of: ${KINDS.join(', ')}.`;
-const entrySchema = z.object(
-  { kind: z.enum(KINDS, entryError), record: z.unknown() },
-  entryError,
+const entrySchema = z.object({
+  kind: z.enum(RECORD_KINDS),
+  record: z.unknown(),
+});
+
+const NO_KIND = refuse(
+  'invalid_input',
+  `A write needs a record and a kind, one of: ${RECORD_KINDS.join(', ')}.`,
 );
 
-const readWrite = (input: unknown): ReadWrite => {
-  const entry = entrySchema.safeParse(input);
-  if (!entry.success) {
-    return invalidInput(entry.error);
-  }
-  const { kind } = entry.data;
-  const { data, error } = RECORD_SCHEMAS[kind].safeParse(
-    entry.data.record,
-    PARSING,
-  );
-  return error ? invalidInput(error) : ({ kind, record: data } as Write);
+const readEntry = (input: unknown): ReadWrite => {
+  const { data } = entrySchema.safeParse(input);
+  return data ? readWrite(data.kind, data.record) : NO_KIND;
 };
 
 export const writeRoutes = async (app: FastifyInstance): Promise<void> => {
-  for (const kind of KINDS) {
+  for (const kind of RECORD_KINDS) {
     app.post(`/${kind}`, async ({ user, body }, reply) => {
       const [result] = await applyWrites(app.database, user.id, [
-        readWrite({ kind, record: body }),
+        readWrite(kind, body),
       ]);
       if (result?.ok === false) {
         const { status, code, message, limit } = result;
@@ -64,7 +57,7 @@ export const writeRoutes = async (app: FastifyInstance): Promise<void> => {
       );
     }
     return {
-      results: await applyWrites(app.database, user.id, writes.map(readWrite)),
+      results: await applyWrites(app.database, user.id, writes.map(readEntry)),
     };
   });
 };

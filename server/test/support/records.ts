@@ -78,3 +78,14 @@ export const aMark = (match, athlete, present, fields = {}) =>
     },
     fields,
   );
+
+export const anAdjustment = (championship, team, fields = {}) =>
+  created(
+    {
+      championshipId: championship.id,
+      teamId: team.id,
+      points: -3,
+      reason: 'Ineligible athlete',
+    },
+    fields,
+  );

@@ -6,6 +6,7 @@ import {
   aGroup,
   aMark,
   aMatch,
+  anAdjustment,
   anAthlete,
   anEvent,
   aTeam,
@@ -161,6 +162,7 @@ export const ROUTE_TABLE = [
     ['athletes', MEMBERS, w => anAthlete(w.teamA, { number: 9 })],
     ['athletes', OWNER, w => edited(w.a2, { deleted: true })],
     ['championships', OWNER, w => aChampionship([w.teamA, w.teamB])],
+    ['adjustments', OWNER, w => anAdjustment(w.championship, w.teamA)],
     ['matches', MEMBERS, w => aMatch(w.championship, w.teamB, w.teamA)],
     [
       'matches',

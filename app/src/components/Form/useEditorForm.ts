@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'lodash-es/isEqual.js';
 import { useEffect, useState } from 'react';
 import {
   useForm,
@@ -20,6 +21,8 @@ export type EditorForm<Values extends FieldValues, Parsed> = UseFormReturn<
 > & {
   /** Call it once the form is saved, before navigating away. */
   allowLeaving: () => void;
+  /** Of `parsed`, the fields that the user changed, so that an edit undoes nobody else's. */
+  changed: <T extends object>(parsed: T) => Partial<T>;
   /** Says what was added, and starts on the next record's name. */
   restart: (added: string, values: Values) => void;
   /** Nothing was entered since `restart`, so Save has only to close the form. */
@@ -64,6 +67,14 @@ export const useEditorForm = <Values extends FieldValues, Parsed>(
       },
       () => dispatch(showToast({ tone: 'error', text: editorTexts.notSaved })),
     );
+  const changed = <T extends object>(parsed: T): Partial<T> => {
+    const [typed, first] = [form.getValues(), form.formState.defaultValues];
+    return Object.fromEntries(
+      Object.entries(parsed).filter(
+        ([name]) => !isEqual(typed[name], first?.[name]),
+      ),
+    ) as Partial<T>;
+  };
   const isFinished = next !== undefined && !form.formState.isDirty;
-  return { ...form, handleSubmit, allowLeaving, restart, isFinished };
+  return { ...form, handleSubmit, allowLeaving, changed, restart, isFinished };
 };

@@ -18,12 +18,11 @@ import { randomId } from '../../device/randomId';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { changePhoto } from '../../store/actions/photos';
-import { athleteHasHistory } from '../../store/actions/sheets';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import {
   selectAthlete,
   selectAthletes,
-  selectRole,
+  selectMayWrite,
   selectTeams,
 } from '../../store/selectors';
 import { commonTexts } from '../../texts/common';
@@ -41,7 +40,6 @@ interface AthleteEditorProps {
   athlete: Athlete | undefined;
   /** The team that a new athlete starts in. */
   teamId: string | undefined;
-  isOwner: boolean;
 }
 
 /** A squad goes in without leaving the keyboard: name, Enter, number, Enter. */
@@ -49,13 +47,16 @@ const AthleteEditor = ({
   groupId,
   athlete,
   teamId,
-  isOwner,
 }: AthleteEditorProps): ReactElement => {
   const navigation = useAppNavigation();
   const dispatch = useStoreDispatch();
   const save = useSave(groupId);
   const athletes = useStoreSelector(state => selectAthletes(state, groupId));
   const teams = useStoreSelector(state => selectTeams(state, groupId));
+  // A photo follows the athlete as an edit.
+  const mayAddPhoto = useStoreSelector(state =>
+    selectMayWrite(state, groupId, 'athletes'),
+  );
   const acceptsName = useNamesakeCheck(athletes, texts.namesake);
   const form = useEditorForm(athleteForm, athleteValues(athlete ?? { teamId }));
   const { control } = form;
@@ -64,13 +65,14 @@ const AthleteEditor = ({
     next: (saved: { name: string; teamId: string | null }) => void,
   ): (() => void) =>
     form.handleSubmit(async ({ photo, ...values }) => {
-      const draft = { id: randomId(), groupId, ...athlete, ...values };
+      const id = athlete?.id ?? randomId();
+      const fields = athlete ? form.changed(values) : values;
       if (
         (await acceptsName(values.name, athlete)) &&
-        save('athletes', draft)
+        (await save('athletes', { id, groupId, ...fields }))
       ) {
-        dispatch(changePhoto('athletes', draft.id, photo));
-        next(draft);
+        dispatch(changePhoto('athletes', id, photo));
+        next(values);
       }
     });
 
@@ -145,7 +147,7 @@ const AthleteEditor = ({
         placeholder={texts.optional}
         autoCapitalize="words"
       />
-      {isOwner && (
+      {mayAddPhoto && (
         <PhotoField
           control={control}
           name="photo"
@@ -156,16 +158,7 @@ const AthleteEditor = ({
         />
       )}
       {athlete && (
-        <RetireButtons
-          record={athlete}
-          whyKept={async () =>
-            (await dispatch(athleteHasHistory(athlete.id)))
-              ? texts.hasHistory
-              : undefined
-          }
-          onSave={change => save('athletes', { ...athlete, ...change })}
-          onDeleted={leave}
-        />
+        <RetireButtons kind="athletes" record={athlete} onDeleted={leave} />
       )}
     </EditorScreen>
   );
@@ -176,15 +169,11 @@ export const AthleteEditorScreen = ({
 }: ScreenProps<'AthleteEditor'>): ReactElement => {
   const { groupId, athleteId, teamId } = route.params;
   const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
-  const role = useStoreSelector(state => selectRole(state, groupId));
-  const isOwner = role === 'owner';
-  return (athleteId ? athlete && isOwner : role) ? (
-    <AthleteEditor
-      groupId={groupId}
-      athlete={athlete}
-      teamId={teamId}
-      isOwner={isOwner}
-    />
+  const mayWrite = useStoreSelector(state =>
+    selectMayWrite(state, groupId, 'athletes', athleteId ? 'edit' : 'create'),
+  );
+  return mayWrite && (athlete || !athleteId) ? (
+    <AthleteEditor groupId={groupId} athlete={athlete} teamId={teamId} />
   ) : (
     <MissingScreen />
   );

@@ -15,7 +15,7 @@ import { AthleteRow } from './AthleteRow';
 
 export const AthletesTab = ({
   groupId,
-  isOwner,
+  mayEdit,
 }: GroupTabProps): ReactElement => {
   const openNew = useOpenNew(groupId);
   const athletes = useStoreSelector(state => selectAthletes(state, groupId));
@@ -55,7 +55,7 @@ export const AthletesTab = ({
         icon={Shirt}
         texts={texts}
         renderItem={({ item: { athlete, teamName } }) => (
-          <AthleteRow athlete={athlete} teamName={teamName} canEdit={isOwner} />
+          <AthleteRow athlete={athlete} teamName={teamName} canEdit={mayEdit} />
         )}
         ListEmptyComponent={
           <EmptyState

@@ -14,7 +14,11 @@ import { AppText } from '../../components/Text/AppText';
 import { Heading } from '../../components/Text/Heading';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
-import { selectAthlete, selectRole, selectTeam } from '../../store/selectors';
+import {
+  selectAthlete,
+  selectMayWrite,
+  selectTeam,
+} from '../../store/selectors';
 import { useCareer } from '../../store/sheetHooks';
 import { commonTexts } from '../../texts/common';
 import { profileTexts as texts } from '../../texts/share';
@@ -28,7 +32,9 @@ export const AthleteProfileScreen = ({
   const { athleteId } = route.params;
   const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
   const team = useStoreSelector(state => selectTeam(state, athlete?.teamId));
-  const role = useStoreSelector(state => selectRole(state, athlete?.groupId));
+  const mayEdit = useStoreSelector(state =>
+    selectMayWrite(state, athlete?.groupId, 'athletes'),
+  );
   const career = useCareer(athleteId);
   if (!athlete) {
     return <MissingScreen />;
@@ -54,7 +60,7 @@ export const AthleteProfileScreen = ({
       scroll
       header={
         <Header title={texts.title}>
-          {role === 'owner' && (
+          {mayEdit && (
             <IconButton icon={Pencil} label={texts.edit} onPress={edit} />
           )}
         </Header>

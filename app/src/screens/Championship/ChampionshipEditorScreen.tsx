@@ -21,7 +21,7 @@ import { useStoreSelector } from '../../store/hooks';
 import {
   selectChampionship,
   selectMatches,
-  selectRole,
+  selectMayWrite,
   selectSyncStatus,
   selectTeams,
 } from '../../store/selectors';
@@ -48,30 +48,30 @@ const ChampionshipEditor = ({
   const openNew = useOpenNew(groupId);
   const matches = useStoreSelector(state => selectMatches(state, stored?.id));
   const teams = useStoreSelector(state => selectTeams(state, groupId));
-  const { control, handleSubmit, allowLeaving } = useEditorForm(
+  const { control, handleSubmit, allowLeaving, changed } = useEditorForm(
     championshipForm(matches),
     championshipValues(stored, teams),
   );
 
-  const submit = handleSubmit(values => {
+  const submit = handleSubmit(async values => {
     const id = stored?.id ?? randomId();
-    if (save('championships', { id, groupId, ...values })) {
+    const fields = stored ? changed(values) : values;
+    if (await save('championships', { id, groupId, ...fields })) {
       allowLeaving();
       navigation.popTo('Championship', { championshipId: id });
     }
   });
 
   const remove = async (): Promise<void> => {
-    const removed = stored && { ...stored, deleted: true };
     // One that the rules keep needs no question: saving it shows their reason.
     if (
-      removed &&
-      (checkChampionship(removed, { matches }) ||
+      stored &&
+      (checkChampionship({ ...stored, deleted: true }, matches) ||
         (await confirm({
-          ...editorTexts.removeQuestion(removed.name),
+          ...editorTexts.removeQuestion(stored.name),
           danger: true,
         }))) &&
-      save('championships', removed)
+      (await save('championships', { id: stored.id, groupId, deleted: true }))
     ) {
       allowLeaving();
       navigation.popTo('Group', { groupId });
@@ -150,13 +150,14 @@ export const ChampionshipEditorScreen = ({
   const stored = useStoreSelector(state =>
     selectChampionship(state, championshipId),
   );
-  const role = useStoreSelector(state => selectRole(state, groupId));
+  const mayEdit = useStoreSelector(state =>
+    selectMayWrite(state, groupId, 'championships'),
+  );
   // Its teams can arrive after it, and a form without them would save it without them.
   const isAwaitingTeams = useStoreSelector(
     state => selectSyncStatus(state).progress !== null,
   );
-  return role === 'owner' &&
-    (!championshipId || (stored && !isAwaitingTeams)) ? (
+  return mayEdit && (!championshipId || (stored && !isAwaitingTeams)) ? (
     <ChampionshipEditor groupId={groupId} stored={stored} />
   ) : (
     <MissingScreen />

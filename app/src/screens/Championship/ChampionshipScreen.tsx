@@ -8,7 +8,7 @@ import { Screen } from '../../components/Layout/Screen';
 import { Tabs } from '../../components/Layout/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
-import { selectChampionship, selectRole } from '../../store/selectors';
+import { selectChampionship, selectMayWrite } from '../../store/selectors';
 import { championshipTexts as texts } from '../../texts/setup';
 import { MatchesTab } from '../Matches/MatchesTab';
 import { RankingsTab } from './RankingsTab';
@@ -24,8 +24,8 @@ export const ChampionshipScreen = ({
   const championship = useStoreSelector(state =>
     selectChampionship(state, championshipId),
   );
-  const role = useStoreSelector(state =>
-    selectRole(state, championship?.groupId),
+  const mayEdit = useStoreSelector(state =>
+    selectMayWrite(state, championship?.groupId, 'championships'),
   );
   const [tab, setTab] = useState<keyof typeof texts.tabs>('table');
 
@@ -36,7 +36,7 @@ export const ChampionshipScreen = ({
     <Screen
       header={
         <Header title={championship.name} subtitle={texts.season(championship)}>
-          {role === 'owner' && (
+          {mayEdit && (
             <IconButton
               icon={Pencil}
               label={texts.edit}

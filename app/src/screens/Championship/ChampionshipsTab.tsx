@@ -23,7 +23,7 @@ import type { GroupTabProps } from '../Groups/tab';
 
 export const ChampionshipsTab = ({
   groupId,
-  isOwner,
+  mayEdit,
 }: GroupTabProps): ReactElement => {
   const navigation = useAppNavigation();
   const openNew = useOpenNew(groupId);
@@ -33,7 +33,7 @@ export const ChampionshipsTab = ({
   const teams = useStoreSelector(state => selectTeams(state, groupId));
   const isEmpty = championships.length === 0;
 
-  if (isOwner && isEmpty && teams.length < LIMITS.teamsPerChampionship.min) {
+  if (mayEdit && isEmpty && teams.length < LIMITS.teamsPerChampionship.min) {
     return (
       <Scroll>
         <EmptyState
@@ -74,7 +74,7 @@ export const ChampionshipsTab = ({
       icon={Trophy}
       texts={texts}
       renderItem={renderChampionship}
-      onAdd={isOwner ? openNew.championship : undefined}
+      onAdd={mayEdit ? openNew.championship : undefined}
     />
   );
 };

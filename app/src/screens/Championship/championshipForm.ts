@@ -36,10 +36,7 @@ export type ParsedChampionship = z.output<typeof fields>;
 export const championshipForm = (matches: readonly Match[]): typeof fields =>
   fields.extend({
     teamIds: shape.teamIds.superRefine((teamIds, context) => {
-      const refusal = checkChampionship(
-        { teamIds, deleted: false },
-        { matches },
-      );
+      const refusal = checkChampionship({ teamIds, deleted: false }, matches);
       if (refusal) {
         context.addIssue(refusal.message);
       }

@@ -14,7 +14,7 @@ import { randomId } from '../../device/randomId';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
-import { selectGroup, selectRole } from '../../store/selectors';
+import { selectGroup, selectMayWrite } from '../../store/selectors';
 import {
   editorTexts,
   groupTexts as texts,
@@ -27,14 +27,17 @@ const GroupEditor = ({ group }: { group: Group | undefined }): ReactElement => {
   const navigation = useAppNavigation();
   const save = useSave();
   const confirm = useConfirm();
-  const { control, handleSubmit, allowLeaving } = useEditorForm(schema, {
-    name: group?.name ?? '',
-    modality: group?.modality ?? 'field',
-  });
+  const { control, handleSubmit, allowLeaving, changed } = useEditorForm(
+    schema,
+    {
+      name: group?.name ?? '',
+      modality: group?.modality ?? 'field',
+    },
+  );
 
-  const submit = handleSubmit(values => {
+  const submit = handleSubmit(async values => {
     const id = group?.id ?? randomId();
-    if (save('groups', { id, ...values })) {
+    if (await save('groups', { id, ...(group ? changed(values) : values) })) {
       allowLeaving();
       navigation.popTo('Group', { groupId: id });
     }
@@ -48,7 +51,7 @@ const GroupEditor = ({ group }: { group: Group | undefined }): ReactElement => {
         message: texts.removeMessage,
         danger: true,
       })) &&
-      save('groups', { ...group, deleted: true })
+      (await save('groups', { id: group.id, deleted: true }))
     ) {
       allowLeaving();
       navigation.popTo('Groups');
@@ -91,8 +94,10 @@ export const GroupEditorScreen = ({
 }: ScreenProps<'GroupEditor'>): ReactElement => {
   const groupId = route.params?.groupId;
   const group = useStoreSelector(state => selectGroup(state, groupId));
-  const role = useStoreSelector(state => selectRole(state, groupId));
-  return !groupId || (group && role === 'owner') ? (
+  const mayEdit = useStoreSelector(state =>
+    selectMayWrite(state, groupId, 'groups'),
+  );
+  return !groupId || mayEdit ? (
     <GroupEditor group={group} />
   ) : (
     <MissingScreen />

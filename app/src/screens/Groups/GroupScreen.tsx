@@ -8,7 +8,7 @@ import { Screen } from '../../components/Layout/Screen';
 import { Tabs } from '../../components/Layout/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
-import { selectGroup, selectRole } from '../../store/selectors';
+import { selectGroup, selectMayWrite } from '../../store/selectors';
 import { groupTexts as texts } from '../../texts/setup';
 import { AthletesTab } from '../Athlete/AthletesTab';
 import { ChampionshipsTab } from '../Championship/ChampionshipsTab';
@@ -23,10 +23,13 @@ export const GroupScreen = ({
 }: ScreenProps<'Group'>): ReactElement => {
   const { groupId } = route.params;
   const group = useStoreSelector(state => selectGroup(state, groupId));
-  const isOwner = useStoreSelector(
-    state => selectRole(state, groupId) === 'owner',
-  );
   const [tab, setTab] = useState<keyof typeof texts.tabs>('championships');
+  const mayEditGroup = useStoreSelector(state =>
+    selectMayWrite(state, groupId, 'groups'),
+  );
+  const mayEdit = useStoreSelector(state =>
+    selectMayWrite(state, groupId, tab === 'members' ? 'groups' : tab),
+  );
 
   if (!group) {
     return <MissingScreen />;
@@ -35,7 +38,7 @@ export const GroupScreen = ({
     <Screen
       header={
         <Header title={group.name} subtitle={texts.subtitle(group.modality)}>
-          {isOwner && (
+          {mayEditGroup && (
             <IconButton
               icon={Pencil}
               label={texts.edit}
@@ -47,13 +50,13 @@ export const GroupScreen = ({
     >
       <Tabs options={TABS} value={tab} onChange={setTab} />
       {tab === 'championships' && (
-        <ChampionshipsTab groupId={groupId} isOwner={isOwner} />
+        <ChampionshipsTab groupId={groupId} mayEdit={mayEdit} />
       )}
-      {tab === 'teams' && <TeamsTab groupId={groupId} isOwner={isOwner} />}
+      {tab === 'teams' && <TeamsTab groupId={groupId} mayEdit={mayEdit} />}
       {tab === 'athletes' && (
-        <AthletesTab groupId={groupId} isOwner={isOwner} />
+        <AthletesTab groupId={groupId} mayEdit={mayEdit} />
       )}
-      {tab === 'members' && <MembersTab groupId={groupId} isOwner={isOwner} />}
+      {tab === 'members' && <MembersTab groupId={groupId} mayEdit={mayEdit} />}
     </Screen>
   );
 };

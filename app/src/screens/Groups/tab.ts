@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy.js';
 /** What the group's dashboard tells each of its tabs. */
 export interface GroupTabProps {
   groupId: string;
-  isOwner: boolean;
+  mayEdit: boolean;
 }
 
 export const archivedLast = <T extends { archived: boolean }>(

@@ -1,9 +1,4 @@
-import {
-  hasEvents,
-  matchAsWritten,
-  type Championship,
-  type Match,
-} from '@league/rules';
+import { hasFixedTeams, type Championship, type Match } from '@league/rules';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -52,19 +47,32 @@ const MatchEditor = ({
     championship,
     matches,
     stored,
-    hasEvents: sheet !== undefined && hasEvents(sheet),
+    hasFixedTeams: sheet !== undefined && hasFixedTeams(sheet),
   };
-  const { control, handleSubmit, getValues, trigger, allowLeaving } =
+  const { control, handleSubmit, getValues, trigger, allowLeaving, changed } =
     useEditorForm(matchForm(fixtures), matchValues(fixtures, teams));
 
-  const submit = handleSubmit(({ day, clock, ...details }) => {
-    const match = stored
-      ? matchAsWritten(stored)
-      : { id: randomId(), shareToken: randomId(), championshipId };
-    const kickoff = joinKickoff(day, clock, stored?.kickoff);
-    if (save('matches', { ...match, ...details, kickoff })) {
+  const submit = handleSubmit(async values => {
+    const { homeTeamId, awayTeamId, day, clock, venue } = values;
+    const id = stored?.id ?? randomId();
+    const edited = stored ? changed(values) : values;
+    const isSaved = await save('matches', {
+      id,
+      championshipId,
+      ...(!stored && { shareToken: randomId() }),
+      // The two teams are one choice, as are the date and the time.
+      ...((edited.homeTeamId ?? edited.awayTeamId) && {
+        homeTeamId,
+        awayTeamId,
+      }),
+      ...((edited.day ?? edited.clock) && {
+        kickoff: joinKickoff(day, clock, stored?.kickoff),
+      }),
+      ...('venue' in edited && { venue }),
+    });
+    if (isSaved) {
       allowLeaving();
-      navigation.popTo('MatchReport', { matchId: match.id });
+      navigation.popTo('MatchReport', { matchId: id });
     }
   });
 

@@ -1,6 +1,6 @@
 import {
-  checkMatch,
   checkMeeting,
+  checkTeams,
   LIMITS,
   matchSchema,
   type Championship,
@@ -38,14 +38,14 @@ interface Fixtures {
   championship: Championship;
   matches: readonly Match[];
   stored: Match | undefined;
-  hasEvents: boolean;
+  hasFixedTeams: boolean;
 }
 
 export const matchForm = ({
   championship,
   matches,
   stored,
-  hasEvents,
+  hasFixedTeams,
 }: Fixtures): typeof fields =>
   fields.superRefine(({ homeTeamId, awayTeamId }, context) => {
     const sides = { homeTeamId, awayTeamId };
@@ -60,8 +60,11 @@ export const matchForm = ({
     };
     const refusal = keepsSides
       ? null
-      : (checkMatch(sides, { stored, championship, hasEvents }) ??
-        checkMeeting(meeting, championship, matches));
+      : (checkTeams(
+          meeting,
+          championship,
+          hasFixedTeams ? stored : undefined,
+        ) ?? checkMeeting(meeting, championship, matches));
     if (refusal) {
       context.addIssue({
         code: 'custom',

@@ -21,7 +21,7 @@ import { useInviting } from './useInviting';
 
 export const MembersTab = ({
   groupId,
-  isOwner,
+  mayEdit,
 }: GroupTabProps): ReactElement => {
   const dispatch = useStoreDispatch();
   const navigation = useAppNavigation();
@@ -69,17 +69,17 @@ export const MembersTab = ({
       <List
         data={members}
         keyExtractor={member => member.id}
-        ListHeaderComponent={isOwner ? <InviteForm invite={invite} /> : null}
+        ListHeaderComponent={mayEdit ? <InviteForm invite={invite} /> : null}
         renderItem={({ item }) => (
           <MemberRow
             member={item}
             isOwn={item === own}
             onResend={resend}
-            onRemove={isOwner ? question => end(item, question) : undefined}
+            onRemove={mayEdit ? question => end(item, question) : undefined}
           />
         )}
         ListFooterComponent={
-          own && !isOwner ? (
+          own && !mayEdit ? (
             <>
               <AppText className="mb-6 mt-1 text-[13px] text-muted">
                 {texts.readOnly}

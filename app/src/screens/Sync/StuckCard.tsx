@@ -8,7 +8,8 @@ import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
 import { discardWrite, retryWrites } from '../../store/actions/queue';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { groupIdOf, type StuckWrite } from '../../sync/queue';
+import type { StuckWrite } from '../../sync/queue';
+import { billedGroup } from '../../sync/verdicts';
 import { attentionTexts as texts } from '../../texts/sync';
 import { gaps } from '../../theme';
 import { describeWrite } from './describeWrite';
@@ -23,7 +24,7 @@ export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
     shallowEqual,
   );
   const groupId = useStoreSelector(state =>
-    groupIdOf(write, state.replica.ledger),
+    billedGroup(state.replica.ledger, write),
   );
 
   const discard = async (): Promise<void> => {

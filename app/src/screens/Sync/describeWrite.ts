@@ -7,6 +7,7 @@ import {
   selectMatch,
   selectTeam,
 } from '../../store/selectors';
+import { findStored } from '../../sync/localFacts';
 import type { StuckWrite } from '../../sync/queue';
 import { STATUS_NAMES } from '../../texts/common';
 import { EVENT_NAMES, minuteText } from '../../texts/report';
@@ -20,7 +21,7 @@ export interface Description {
 /** What the user did, in their words. Names that are no longer on the phone are left out. */
 export const describeWrite = (
   state: StoreState,
-  { op, payload }: StuckWrite['write'],
+  { kind, record }: StuckWrite['write'],
 ): Description => {
   const athleteName = (id: string | null): string | undefined => {
     const athlete = selectAthlete(state, id);
@@ -28,50 +29,66 @@ export const describeWrite = (
       athlete && selectAthleteNames(state, athlete.groupId).get(athlete.id)
     );
   };
-  const fixture = (match?: Sides & { kickoff: string }): string => {
+  const fixture = (match?: Partial<Sides & { kickoff: string }>): string => {
     const home = selectTeam(state, match?.homeTeamId);
     const away = selectTeam(state, match?.awayTeamId);
     return dotted(
       home && away && texts.versus(home.name, away.name),
-      match && kickoffText(match.kickoff),
+      match?.kickoff && kickoffText(match.kickoff),
     );
   };
-  const removal = op !== 'photo' && payload.deleted ? texts.removal : null;
+  const removal = kind !== 'photo' && record.deleted ? texts.removal : null;
 
-  switch (op) {
+  switch (kind) {
     case 'events':
       return {
         title: dotted(
           removal,
-          EVENT_NAMES[payload.type],
-          athleteName(payload.athleteId) ??
-            selectTeam(state, payload.teamId)?.name,
-          minuteText(payload),
+          EVENT_NAMES[record.type],
+          athleteName(record.athleteId) ??
+            selectTeam(state, record.teamId)?.name,
+          minuteText(record),
         ),
-        detail: fixture(selectMatch(state, payload.matchId)),
+        detail: fixture(selectMatch(state, record.matchId)),
       };
     case 'attendance': {
-      const mark = payload.present ? texts.present : texts.absent;
+      const mark = record.present ? texts.present : texts.absent;
       return {
         title: dotted(
           removal ? texts.offMatch : mark,
-          athleteName(payload.athleteId),
+          athleteName(record.athleteId),
         ),
-        detail: fixture(selectMatch(state, payload.matchId)),
+        detail: fixture(selectMatch(state, record.matchId)),
       };
     }
-    case 'matches':
+    case 'matches': {
+      const match = { ...selectMatch(state, record.id), ...record };
       return {
-        title: dotted(texts.kinds.matches, STATUS_NAMES[payload.status]),
-        detail: dotted(fixture(payload), payload.venue),
+        title: dotted(
+          texts.kinds.matches,
+          record.status && STATUS_NAMES[record.status],
+        ),
+        detail: dotted(fixture(match), record.venue),
+      };
+    }
+    case 'adjustments':
+      return {
+        title: dotted(removal, texts.kinds[kind]),
+        detail: dotted(selectTeam(state, record.teamId)?.name, record.reason),
       };
     case 'photo':
       return {
         title: texts.kinds.photo,
         detail:
-          athleteName(payload.id) ?? selectTeam(state, payload.id)?.name ?? '',
+          athleteName(record.id) ?? selectTeam(state, record.id)?.name ?? '',
       };
     default:
-      return { title: dotted(removal, texts.kinds[op]), detail: payload.name };
+      return {
+        title: dotted(removal, texts.kinds[kind]),
+        detail:
+          record.name ??
+          findStored(state.replica.ledger, kind, record)?.name ??
+          '',
+      };
   }
 };

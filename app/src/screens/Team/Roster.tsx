@@ -7,16 +7,14 @@ import { AppText } from '../../components/Text/AppText';
 import { SectionTitle } from '../../components/Text/Heading';
 import { useOpenNew } from '../../navigation/useOpenNew';
 import { useStoreSelector } from '../../store/hooks';
-import { selectAthletes } from '../../store/selectors';
+import { selectAthletes, selectMayWrite } from '../../store/selectors';
 import { teamTexts as texts } from '../../texts/setup';
 import { AthleteRow } from '../Athlete/AthleteRow';
 
-interface RosterProps {
-  team: Team;
-  isOwner: boolean;
-}
-
-export const Roster = ({ team, isOwner }: RosterProps): ReactElement => {
+export const Roster = ({ team }: { team: Team }): ReactElement => {
+  const mayEdit = useStoreSelector(state =>
+    selectMayWrite(state, team.groupId, 'athletes'),
+  );
   const openNew = useOpenNew(team.groupId);
   const athletes = useStoreSelector(state =>
     selectAthletes(state, team.groupId),
@@ -32,7 +30,7 @@ export const Roster = ({ team, isOwner }: RosterProps): ReactElement => {
         <AppText className="text-sm text-muted">{texts.emptyRoster}</AppText>
       )}
       {roster.map(athlete => (
-        <AthleteRow key={athlete.id} athlete={athlete} canEdit={isOwner} />
+        <AthleteRow key={athlete.id} athlete={athlete} canEdit={mayEdit} />
       ))}
       <Button
         variant="link"

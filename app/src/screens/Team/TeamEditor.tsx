@@ -1,4 +1,4 @@
-import { checkTeam, type Team } from '@league/rules';
+import type { Team } from '@league/rules';
 import Shield from 'lucide-react-native/icons/shield';
 import Tag from 'lucide-react-native/icons/tag';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -14,7 +14,7 @@ import { randomId } from '../../device/randomId';
 import { useAppNavigation } from '../../navigation/hooks';
 import { changePhoto } from '../../store/actions/photos';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { selectTeamHasMatches, selectTeams } from '../../store/selectors';
+import { selectTeams } from '../../store/selectors';
 import { commonTexts } from '../../texts/common';
 import { teamTexts as texts } from '../../texts/setup';
 import { PhotoField } from '../Photo/PhotoField';
@@ -35,9 +35,6 @@ export const TeamEditor = ({
   const dispatch = useStoreDispatch();
   const save = useSave(groupId);
   const teams = useStoreSelector(state => selectTeams(state, groupId));
-  const hasMatches = useStoreSelector(state =>
-    selectTeamHasMatches(state, team?.id),
-  );
   const acceptsName = useNamesakeCheck(teams, texts.namesake);
   const form = useEditorForm(
     teamForm,
@@ -55,10 +52,14 @@ export const TeamEditor = ({
     next: (saved: Pick<Team, 'id' | 'name' | 'color'>) => void,
   ): (() => void) =>
     form.handleSubmit(async ({ photo, ...values }) => {
-      const draft = { id: randomId(), groupId, ...team, ...values };
-      if ((await acceptsName(values.name, team)) && save('teams', draft)) {
-        dispatch(changePhoto('teams', draft.id, photo));
-        next(draft);
+      const id = team?.id ?? randomId();
+      const fields = team ? form.changed(values) : values;
+      if (
+        (await acceptsName(values.name, team)) &&
+        (await save('teams', { id, groupId, ...fields }))
+      ) {
+        dispatch(changePhoto('teams', id, photo));
+        next({ id, ...values });
       }
     });
 
@@ -117,15 +118,8 @@ export const TeamEditor = ({
       />
       {team ? (
         <>
-          <Roster team={team} isOwner />
-          <RetireButtons
-            record={team}
-            whyKept={async () =>
-              checkTeam({ deleted: true }, { hasMatches })?.message
-            }
-            onSave={change => save('teams', { ...team, ...change })}
-            onDeleted={leave}
-          />
+          <Roster team={team} />
+          <RetireButtons kind="teams" record={team} onDeleted={leave} />
         </>
       ) : (
         <Button

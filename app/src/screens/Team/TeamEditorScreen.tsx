@@ -4,7 +4,7 @@ import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
-import { selectRole, selectTeam } from '../../store/selectors';
+import { selectMayWrite, selectTeam } from '../../store/selectors';
 import { Roster } from './Roster';
 import { TeamEditor } from './TeamEditor';
 
@@ -14,14 +14,16 @@ export const TeamEditorScreen = ({
 }: ScreenProps<'TeamEditor'>): ReactElement => {
   const { groupId, teamId } = route.params;
   const team = useStoreSelector(state => selectTeam(state, teamId));
-  const role = useStoreSelector(state => selectRole(state, groupId));
+  const mayEdit = useStoreSelector(state =>
+    selectMayWrite(state, groupId, 'teams'),
+  );
 
-  if (role === 'owner' && (team || !teamId)) {
+  if (mayEdit && (team || !teamId)) {
     return <TeamEditor groupId={groupId} team={team} />;
   }
   return team ? (
     <Screen scroll header={<Header title={team.name} />}>
-      <Roster team={team} isOwner={false} />
+      <Roster team={team} />
     </Screen>
   ) : (
     <MissingScreen />

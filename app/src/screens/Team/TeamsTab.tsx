@@ -14,7 +14,7 @@ import { commonTexts } from '../../texts/common';
 import { teamTexts as texts } from '../../texts/setup';
 import { archivedLast, type GroupTabProps } from '../Groups/tab';
 
-export const TeamsTab = ({ groupId, isOwner }: GroupTabProps): ReactElement => {
+export const TeamsTab = ({ groupId, mayEdit }: GroupTabProps): ReactElement => {
   const navigation = useAppNavigation();
   const openNew = useOpenNew(groupId);
   const teams = useStoreSelector(state => selectTeams(state, groupId));
@@ -47,7 +47,7 @@ export const TeamsTab = ({ groupId, isOwner }: GroupTabProps): ReactElement => {
       icon={Shield}
       texts={texts}
       renderItem={renderTeam}
-      onAdd={isOwner ? openNew.team : undefined}
+      onAdd={mayEdit ? openNew.team : undefined}
     />
   );
 };

@@ -1,26 +1,23 @@
 import type { PhotoUpload } from '../../database/rows';
 import { keepPhoto } from '../../device/keptPhotos';
 import type { LocalFile } from '../../device/types';
+import { pictureEdit } from '../../sync/photos';
 import { photoTexts } from '../../texts/photo';
 import type { StoreThunk } from '../createStore';
-import { selectAthlete, selectTeam } from '../selectors';
 import { showToast } from '../slices/toast';
 import { cancelPhoto, queuePhoto } from './queue';
-import { save } from './save';
+import { saveAll } from './save';
 
 /** What an editor's photo field asks for. */
 export type PhotoChange = LocalFile | 'unchanged' | 'removed';
 
 const removePhoto =
-  (id: string): StoreThunk<Promise<void>> =>
+  (kind: PhotoUpload['kind'], id: string): StoreThunk<Promise<void>> =>
   async (dispatch, getState) => {
     await dispatch(cancelPhoto(id));
-    const team = selectTeam(getState(), id);
-    const athlete = selectAthlete(getState(), id);
-    if (team?.crestUrl) {
-      dispatch(save('teams', { ...team, crestUrl: null }));
-    } else if (athlete?.photoUrl) {
-      dispatch(save('athletes', { ...athlete, photoUrl: null }));
+    const record = getState().replica.ledger[kind].get(id);
+    if (record && ('crestUrl' in record ? record.crestUrl : record.photoUrl)) {
+      dispatch(saveAll([pictureEdit({ ...record, kind }, null)]));
     }
   };
 
@@ -33,7 +30,7 @@ export const changePhoto =
   ): StoreThunk<Promise<void>> =>
   async dispatch => {
     if (change === 'removed') {
-      await dispatch(removePhoto(id));
+      await dispatch(removePhoto(kind, id));
     } else if (change !== 'unchanged') {
       await keepPhoto(change).then(
         kept => dispatch(queuePhoto(kind, id, kept)),

@@ -39,7 +39,7 @@ export const cancelPhoto = (id: string): StoreThunk<Promise<void>> =>
   changeQueue(async account => {
     const { live, stuck } = account.replica.snapshot;
     const photos = [...live, ...stuck.flatMap(writesOf)].filter(
-      ({ op, payload }) => op === 'photo' && payload.id === id,
+      ({ kind, record }) => kind === 'photo' && record.id === id,
     );
     if (photos.length > 0) {
       await account.discard(photos);
@@ -54,12 +54,13 @@ export const queuePhoto =
     photo: KeptPhoto,
   ): StoreThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const record = getState().replica.ledger[kind].get(id);
-    if (record) {
-      const payload = { kind, id, groupId: record.groupId, photo };
+    const { ledger } = getState().replica;
+    const groupId = ledger[kind].get(id)?.groupId;
+    if (groupId) {
+      const record = { kind, id, groupId, photo };
       await Promise.all([
         dispatch(cancelPhoto(id)),
-        dispatch(enqueue([{ op: 'photo', payload }])),
+        dispatch(enqueue([{ kind: 'photo', record }], ledger)),
       ]);
     }
   };

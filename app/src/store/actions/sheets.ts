@@ -1,15 +1,16 @@
 import {
   countsInScope,
+  NO_ROWS,
   readCareer,
   totalsByAthlete,
   type AthleteTotals,
   type Career,
   type MatchSheet,
   type RankingScope,
+  type SheetRows,
 } from '@league/rules';
-import type { SheetRows, StoredSheet } from '../../database/rows';
+import type { StoredSheet } from '../../database/rows';
 import type { LocalDatabase } from '../../database/localDatabase';
-import { EMPTY_SHEET } from '../../sync/ledger';
 import type { StoreState, StoreThunk } from '../createStore';
 import { selectGroupMatches, selectMatch } from '../selectors/matches';
 import { showStorageFault } from './session';
@@ -46,7 +47,7 @@ const toSheets = (
 ): MatchSheet[] =>
   [...matchIds].flatMap(id => {
     const match = selectMatch(state, id);
-    const { events, attendance } = rows.get(id) ?? EMPTY_SHEET;
+    const { events, attendance } = rows.get(id) ?? NO_ROWS;
     return match ? [{ match, events, attendance }] : [];
   });
 
@@ -84,16 +85,4 @@ export const readAthleteCareer =
       readRows(database => database.readSheetsOf(athleteId)),
     );
     return readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
-  };
-
-/** Whether the athlete has any event or mark, and so can be archived but not deleted. */
-export const athleteHasHistory =
-  (athleteId: string): StoreThunk<Promise<boolean>> =>
-  async dispatch => {
-    const rows = await dispatch(
-      readRows(database => database.readSheetsOf(athleteId)),
-    );
-    return [...rows.values()].some(({ events, attendance }) =>
-      [...events, ...attendance].some(row => row.athleteId === athleteId),
-    );
   };

@@ -12,7 +12,6 @@ import {
   selectChampionship,
   selectChampionships,
   selectChampionshipTeams,
-  selectTeam,
   type ByIdSelector,
 } from './setUp';
 
@@ -30,12 +29,6 @@ const inOrder = weakMapMemoize((season: Season): Match[] =>
 const inProgress = weakMapMemoize((season: Season): Match[] =>
   [...season.values()].filter(match => match.status === 'in_progress'),
 );
-
-const teamsPlaying = weakMapMemoize((season: Season): Set<string> => {
-  const teamIds = new Set<string>();
-  season.forEach(match => teamIds.add(match.homeTeamId).add(match.awayTeamId));
-  return teamIds;
-});
 
 const merged = weakMapMemoize((...seasons: Season[]): Match[] =>
   seasons.flatMap(season => inOrder(season)).sort(byKickoff),
@@ -86,11 +79,6 @@ export const selectMatchesInProgress = (state: StoreState): Match[] =>
     ...allSeasons(state)
       .flatMap(season => inProgress(season))
       .sort(byKickoff),
-  );
-
-export const selectTeamHasMatches: ByIdSelector<boolean> = (state, teamId) =>
-  selectChampionships(state, selectTeam(state, teamId)?.groupId).some(
-    ({ id }) => teamsPlaying(seasonOf(state, id)).has(teamId ?? ''),
   );
 
 export const selectStandings: ByIdSelector<StandingRow[]> = createSelector(

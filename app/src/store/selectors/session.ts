@@ -73,7 +73,7 @@ export const selectQueuedPhoto: ByIdSelector<KeptPhoto | undefined> = (
   id,
 ) =>
   state.replica.live
-    .flatMap(({ op, payload }) =>
-      op === 'photo' && payload.id === id ? [payload.photo] : [],
+    .flatMap(({ kind, record }) =>
+      kind === 'photo' && record.id === id ? [record.photo] : [],
     )
     .pop();

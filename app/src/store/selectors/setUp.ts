@@ -1,16 +1,19 @@
 import {
   nameAthletes,
+  mayWrite,
   sortByName,
   type Athlete,
   type Championship,
   type Group,
   type Membership,
   type Named,
+  type RecordKind,
   type Role,
   type Team,
 } from '@league/rules';
 import { createSelector } from '@reduxjs/toolkit';
 import type { ById } from '../../sync/ledger';
+import { roleIn } from '../../sync/localFacts';
 import type { StoreState } from '../createStore';
 
 export type Id = string | null | undefined;
@@ -103,11 +106,15 @@ export const selectMemberships: ByIdSelector<Membership[]> = createSelector(
   },
 );
 
-/** Only groups that the user belongs to are on the phone. */
-export const selectRole: ByIdSelector<Role | undefined> = (state, groupId) => {
-  const group = selectGroup(state, groupId);
-  return (
-    group &&
-    (group.ownerId === state.session.user?.id ? 'owner' : 'coorganizer')
-  );
-};
+export const selectRole: ByIdSelector<Role | undefined> = (
+  { replica, session: { user } },
+  groupId,
+) => (user ? roleIn(replica.ledger, groupId ?? '', user) : undefined);
+
+/** Whether the user's role in the group allows it. Members are managed by whoever may edit the group. */
+export const selectMayWrite = (
+  state: StoreState,
+  groupId: Id,
+  kind: RecordKind,
+  action: 'create' | 'edit' = 'edit',
+): boolean => mayWrite(selectRole(state, groupId), kind, action);

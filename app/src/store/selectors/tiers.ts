@@ -1,14 +1,14 @@
-import { checkTier, type Addition, type Refusal } from '@league/rules';
+import {
+  answerAtOnce,
+  checkAddition,
+  type Addition,
+  type Refusal,
+} from '@league/rules';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { ownerTier } from '../../sync/ledger';
+import { factsOf } from '../../sync/localFacts';
 import type { StoreState } from '../createStore';
-import {
-  selectChampionships,
-  selectGroup,
-  selectGroups,
-  selectMemberships,
-  selectTeams,
-} from './setUp';
+import { selectGroup } from './setUp';
 
 const sameRefusal = weakMapMemoize(
   (code: string, message: string, limit: Refusal['limit']): Refusal => ({
@@ -29,17 +29,13 @@ export const selectTierRefusal = (
   }
   const groupId = 'groupId' in addition ? addition.groupId : undefined;
   const ownerId = selectGroup(state, groupId)?.ownerId ?? user.id;
-  const groups = selectGroups(state).filter(group => group.ownerId === ownerId);
-  const refusal = checkTier(addition, {
-    tier: ownerTier(state.replica.ledger, groupId, user),
-    groups,
-    championships: groups.flatMap(({ id }) => selectChampionships(state, id)),
-    activeTeams: groups
-      .flatMap(({ id }) => selectTeams(state, id))
-      .filter(team => !team.archived).length,
-    coorganizers: selectMemberships(state, groupId).filter(
-      ({ role }) => role === 'coorganizer',
-    ).length,
-  });
+  const { ledger } = state.replica;
+  const refusal = answerAtOnce(
+    checkAddition(addition, {
+      ownerId,
+      tier: ownerTier(ledger, groupId, user),
+    }),
+    factsOf(ledger),
+  );
   return refusal && sameRefusal(refusal.code, refusal.message, refusal.limit);
 };

@@ -26,13 +26,13 @@ export const useMatchLength = (
     (length: MatchLength | null) => {
       const refusal =
         !isEqual(length, stored) &&
-        dispatch(save('matches', { ...match, id, championshipId, length }));
+        dispatch(save('matches', { id, championshipId, length }));
       if (refusal) {
         dispatch(showToast({ tone: 'error', text: refusal.message }));
       }
       setOffered(null);
     },
-    [championshipId, dispatch, id, match, stored],
+    [championshipId, dispatch, id, stored],
   );
   return [stored ?? offered, setLength];
 };

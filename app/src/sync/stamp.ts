@@ -1,0 +1,126 @@
+import {
+  answerAtOnce,
+  confirmationOf,
+  startingPlaces,
+  timesSeen,
+  writeTime,
+  type MatchSheet,
+  type MatchStatus,
+  type Place,
+  type RECORD_SCHEMAS,
+  type RecordKind,
+  type Sides,
+  type SheetRows,
+} from '@league/rules';
+import type { z } from 'zod';
+import { findMatch, findSheet, type Ledger } from './ledger';
+import { factsOf, findStored, loadedRows } from './localFacts';
+
+type Input<K extends RecordKind> = z.input<(typeof RECORD_SCHEMAS)[K]>;
+
+type MayLeaveOut<T> = Partial<T> & {
+  [K in keyof T as undefined extends T[K] ? never : K]: T[K];
+};
+
+type Stamped =
+  'updatedAt' | 'createdAt' | 'deviceId' | 'statusAt' | 'shown' | 'confirmed';
+
+/**
+ * An event or a mark whole. Of another kind, a new record whole, or else its key, its parent's id
+ * and what changed: never a stored record spread out, which would undo other phones' edits.
+ */
+export type Draft<K extends RecordKind> = K extends keyof SheetRows
+  ? Omit<MayLeaveOut<Input<K>>, Stamped>
+  : Omit<Partial<Input<K>>, Stamped> & { updatedAt?: never };
+
+export type DraftWrite = {
+  [K in RecordKind]: { kind: K; record: Draft<K> };
+}[RecordKind];
+
+export interface SaveOptions {
+  /** Beats only the version on screen: it neither reopens a match nor wins over a correction. */
+  justAfterStored?: boolean;
+}
+
+export interface Stamping extends SaveOptions {
+  now: number;
+  deviceId: string;
+}
+
+const shownOf = ({
+  match: { homeTeamId, awayTeamId, declaredStatus },
+}: MatchSheet): Sides & { finished: boolean } => ({
+  homeTeamId,
+  awayTeamId,
+  finished: declaredStatus === 'finished',
+});
+
+/** The server's rosters may have changed by the time that the write reaches it. */
+const lineUpOf = (ledger: Ledger, { match }: MatchSheet): Place[] =>
+  answerAtOnce(startingPlaces(match), factsOf(ledger));
+
+/** Starting, or taking a start back, is timed just after the status before it: any finish or cancellation beats it. */
+const isKickOff = (from: MatchStatus, to: MatchStatus): boolean =>
+  [from, to].every(
+    status => status === 'scheduled' || status === 'in_progress',
+  );
+
+const stampStatus = (
+  ledger: Ledger,
+  sheet: MatchSheet,
+  status: MatchStatus,
+  now: number,
+): object => {
+  const { match } = sheet;
+  const statusAt =
+    isKickOff(match.declaredStatus, status) && !match.lineUpFixed
+      ? writeTime(0, [match.statusAt])
+      : writeTime(now, timesSeen(sheet));
+  const pins = status !== 'scheduled' && status !== 'cancelled';
+  return {
+    statusAt,
+    shown: shownOf(sheet),
+    ...(status === 'finished' && { confirmed: confirmationOf(sheet) }),
+    ...(pins && !match.lineUpFixed && { lineUp: lineUpOf(ledger, sheet) }),
+  };
+};
+
+/** The draft with its times, each later than all this phone has seen, and what its screen showed. */
+export const stamp = (
+  ledger: Ledger,
+  { kind, record }: DraftWrite,
+  { now, deviceId, justAfterStored }: Stamping,
+): object => {
+  const stored = findStored(ledger, kind, record);
+  const sheet = 'matchId' in record && findSheet(ledger, record.matchId);
+  const updatedAt = writeTime(justAfterStored && stored ? 0 : now, [
+    ...(stored ? [stored.updatedAt] : []),
+    ...(sheet && !justAfterStored ? timesSeen(sheet) : []),
+  ]);
+  if (sheet) {
+    const starts = kind === 'events' && sheet.match.status === 'scheduled';
+    return {
+      lineUp: starts ? lineUpOf(ledger, sheet) : null,
+      ...record,
+      updatedAt,
+      createdAt: stored?.createdAt,
+      deviceId,
+      shown: shownOf(sheet),
+    };
+  }
+  const match = kind === 'matches' && findMatch(ledger, record.id ?? '');
+  if (match && record.status) {
+    const { homeTeamId = match.homeTeamId, awayTeamId = match.awayTeamId } =
+      record;
+    const edited = {
+      match: { ...match, homeTeamId, awayTeamId },
+      ...loadedRows(ledger, match.id),
+    };
+    return {
+      ...stampStatus(ledger, edited, record.status, now),
+      ...record,
+      updatedAt,
+    };
+  }
+  return { ...record, updatedAt };
+};

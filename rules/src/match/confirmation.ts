@@ -1,0 +1,133 @@
+import type { Edit, Match, MatchEvent, MatchSheet } from '../records/types';
+import { isLater } from '../time';
+import { lookAlike } from './duplicates';
+import { isCard, isStanding, readReport } from './report';
+
+// A finish confirms one report. What arrives that its finisher had not seen is late: a late twin
+// of a confirmed event is held, and any late change to the score or the cards asks for a check.
+
+export type Confirmation = NonNullable<Edit<'matches'>['confirmed']>;
+
+/** Whether members are to see "Check result". */
+export const isToCheck = (
+  match: Pick<Match, 'status' | 'needsCheck'>,
+): boolean => match.needsCheck && match.status === 'finished';
+
+export const heldEvents = ({
+  events,
+}: Pick<MatchSheet, 'events'>): MatchEvent[] =>
+  events.filter(event => event.heldFor && !event.deleted);
+
+/** The score and the cards, the same whichever team is at home. */
+const outcomeOf = ({ match, events }: MatchSheet): string => {
+  const { homeGoals, awayGoals, timeline } = readReport(match, events);
+  return [
+    `${match.homeTeamId} ${homeGoals}`,
+    `${match.awayTeamId} ${awayGoals}`,
+    ...timeline
+      .filter(({ type }) => isCard(type))
+      .map(({ type, event }) => `${event.athleteId} ${type}`),
+  ]
+    .sort()
+    .join();
+};
+
+/** What finishing this sheet confirms. */
+export const confirmationOf = (sheet: MatchSheet): Confirmation => ({
+  eventIds: sheet.events.filter(isStanding).map(event => event.id),
+  heldIds: heldEvents(sheet).map(event => event.id),
+  outcome: outcomeOf(sheet),
+});
+
+/** A cancelled match keeps its confirmed result for when it is restored. */
+const isConfirmed = (match: Match): boolean =>
+  match.declaredStatus === 'finished' || match.cancelledFrom === 'finished';
+
+/** A change made after the finish reopens the match, and so is noticed already. */
+const passesUnnoticed = (match: Match, { updatedAt }: MatchEvent): boolean =>
+  isConfirmed(match) &&
+  (match.declaredStatus === 'cancelled' || !isLater(updatedAt, match.statusAt));
+
+/** Each confirmed event holds one twin at most, and is then never held itself. */
+const findOriginal = (
+  late: MatchEvent,
+  events: readonly MatchEvent[],
+): string | null => {
+  const taken = new Set(
+    heldEvents({ events })
+      .filter(({ id }) => id !== late.id)
+      .map(event => event.heldFor),
+  );
+  if (late.notDuplicate || late.type === 'assist' || taken.has(late.id)) {
+    return null;
+  }
+  const [original = null] = events
+    .filter(
+      event =>
+        !event.late &&
+        isStanding(event) &&
+        !taken.has(event.id) &&
+        lookAlike(event, late),
+    )
+    .map(event => event.id)
+    .sort();
+  return original;
+};
+
+/** `isUnaware`: its recorder had not heard of the finish. */
+export const receiveEvent = (
+  event: MatchEvent,
+  stored: MatchEvent | undefined,
+  { match, events }: MatchSheet,
+  isUnaware: boolean,
+): MatchEvent => {
+  const late = stored
+    ? stored.late
+    : passesUnnoticed(match, event) || (isUnaware && isConfirmed(match));
+  if (!late || event.deleted) {
+    // A held event stays held when it is removed, so that this reopens nothing.
+    return { ...event, late, heldFor: stored?.heldFor ?? null };
+  }
+  return { ...event, late, heldFor: findOriginal(event, events) };
+};
+
+/** Whether storing `event`, which turns `before` into `after`, calls for a check. */
+export const upsetsResult = (
+  event: MatchEvent,
+  before: MatchSheet,
+  after: MatchSheet,
+): boolean =>
+  isConfirmed(before.match) &&
+  (heldEvents(after).length > heldEvents(before).length ||
+    (passesUnnoticed(before.match, event) &&
+      outcomeOf(before) !== outcomeOf(after)));
+
+/**
+ * The events as a finish leaves them, and whether they still differ from what it confirmed.
+ * A finish that does not say what it confirms is taken to have seen everything.
+ */
+export const receiveFinish = (
+  sheet: MatchSheet,
+  confirmation: Confirmation = confirmationOf(sheet),
+): { events: MatchEvent[]; needsCheck: boolean } => {
+  const seen = new Set(confirmation.eventIds);
+  const events = sheet.events.map(event => {
+    const late = event.heldFor !== null || !seen.has(event.id);
+    return late === event.late || event.deleted ? event : { ...event, late };
+  });
+  events.forEach((event, index) => {
+    const heldFor =
+      event.late && isStanding(event) && findOriginal(event, events);
+    if (heldFor) {
+      events[index] = { ...event, heldFor };
+    }
+  });
+  return {
+    events,
+    needsCheck:
+      outcomeOf({ ...sheet, events }) !== confirmation.outcome ||
+      heldEvents({ events }).some(
+        ({ id }) => !confirmation.heldIds.includes(id),
+      ),
+  };
+};
