@@ -20,6 +20,17 @@ export const test = base.extend<{}, { mailbox: Mailbox }>({
     ({ mailbox }, use) => use({ SMTP_URL: mailbox.url }),
     { scope: 'worker' },
   ],
+  server: [
+    ({ server, mailbox }, use) =>
+      use({
+        ...server,
+        signUp: async fields => {
+          const account = await server.signUp(fields);
+          return { ...account, user: await mailbox.confirm(account) };
+        },
+      }),
+    { scope: 'worker' },
+  ],
 });
 
 /** Drives the account screens, on top of the set-up screens' driver. */

@@ -32,26 +32,32 @@ export const credentialsSchema = z.object({
   password: password(1, 'Enter your password.'),
 });
 
+const codeError = 'Enter the six digits from the e-mail.';
+const code = z
+  .string({ error: codeError })
+  .overwrite(typed => typed.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, codeError);
+
+/** The code is needed only where an account holds the address without having confirmed it. */
 export const registrationSchema = z.object({
   email,
   password: newPassword,
   displayName: requiredLine('Your name', LIMITS.name),
+  code: code.nullish(),
 });
 
-const codeError = 'Enter the six digits from the e-mail.';
+export const addressSchema = z.object({ email });
+
+export const codeSchema = z.object({ code });
+
+export const newPasswordSchema = z.object({ password: newPassword });
 
 /** An address alone asks for a code; with the code it checks it; with a password too it sets it. */
 export const resetSchema = z.object({
   email,
-  code: z
-    .string({ error: codeError })
-    .overwrite(code => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, codeError)
-    .nullish(),
+  code: code.nullish(),
   password: newPassword.nullish(),
 });
-
-export const inviteSchema = z.object({ email });
 
 export const tierSchema = z.object({ tier: oneOf('Tier', TIERS) });
 

@@ -105,6 +105,8 @@ export interface User {
   id: string;
   authId: string;
   email: string;
+  /** Set until the code that was mailed at sign-up is entered. */
+  emailUnconfirmed?: true;
   displayName: string;
   tier: Tier;
   createdAt: string;

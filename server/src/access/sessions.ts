@@ -1,7 +1,7 @@
 import { refuse, type User } from '@league/rules';
 import { precompile } from '../database/precompile';
 import { isDiskFull } from '../database/room';
-import type { Database } from '../database/tables';
+import type { Database, Tables } from '../database/tables';
 import { ApiError } from '../http/errors';
 import { fingerprint, randomToken } from './secrets';
 
@@ -10,7 +10,7 @@ const DAY = 24 * 60 * 60 * 1000;
 /** A session ends after this long without use. */
 const SESSION_LIFE = 180 * DAY;
 
-/** The columns of `users` that make a `User`. */
+/** The columns of `users` that `toUser` needs. */
 export const USER_COLUMNS = [
   'id',
   'authId',
@@ -18,7 +18,14 @@ export const USER_COLUMNS = [
   'displayName',
   'tier',
   'createdAt',
+  'unconfirmed',
 ] as const;
+
+export const toUser = ({
+  unconfirmed,
+  ...user
+}: Pick<Tables['users'], (typeof USER_COLUMNS)[number]>): User =>
+  unconfirmed ? { ...user, emailUnconfirmed: true } : user;
 
 /** Starts a session and gives its bearer token. */
 export const createSession = async (
@@ -37,6 +44,34 @@ export const createSession = async (
   return token;
 };
 
+export const endSessions = async (
+  database: Database,
+  which: { tokenHash: string } | { userId: string },
+): Promise<void> => {
+  await database
+    .updateTable('sessions')
+    .set({ expiresAt: 0 })
+    .where(row => row.and(which))
+    .execute();
+};
+
+/** Lets each phone of an account learn that it was deleted. Only the tokens' hashes are kept. */
+export const markSessionsDeleted = async (
+  transaction: Database,
+  userId: string,
+): Promise<void> => {
+  await transaction
+    .insertInto('deletedSessions')
+    .columns(['tokenHash'])
+    .expression(
+      transaction
+        .selectFrom('sessions')
+        .select('tokenHash')
+        .where('userId', '=', userId),
+    )
+    .execute();
+};
+
 /** The key in `sessions` that an Authorization header stands for. */
 export const sessionKey = (authorization = ''): string =>
   fingerprint(/^bearer +(\S+)$/i.exec(authorization)?.[1] ?? '');
@@ -52,6 +87,19 @@ const selectSession = precompile((database, args: { tokenHash: string }) =>
 export const signedOut = (): ApiError =>
   new ApiError(401, refuse('signed_out', 'Sign in to continue.'));
 
+/** Only a recorded deletion says so: a token that is merely unknown, as after a restore, does not. */
+const refusalOf = async (
+  database: Database,
+  tokenHash: string,
+): Promise<ApiError> =>
+  (await database
+    .selectFrom('deletedSessions')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst())
+    ? new ApiError(401, refuse('account_deleted', 'This account was deleted.'))
+    : signedOut();
+
 export const authenticate = async (
   database: Database,
   authorization: string | undefined,
@@ -60,7 +108,7 @@ export const authenticate = async (
   const [session] = await selectSession(database, { tokenHash });
   const now = Date.now();
   if (!session || session.expiresAt <= now) {
-    throw signedOut();
+    throw await refusalOf(database, tokenHash);
   }
   const { expiresAt, ...user } = session;
   if (expiresAt < now + SESSION_LIFE - DAY) {
@@ -68,9 +116,10 @@ export const authenticate = async (
       .updateTable('sessions')
       .set({ expiresAt: now + SESSION_LIFE })
       .where('tokenHash', '=', tokenHash)
+      .where('expiresAt', '=', expiresAt)
       .execute()
       // The session is valid as it is, so reading goes on, and a later request extends it.
       .catch(error => (isDiskFull(error) ? undefined : Promise.reject(error)));
   }
-  return user;
+  return toUser(user);
 };

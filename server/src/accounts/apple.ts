@@ -9,9 +9,9 @@ import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { z } from 'zod';
 import { fingerprint } from '../access/secrets';
 import { ApiError, readInput } from '../http/errors';
+import { APPLE_ISSUER, keepAppleToken } from './appleTokens';
 import { appleAuthId, createAccount, openSession } from './users';
 
-const ISSUER = 'https://appleid.apple.com';
 const DEFAULT_NAME = 'Organizer';
 
 const incomplete = 'Apple did not send a complete sign-in. Try again.';
@@ -19,6 +19,7 @@ const requestSchema = z.object(
   {
     identityToken: z.string(incomplete).min(1, incomplete),
     nonce: z.string(incomplete).min(1, incomplete),
+    authorizationCode: z.string(incomplete).nullish(),
     // Apple sends the name once only, so a bad one must not cost the sign-in.
     displayName: registrationSchema.shape.displayName.catch(DEFAULT_NAME),
   },
@@ -49,10 +50,10 @@ const APPLE_UNREACHABLE = refuse(
 );
 
 /** The handler of `POST /auth/apple`. It keeps Apple's keys between requests. */
-export const createAppleSignIn = ({
-  settings,
-  database,
-}: FastifyInstance): ((body: unknown) => Promise<SessionReply>) => {
+export const createAppleSignIn = (
+  app: FastifyInstance,
+): ((body: unknown) => Promise<SessionReply>) => {
+  const { settings, database } = app;
   const keys = createRemoteJWKSet(new URL(settings.APPLE_KEYS_URL));
 
   // A key set that cannot be fetched is not the user's fault, unlike a key that it lacks.
@@ -67,7 +68,7 @@ export const createAppleSignIn = ({
     });
 
   return async body => {
-    const { identityToken, nonce, displayName } = readInput(
+    const { identityToken, nonce, authorizationCode, displayName } = readInput(
       requestSchema,
       body,
     );
@@ -76,7 +77,7 @@ export const createAppleSignIn = ({
     }
     const { payload } = await jwtVerify(identityToken, findKey, {
       algorithms: ['RS256'],
-      issuer: ISSUER,
+      issuer: APPLE_ISSUER,
       audience: settings.APPLE_CLIENT_ID,
       requiredClaims: ['exp'],
     }).catch(error => {
@@ -93,7 +94,12 @@ export const createAppleSignIn = ({
       email: claims.email_verified ? claims.email : '',
       displayName,
       passwordHash: null,
+      unconfirmed: 0,
     });
-    return openSession(database, authId);
+    const session = await openSession(database, authId);
+    if (authorizationCode && settings.APPLE_PRIVATE_KEY) {
+      await keepAppleToken(app, session.user.id, authorizationCode);
+    }
+    return session;
   };
 };

@@ -4,39 +4,40 @@ import type { Database } from '../database/tables';
 import { ApiError } from '../http/errors';
 
 const MINUTE = 60_000;
-const FREE_ATTEMPTS = 5;
-const LONGEST_WAIT = 60 * MINUTE;
-const MEMORY = 24 * 60 * MINUTE;
+const DAY = 24 * 60 * MINUTE;
+export const LONGEST_WAIT = 60 * MINUTE;
 
-/** What is counted for an e-mail address, whether or not it has an account. */
-type Action = 'wrong password' | 'reset code' | `invite to ${string}`;
+/** Something that is counted for an e-mail address, whether or not it has an account. */
+export interface Counter {
+  action: string;
+  email: string;
+  /** How many attempts need no wait. */
+  free?: number;
+  /** What else the caller can do while they must wait. */
+  advice?: string;
+}
 
-const keyOf = (action: Action, email: string): string =>
+const keyOf = ({ action, email }: Counter): string =>
   fingerprint(`${action} ${email}`);
 
-/** One minute after the fifth attempt, then twice as long each time. */
-const waitAfter = (count: number): number =>
-  Math.min(MINUTE * 2 ** (count - FREE_ATTEMPTS), LONGEST_WAIT);
-
-const tooSoon = (wait: number): ApiError => {
+const tooSoon = (wait: number, advice: string): ApiError => {
   const minutes = Math.ceil(wait / MINUTE);
   const time = minutes === 1 ? 'a minute' : `${minutes} minutes`;
-  return new ApiError(
-    429,
-    refuse('too_many_attempts', `Too many attempts. Try again in ${time}.`),
-  );
+  const message = `Too many attempts. Try again in ${time}. ${advice}`;
+  return new ApiError(429, refuse('too_many_attempts', message.trim()));
 };
 
 /**
- * Counts one attempt, or throws a 429 while the address must wait. The row stays locked until
- * the transaction ends, so requests to several server processes are counted one by one.
+ * Counts one attempt, or throws a 429 during the wait: a minute after the last free attempt, then
+ * twice as long each time. The row stays locked until the transaction ends, so requests to several
+ * server processes are counted one by one.
  */
 export const countAttempt = async (
   transaction: Database,
-  action: Action,
-  email: string,
+  counter: Counter,
 ): Promise<void> => {
-  const key = keyOf(action, email);
+  const { free = 5, advice = '' } = counter;
+  const key = keyOf(counter);
   const { count, lastAt } = await transaction
     .insertInto('attempts')
     .values({ key, count: 0, lastAt: 0 })
@@ -44,32 +45,46 @@ export const countAttempt = async (
     .returning(['count', 'lastAt'])
     .executeTakeFirstOrThrow();
   const now = Date.now();
-  const wait = lastAt + waitAfter(count) - now;
-  if (count >= FREE_ATTEMPTS && wait > 0) {
-    throw tooSoon(wait);
+  const wait =
+    lastAt + Math.min(MINUTE * 2 ** (count - free), LONGEST_WAIT) - now;
+  if (count >= free && wait > 0) {
+    throw tooSoon(wait, advice);
   }
   await transaction
     .updateTable('attempts')
-    .set({ count: now - lastAt > MEMORY ? 1 : count + 1, lastAt: now })
+    .set({ count: now - lastAt > DAY ? 1 : count + 1, lastAt: now })
     .where('key', '=', key)
     .execute();
 };
 
+/** One by one, in the order in which they are counted, so that no two requests deadlock. */
 export const forgetAttempts = async (
   database: Database,
-  action: Action,
-  email: string,
+  counters: readonly Counter[],
 ): Promise<void> => {
-  await database
-    .deleteFrom('attempts')
-    .where('key', '=', keyOf(action, email))
-    .execute();
+  for (const key of counters.map(keyOf)) {
+    await database.deleteFrom('attempts').where('key', '=', key).execute();
+  }
 };
 
 /** Keeps the table from growing with every address that anyone ever typed. */
 export const forgetOldAttempts = async (database: Database): Promise<void> => {
   await database
     .deleteFrom('attempts')
-    .where('lastAt', '<', Date.now() - MEMORY)
+    .where('lastAt', '<', Date.now() - DAY)
     .execute();
 };
+
+/**
+ * Wrong passwords slow the network that they come from, which cannot use up the day's count by
+ * itself. Only guesses from many networks slow the owner too.
+ */
+export const passwordCounters = (email: string, ip: string): Counter[] => [
+  { action: `wrong password from ${ip}`, email },
+  {
+    action: `wrong password on day ${Math.floor(Date.now() / DAY)}`,
+    email,
+    free: 100,
+    advice: 'Resetting the password works now.',
+  },
+];

@@ -1,4 +1,5 @@
 import uniq from 'lodash-es/uniq.js';
+import { markSessionsDeleted } from '../access/sessions';
 import type { Database } from '../database/tables';
 import { inTransaction } from '../database/transaction';
 import { changeGroup } from '../league/groupLock';
@@ -51,5 +52,6 @@ export const deleteAccount = (
     for (const { id } of await listOwnedGroups(transaction, userId)) {
       await deleteGroup(transaction, id);
     }
+    await markSessionsDeleted(transaction, userId);
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
   });

@@ -1,6 +1,6 @@
 import type { SessionReply, User } from '@league/rules';
 import { randomToken } from '../access/secrets';
-import { createSession, USER_COLUMNS } from '../access/sessions';
+import { createSession, toUser, USER_COLUMNS } from '../access/sessions';
 import type { Database, Tables } from '../database/tables';
 
 type Account = Tables['users'];
@@ -22,7 +22,7 @@ export const findAccount = (
 /** Gives nothing when the `authId` is taken. */
 export const createAccount = (
   database: Database,
-  fields: Pick<Account, 'authId' | 'email' | 'displayName' | 'passwordHash'>,
+  fields: Omit<Account, 'id' | 'tier' | 'createdAt'>,
 ): Promise<Pick<User, 'id'> | undefined> =>
   database
     .insertInto('users')
@@ -36,14 +36,22 @@ export const createAccount = (
     .returning('id')
     .executeTakeFirst();
 
+export const readUser = async (
+  database: Database,
+  authId: string,
+): Promise<User> =>
+  toUser(
+    await database
+      .selectFrom('users')
+      .select(USER_COLUMNS)
+      .where('authId', '=', authId)
+      .executeTakeFirstOrThrow(),
+  );
+
 export const openSession = async (
   database: Database,
   authId: string,
 ): Promise<SessionReply> => {
-  const user = await database
-    .selectFrom('users')
-    .select(USER_COLUMNS)
-    .where('authId', '=', authId)
-    .executeTakeFirstOrThrow();
+  const user = await readUser(database, authId);
   return { token: await createSession(database, user.id), user };
 };

@@ -6,7 +6,10 @@ import type { Database, Tables } from './tables';
 const TABLE_KEYS: Record<keyof Tables, readonly string[]> = {
   users: ['id'],
   sessions: ['tokenHash'],
-  resetCodes: ['userId'],
+  deletedSessions: ['tokenHash'],
+  mailedCodes: ['userId', 'purpose'],
+  resetLinks: ['tokenHash'],
+  appleTokens: ['token'],
   attempts: ['key'],
   probes: ['bytes'],
   deletedGroups: ['idHash'],

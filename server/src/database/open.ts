@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely, Migrator, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
+import { accountSafety } from './migrations/accountSafety';
 import { firstRelease } from './migrations/firstRelease';
 import { probes } from './migrations/probes';
 import { RECORD_TABLES } from './migrations/recordTables';
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '002-revisions': { up: revisions },
   ...RECORD_TABLES,
   '003-probes': { up: probes },
+  '004-account-safety': { up: accountSafety },
 };
 
 export const openMigrated = async (dialect: Dialect): Promise<Database> => {

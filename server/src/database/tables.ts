@@ -29,14 +29,25 @@ type Keyed = RecordRow & { id: string };
 /** Times are ISO text where they are sent out, and milliseconds where they are compared. */
 export interface Tables extends Record<ChildKind, RecordRow> {
   /** `authId` is unique; `email` is not, since an Apple account may share one. */
-  users: User & { passwordHash: string | null };
+  users: Omit<User, 'emailUnconfirmed'> & {
+    passwordHash: string | null;
+    unconfirmed: Flag;
+  };
+  /** An ended session stays, so that its phone can learn of the account's deletion. */
   sessions: { tokenHash: string; userId: string; expiresAt: number };
-  resetCodes: {
+  /** The sessions of deleted accounts. */
+  deletedSessions: { tokenHash: string };
+  mailedCodes: {
     userId: string;
+    /** To reset the password, to confirm the address, or to take it from this account. */
+    purpose: 'reset' | 'confirm' | 'claim';
     codeHash: string;
     expiresAt: number;
     tries: number;
   };
+  resetLinks: { tokenHash: string; userId: string; expiresAt: number };
+  /** Apple's refresh tokens. One whose account is gone waits to be revoked. */
+  appleTokens: { token: string; userId: string | null };
   attempts: { key: string; count: number; lastAt: number };
   /** Empty but for the moment in which `/health` tries a write. */
   probes: { bytes: Buffer };

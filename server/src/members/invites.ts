@@ -48,7 +48,7 @@ const storeInvite = async (
   if (!earlier) {
     await enforceTier(group, [{ kind: 'coorganizer', groupId }]);
   }
-  await countAttempt(transaction, `invite to ${groupId}`, email);
+  await countAttempt(transaction, { action: `invite to ${groupId}`, email });
 
   const invite = {
     id: earlier?.id ?? randomToken(),

@@ -1,4 +1,4 @@
-import { inviteSchema } from '@league/rules';
+import { addressSchema } from '@league/rules';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { ApiError, readInput } from '../http/errors';
@@ -24,7 +24,7 @@ export const memberRoutes = async (app: FastifyInstance): Promise<void> => {
   app.post('/groups/:id/invites', INVITE_RATE, ({ user, params, body }) =>
     inviteMember(app, user, {
       groupId: readInput(groupParams, params).id,
-      email: readInput(inviteSchema, body).email,
+      email: readInput(addressSchema, body).email,
     }),
   );
 

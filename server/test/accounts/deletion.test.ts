@@ -6,6 +6,7 @@ import {
   register,
   serverWithMailbox,
   signIn,
+  signUp,
   statusCounts,
   times,
 } from './support';
@@ -63,13 +64,14 @@ test('no row, image or link of the account and its groups is left, and nothing e
 
   expect((await deleteAccount(owner)).status).toBe(200);
 
-  // What stays is hashes: of each group's id, and of what the slowing of mail counts.
+  // What stays is hashes: of each group's id, of the session's token, and of what the slowing of mail counts.
   const after = await dump();
   const hash = expect.stringMatching(/^[\da-f]{64}$/);
   expect(after).toEqual({
     ...before,
     deletedGroups: [{ idHash: hash }, { idHash: hash }],
-    attempts: Array(3).fill({
+    deletedSessions: [{ tokenHash: hash }],
+    attempts: Array(4).fill({
       key: hash,
       count: 1,
       lastAt: expect.any(Number),
@@ -79,7 +81,7 @@ test('no row, image or link of the account and its groups is left, and nothing e
   expect((await owner.get('/me')).status).toBe(401);
   expect((await signIn(server, owner.email)).status).toBe(401);
   expect((await member.pull(cursor)).groupIds).toEqual([]);
-  const again = await register(server, { email: owner.email });
+  const again = await signUp(server, { email: owner.email });
   expect((await again.post('/groups', edited(group))).status).toBe(404);
 });
 

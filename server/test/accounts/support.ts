@@ -5,8 +5,8 @@ import { startServer } from '../support/server';
 
 export const PASSWORD = 'a long enough password';
 
-/** An account made as a user makes it. */
-export const register = async (server, fields = {}) => {
+/** An account as it is right after sign-up. */
+export const signUp = async (server, fields = {}) => {
   const { token, user } = await server.nobody.must('POST', '/auth/signup', {
     email: newEmail(),
     password: PASSWORD,
@@ -14,6 +14,14 @@ export const register = async (server, fields = {}) => {
     ...fields,
   });
   return { ...clientOf(server.url, token), user, email: user.email };
+};
+
+/** An account made as a user makes it, with its address confirmed where that is asked. */
+export const register = async (server, fields = {}) => {
+  const account = await signUp(server, fields);
+  return server.mailbox
+    ? { ...account, user: await server.mailbox.confirm(account) }
+    : account;
 };
 
 export const signIn = (server, email, password = PASSWORD) =>

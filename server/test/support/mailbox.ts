@@ -35,11 +35,19 @@ export const startMailbox = async () => {
     return nextFor(address);
   };
 
+  const codeFor = async address =>
+    /\d{6}/.exec((await nextFor(address)).text)[0];
+
   return {
     url: `smtp://league:smtp-secret@127.0.0.1:${smtp.server.address().port}`,
     unread,
     nextFor,
-    codeFor: async address => /\d{6}/.exec((await nextFor(address)).text)[0],
+    codeFor,
+    /** Enters the code that sign-up mailed to the account, and gives its user. */
+    confirm: async account => {
+      const code = await codeFor(account.email);
+      return (await account.must('POST', '/me/email/confirm', { code })).user;
+    },
     linkFor: async address => /http\S+/.exec((await nextFor(address)).text)[0],
     stop: () => new Promise(resolve => smtp.close(resolve)),
   };

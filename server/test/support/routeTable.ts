@@ -94,7 +94,20 @@ export const ROUTE_TABLE = [
     () => ({ body: { identityToken: 'token', nonce: 'nonce' } }),
   ],
   ['POST /auth/reset', ANYONE, () => ({ body: { email: newAccount().email } })],
+  ['GET /reset/:token', ANYONE, () => ({ params: [newId()] })],
+  [
+    'POST /auth/reset/:token',
+    everyone(422),
+    () => ({ params: [newId()], body: { password: 'offside trap' } }),
+  ],
   ['POST /auth/signout', SIGNED_IN],
+  // Every caller's address is confirmed, and so stays as it is.
+  [
+    'POST /me/email',
+    statuses(401, 422, 422, 422),
+    () => ({ body: { email: newAccount().email } }),
+  ],
+  ['POST /me/email/confirm', SIGNED_IN, () => ({ body: { code: '123456' } })],
   ['GET /me', SIGNED_IN],
   ['POST /me/tier', SIGNED_IN, () => ({ body: { tier: 'pro' } })],
   ['DELETE /account', SIGNED_IN, () => ({ body: { confirm: 'DELETE' } })],

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { inviteSchema } from '@league/rules';
+import { addressSchema } from '@league/rules';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,7 +12,7 @@ import type { Invite } from './useInviting';
 export const InviteForm = ({ invite }: { invite: Invite }): ReactElement => {
   const { control, handleSubmit, formState, setError, setValue } = useForm({
     ...AS_YOU_TYPE,
-    resolver: zodResolver(inviteSchema),
+    resolver: zodResolver(addressSchema),
     defaultValues: { email: '' },
   });
   const submit = handleSubmit(async ({ email }) => {
