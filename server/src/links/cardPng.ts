@@ -5,8 +5,8 @@ import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { fingerprint } from '../access/secrets';
 import type { Database } from '../database/tables';
-import { imageWork } from '../media/imageWork';
 import { findPicture, mediaName } from '../media/library';
+import { takeTurns } from '../media/turns';
 import { FONTS_DIR } from '../paths';
 
 /** Messaging apps leave a larger image out of the preview. */
@@ -42,11 +42,12 @@ export const cardPngs = (database: Database): CardPngs => {
       : null;
   };
 
+  const inTurn = takeTurns();
   const cache = new LRUCache<string, Buffer, SharedMatch>({
     max: CACHED_CARDS,
     ignoreFetchAbort: true,
     fetchMethod: (_version, _stale, { context: shared }) =>
-      imageWork(async () => {
+      inTurn(async () => {
         const home = await crestOf(shared.homeTeam);
         const away = await crestOf(shared.awayTeam);
         return rasterize(drawResultCard(shared, { home, away }).svg);

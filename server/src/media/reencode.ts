@@ -3,8 +3,21 @@ import { refuse } from '@league/rules';
 import sharp from 'sharp';
 import type { Tables } from '../database/tables';
 import { ApiError } from '../http/errors';
-import { imageWork } from './imageWork';
 import { MEDIA_LIMITS } from './limits';
+import { takeTurns } from './turns';
+
+sharp.cache(false);
+sharp.concurrency(1);
+// Whatever a file calls itself, only these four decoders ever see its bytes.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map(
+    format => `VipsForeignLoad${format}Buffer`,
+  ),
+});
+
+/** A small file can hold many pixels, so they are decoded one at a time. */
+const inTurn = takeTurns();
 
 export type Purpose = Tables['media']['purpose'];
 
@@ -34,7 +47,7 @@ const damaged = rejectAs(
 
 /** Upright, in sRGB, no larger than its use needs, and without its location or other metadata. */
 export const reencode = (upload: Buffer, purpose: Purpose): Promise<Picture> =>
-  imageWork(async () => {
+  inTurn(async () => {
     if (upload.length === 0) {
       notAPicture();
     }

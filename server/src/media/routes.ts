@@ -9,15 +9,19 @@ import { enforceTier } from '../league/tiers';
 import { findPicture, keepPicture } from './library';
 import { reencode } from './reencode';
 import { FORM_LIMITS, readUpload } from './upload';
+import { uploadQueue } from './uploadQueue';
 
 export const mediaRoutes = async (app: FastifyInstance): Promise<void> => {
   const { database } = app;
+  const queued = uploadQueue();
   await app.register(multipart, { limits: FORM_LIMITS });
 
   app.post('/media', async (request, reply) => {
     const userId = request.user.id;
-    const { file, purpose, groupId } = await readUpload(request);
-    const picture = await reencode(file, purpose);
+    const { picture, purpose, groupId } = await queued(request, async () => {
+      const { file, ...fields } = await readUpload(request);
+      return { ...fields, picture: await reencode(file, fields.purpose) };
+    });
 
     // A group's pictures are its owner's: they stay when a co-organizer's account goes.
     const name = await (groupId

@@ -30,6 +30,10 @@ const uploadSchema = z
   );
 
 const readParts = async (request: FastifyRequest): Promise<unknown> => {
+  // The sender hung up while waiting its turn: no part would ever come.
+  if (request.raw.destroyed) {
+    throw new Error('The upload was given up.');
+  }
   const parts = new Map<string, unknown>();
   for await (const part of request.parts()) {
     if (part.type === 'file') {
