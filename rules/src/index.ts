@@ -11,6 +11,7 @@ export * from './competition/suspensions';
 export * from './kinds';
 export { checkChampionship } from './kinds/championships';
 export { checkTeams, hasFixedTeams } from './kinds/matches';
+export * from './fixtures/missingRounds';
 export * from './limits';
 export * from './match/award';
 export * from './match/clock';

@@ -5,7 +5,7 @@ import { refuse, type Refusal } from '../refusal';
 
 type Meeting = Sides & Pick<Match, 'id' | 'status'>;
 
-const pairKey = ({ homeTeamId, awayTeamId }: Sides): string =>
+export const pairKey = ({ homeTeamId, awayTeamId }: Sides): string =>
   [homeTeamId, awayTeamId].sort().join();
 
 /** The meetings of each pair that a single round-robin has more than once. */

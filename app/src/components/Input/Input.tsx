@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { selectOnFocus } from '../../device/selectOnFocus';
 import { commonTexts } from '../../texts/common';
 import { colors, fonts } from '../../theme';
 import { IconButton } from '../Button/IconButton';
@@ -20,12 +21,14 @@ export const Input = ({
   icon: Icon,
   invalid,
   secureTextEntry,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...props
 }: InputProps): ReactElement => {
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const selecting = selectTextOnFocus ? selectOnFocus : undefined;
   const border = focused ? 'border-actionLine' : 'border-lineStrong';
   return (
     <View
@@ -45,9 +48,11 @@ export const Input = ({
         placeholderTextColor={colors.muted}
         selectionColor={colors.actionLine}
         secureTextEntry={secureTextEntry && !revealed}
-        style={styles.input}
+        style={[styles.input, props.multiline && styles.lines]}
+        {...selecting}
         onFocus={event => {
           setFocused(true);
+          selecting?.onFocus?.(event);
           onFocus?.(event);
         }}
         onBlur={event => {
@@ -81,4 +86,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  lines: { height: 112, paddingVertical: 10, textAlignVertical: 'top' },
 });

@@ -1,29 +1,33 @@
 import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button/IconButton';
-import { Field } from '../../components/Input/Field';
+import { Field, type Bound } from '../../components/Input/Field';
 import { Input } from '../../components/Input/Input';
 import { Row } from '../../components/Layout/Row';
 import { matchTexts as texts } from '../../texts/setup';
 import { CalendarPanel } from './CalendarPanel';
-import { DAY_SHOWN, type MatchValues, type ParsedMatch } from './matchForm';
+import { DAY_SHOWN } from './kickoffForm';
 import { readDay } from './typedKickoff';
 
 /** Typed or picked. The hint spells out the day that was understood. */
-export const DayField = ({
+export const DayField = <Values extends FieldValues, Parsed>({
   control,
-}: {
-  control: Control<MatchValues, unknown, ParsedMatch>;
-}): ReactElement => {
-  const { field, fieldState } = useController({ control, name: 'day' });
+  name = 'day' as FieldPath<Values>,
+  label = texts.date,
+}: Partial<Bound<Values, Parsed>> & { label?: string }): ReactElement => {
+  const { field, fieldState } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
   const day = readDay(field.value);
   return (
     <Field
-      label={texts.date}
+      label={label}
       hint={day && dayjs(day).format('dddd D MMMM YYYY')}
       error={fieldState.error?.message}
     >
@@ -31,7 +35,7 @@ export const DayField = ({
         <View className="flex-1">
           <Input
             ref={field.ref}
-            label={texts.date}
+            label={label}
             invalid={fieldState.invalid}
             selectTextOnFocus
             value={field.value}

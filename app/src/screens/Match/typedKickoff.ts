@@ -50,12 +50,20 @@ export const readClock = (typed: string): string | undefined => {
   return `${String(of24).padStart(2, '0')}:${minutes}`;
 };
 
-/** A new kickoff takes this phone's UTC offset on that day; a changed one keeps its own. */
+const LOCAL = 'YYYY-MM-DDTHH:mm';
+
+/**
+ * A kickoff takes this phone's UTC offset on that day, also when it moves across a clock change.
+ * One that is played in another time zone, whose changes this phone does not know, keeps its own.
+ */
 export const joinKickoff = (
   day: string,
   clock: string,
-  stored: string | undefined,
+  stored?: string,
 ): string => {
   const local = `${day}T${clock}`;
-  return local + (stored?.slice(local.length) ?? dayjs(local).format(':00Z'));
+  const isElsewhere = stored && !stored.startsWith(dayjs(stored).format(LOCAL));
+  return isElsewhere
+    ? local + stored.slice(LOCAL.length)
+    : local + dayjs(local).format(':00Z');
 };

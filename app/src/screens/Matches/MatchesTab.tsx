@@ -1,5 +1,6 @@
 import { repeatedMeetings, type Championship } from '@league/rules';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { AddableList } from '../../components/List/AddableList';
@@ -8,8 +9,11 @@ import { Heading } from '../../components/Text/Heading';
 import { useToday } from '../../device/useToday';
 import { useOpenNew } from '../../navigation/useOpenNew';
 import { useShownSelector } from '../../navigation/useShownSelector';
+import { useTierGate } from '../../navigation/useTierGate';
 import { selectMatches } from '../../store/selectors';
+import { fixtureTexts } from '../../texts/fixtures';
 import { matchListTexts as texts } from '../../texts/matchList';
+import { AddFixturesPanel } from '../Fixtures/AddFixturesPanel';
 import { DayHeading } from './DayHeading';
 import { matchLines, type MatchLine } from './matchLines';
 
@@ -23,6 +27,10 @@ export const MatchesTab = ({
   const matches = useShownSelector(state => selectMatches(state, id));
   const today = useToday();
   const [showsAll, setShowsAll] = useState(false);
+  const [isAdding, setAdding] = useState(false);
+  const gate = useTierGate();
+  const addFixtures = (): void =>
+    gate({ kind: 'match', groupId, championshipId: id }, () => setAdding(true));
   const repeated = useMemo(
     () => repeatedMeetings(championship, matches),
     [championship, matches],
@@ -62,13 +70,29 @@ export const MatchesTab = ({
   };
 
   return (
-    <AddableList
-      data={lines}
-      isEmpty={matches.length === 0}
-      icon={CalendarDays}
-      texts={texts}
-      renderItem={renderLine}
-      onAdd={() => openNew.match(id)}
-    />
+    <>
+      <AddableList
+        data={lines}
+        isEmpty={matches.length === 0}
+        icon={CalendarDays}
+        texts={texts}
+        actions={
+          <Button
+            variant="link"
+            icon={CalendarPlus}
+            label={fixtureTexts.open}
+            onPress={addFixtures}
+          />
+        }
+        renderItem={renderLine}
+        onAdd={() => openNew.match(id)}
+      />
+      {isAdding && (
+        <AddFixturesPanel
+          championship={championship}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
   );
 };
