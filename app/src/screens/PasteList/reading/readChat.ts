@@ -1,0 +1,96 @@
+import { pasteTexts } from '../../../texts/pasteList';
+import {
+  asAthlete,
+  readChatLine,
+  withoutAsides,
+  type ChatLine,
+} from './chatLine';
+import { countsUp, type IsTeam, type ListRow, type Reading } from './rows';
+import { filled, SEPARATORS, splitCells } from './splitCells';
+import { soundsLikeHeading } from './words';
+
+const LONGEST_LINE = 300;
+const MOST_WORDS = 7;
+
+/** What a chat app puts before each message that is copied with others. */
+const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\][^:]{1,40}:/gm;
+/** A label, a question, a link, a time, a date or a price. */
+const NOTICE = /^#(?!\s?\d)|[:?!@$€£]|\d[/.]\d|\d(h\d*|\s?[ap]m)\b|\d.a.side/i;
+
+const namesAcross = (line: string): string[] => {
+  const separator = SEPARATORS.find(mark => line.includes(mark));
+  const cells = separator ? splitCells(line, separator).rows[0] : undefined;
+  return cells ? filled(cells) : [line];
+};
+
+/** "Tonight: Kiko, Juca and Didi" becomes a heading and a line for each name. */
+const oneNameALine = (lines: readonly string[]): string[] => {
+  const isAlone = filled(lines).length === 1;
+  const runsAcross = (line: string): boolean =>
+    isAlone || !readChatLine(line.slice(0, LONGEST_LINE)).isItem;
+  const hasRuns =
+    isAlone ||
+    lines.some(line => runsAcross(line) && namesAcross(line).length > 2);
+  return lines.flatMap(line => {
+    if (!hasRuns || !runsAcross(line) || namesAcross(line).length < 2) {
+      return line;
+    }
+    const label = /^[^,;|\t]*?:(?!\d)/.exec(line)?.[0] ?? '';
+    const names = namesAcross(line.slice(label.length));
+    const last = names.pop()?.replace(/\.$/, '') ?? '';
+    return [...filled([label]), ...names, ...last.split(/(?:^| )(?:and|&) /)];
+  });
+};
+
+const looksLikeHeading = ({ text, isBold }: ChatLine): boolean => {
+  const words = withoutAsides(text);
+  return (
+    isBold ||
+    NOTICE.test(words) ||
+    words.split(' ').length > MOST_WORDS ||
+    soundsLikeHeading(words)
+  );
+};
+
+/** Reads names as people write them in a message: numbered or not, among titles and remarks. */
+export const readChat = (text: string, isTeam: IsTeam): Reading => {
+  const pasted = text
+    .replace(SENDER, '')
+    .trim()
+    .split('\n')
+    .map(line => line.trim());
+  const lines = filled(oneNameALine(pasted)).map(line =>
+    readChatLine(line.slice(0, LONGEST_LINE)),
+  );
+  const numbers = lines.flatMap(({ leading }) =>
+    leading === undefined ? [] : Number(leading),
+  );
+  const numbering = countsUp(numbers) ? 'places' : 'shirts';
+  // A squad may mix names with and without a shirt number. Other lists start at their first item.
+  const isSquad = numbers.length > 0 && numbering === 'shirts';
+  const firstItem = isSquad ? 0 : lines.findIndex(line => line.isItem);
+  const titleStandsApart =
+    pasted[1] === '' && pasted.some((line, at) => line && pasted[at + 1]);
+
+  const rows = lines.flatMap((line, index): ListRow | [] => {
+    const { source } = line;
+    if (!/[\p{L}\p{N}]/u.test(line.text)) {
+      return [];
+    }
+    const isHeading =
+      !line.isItem &&
+      (index < firstItem ||
+        (index === 0 && titleStandsApart && pasted[0] === source) ||
+        lines[index + 1]?.leading === '1' ||
+        looksLikeHeading(line) ||
+        isTeam(line.text));
+    if (isHeading) {
+      const heading = withoutAsides(line.text).replace(/:$/, '');
+      return { kind: 'heading', source, text: heading };
+    }
+    return source.length < LONGEST_LINE
+      ? asAthlete(line)
+      : { kind: 'problem', source, cause: pasteTexts.causes.longLine };
+  });
+  return { rows, numbering: numbers.length > 0 ? numbering : undefined };
+};

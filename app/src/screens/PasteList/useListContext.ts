@@ -1,0 +1,42 @@
+import { TIER_ALLOWANCES, TIER_NAMES } from '@league/rules';
+import { useMemo } from 'react';
+import { useStoreSelector, type StoreState } from '../../store/hooks';
+import {
+  selectAthletes,
+  selectGroups,
+  selectRole,
+  selectTeams,
+  selectUser,
+} from '../../store/selectors';
+import { pasteTexts } from '../../texts/pasteList';
+import type { ListContext } from './planList';
+
+const countOwnTeams = (state: StoreState): number =>
+  selectGroups(state)
+    .filter(group => group.ownerId === selectUser(state)?.id)
+    .flatMap(group => selectTeams(state, group.id))
+    .filter(team => !team.archived).length;
+
+export const useListContext = (
+  groupId: string,
+): ListContext & { isOwner: boolean } => {
+  const athletes = useStoreSelector(state => selectAthletes(state, groupId));
+  const teams = useStoreSelector(state => selectTeams(state, groupId));
+  const isOwner = useStoreSelector(
+    state => selectRole(state, groupId) === 'owner',
+  );
+  const tier = useStoreSelector(state => selectUser(state)?.tier ?? 'free');
+  const ownTeams = useStoreSelector(countOwnTeams);
+  return useMemo(() => {
+    const allowed = TIER_ALLOWANCES[tier].teams;
+    return {
+      athletes,
+      teams,
+      isOwner,
+      teamRoom: isOwner ? allowed - ownTeams : 0,
+      noTeamRoom: isOwner
+        ? pasteTexts.causes.teamLimit(TIER_NAMES[tier], allowed)
+        : pasteTexts.causes.ownerAddsTeams,
+    };
+  }, [athletes, teams, isOwner, tier, ownTeams]);
+};
