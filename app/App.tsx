@@ -3,7 +3,6 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Feedback/Confirm';
-import { Toast } from './src/components/Feedback/Toast';
 import { StoreGate } from './src/components/Sync/StoreGate';
 import { DoubleTapGuard } from './src/device/DoubleTapGuard';
 import { Navigator } from './src/shell/Navigator';
@@ -17,7 +16,6 @@ const App = (): ReactElement => (
           <ConfirmProvider>
             <Navigator />
           </ConfirmProvider>
-          <Toast />
         </StoreGate>
       </SafeAreaProvider>
     </DoubleTapGuard>

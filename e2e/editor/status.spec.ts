@@ -59,7 +59,9 @@ test('finishing shows the result first, and looking afterwards changes nothing',
   await report.tab('Table');
   await expect(report.scoreboard).toContainText('Finished');
   await report.button('Back').click();
-  await expect(page.getByRole('heading', { name: 'Groups' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Groups', exact: true }),
+  ).toBeVisible();
   await statusOn(owner, league.match).toBe('finished');
 });
 
@@ -84,7 +86,9 @@ test('an edit reopens a finished match, and leaving asks to finish it again', as
   await expect(report.score).toHaveText('0–1');
   await report.button('Back').click();
   await report.button('Confirm result').click();
-  await expect(page.getByRole('heading', { name: 'Groups' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Groups', exact: true }),
+  ).toBeVisible();
   await statusOn(owner, league.match).toBe('finished');
 });
 

@@ -1,51 +1,77 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectToast } from '../../store/selectors';
-import { dismissToast } from '../../store/slices/toast';
+import { dismissToast, type ToastMessage } from '../../store/slices/toast';
 import { Column } from '../Layout/Column';
+import { OverScreen } from '../Layout/PanelHost';
 import { Notice } from './Notice';
 
 const SHORTEST_MS = 2000;
 const MS_PER_LETTER = 55;
 
-/** Fades in at the top for as long as it takes to read. Taps pass through it. */
-export const Toast = (): ReactElement | null => {
+const ShownToast = ({ toast }: { toast: ToastMessage }): ReactElement => {
   const dispatch = useStoreDispatch();
-  const toast = useStoreSelector(selectToast);
-  const { top } = useSafeAreaInsets();
-  const [opacity] = useState(() => new Animated.Value(0));
+  const content = useRef<View>(null);
+  const [bottom, setBottom] = useState<number>();
+  const measure = (): void =>
+    content.current?.measureInWindow((_left, top, _width, height) =>
+      setBottom(top + height),
+    );
+  useLayoutEffect(measure, []);
 
   useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
+    const dismiss = (): unknown => dispatch(dismissToast(toast));
     AccessibilityInfo.announceForAccessibility(toast.text);
-    opacity.setValue(0.6);
-    Animated.timing(opacity, {
-      toValue: 1,
-      duration: 120,
-      useNativeDriver: false,
-    }).start();
     const timer = setTimeout(
-      () => dispatch(dismissToast()),
+      dismiss,
       SHORTEST_MS + toast.text.length * MS_PER_LETTER,
     );
-    return () => clearTimeout(timer);
-  }, [dispatch, opacity, toast]);
+    return () => {
+      clearTimeout(timer);
+      dismiss();
+    };
+  }, [dispatch, toast]);
 
   return (
-    toast && (
-      <Animated.View style={[styles.toast, { top: top + 6, opacity }]}>
-        <Column>
-          <Notice role="alert" className="min-h-[52px]" {...toast} />
-        </Column>
-      </Animated.View>
-    )
+    <View ref={content} style={styles.area} onLayout={measure}>
+      {bottom !== undefined && (
+        <OverScreen>
+          <View style={[styles.area, { height: bottom }]}>
+            <Column>
+              <Notice role="alert" className="mb-1 bg-raised" {...toast} />
+            </Column>
+          </View>
+        </OverScreen>
+      )}
+    </View>
   );
 };
 
+/**
+ * Shows at the foot of a screen's content, clear of its header and its keys, until it has been
+ * read or the screen is left. Taps pass through it.
+ */
+export const Toast = (): ReactElement | null => {
+  const toast = useStoreSelector(selectToast);
+  return useIsFocused() && toast ? <ShownToast toast={toast} /> : null;
+};
+
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  area: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    height: '100%',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
 });

@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '../../device/backKey';
 import { commonTexts } from '../../texts/common';
@@ -10,6 +18,7 @@ import { AppText } from '../Text/AppText';
 import { Heading } from '../Text/Heading';
 import { Column } from './Column';
 import { OverScreen } from './PanelHost';
+import { useDragDown } from './useDragDown';
 
 interface PanelProps {
   title: string;
@@ -28,7 +37,7 @@ interface PanelProps {
   children?: ReactNode;
 }
 
-/** A bottom panel, open for as long as it is rendered anywhere in a screen. */
+/** A bottom panel, open for as long as it is rendered anywhere in a screen. Its title drags it shut. */
 export const Panel = ({
   title,
   subtitle,
@@ -41,6 +50,7 @@ export const Panel = ({
   children,
 }: PanelProps): ReactElement => {
   const insets = useSafeAreaInsets();
+  const { gesture, offset } = useDragDown(onClose);
   useBackKey(onClose);
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
@@ -60,33 +70,55 @@ export const Panel = ({
           style={{ minHeight: insets.top + 24, flexBasis: clearTop }}
           onPress={onClose}
         />
-        <Column
-          className={`min-h-[180px] shrink-[1000] rounded-t-3xl border border-b-0 border-lineStrong bg-card ${fills ? 'flex-1' : ''}`}
-          style={{ paddingBottom: insets.bottom + 12 }}
+        <Animated.View
+          style={[
+            styles.sliding,
+            fills && styles.filling,
+            { transform: [{ translateY: offset }] },
+          ]}
         >
-          <View className="flex-row items-center py-3" style={gaps.small}>
-            <View className="flex-1">
-              <Heading className="text-lg">{title}</Heading>
-              {subtitle ? (
-                <AppText className="text-[13px] text-muted">{subtitle}</AppText>
-              ) : null}
-            </View>
-            {accessory}
-            <IconButton
-              bare
-              icon={X}
-              label={commonTexts.close}
-              onPress={onClose}
-            />
-          </View>
-          {children}
-          {footer ? (
-            <View className="pt-2" style={gaps.small}>
-              {footer}
-            </View>
-          ) : null}
-        </Column>
+          <Column
+            className="shrink grow rounded-t-3xl border border-b-0 border-lineStrong bg-card"
+            style={{ paddingBottom: insets.bottom + 12 }}
+          >
+            <GestureDetector gesture={gesture}>
+              <View
+                collapsable={false}
+                className="flex-row items-center justify-center pb-2 pt-4"
+                style={gaps.small}
+              >
+                <View className="absolute top-1.5 h-1 w-10 rounded-full bg-keyLine" />
+                <View className="flex-1">
+                  <Heading className="text-lg">{title}</Heading>
+                  {subtitle ? (
+                    <AppText className="text-[13px] text-muted">
+                      {subtitle}
+                    </AppText>
+                  ) : null}
+                </View>
+                {accessory}
+                <IconButton
+                  bare
+                  icon={X}
+                  label={commonTexts.close}
+                  onPress={onClose}
+                />
+              </View>
+            </GestureDetector>
+            {children}
+            {footer ? (
+              <View className="pt-2" style={gaps.small}>
+                {footer}
+              </View>
+            ) : null}
+          </Column>
+        </Animated.View>
       </KeyboardAvoidingView>
     </OverScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  sliding: { minHeight: 180, flexShrink: 1000 },
+  filling: { flex: 1 },
+});

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { gaps } from '../../theme';
+import { Toast } from '../Feedback/Toast';
 import { SyncBanner } from '../Sync/SyncBanner';
 import { Column } from './Column';
 import { Glow } from './Glow';
@@ -34,6 +35,7 @@ export const Screen = ({
         {header}
         <View className="flex-1">
           {scroll ? <Scroll>{children}</Scroll> : children}
+          <Toast />
         </View>
         {footer ? (
           <View className="pb-3 pt-2" style={gaps.small}>

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface ToastMessage {
   tone: 'success' | 'error' | 'info';
@@ -12,7 +12,11 @@ export const toast = createSlice({
     showToast: (_, { payload }: PayloadAction<ToastMessage>) => ({
       ...payload,
     }),
-    dismissToast: () => null,
+    /** Given a toast, it leaves a newer one alone. */
+    dismissToast: (
+      shown,
+      { payload }: PayloadAction<ToastMessage | undefined>,
+    ) => (shown && payload && original(shown) !== payload ? shown : null),
   },
 });
 
