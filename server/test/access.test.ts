@@ -54,7 +54,8 @@ test('no outsider pulls anything of a group, even with a cursor that names it', 
   const since = writeCursor({ marks: [[group.id, 0]], remaining: 0 });
   for (const outsider of [callers.stranger, callers.invited, callers.removed]) {
     expect(await outsider.pull(since)).toMatchObject({
-      groups: [{ id: group.id, deleted: true }],
+      groups:
+        outsider === callers.removed ? [{ id: group.id, deleted: true }] : [],
       memberships: [],
       teams: [],
       athletes: [],

@@ -53,6 +53,10 @@ export interface SyncReply extends Pulled {
   remaining: number;
   /** Every group that the caller can still read. */
   groupIds: string[];
+  /** Of those, the ones that have lost changes since the cursor. They start again with this page. */
+  rewoundGroupIds: string[];
+  /** Groups of the cursor that the server has lost, or does not know the caller to have joined. */
+  unknownGroupIds: string[];
   user: User;
   serverTime: string;
   /** The server's `DATA_FORMAT`. */

@@ -14,6 +14,7 @@ const TABLE_KEYS: Record<keyof Tables, readonly string[]> = {
   probes: ['bytes'],
   deletedGroups: ['idHash'],
   ...mapKinds(kind => KINDS[kind].key),
+  commits: ['groupId', 'id'],
   memberships: ['id'],
   media: ['name'],
 };

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { Kysely, Migrator, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
 import { accountSafety } from './migrations/accountSafety';
+import { commits } from './migrations/commits';
 import { firstRelease } from './migrations/firstRelease';
 import { probes } from './migrations/probes';
 import { RECORD_TABLES } from './migrations/recordTables';
@@ -18,6 +19,7 @@ const MIGRATIONS = {
   ...RECORD_TABLES,
   '003-probes': { up: probes },
   '004-account-safety': { up: accountSafety },
+  '005-commits': { up: commits },
 };
 
 export const openMigrated = async (dialect: Dialect): Promise<Database> => {

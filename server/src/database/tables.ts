@@ -56,8 +56,10 @@ export interface Tables extends Record<ChildKind, RecordRow> {
     ownerId: string;
     /** The highest revision of anything in the group. */
     lastRevision: number;
+    lastCommit: string | null;
     body: string;
   };
+  commits: { groupId: string; id: string };
   deletedGroups: { idHash: string };
   memberships: Synced & {
     id: string;

@@ -1,5 +1,6 @@
 import type { Tier } from '@league/rules';
 import { noAccess } from '../access/roles';
+import { randomToken } from '../access/secrets';
 import { signedOut } from '../access/sessions';
 import { precompile } from '../database/precompile';
 import type { Database } from '../database/tables';
@@ -52,12 +53,17 @@ const selectLastRevision = precompile((database, args: { id: string }) =>
     .where('id', '=', args.id),
 );
 
-const updateLastRevision = precompile(
-  (database, args: { id: string; lastRevision: number }) =>
+const updateHead = precompile(
+  (database, args: { id: string; lastRevision: number; lastCommit: string }) =>
     database
       .updateTable('groups')
-      .set({ lastRevision: args.lastRevision })
+      .set({ lastRevision: args.lastRevision, lastCommit: args.lastCommit })
       .where('id', '=', args.id),
+);
+
+const insertCommit = precompile(
+  (database, args: { groupId: string; id: string }) =>
+    database.insertInto('commits').values(args),
 );
 
 export const revisionAt = (milliseconds: number): number => milliseconds * 1000;
@@ -89,7 +95,10 @@ export const changeGroup = <T>(
         (lastRevision = Math.max(lastRevision, revisionAt(Date.now())) + 1),
     });
     if (lastRevision !== group.lastRevision) {
-      await updateLastRevision(transaction, { id, lastRevision });
+      // Starting with the revision, it goes at the end of the index.
+      const lastCommit = lastRevision.toString(36) + randomToken().slice(0, 8);
+      await updateHead(transaction, { id, lastRevision, lastCommit });
+      await insertCommit(transaction, { groupId: id, id: lastCommit });
     }
     return result;
   });

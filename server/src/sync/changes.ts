@@ -9,6 +9,7 @@ export interface ReadableGroup {
   /** When the member joined. */
   joinedRevision: number;
   lastRevision: number;
+  lastCommit: string | null;
 }
 
 export const selectReadableGroups = precompile<
@@ -23,6 +24,7 @@ export const selectReadableGroups = precompile<
       'role',
       'memberships.revision as joinedRevision',
       'lastRevision',
+      'lastCommit',
     ])
     .where('userId', '=', args.userId)
     .where('status', '=', 'active')

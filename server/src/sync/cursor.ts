@@ -6,9 +6,18 @@ import { revisionAt } from '../league/groupLock';
 
 const count = z.int().nonnegative();
 
+/** A group, the revision up to which the phone has all of it, and the last commit that it heard of. */
+const positionSchema = z.tuple([
+  z.string(),
+  count,
+  z.string().max(40).nullish(),
+]);
+
+export type Position = z.output<typeof positionSchema>;
+
 const cursorSchema = z.object({
-  /** For each group that the phone knows, the revision up to which it has everything. */
-  marks: z.array(z.tuple([z.string(), count])),
+  /** Phones have cursors stored, so this name stays. */
+  marks: z.array(positionSchema),
   /** Counted on the first page of a long pull and carried along, so that later pages need not. */
   remaining: count,
   /** The format that its phone could read. */
@@ -51,9 +60,10 @@ export const readSince = (since: string, format: number): Since => {
     );
   }
   // An updated phone starts again, and so gets what it could not read before.
-  const marks = cursor.marks.map(([id, revision]): [string, number] => [
+  const marks = cursor.marks.map(([id, revision, commit]): Position => [
     id,
     format > cursor.format ? 0 : revision,
+    commit,
   ]);
   return { ...cursor, marks, format, time: 0 };
 };

@@ -8,8 +8,14 @@ import {
 } from '@league/rules';
 import type { Database } from '../database/tables';
 import { listMemberships } from '../league/memberships';
-import { countChanges, selectChanges, selectReadableGroups } from './changes';
-import { writeCursor, type Since } from './cursor';
+import {
+  countChanges,
+  selectChanges,
+  selectReadableGroups,
+  type ReadableGroup,
+} from './changes';
+import { writeCursor, type Position, type Since } from './cursor';
+import { NO_COMMIT, standingOf, type Standing } from './standing';
 
 export const PAGE_SIZE = 2000;
 
@@ -27,21 +33,63 @@ const printReply = (
   return `{${arrays.join()},${JSON.stringify(rest).slice(1)}`;
 };
 
+interface Start {
+  groups: ReadableGroup[];
+  /** Where each group that the cursor names stands. */
+  standings: Map<string, Standing>;
+}
+
+const readStart = async (
+  database: Database,
+  userId: string,
+  since: Since,
+): Promise<Start> => {
+  const groups = await selectReadableGroups(database, { userId });
+  const standings = new Map<string, Standing>();
+  for (const position of since.marks) {
+    standings.set(
+      position[0],
+      await standingOf(database, userId, position, groups),
+    );
+  }
+  return { groups, standings };
+};
+
+/** Whether the server has lost changes and has not yet told this cursor's phone. */
+export const hasLostChanges = async (
+  database: Database,
+  userId: string,
+  since: Since,
+): Promise<boolean> => {
+  const { standings } = await readStart(database, userId, since);
+  return since.marks.some(
+    ([id, , commit]) =>
+      standings.get(id) === 'rewound' ||
+      (standings.get(id) === 'unknown' && commit !== NO_COMMIT),
+  );
+};
+
 /** One page of what changed in the user's groups, as the JSON of a `SyncReply`. */
 export const pullPage = async (
   database: Database,
   user: User,
   since: Since,
 ): Promise<string> => {
-  const groups = await selectReadableGroups(database, { userId: user.id });
-  const known = new Map(since.marks);
+  const { groups, standings } = await readStart(database, user.id, since);
+  const idsThatAre = (standing: Standing): string[] =>
+    [...standings.keys()].filter(id => standings.get(id) === standing);
+  const known = new Map(
+    since.marks
+      .filter(([id]) => standings.get(id) === 'current')
+      .map(([id, revision]) => [id, revision]),
+  );
   const revisions = new Map<string, number>();
   const memberships: SyncReply['memberships'] = [];
   const bodies = mapKinds((): string[] => []);
   let room = PAGE_SIZE;
 
   for (const { id: groupId, role, joinedRevision, lastRevision } of groups) {
-    // A group that is new to the caller comes with its whole history.
+    // A group that is new to the caller, or was rewound, comes with its whole history.
     const after =
       known.get(groupId) ??
       (joinedRevision > since.time ? 0 : Math.min(since.time, lastRevision));
@@ -65,12 +113,16 @@ export const pullPage = async (
     revisions.set(groupId, upTo);
   }
 
-  for (const id of known.keys()) {
-    if (!revisions.has(id)) {
-      bodies.groups.push(
-        JSON.stringify({ id, deleted: true } satisfies LostGroup),
-      );
-    }
+  // A commit may have come in meanwhile, and the cursor must name one that covers this page.
+  const heads = groups.some(
+    ({ id, lastRevision }) => lastRevision < (revisions.get(id) ?? 0),
+  )
+    ? await selectReadableGroups(database, { userId: user.id })
+    : groups;
+  for (const id of idsThatAre('ended')) {
+    bodies.groups.push(
+      JSON.stringify({ id, deleted: true } satisfies LostGroup),
+    );
   }
 
   const hasMore = groups.some(
@@ -83,17 +135,24 @@ export const pullPage = async (
     }
   }
 
+  const unknownGroupIds = idsThatAre('unknown');
+  const marks = [
+    ...[...revisions].map(([id, revision]): Position => [
+      id,
+      revision,
+      heads.find(head => head.id === id)?.lastCommit,
+    ]),
+    ...unknownGroupIds.map((id): Position => [id, 0, NO_COMMIT]),
+  ];
   return printReply(bodies, {
     memberships,
-    cursor: writeCursor({
-      marks: [...revisions],
-      remaining,
-      format: since.format,
-    }),
+    cursor: writeCursor({ marks, remaining, format: since.format }),
     format: DATA_FORMAT,
     hasMore,
     remaining,
     groupIds: [...revisions.keys()],
+    rewoundGroupIds: idsThatAre('rewound'),
+    unknownGroupIds,
     user,
     serverTime: new Date().toISOString(),
   });

@@ -8,11 +8,16 @@ import {
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { ApiError, readInput } from '../http/errors';
+import { readSince } from '../sync/cursor';
+import { hasLostChanges } from '../sync/pull';
 import { applyWrites, type ReadWrite } from './apply';
 
 const batchError = 'Send {"writes": [{"kind", "record"}, ...]}.';
 const batchSchema = z.object(
-  { writes: z.array(z.unknown(), batchError) },
+  {
+    writes: z.array(z.unknown(), batchError),
+    cursor: z.string(batchError).nullish(),
+  },
   batchError,
 );
 
@@ -20,6 +25,11 @@ const entrySchema = z.object({
   kind: z.enum(RECORD_KINDS),
   record: z.unknown(),
 });
+
+const PULL_FIRST = refuse(
+  'pull_first',
+  'The server has lost changes since this cursor. Pull, and give them back first.',
+);
 
 const NO_KIND = refuse(
   'invalid_input',
@@ -46,7 +56,7 @@ export const writeRoutes = async (app: FastifyInstance): Promise<void> => {
   }
 
   app.post('/writes', async ({ user, body }): Promise<BatchReply> => {
-    const { writes } = readInput(batchSchema, body);
+    const { writes, cursor } = readInput(batchSchema, body);
     if (writes.length > LIMITS.writesPerBatch) {
       throw new ApiError(
         413,
@@ -55,6 +65,12 @@ export const writeRoutes = async (app: FastifyInstance): Promise<void> => {
           `A batch can hold at most ${LIMITS.writesPerBatch} writes.`,
         ),
       );
+    }
+    if (
+      cursor &&
+      (await hasLostChanges(app.database, user.id, readSince(cursor, 1)))
+    ) {
+      throw new ApiError(409, PULL_FIRST);
     }
     return {
       results: await applyWrites(app.database, user.id, writes.map(readEntry)),

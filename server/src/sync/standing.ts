@@ -1,0 +1,59 @@
+import { precompile } from '../database/precompile';
+import type { Database } from '../database/tables';
+import { wasDeleted } from '../league/groups';
+import type { ReadableGroup } from './changes';
+import type { Position } from './cursor';
+
+// Every commit to a group has a random id, and a cursor holds the last that its phone has seen.
+// A server that does not have it has lost changes, however it was put back and whatever its clock.
+
+/** In a cursor, for a group that the phone was told the server does not know it to be in. */
+export const NO_COMMIT = '';
+
+export type Standing =
+  /** The cursor holds. */
+  | 'current'
+  /** The group has lost changes that the phone had pulled. */
+  | 'rewound'
+  /** The group was deleted, or the user has left it or was removed. */
+  | 'ended'
+  /** The server has lost the group, or that the user joined it. */
+  | 'unknown';
+
+const selectCommit = precompile(
+  (database, args: { groupId: string; id: string }) =>
+    database
+      .selectFrom('commits')
+      .select('id')
+      .where(row => row.and(args)),
+);
+
+const hasEnded = async (
+  database: Database,
+  groupId: string,
+  userId: string,
+): Promise<boolean> => {
+  const membership = await database
+    .selectFrom('memberships')
+    .select('id')
+    .where(row => row.and({ groupId, userId, deleted: 1 }))
+    .executeTakeFirst();
+  return membership !== undefined || wasDeleted(database, groupId);
+};
+
+export const standingOf = async (
+  database: Database,
+  userId: string,
+  [groupId, revision, id]: Position,
+  readable: readonly ReadableGroup[],
+): Promise<Standing> => {
+  const group = readable.find(each => each.id === groupId);
+  if (!group) {
+    return (await hasEnded(database, groupId, userId)) ? 'ended' : 'unknown';
+  }
+  const isKept =
+    typeof id === 'string' && id !== group.lastCommit
+      ? (await selectCommit(database, { groupId, id })).length > 0
+      : revision <= group.lastRevision;
+  return isKept ? 'current' : 'rewound';
+};
