@@ -9,9 +9,11 @@ import { isCard, isStanding, readReport } from './report';
 export type Confirmation = NonNullable<Edit<'matches'>['confirmed']>;
 
 /** Whether members are to see "Check result". */
-export const isToCheck = (
-  match: Pick<Match, 'status' | 'needsCheck'>,
-): boolean => match.needsCheck && match.status === 'finished';
+export const isToCheck = ({
+  status,
+  needsCheck = false,
+}: Pick<Match, 'status'> & Partial<Pick<Match, 'needsCheck'>>): boolean =>
+  needsCheck && status === 'finished';
 
 export const heldEvents = ({
   events,

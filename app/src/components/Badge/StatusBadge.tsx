@@ -1,5 +1,6 @@
-import { isReopened, type Match } from '@league/rules';
+import { isReopened, isToCheck, type Match } from '@league/rules';
 import type { ReactElement } from 'react';
+import { checkTexts } from '../../texts/checkResult';
 import { STATUS_NAMES } from '../../texts/common';
 import type { ColorName } from '../../theme';
 import { Badge } from './Badge';
@@ -17,8 +18,12 @@ const COLORS: Record<Shown, ColorName> = {
 export const StatusBadge = ({
   match,
 }: {
-  match: Pick<Match, 'status' | 'lineUpFixed'>;
+  match: Pick<Match, 'status' | 'lineUpFixed'> &
+    Partial<Pick<Match, 'needsCheck'>>;
 }): ReactElement => {
+  if (isToCheck(match)) {
+    return <Badge label={checkTexts.title} color="amber" />;
+  }
   const status = isReopened(match) ? 'reopened' : match.status;
   return <Badge label={STATUS_NAMES[status]} color={COLORS[status]} />;
 };

@@ -1,11 +1,13 @@
 import {
   countedTwice,
+  isToCheck,
   sideOf,
   type Championship,
   type Match,
   type Named,
 } from '@league/rules';
 import type { ReactElement } from 'react';
+import { checkTexts } from '../../texts/checkResult';
 import { standingsTexts as texts } from '../../texts/table';
 import { AppText } from '../Text/AppText';
 
@@ -21,7 +23,16 @@ export const tableWarnings = (
       .filter(team => match && sideOf(match, team.id))
       .map(team => team.name),
   );
+  const nameOf = (id: string): string =>
+    teams.find(team => team.id === id)?.name ?? '';
+  const toCheck = matches
+    .filter(isToCheck)
+    .map(
+      match =>
+        `${nameOf(match.homeTeamId)} ${match.homeGoals}–${match.awayGoals} ${nameOf(match.awayTeamId)}`,
+    );
   return [
+    ...(toCheck.length > 0 ? [checkTexts.inTable(toCheck)] : []),
     ...(unfinished.length > 0 ? [texts.leavesOut(unfinished.length)] : []),
     ...(pairs.length > 0 ? [texts.countedTwice(pairs)] : []),
   ];

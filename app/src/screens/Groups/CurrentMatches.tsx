@@ -10,8 +10,10 @@ import { useStoreSelector } from '../../store/hooks';
 import {
   selectChampionship,
   selectMatchesInProgress,
+  selectMatchesToCheck,
   selectNextMatches,
 } from '../../store/selectors';
+import { checkTexts } from '../../texts/checkResult';
 import { dayText } from '../../texts/matchList';
 import { groupTexts as texts } from '../../texts/setup';
 
@@ -36,9 +38,10 @@ const CurrentMatch = ({ match, today }: CurrentMatchProps): ReactElement => {
   );
 };
 
-/** Above the groups: the matches in progress, and each championship's next one today. */
+/** Above the groups: results to check, the matches in progress, and each championship's next one today. */
 export const CurrentMatches = (): ReactElement | null => {
   const today = useToday();
+  const toCheck = useShownSelector(selectMatchesToCheck);
   const started = useShownSelector(selectMatchesInProgress);
   const next = useShownSelector(state => selectNextMatches(state, today));
   const [count, setCount] = useState(MATCHES_SHOWN);
@@ -46,8 +49,10 @@ export const CurrentMatches = (): ReactElement | null => {
     <CurrentMatch key={match.id} match={match} today={today} />
   );
 
-  return started.length + next.length === 0 ? null : (
+  return toCheck.length + started.length + next.length === 0 ? null : (
     <>
+      {toCheck.length > 0 && <SectionTitle>{checkTexts.section}</SectionTitle>}
+      {toCheck.map(row)}
       {started.length > 0 && <SectionTitle>{texts.inProgress}</SectionTitle>}
       {started.slice(-count).reverse().map(row)}
       {started.length > count && (

@@ -5,6 +5,7 @@ import {
   drawTableCard,
 } from '@league/cards';
 import {
+  isToCheck,
   rankAthletes,
   TIER_ALLOWANCES,
   type Championship,
@@ -33,6 +34,7 @@ import {
   selectTeams,
 } from '../../store/selectors';
 import { useAthleteTotals, useCareer } from '../../store/sheetHooks';
+import { checkTexts } from '../../texts/checkResult';
 import { dayText } from '../../texts/matchList';
 import { shareTexts as texts } from '../../texts/share';
 import { CardPreview } from './CardPreview';
@@ -154,7 +156,12 @@ export const ResultPreview = ({
       ? { notice: texts.cancelled }
       : {
           matchLink: `${serverAddress}/m/${match.shareToken}`,
-          notice: isSynced ? undefined : texts.notSynced,
+          notice: [
+            isToCheck(match) && checkTexts.beforeSharing,
+            !isSynced && texts.notSynced,
+          ]
+            .filter(Boolean)
+            .join(' '),
         };
   return <CardPreview card={card} groupId={group.id} {...link} />;
 };

@@ -1,6 +1,7 @@
 import {
   byKickoff,
   computeStandings,
+  isToCheck,
   type Match,
   type MatchSheet,
   type StandingRow,
@@ -28,6 +29,10 @@ const inOrder = weakMapMemoize((season: Season): Match[] =>
 
 const inProgress = weakMapMemoize((season: Season): Match[] =>
   [...season.values()].filter(match => match.status === 'in_progress'),
+);
+
+const toCheck = weakMapMemoize((season: Season): Match[] =>
+  [...season.values()].filter(isToCheck),
 );
 
 const merged = weakMapMemoize((...seasons: Season[]): Match[] =>
@@ -74,12 +79,17 @@ export const selectMatchByToken: ByIdSelector<Match | undefined> = (
     .map(season => withToken(season, token))
     .find(match => match);
 
-export const selectMatchesInProgress = (state: StoreState): Match[] =>
-  sameList(
-    ...allSeasons(state)
-      .flatMap(season => inProgress(season))
-      .sort(byKickoff),
-  );
+const inAllSeasons =
+  (pick: (season: Season) => Match[]) =>
+  (state: StoreState): Match[] =>
+    sameList(
+      ...allSeasons(state)
+        .flatMap(season => pick(season))
+        .sort(byKickoff),
+    );
+
+export const selectMatchesInProgress = inAllSeasons(inProgress);
+export const selectMatchesToCheck = inAllSeasons(toCheck);
 
 export const selectStandings: ByIdSelector<StandingRow[]> = createSelector(
   [selectChampionship, selectChampionshipTeams, seasonOf],

@@ -1,54 +1,59 @@
-import type { PossibleDuplicate } from '@league/rules';
+import type { MatchEvent } from '@league/rules';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
-import { AppText } from '../../../components/Text/AppText';
 import { save } from '../../../store/actions/save';
 import { useStoreDispatch } from '../../../store/hooks';
+import { showToast } from '../../../store/slices/toast';
+import { checkTexts } from '../../../texts/checkResult';
 import { timelineTexts as texts } from '../../../texts/report';
 import { removeEvent } from '../model/edits';
 import { describeEvent } from '../model/reportView';
 import type { StepProps } from '../model/steps';
+import { Flag } from './Flag';
+
+interface DuplicateFlagProps extends StepProps {
+  /** The one of the two to keep or remove: a held twin, or one that counts for now. */
+  copy: MatchEvent;
+  original?: MatchEvent;
+}
 
 export const DuplicateFlag = ({
   open,
   apply,
   goTo,
-  original,
   copy,
-}: StepProps & PossibleDuplicate): ReactElement => {
+  original = copy,
+}: DuplicateFlagProps): ReactElement => {
   const dispatch = useStoreDispatch();
-  // Keeping both changes no result, so it must not reopen the match or beat a correction.
-  const keepBoth = (): void => {
-    dispatch(
-      save(
-        'events',
-        { ...copy, notDuplicate: true },
-        { justAfterStored: true },
-      ),
+  // Settling a doubt is no correction, so it must not reopen the match or beat one.
+  const settle = (verdict: Partial<MatchEvent>): void => {
+    const refusal = dispatch(
+      save('events', { ...copy, ...verdict }, { justAfterStored: true }),
     );
+    if (refusal) {
+      dispatch(showToast({ tone: 'error', text: refusal.message }));
+    }
     goTo(null);
   };
   const removeOne = (): void => {
+    if (copy.heldFor) {
+      return settle({ deleted: true });
+    }
     apply(removeEvent(open, copy));
     goTo(null);
   };
+  const describe = copy.heldFor ? checkTexts.held : texts.enteredTwice;
   return (
-    <View
-      role="group"
-      aria-label={texts.duplicate}
-      className="mb-2 rounded-2xl border border-amber bg-card px-3 pt-2"
+    <Flag
+      title={texts.duplicate}
+      text={describe(describeEvent(original, open))}
     >
-      <AppText weight="semibold" className="text-sm">
-        {texts.duplicate}
-      </AppText>
-      <AppText className="text-[13px] text-muted">
-        {texts.enteredTwice(describeEvent(original, open))}
-      </AppText>
-      <View className="flex-row flex-wrap justify-end">
-        <Button variant="link" label={texts.keepBoth} onPress={keepBoth} />
-        <Button variant="link" label={texts.removeOne} onPress={removeOne} />
-      </View>
-    </View>
+      <Button
+        variant="link"
+        label={texts.keepBoth}
+        onPress={() => settle({ notDuplicate: true })}
+      />
+      <Button variant="link" label={texts.removeOne} onPress={removeOne} />
+    </Flag>
   );
 };

@@ -1,6 +1,8 @@
 import {
   findPossibleDuplicates,
+  heldEvents,
   isReopened,
+  isToCheck,
   type MatchEvent,
 } from '@league/rules';
 import { useCallback, type ReactElement } from 'react';
@@ -13,6 +15,7 @@ import {
 } from '../../../store/selectors';
 import { statusTexts, timelineTexts as texts } from '../../../texts/report';
 import type { StepProps } from '../model/steps';
+import { CheckResult } from './CheckResult';
 import { DuplicateFlag } from './DuplicateFlag';
 import { Timeline } from './Timeline';
 
@@ -26,7 +29,11 @@ export const EventsTab = ({ open, apply, goTo }: StepProps): ReactElement => {
     (eventId: string) => goTo({ kind: 'event', eventId }),
     [goTo],
   );
-  const duplicates = findPossibleDuplicates(open.report);
+  const duplicates = [
+    ...heldEvents(open.sheet).map(copy => ({ copy })),
+    ...findPossibleDuplicates(open.report),
+  ];
+  const asksCheck = isToCheck(open.match);
   const isCancelled = open.match.status === 'cancelled';
 
   const recorderOf = ({ authorId, deviceId }: MatchEvent): string | null => {
@@ -42,7 +49,7 @@ export const EventsTab = ({ open, apply, goTo }: StepProps): ReactElement => {
   return (
     <Timeline
       view={open}
-      flags={duplicates.length}
+      flags={duplicates.length + Number(asksCheck)}
       recorderOf={recorderOf}
       onOpen={isCancelled ? undefined : openEvent}
     >
@@ -50,6 +57,7 @@ export const EventsTab = ({ open, apply, goTo }: StepProps): ReactElement => {
       {isReopened(open.match) && (
         <Notice text={statusTexts.reopened} className="mb-2 py-2" />
       )}
+      {asksCheck && <CheckResult open={open} goTo={goTo} />}
       {duplicates.map(pair => (
         <DuplicateFlag
           key={pair.copy.id}
