@@ -11,9 +11,11 @@ export { FONT_WEIGHTS } from './text/write';
 export {
   adjustmentText,
   APP_NAME,
+  awardText,
   dotted,
   figureText,
   kickoffText,
+  pointsChangeText,
   signed,
   TOTAL_NAMES,
 } from './texts';

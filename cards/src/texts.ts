@@ -1,4 +1,10 @@
-import type { AthleteTotals, MatchStatus, StandingRow } from '@league/rules';
+import type {
+  AthleteTotals,
+  Award,
+  MatchStatus,
+  Side,
+  StandingRow,
+} from '@league/rules';
 import dayjs from 'dayjs';
 import compact from 'lodash-es/compact.js';
 import { isolated } from './text/direction';
@@ -27,6 +33,7 @@ const status: Record<MatchStatus, string> = {
 export const cardTexts = {
   footer: `Made with ${APP_NAME}`,
   status,
+  awarded: 'Awarded',
   versus: 'vs',
   unknownAthlete: 'Unknown',
   /** For a text of which nothing can be drawn. */
@@ -78,12 +85,22 @@ export const figureText = (
     ? signed(row[figure])
     : String(row[figure]);
 
+export const pointsChangeText = (points: number): string =>
+  `${signed(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
+
 /** The footnote of a points adjustment, under the table and on its image. */
 export const adjustmentText = (
   teamName: string,
   { points, reason }: { points: number; reason: string },
+): string => `* ${teamName} ${pointsChangeText(points)}: ${reason}`;
+
+export const awardText = (
+  { to, goals }: Award,
+  teams: Record<Side, { name: string }>,
 ): string =>
-  `* ${teamName} ${signed(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}: ${reason}`;
+  to === 'neither'
+    ? 'Awarded as a loss to both teams'
+    : `Awarded ${goals}–0 to ${teams[to].name}`;
 
 /** The day and time on the clock where the match is played, on every device. */
 export const kickoffText = (kickoff: string): string =>

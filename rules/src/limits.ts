@@ -15,7 +15,7 @@ export const LIMITS = {
   addedTime: { min: 1, max: 30 },
   periods: { min: 1, max: 2 },
   periodMinutes: { min: 1, max: 65 },
-  awardedGoals: { min: 1, max: 99 },
+  awardedGoals: { min: 1, max: 99, usual: 3 },
   banMatches: { min: 1, max: 20 },
   yellowsPerBan: { min: 2, max: 20 },
   year: { min: 1850, max: 2200 },

@@ -1,13 +1,18 @@
 import fc from 'fast-check';
-import { readReport } from '../src';
 import {
   bansEarned,
-  isOneCardAway,
+  listCardRecords,
   readCardRecords,
-} from '../src/competition/suspensions';
+  readReport,
+} from '../src';
 import { athlete, changed, event, finished, mark } from './builders';
 
-const RULES = { id: 'season', redBanMatches: 2, yellowsPerBan: 3 };
+const RULES = {
+  id: 'season',
+  redBanMatches: 2,
+  yellowsPerBan: 3,
+  teamIds: [...'ABCD'],
+};
 
 /** "AB" on a day of March, with athlete 1 of each side. A9 is in it only by an event or a mark. */
 const game = (day, [home, away], events = [], fields = {}) =>
@@ -28,6 +33,8 @@ const sentOff = game(1, 'AB', cards('red'));
 
 const recordOf = (sheets, { rules = RULES, teamId = 'A', until } = {}) =>
   readCardRecords(rules, sheets, [athlete('A9', { teamId })], until).get('A9');
+const listed = (sheets, { rules = RULES, athletes = [athlete('A9')] } = {}) =>
+  listCardRecords(rules, readCardRecords(rules, sheets, athletes), athletes);
 const left = (sheets, options) => recordOf(sheets, options)?.matchesLeft ?? 0;
 
 test('a ban is not used up by the match that earned it, and is by those missed after it', () => {
@@ -96,10 +103,20 @@ test('every third yellow brings one match, and the count starts again', () => {
   ];
   expect(
     sheets.map((_, index) => {
-      const record = recordOf(sheets.slice(0, index + 1));
-      return `${record.yellows}${isOneCardAway(record, RULES) ? '!' : ''} ${record.matchesLeft}`;
+      const [row] = listed(sheets.slice(0, index + 1));
+      return row
+        ? `${row.yellows} yellows, ${row.matchesLeft} to serve`
+        : 'not listed';
     }),
-  ).toEqual(['1 0', '2! 0', '0 1', '0 0', '1 0', '2! 0', '0 1']);
+  ).toEqual([
+    'not listed',
+    '2 yellows, 0 to serve',
+    '0 yellows, 1 to serve',
+    'not listed',
+    'not listed',
+    '2 yellows, 0 to serve',
+    '0 yellows, 1 to serve',
+  ]);
 });
 
 test("a sending-off's two yellows do not count towards the next ban, and earlier ones stay", () => {
@@ -136,8 +153,7 @@ test('with neither setting nobody is suspended', () => {
   const sheets = [1, 2, 3, 4].map(day =>
     game(day, 'AB', cards('yellow', 'red')),
   );
-  expect(left(sheets, { rules })).toBe(0);
-  expect(isOneCardAway(recordOf(sheets, { rules }), rules)).toBe(false);
+  expect(listed(sheets, { rules })).toEqual([]);
 });
 
 test('a card corrected weeks later moves the ban, less the matches missed since', () => {
@@ -168,6 +184,16 @@ test("after a transfer in mid-ban the rest is served in the new team's matches f
     [2, 3, 4, 5].map(count => left(sheets.slice(0, count), { teamId: 'C' })),
   ).toEqual([2, 1, 1, 0]);
   expect(recordOf(sheets.slice(0, 4), { teamId: 'C' }).teamId).toBe('C');
+});
+
+test('the list puts an athlete under their new team at once, and leaves out the archived', () => {
+  const teamsListed = fields =>
+    listed([sentOff], { athletes: [athlete('A9', fields)] }).map(
+      row => row.teamId,
+    );
+  expect(
+    [{ teamId: 'C' }, { teamId: null }, { archived: true }].map(teamsListed),
+  ).toEqual([['C'], ['A'], []]);
 });
 
 test('a ban that was served does not come back after a transfer', () => {

@@ -25,6 +25,8 @@ const screens: NonNullable<LinkingOptions<Routes>['config']>['screens'] = {
   AthleteProfile: 'athletes/:athleteId',
   Championship: 'championships/:championshipId',
   DayTable: 'championships/:championshipId/table/:day',
+  TeamSeason: 'championships/:championshipId/teams/:teamId',
+  AdjustmentEditor: 'championships/:championshipId/teams/:teamId/adjustment',
   MatchEditor: 'championships/:championshipId/match',
   MatchReport: 'matches/:matchId',
   SharePreview: {

@@ -26,6 +26,12 @@ export type Routes = {
   ChampionshipEditor: { groupId: string; championshipId?: string };
   Championship: { championshipId: string };
   DayTable: { championshipId: string; day: string };
+  TeamSeason: { championshipId: string; teamId: string };
+  AdjustmentEditor: {
+    championshipId: string;
+    teamId: string;
+    adjustmentId?: string;
+  };
   MatchEditor: { championshipId: string; matchId?: string };
   MatchReport: { matchId: string };
   SharePreview: { subject: ShareSubject };

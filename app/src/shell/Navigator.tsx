@@ -27,6 +27,8 @@ import { AccountSettingsScreen } from '../screens/Settings/AccountSettingsScreen
 import { SubscriptionScreen } from '../screens/Subscription/SubscriptionScreen';
 import { NeedsAttentionScreen } from '../screens/Sync/NeedsAttentionScreen';
 import { TeamEditorScreen } from '../screens/Team/TeamEditorScreen';
+import { AdjustmentEditorScreen } from '../screens/TeamSeason/AdjustmentEditorScreen';
+import { TeamSeasonScreen } from '../screens/TeamSeason/TeamSeasonScreen';
 import { useStoreSelector } from '../store/hooks';
 import { selectSessionPhase, selectUser } from '../store/selectors';
 import { colors } from '../theme';
@@ -86,6 +88,11 @@ export const Navigator = (): ReactElement => {
               component={NeedsAttentionScreen}
             />
             <Stack.Screen name="DayTable" component={DayTableScreen} />
+            <Stack.Screen name="TeamSeason" component={TeamSeasonScreen} />
+            <Stack.Screen
+              name="AdjustmentEditor"
+              component={AdjustmentEditorScreen}
+            />
             <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
             <Stack.Screen name="MatchReport" component={MatchReportScreen} />
             <Stack.Screen

@@ -1,9 +1,11 @@
-import type {
-  AthleteTotals,
-  Career,
-  MatchSheet,
-  RankedTotals,
-  RankingScope,
+import {
+  hasSuspensions,
+  type CardRecords,
+  type Career,
+  type Championship,
+  type MatchSheet,
+  type RankedTotals,
+  type RankingScope,
 } from '@league/rules';
 import { useEffect, useMemo, useState } from 'react';
 import { showStorageFault } from './actions/session';
@@ -11,6 +13,7 @@ import {
   openSheet,
   readAthleteCareer,
   readAthleteTotals,
+  readChampionshipCards,
 } from './actions/sheets';
 import { useStoreDispatch, useStoreSelector, type StoreThunk } from './hooks';
 import { selectSheet } from './selectors/matches';
@@ -28,11 +31,18 @@ export const useMatchSheet = (
 };
 
 /** Reads again when a finished match changes, and shows the last answer meanwhile. */
-const useHistory = <T>(read: StoreThunk<Promise<T>>): T | undefined => {
+const useHistory = <T>(
+  read: StoreThunk<Promise<T>> | undefined,
+): T | undefined => {
   const dispatch = useStoreDispatch();
-  const version = useStoreSelector(state => state.replica.historyVersion);
+  const version = useStoreSelector(
+    state => read && state.replica.historyVersion,
+  );
   const [answer, setAnswer] = useState<{ read: unknown; value: T }>();
   useEffect(() => {
+    if (!read) {
+      return undefined;
+    }
     let isCurrent = true;
     dispatch(read).then(
       value => isCurrent && setAnswer({ read, value }),
@@ -42,14 +52,14 @@ const useHistory = <T>(read: StoreThunk<Promise<T>>): T | undefined => {
       isCurrent = false;
     };
   }, [dispatch, read, version]);
-  return answer?.read === read ? answer.value : undefined;
+  return answer && answer.read === read ? answer.value : undefined;
 };
 
 /** For `rankAthletes`. Undefined while loading. */
 export const useAthleteTotals = (
   groupId: string,
   scope: RankingScope,
-): ReadonlyMap<string, AthleteTotals & Partial<RankedTotals>> | undefined => {
+): ReadonlyMap<string, RankedTotals> | undefined => {
   const within = 'year' in scope ? scope.year : scope.championshipId;
   return useHistory(
     useMemo(
@@ -68,3 +78,18 @@ export const useAthleteTotals = (
 /** Undefined while loading. */
 export const useCareer = (athleteId: string): Career | undefined =>
   useHistory(useMemo(() => readAthleteCareer(athleteId), [athleteId]));
+
+/** Now, or before one match. Undefined while loading, and in a championship with no suspensions. */
+export const useCardRecords = (
+  championship: Championship | undefined,
+  untilMatchId?: string,
+): CardRecords | undefined =>
+  useHistory(
+    useMemo(
+      () =>
+        championship && hasSuspensions(championship)
+          ? readChampionshipCards(championship, untilMatchId)
+          : undefined,
+      [championship, untilMatchId],
+    ),
+  );

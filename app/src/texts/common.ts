@@ -32,10 +32,14 @@ export const commonTexts = {
   },
 };
 
-export const STATUS_NAMES: Record<MatchStatus | 'reopened', string> = {
+export const STATUS_NAMES: Record<
+  MatchStatus | 'reopened' | 'awarded',
+  string
+> = {
   scheduled: 'Scheduled',
   in_progress: 'In progress',
   reopened: 'Reopened',
   finished: 'Finished',
+  awarded: 'Awarded',
   cancelled: 'Cancelled',
 };

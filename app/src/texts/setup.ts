@@ -1,4 +1,5 @@
 import type {
+  Athlete,
   Championship,
   Format,
   Modality,
@@ -135,6 +136,11 @@ export const athleteTexts = {
   noTeam: 'No team',
   hasHistory:
     'This athlete has been in a match, so they cannot be deleted. Archiving takes them off the roster and keeps their record.',
+  numberTaken: ({ name, number }: Athlete): Wording => ({
+    title: `${name} already has number ${number}`,
+    message: 'Two team-mates with one number are easily mixed up in a match.',
+    confirmLabel: 'Save anyway',
+  }),
   namesake: (name: string): Wording => ({
     title: `There is already an athlete called ${name}`,
     message:

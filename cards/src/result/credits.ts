@@ -70,12 +70,18 @@ export const readCredits = (shared: SharedMatch): CreditSection[] => {
     return [...credits.values()];
   };
 
-  return LABELS.map(([kind, label]) => ({
-    kind,
-    label,
-    home: creditsOf(kind, 'home'),
-    away: creditsOf(kind, 'away'),
-  })).filter(({ home, away }) => home.length + away.length > 0);
+  // An awarded match's goals and assists count for nobody.
+  const shown = LABELS.filter(
+    ([kind]) => !shared.match.award || (kind !== 'goal' && kind !== 'assist'),
+  );
+  return shown
+    .map(([kind, label]) => ({
+      kind,
+      label,
+      home: creditsOf(kind, 'home'),
+      away: creditsOf(kind, 'away'),
+    }))
+    .filter(({ home, away }) => home.length + away.length > 0);
 };
 
 /** What follows a name: the minutes where all are known and wanted, or else how many times. */

@@ -65,12 +65,14 @@ const pitchMarkings = ({ y, height }: Board): Markup => {
   );
 };
 
-/** Anything but a final score is filled amber, so that nobody takes it for one. */
+/** Anything but a final score from the pitch is filled amber, so that nobody takes it for one. */
 const statusPill = ({ match }: SharedMatch, y: number): Markup => {
-  const label = cardTexts.status[match.status].toUpperCase();
+  const label = (
+    match.award ? cardTexts.awarded : cardTexts.status[match.status]
+  ).toUpperCase();
   const font = { face: 'bold', size: 24 } as const;
   const width = textWidth(label, font) + 48;
-  const isFinal = match.status === 'finished';
+  const isFinal = match.status === 'finished' && !match.award;
   return (
     element('rect', {
       x: AREA.middle - width / 2,

@@ -33,7 +33,6 @@ export type Result = Sides &
   Score &
   Pick<Match, 'status'> & { award?: Award | null };
 
-/** Championships stored before `tiebreak` existed have none. */
 export type TableRules = Pick<Championship, 'ptsWin' | 'ptsDraw' | 'ptsLoss'> &
   Partial<Pick<Championship, 'tiebreak'>>;
 

@@ -1,5 +1,6 @@
 import { currentMarks } from '../match/lineUp';
 import { readReport, sideOf, type MatchReport } from '../match/report';
+import { sortByName } from '../names';
 import type {
   Athlete,
   Championship,
@@ -33,14 +34,6 @@ export interface Ban {
 
 export const hasSuspensions = (rules: BanRules): boolean =>
   Boolean(rules.redBanMatches || rules.yellowsPerBan);
-
-export const isSuspended = (record: CardRecord | undefined): boolean =>
-  record !== undefined && record.matchesLeft > 0;
-
-export const isOneCardAway = (
-  { yellows }: CardRecord,
-  { yellowsPerBan }: BanRules,
-): boolean => yellows + 1 === yellowsPerBan;
 
 /** Everyone with a card in `report`: their ban, which may be of no matches, and their yellows after it. */
 const judge = (
@@ -159,3 +152,30 @@ export const readCardRecords = (
   }
   return records;
 };
+
+/**
+ * Who is suspended or one card away, by name. Each stands under their registered team, if that
+ * is in the championship.
+ */
+export const listCardRecords = (
+  championship: BanRules & Pick<Championship, 'teamIds'>,
+  records: CardRecords,
+  athletes: readonly Athlete[],
+): CardRecord[] =>
+  sortByName(
+    athletes.filter(({ id, archived }) => records.has(id) && !archived),
+  ).flatMap(({ id, teamId }) => {
+    const record = records.get(id);
+    if (
+      !record ||
+      !(
+        record.matchesLeft > 0 ||
+        record.yellows + 1 === championship.yellowsPerBan
+      )
+    ) {
+      return [];
+    }
+    return teamId && championship.teamIds.includes(teamId)
+      ? { ...record, teamId }
+      : record;
+  });

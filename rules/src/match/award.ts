@@ -1,5 +1,5 @@
-import type { Match } from '../records/types';
-import type { Score } from './report';
+import type { Match, MatchSheet } from '../records/types';
+import { isStanding, type Score } from './report';
 
 export type Award = Pick<NonNullable<Match['award']>, 'to' | 'goals'>;
 
@@ -15,3 +15,30 @@ export const awardInForce = ({
   award,
 }: Pick<Match, 'status'> & { award?: Award | null }): Award | null =>
   (status === 'finished' && award) || null;
+
+type AwardWrite = Pick<Match, 'id' | 'championshipId' | 'award'> &
+  Partial<Pick<Match, 'status'>>;
+
+/** Awarding a match finishes it. */
+export const awardMatch = (
+  { id, championshipId, status }: Match,
+  award: Award,
+): AwardWrite => ({
+  id,
+  championshipId,
+  award: { ...award, statusBefore: status },
+  status: 'finished',
+});
+
+/** Gives the match back as it was recorded. An award that does not say how that was is judged by its events. */
+export const takeAwardBack = ({ match, events }: MatchSheet): AwardWrite => {
+  const { id, championshipId, award } = match;
+  const status =
+    award?.statusBefore ?? (events.some(isStanding) ? 'finished' : 'scheduled');
+  return {
+    id,
+    championshipId,
+    award: null,
+    ...(status !== 'finished' && { status }),
+  };
+};

@@ -3,6 +3,7 @@ import { TIER_ALLOWANCES } from '../billing/tiers';
 import { sortByName } from '../names';
 import type { MatchSheet, Tier } from '../records/types';
 import type { PublicTeam, SharedMatch } from '../records/wire';
+import { awardedScore, awardInForce } from './award';
 import { isStanding, readReport } from './report';
 
 export interface MatchSetting {
@@ -29,6 +30,8 @@ export const toSharedMatch = (
   setting: MatchSetting,
 ): SharedMatch => {
   const report = readReport(match, events);
+  const award = awardInForce(match);
+  const score = award ? awardedScore(award) : report;
   const names = nameAthletes(setting.athletes);
   const assists = new Set(report.timeline.map(entry => entry.assist));
   return {
@@ -39,8 +42,9 @@ export const toSharedMatch = (
       kickoff: match.kickoff,
       venue: match.venue,
       status: match.status,
-      homeGoals: report.homeGoals,
-      awayGoals: report.awayGoals,
+      homeGoals: score.homeGoals,
+      awayGoals: score.awayGoals,
+      award: award && { to: award.to, goals: award.goals },
       shareToken: match.shareToken,
     },
     championshipName: setting.championshipName,

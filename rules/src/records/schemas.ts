@@ -153,7 +153,9 @@ const awardSchema = z.object(
     goals: wholeNumber('The margin', {
       min: 0,
       max: LIMITS.awardedGoals.max,
-    }).default(3),
+    }).default(LIMITS.awardedGoals.usual),
+    /** What taking the award back restores. */
+    statusBefore: oneOf('statusBefore', MATCH_STATUSES).optional(),
   },
   'An award must be {to, goals}.',
 );

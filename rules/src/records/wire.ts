@@ -1,3 +1,4 @@
+import type { Award } from '../match/award';
 import type { Refusal } from '../refusal';
 import type {
   Athlete,
@@ -98,7 +99,10 @@ export interface SharedMatch {
     | 'homeGoals'
     | 'awayGoals'
     | 'shareToken'
-  >;
+  > & {
+    /** Only while it is the result, and so gives the goals. */
+    award: Award | null;
+  };
   championshipName: string;
   homeTeam: PublicTeam;
   awayTeam: PublicTeam;

@@ -1,8 +1,11 @@
 import {
   computeStandings,
+  hasSuspensions,
   LIMITS,
+  listCardRecords,
   rankAthletes,
   RANKING_CATEGORIES,
+  readCardRecords,
   refuse,
   totalsByAthlete,
   type Championship,
@@ -80,12 +83,30 @@ export const competitionRoutes = async (
     await requireRole(database, groupId, user.id);
 
     const teams = await listRecords(database, 'teams', groupId);
+    const adjustments = await listRecords(database, 'adjustments', groupId);
     const rows = computeStandings(
       teams.filter(team => !team.deleted && teamIds.includes(team.id)),
       await listMatches(database, championshipId),
       championship,
+      adjustments.filter(
+        each => each.championshipId === championshipId && !each.deleted,
+      ),
     );
     return { rows: rows.map(row => omit(row, 'aheadOn')) };
+  });
+
+  app.get('/championships/:id/suspensions', async ({ user, params }) => {
+    const championshipId = readInput(paramsSchema, params).id;
+    const championship = await requireChampionship(database, championshipId);
+    const { groupId } = championship;
+    await requireRole(database, groupId, user.id);
+
+    const athletes = await listRecords(database, 'athletes', groupId);
+    const sheets = hasSuspensions(championship)
+      ? await listSheets(database, groupId, { championshipId })
+      : [];
+    const records = readCardRecords(championship, sheets, athletes);
+    return { rows: listCardRecords(championship, records, athletes) };
   });
 
   app.get('/groups/:id/rankings', async ({ user, params, query }) => {

@@ -153,6 +153,11 @@ export const ROUTE_TABLE = [
     w => ({ params: [w.championship.id] }),
   ],
   [
+    'GET /championships/:id/suspensions',
+    MEMBERS,
+    w => ({ params: [w.championship.id] }),
+  ],
+  [
     'GET /groups/:id/rankings',
     MEMBERS,
     w => ({ params: [w.group.id], query: { category: 'red', year: 2026 } }),

@@ -1,5 +1,5 @@
 import { kickoffText } from '@league/cards';
-import { isToCheck, type Match } from '@league/rules';
+import { awardInForce, isToCheck, type Match } from '@league/rules';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -60,7 +60,11 @@ export const MatchRow = memo(
     const navigation = useAppNavigation();
     const isLive = match.status === 'in_progress';
     const hasScore = isLive || match.status === 'finished';
-    const hasBadge = isLive || match.status === 'cancelled' || isToCheck(match);
+    const hasBadge =
+      isLive ||
+      match.status === 'cancelled' ||
+      isToCheck(match) ||
+      awardInForce(match) !== null;
 
     return (
       <View

@@ -29,6 +29,7 @@ import { commonTexts } from '../../texts/common';
 import { athleteTexts as texts } from '../../texts/setup';
 import { PhotoField } from '../Photo/PhotoField';
 import { athleteForm, athleteValues } from './athleteForm';
+import { useShirtNumberCheck } from './useShirtNumberCheck';
 
 const POSITION_OPTIONS = [
   ...POSITIONS.map(value => ({ value, label: value })),
@@ -58,6 +59,7 @@ const AthleteEditor = ({
     selectMayWrite(state, groupId, 'athletes'),
   );
   const acceptsName = useNamesakeCheck(athletes, texts.namesake);
+  const acceptsNumber = useShirtNumberCheck(athletes);
   const form = useEditorForm(athleteForm, athleteValues(athlete ?? { teamId }));
   const { control } = form;
 
@@ -69,6 +71,7 @@ const AthleteEditor = ({
       const fields = athlete ? form.changed(values) : values;
       if (
         (await acceptsName(values.name, athlete)) &&
+        (await acceptsNumber(values, athlete)) &&
         (await save('athletes', { id, groupId, ...fields }))
       ) {
         dispatch(changePhoto('athletes', id, photo));

@@ -30,7 +30,12 @@ import {
   editorTexts,
   FORMAT_NAMES,
 } from '../../texts/setup';
-import { championshipForm, championshipValues } from './championshipForm';
+import {
+  championshipForm,
+  championshipValues,
+  oddPointsQuestion,
+} from './championshipForm';
+import { TableRulesFields } from './TableRulesFields';
 import { TeamChecklist } from './TeamChecklist';
 
 interface ChampionshipEditorProps {
@@ -56,7 +61,11 @@ const ChampionshipEditor = ({
   const submit = handleSubmit(async values => {
     const id = stored?.id ?? randomId();
     const fields = stored ? changed(values) : values;
-    if (await save('championships', { id, groupId, ...fields })) {
+    const question = oddPointsQuestion(values, fields);
+    if (
+      (!question || (await confirm(question))) &&
+      (await save('championships', { id, groupId, ...fields }))
+    ) {
       allowLeaving();
       navigation.popTo('Championship', { championshipId: id });
     }
@@ -131,6 +140,7 @@ const ChampionshipEditor = ({
         )}
         onAddTeam={openNew.team}
       />
+      <TableRulesFields control={control} />
       {stored && (
         <Button
           variant="danger"

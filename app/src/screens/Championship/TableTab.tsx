@@ -1,5 +1,5 @@
 import { countedTwice, type Championship } from '@league/rules';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { Row } from '../../components/Layout/Row';
 import { Scroll } from '../../components/Layout/Scroll';
@@ -11,10 +11,12 @@ import {
 } from '../../components/Standings/TableWarnings';
 import { AppText } from '../../components/Text/AppText';
 import { SectionTitle } from '../../components/Text/Heading';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useOpenNew } from '../../navigation/useOpenNew';
 import { useShownSelector } from '../../navigation/useShownSelector';
 import { useStoreSelector } from '../../store/hooks';
 import {
+  selectAdjustments,
   selectChampionshipTeams,
   selectMatches,
   selectStandings,
@@ -22,6 +24,7 @@ import {
 import { championshipTexts as texts, matchTexts } from '../../texts/setup';
 import { standingsTexts } from '../../texts/table';
 import { ShareButton } from './ShareButton';
+import { SuspensionLists } from './SuspensionLists';
 
 export const TableTab = ({
   championship,
@@ -33,6 +36,13 @@ export const TableTab = ({
   const teams = useStoreSelector(state => selectChampionshipTeams(state, id));
   const rows = useShownSelector(state => selectStandings(state, id));
   const matches = useShownSelector(state => selectMatches(state, id));
+  const adjustments = useStoreSelector(state => selectAdjustments(state, id));
+  const navigation = useAppNavigation();
+  const openTeam = useCallback(
+    (teamId: string) =>
+      navigation.navigate('TeamSeason', { championshipId: id, teamId }),
+    [id, navigation],
+  );
   const uncounted = matches.filter(match => match.status === 'in_progress');
   const repeated = countedTwice(championship, matches).flat();
 
@@ -44,6 +54,8 @@ export const TableTab = ({
           rows={rows}
           teams={teams}
           tiebreak={championship.tiebreak}
+          adjustments={adjustments}
+          onOpenTeam={openTeam}
         />
         {rows.every(row => row.played === 0) && (
           <AppText className="mt-3 text-center text-sm text-muted">
@@ -62,6 +74,7 @@ export const TableTab = ({
         {repeated.map(match => (
           <MatchRow key={match.id} match={match} />
         ))}
+        <SuspensionLists championship={championship} />
       </Scroll>
       <Row className="pb-3 pt-2">
         <ShareButton

@@ -1,12 +1,15 @@
 import {
   championshipSchema,
   checkChampionship,
+  TIEBREAKS,
   type Championship,
   type Match,
   type Team,
 } from '@league/rules';
 import { z } from 'zod';
 import { typedNumber } from '../../components/Input/TextField';
+import type { Question } from '../../texts/common';
+import { tableRulesTexts } from '../../texts/rulings';
 import { championshipTexts } from '../../texts/setup';
 
 const { shape } = championshipSchema;
@@ -19,6 +22,12 @@ const points = (rule: z.ZodType<number>): z.ZodType<number, string> =>
     .min(1, championshipTexts.pointsRequired)
     .pipe(typedNumber(rule));
 
+/** Empty and 0 both turn a suspension off. */
+const offOr = (
+  rule: z.ZodType<number | null>,
+): z.ZodType<number | null, string> =>
+  typedNumber(z.preprocess(typed => (typed === 0 ? null : typed), rule));
+
 const fields = z.object({
   name: shape.name,
   year: typedNumber(shape.year),
@@ -27,6 +36,9 @@ const fields = z.object({
   ptsWin: points(shape.ptsWin),
   ptsDraw: points(shape.ptsDraw),
   ptsLoss: points(shape.ptsLoss),
+  tiebreak: z.enum(TIEBREAKS),
+  redBanMatches: offOr(shape.redBanMatches),
+  yellowsPerBan: offOr(shape.yellowsPerBan),
   teamIds: shape.teamIds,
 });
 
@@ -55,7 +67,29 @@ export const championshipValues = (
   ptsWin: String(shape.ptsWin.parse(stored?.ptsWin)),
   ptsDraw: String(shape.ptsDraw.parse(stored?.ptsDraw)),
   ptsLoss: String(shape.ptsLoss.parse(stored?.ptsLoss)),
+  tiebreak: shape.tiebreak.parse(stored?.tiebreak),
+  redBanMatches: String(stored?.redBanMatches ?? ''),
+  yellowsPerBan: String(stored?.yellowsPerBan ?? ''),
   teamIds: teams
     .filter(team => stored?.teamIds.includes(team.id) ?? !team.archived)
     .map(team => team.id),
 });
+
+/** Asked when the points that were just typed reward a worse result more than a better one. */
+export const oddPointsQuestion = (
+  values: ParsedChampionship,
+  changed: Partial<ParsedChampionship>,
+): Question | undefined => {
+  const pair = (
+    [
+      ['Win', 'Loss'],
+      ['Win', 'Draw'],
+      ['Draw', 'Loss'],
+    ] as const
+  ).find(
+    ([better, worse]) =>
+      values[`pts${better}`] < values[`pts${worse}`] &&
+      (`pts${better}` in changed || `pts${worse}` in changed),
+  );
+  return pair && tableRulesTexts.oddPoints(pair[0], pair[1]);
+};

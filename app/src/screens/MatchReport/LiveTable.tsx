@@ -4,7 +4,11 @@ import { Scroll } from '../../components/Layout/Scroll';
 import { StandingsTable } from '../../components/Standings/StandingsTable';
 import { AppText } from '../../components/Text/AppText';
 import { useStoreSelector } from '../../store/hooks';
-import { selectChampionshipTeams, selectMatches } from '../../store/selectors';
+import {
+  selectAdjustments,
+  selectChampionshipTeams,
+  selectMatches,
+} from '../../store/selectors';
 import { reportTexts as texts } from '../../texts/report';
 import type { OpenMatch } from './model/useOpenMatch';
 
@@ -26,10 +30,13 @@ export const LiveTable = ({
   const matches = useStoreSelector(state =>
     selectMatches(state, championship.id),
   );
+  const adjustments = useStoreSelector(state =>
+    selectAdjustments(state, championship.id),
+  );
   const rows =
     match.status === 'cancelled'
-      ? computeStandings(teams, matches, championship)
-      : projectStandings(teams, matches, championship, match);
+      ? computeStandings(teams, matches, championship, adjustments)
+      : projectStandings(teams, matches, championship, match, adjustments);
   return (
     <Scroll>
       <AppText className="mb-1 text-[13px] text-muted">
@@ -38,6 +45,7 @@ export const LiveTable = ({
       <StandingsTable
         rows={rows}
         teams={teams}
+        adjustments={adjustments}
         tiebreak={championship.tiebreak}
         highlightedTeamIds={[match.homeTeamId, match.awayTeamId]}
       />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LineUpPanel } from './Attendance/LineUpPanel';
+import { AwardPanel } from './Award/AwardPanel';
 import { ClockPanel } from './Clock/ClockPanel';
 import { LengthPanel } from './Clock/LengthPanel';
 import type { MatchClock } from './Clock/useMatchClock';
@@ -58,10 +59,13 @@ export const StepPanel = ({
       return <LengthPanel {...props} clock={clock} />;
     case 'menu':
       return <MatchMenu {...props} clock={clock} />;
+    case 'award':
+      return <AwardPanel {...props} />;
     case 'finish':
       return (
         <FinishPanel
           open={open}
+          apply={apply}
           onFinish={() => onFinish().then(step.leave)}
           onLeave={step.leave}
           onClose={close}

@@ -19,6 +19,7 @@ import { serverAddress } from '../../device/serverAddress';
 import type { ShareSubject } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
 import {
+  selectAdjustments,
   selectAthlete,
   selectAthleteNames,
   selectAthletes,
@@ -67,6 +68,7 @@ export const TablePreview = ({
     day ? selectDayMatches(state, id, day) : selectMatches(state, id),
   );
   const teams = useStoreSelector(state => selectChampionshipTeams(state, id));
+  const adjustments = useStoreSelector(state => selectAdjustments(state, id));
   if (!championship) {
     return <Loading />;
   }
@@ -77,6 +79,7 @@ export const TablePreview = ({
       const team = teams.find(each => each.id === row.teamId);
       return team ? { ...row, team } : [];
     }),
+    adjustments: day ? [] : adjustments,
     warnings: tableWarnings(championship, teams, matches),
     showsFooter: showsFooter(group),
   });

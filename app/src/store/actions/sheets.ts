@@ -1,18 +1,26 @@
 import {
   countsInScope,
   NO_ROWS,
+  readCardRecords,
   readCareer,
   totalsByAthlete,
-  type AthleteTotals,
+  type CardRecords,
   type Career,
+  type Championship,
   type MatchSheet,
+  type RankedTotals,
   type RankingScope,
   type SheetRows,
 } from '@league/rules';
 import type { StoredSheet } from '../../database/rows';
 import type { LocalDatabase } from '../../database/localDatabase';
 import type { StoreState, StoreThunk } from '../createStore';
-import { selectGroupMatches, selectMatch } from '../selectors/matches';
+import {
+  selectGroupMatches,
+  selectMatch,
+  selectMatches,
+} from '../selectors/matches';
+import { selectAthletes } from '../selectors/setUp';
 import { showStorageFault } from './session';
 
 /** Loads a match's sheet and keeps it live, until the returned function is called. */
@@ -70,7 +78,7 @@ export const readAthleteTotals =
   (
     groupId: string,
     scope: RankingScope,
-  ): StoreThunk<Promise<Map<string, AthleteTotals>>> =>
+  ): StoreThunk<Promise<Map<string, RankedTotals>>> =>
   async (dispatch, getState) => {
     const matchIds = selectGroupMatches(getState(), groupId)
       .filter(match => countsInScope(match, scope))
@@ -85,4 +93,23 @@ export const readAthleteCareer =
       readRows(database => database.readSheetsOf(athleteId)),
     );
     return readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
+  };
+
+/** As they stand now, or before the match `untilId`. */
+export const readChampionshipCards =
+  (
+    championship: Championship,
+    untilId?: string,
+  ): StoreThunk<Promise<CardRecords>> =>
+  async (dispatch, getState) => {
+    const matchIds = selectMatches(getState(), championship.id)
+      .filter(match => match.status === 'finished')
+      .map(match => match.id);
+    const sheets = await dispatch(readSheets(matchIds));
+    return readCardRecords(
+      championship,
+      sheets,
+      selectAthletes(getState(), championship.groupId),
+      selectMatch(getState(), untilId),
+    );
   };

@@ -1,3 +1,4 @@
+export * from './adjustments';
 export * from './days';
 export * from './matches';
 export * from './session';

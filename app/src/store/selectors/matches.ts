@@ -9,6 +9,7 @@ import {
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { findMatch, type ById } from '../../sync/ledger';
 import type { StoreState } from '../createStore';
+import { selectAdjustments } from './adjustments';
 import {
   selectChampionship,
   selectChampionships,
@@ -92,10 +93,10 @@ export const selectMatchesInProgress = inAllSeasons(inProgress);
 export const selectMatchesToCheck = inAllSeasons(toCheck);
 
 export const selectStandings: ByIdSelector<StandingRow[]> = createSelector(
-  [selectChampionship, selectChampionshipTeams, seasonOf],
-  (championship, teams, season) =>
+  [selectChampionship, selectChampionshipTeams, seasonOf, selectAdjustments],
+  (championship, teams, season, adjustments) =>
     championship
-      ? computeStandings(teams, [...season.values()], championship)
+      ? computeStandings(teams, [...season.values()], championship, adjustments)
       : [],
 );
 

@@ -19,12 +19,11 @@ interface LiveScoreProps {
 }
 
 export const LiveScore = ({
-  view: { teams, report },
+  view: { teams, match },
   matchId,
   fontSize,
 }: LiveScoreProps): ReactElement => {
-  const score =
-    useStoreSelector(state => selectMatch(state, matchId)) ?? report;
+  const score = useStoreSelector(state => selectMatch(state, matchId)) ?? match;
   const spoken = reportTexts.spokenScore(
     teams.home.name,
     teams.away.name,

@@ -5,11 +5,12 @@ import { Notice } from '../../../components/Feedback/Notice';
 import { Scroll } from '../../../components/Layout/Scroll';
 import { Panel } from '../../../components/Layout/Panel';
 import { statusTexts as texts } from '../../../texts/report';
-import type { OpenMatch } from '../model/useOpenMatch';
+import { AwardNotice } from '../Award/AwardNotice';
+import type { StepProps } from '../model/steps';
+import { FinishBans } from '../Suspensions/FinishBans';
 import { ResultSummary } from './ResultSummary';
 
-interface FinishPanelProps {
-  open: OpenMatch;
+interface FinishPanelProps extends Omit<StepProps, 'goTo'> {
   onFinish: () => void;
   /** Set when the recorder was leaving a reopened match. */
   onLeave?: () => void;
@@ -19,6 +20,7 @@ interface FinishPanelProps {
 /** The result, to be read once more before it enters the table. */
 export const FinishPanel = ({
   open,
+  apply,
   onFinish,
   onLeave,
   onClose,
@@ -45,6 +47,8 @@ export const FinishPanel = ({
         {findPossibleDuplicates(open.report).length > 0 && (
           <Notice text={texts.duplicatesLeft} className="mb-2" />
         )}
+        <AwardNotice view={open} />
+        <FinishBans open={open} apply={apply} />
         <ResultSummary open={open} />
       </Scroll>
     </Panel>

@@ -7,6 +7,7 @@ import { Scroll } from '../../../components/Layout/Scroll';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { statusTexts as texts } from '../../../texts/report';
 import { gaps } from '../../../theme';
+import { AwardButton } from '../Award/AwardButton';
 import type { MatchClock } from '../Clock/useMatchClock';
 import type { StepProps } from '../model/steps';
 import { TakeBackStartButton } from './TakeBackStartButton';
@@ -52,12 +53,15 @@ export const MatchMenu = ({
           />
         )}
         <TakeBackStartButton open={open} goTo={goTo} clock={clock} />
-        {match.status === 'finished' && (
+        {match.status === 'finished' && !match.award && (
           <Button
             variant="outline"
             label={texts.reopen}
             onPress={() => change('in_progress')}
           />
+        )}
+        {match.status !== 'cancelled' && (
+          <AwardButton open={open} goTo={goTo} />
         )}
         {match.status !== 'cancelled' && (
           <Button

@@ -1,4 +1,4 @@
-import type { Side } from '@league/rules';
+import { awardedScore, type Side } from '@league/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TeamBadge } from '../../../components/Badge/TeamBadge';
@@ -13,8 +13,10 @@ import { timelineLines } from '../Timeline/timelineLines';
 /** Each side's goals, scorers and absences. */
 export const ResultSummary = ({ open }: { open: OpenMatch }): ReactElement => {
   const squads = squadsOf(open);
+  const { award } = open.match;
+  const score = award ? awardedScore(award) : open.report;
   const goals = timelineLines(open)
-    .filter(line => line.score)
+    .filter(line => line.score && !award)
     .reverse();
   const notesFor = (side: Side): string[] => {
     const scorers = goals
@@ -43,7 +45,7 @@ export const ResultSummary = ({ open }: { open: OpenMatch }): ReactElement => {
             ))}
           </View>
           <AppText tabular weight="bold" className="text-[36px]">
-            {open.report[`${side}Goals`]}
+            {score[`${side}Goals`]}
           </AppText>
         </View>
       ))}

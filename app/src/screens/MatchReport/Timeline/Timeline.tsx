@@ -5,6 +5,7 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 import { List } from '../../../components/List/List';
 import { AppText } from '../../../components/Text/AppText';
 import { reportTexts, timelineTexts as texts } from '../../../texts/report';
+import { AwardNotice } from '../Award/AwardNotice';
 import type { ReportView } from '../model/reportView';
 import { TeamTotals } from './TeamTotals';
 import { timelineLines, type TimelineLine } from './timelineLines';
@@ -48,6 +49,7 @@ export const Timeline = <E extends PublicEvent>({
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
+          <AwardNotice view={view} />
           {children}
           <TeamTotals view={view} />
         </>

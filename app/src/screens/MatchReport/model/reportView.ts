@@ -1,17 +1,21 @@
 import { dotted } from '@league/cards';
 import type {
-  Match,
   MatchReport,
   MatchTime,
   PublicEvent,
   PublicTeam,
+  Score,
+  SharedMatch,
   Side,
 } from '@league/rules';
 import { EVENT_NAMES, minuteText } from '../../../texts/report';
 
 /** All that the scoreboard and the timeline need, whether it comes from the phone or a link. */
 export interface ReportView<E extends PublicEvent = PublicEvent> {
-  match: Pick<Match, 'kickoff' | 'venue'>;
+  match: Pick<
+    SharedMatch['match'],
+    'kickoff' | 'venue' | 'status' | 'award' | keyof Score
+  >;
   teams: Record<Side, PublicTeam>;
   report: MatchReport<E>;
   nameOf: (athleteId: string | null) => string;

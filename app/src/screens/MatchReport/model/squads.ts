@@ -11,6 +11,7 @@ export interface SquadMember {
   athlete: Athlete;
   teamId: string;
   present: boolean;
+  isSuspended: boolean;
   /** The worse of their cards. */
   card: 'yellow' | 'red' | null;
 }
@@ -35,6 +36,7 @@ export const squadsOf = (open: OpenMatch): Record<Side, SquadMember[]> => {
         athlete,
         teamId: entry.teamId,
         present: entry.present,
+        isSuspended: Boolean(open.cardRecords.get(athlete.id)?.matchesLeft),
         card,
       });
     }

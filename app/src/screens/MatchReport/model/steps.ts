@@ -19,7 +19,7 @@ export type Step =
   | { kind: 'assist'; goalId: string }
   | { kind: 'event'; eventId: string }
   | { kind: 'lineUps'; from?: Step }
-  | { kind: 'clock' | 'length' | 'menu' }
+  | { kind: 'clock' | 'length' | 'menu' | 'award' }
   | { kind: 'finish'; leave?: () => void };
 
 export interface StepProps {

@@ -1,6 +1,7 @@
 import {
   readReport,
   type Athlete,
+  type CardRecords,
   type Championship,
   type Match,
   type MatchEvent,
@@ -14,7 +15,7 @@ import {
   selectChampionship,
   selectTeam,
 } from '../../../store/selectors';
-import { useMatchSheet } from '../../../store/sheetHooks';
+import { useCardRecords, useMatchSheet } from '../../../store/sheetHooks';
 import { reportTexts } from '../../../texts/report';
 import type { ReportView } from './reportView';
 
@@ -24,7 +25,11 @@ export interface OpenMatch extends ReportView<MatchEvent> {
   championship: Championship;
   /** Every athlete of the group, by id and in name order. */
   athletes: ReadonlyMap<string, Athlete>;
+  /** From the championship's earlier matches. Empty where it has no suspensions. */
+  cardRecords: CardRecords;
 }
+
+const NO_CARDS: CardRecords = new Map();
 
 /** A match kept live, with its report and the names around it; undefined until all are loaded. */
 export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
@@ -44,6 +49,7 @@ export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
     selectAthletes(state, groupId),
   );
   const names = useStoreSelector(state => selectAthleteNames(state, groupId));
+  const cardRecords = useCardRecords(championship, matchId) ?? NO_CARDS;
 
   const setting = useMemo(() => {
     const athletes = new Map(
@@ -63,10 +69,11 @@ export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
       sheet &&
       setting && {
         ...setting,
+        cardRecords,
         sheet,
         match: sheet.match,
         report: readReport(sheet.match, sheet.events),
       },
-    [setting, sheet],
+    [cardRecords, setting, sheet],
   );
 };
