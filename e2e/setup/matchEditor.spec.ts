@@ -27,9 +27,9 @@ test('a new match takes a typed or picked day, and the offset of that day', asyn
   const setup = await open(page, owner, championship);
   await setup.tap('New match');
 
-  await setup.chooseTeam('Home team', 'B');
+  await setup.choose('Home team', 'B');
   await expect(setup.alert('must be different teams')).toBeVisible();
-  await setup.chooseTeam('Away team', 'A');
+  await setup.choose('Away team', 'A');
   await setup.fill({ Date: '31/06/2026', Time: '25:00' });
   await setup.tap('Save');
   await expect(setup.errors).toHaveText([
@@ -65,13 +65,13 @@ test('an edit keeps the offset and the result, and cannot change teams that have
   const setup = await open(page, owner, championship, id);
   await expect(setup.field('Time')).toHaveValue('10:00');
 
-  await setup.chooseTeam('Home team', 'B');
-  await setup.chooseTeam('Away team', 'A');
+  await setup.choose('Home team', 'B');
+  await setup.choose('Away team', 'A');
   await expect(
     setup.alert('cannot change once the match has events'),
   ).toBeVisible();
-  await setup.chooseTeam('Home team', 'A');
-  await setup.chooseTeam('Away team', 'B');
+  await setup.choose('Home team', 'A');
+  await setup.choose('Away team', 'B');
   await setup.fill({ Time: '1115' });
   await setup.tap('Save');
 
@@ -125,4 +125,51 @@ test('meetings repeated from two phones are flagged, and stay editable', async (
   await page.goto(`/app/championships/${championship.id}`);
   await setup.tab('Matches');
   await expect(setup.row('These teams meet twice')).toHaveCount(2);
+});
+
+test('a new match keeps the last date and venue, and the next day starts from today', async ({
+  page,
+  owner,
+}) => {
+  const { championship } = await createLeague(owner);
+  const setup = await open(page, owner, championship);
+  await setup.addMatch('B', 'A', {
+    Date: '1/3/2026',
+    Time: '16',
+    Venue: 'Top pitch',
+  });
+  await expect(reportPage(page).score).toBeVisible();
+  await setup.tap('Back');
+
+  await setup.tap('New match');
+  await expect(setup.field('Date')).toHaveValue('1 Mar 2026');
+  await expect(setup.field('Time')).toHaveValue('16:00');
+  await expect(setup.field('Venue')).toHaveValue('Top pitch');
+  await setup.tap('Back');
+
+  await page.clock.setSystemTime('2100-02-03T20:00:00Z');
+  await setup.tap('New match');
+  await expect(setup.field('Date')).toHaveValue('3 Feb 2100');
+  await expect(setup.field('Venue')).toHaveValue('Top pitch');
+});
+
+test('a key typed straight after tapping Date or Time is kept', async ({
+  page,
+  owner,
+}) => {
+  const { championship } = await createLeague(owner);
+  await page.clock.install();
+  const setup = await open(page, owner, championship);
+  await setup.tap('New match');
+  await expect(setup.field('Time')).toBeVisible();
+  // No timer runs between the tap and the first key, as on a busy phone.
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  for (const label of ['Date', 'Time']) {
+    await setup.field(label).click();
+    await page.keyboard.type('1');
+    await page.clock.runFor(1000);
+    await page.keyboard.type('0');
+    await expect(setup.field(label)).toHaveValue('10');
+  }
 });

@@ -33,6 +33,12 @@ export const setupPage = (page: Page) => {
       }
     },
 
+    /** One of a field's chips. */
+    choose: (label: string, option: string) =>
+      named('radiogroup')(label)
+        .getByRole('radio', { name: option, exact: true })
+        .click(),
+
     chooseTeam: async (label: string, team: string) => {
       await setup.tap(new RegExp(`^${label}:`));
       await setup.radio(team).click();
@@ -79,8 +85,8 @@ export const setupPage = (page: Page) => {
     /** From the championship, as far as Save. */
     addMatch: async (home: string, away: string, fields = {}) => {
       await setup.tap('New match');
-      await setup.chooseTeam('Home team', home);
-      await setup.chooseTeam('Away team', away);
+      await setup.choose('Home team', home);
+      await setup.choose('Away team', away);
       await setup.fill(fields);
       await setup.tap('Save');
     },

@@ -26,6 +26,7 @@ export const pasteTexts = {
       `A list can have at most ${rows.toLocaleString('en')} rows. Paste it in parts.`,
     needsHeader:
       'It is not clear what each column holds. Add a first row that names them, such as Name, Team, Number.',
+    noNameColumn: 'No column is headed Name or Player. Give the names one.',
     twoNameColumns:
       'More than one column holds names. Paste one at a time, or put them under each other.',
     quote: (near: string): string =>

@@ -195,7 +195,6 @@ export const matchTexts = {
   edit: 'Edit match',
   homeTeam: 'Home team',
   awayTeam: 'Away team',
-  chooseTeam: 'Choose a team',
   teamRequired: 'Choose a team.',
   date: 'Date',
   dateError: 'Enter a day that exists, day first, such as 14/03/2027.',

@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { commonTexts } from '../../texts/common';
-import { matchTexts } from '../../texts/setup';
 import { colors, gaps } from '../../theme';
 import { TeamBadge } from '../Badge/TeamBadge';
 import { Tappable } from '../Button/Tappable';
@@ -16,9 +15,8 @@ import { AppText } from '../Text/AppText';
 
 interface TeamFieldProps extends FieldProps {
   teams: readonly Team[];
-  /** What to call the choice of no team, where that is allowed. */
-  noneLabel?: string;
-  onChange?: () => void;
+  /** What to call the choice of no team. */
+  noneLabel: string;
 }
 
 /** Holds a team's id, or null, chosen from a panel. */
@@ -27,13 +25,12 @@ export const TeamField = <Values extends FieldValues, Parsed>({
   name,
   teams,
   noneLabel,
-  onChange,
   ...props
 }: Bound<Values, Parsed> & TeamFieldProps): ReactElement => {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
   const chosen = teams.find(team => team.id === field.value);
-  const chosenName = chosen?.name ?? noneLabel ?? matchTexts.chooseTeam;
+  const chosenName = chosen?.name ?? noneLabel;
 
   const option = (team?: Team): ReactElement => (
     <Tappable
@@ -44,7 +41,6 @@ export const TeamField = <Values extends FieldValues, Parsed>({
       style={gaps.medium}
       onPress={() => {
         field.onChange(team?.id ?? null);
-        onChange?.();
         setOpen(false);
       }}
     >
@@ -85,7 +81,7 @@ export const TeamField = <Values extends FieldValues, Parsed>({
         <Panel title={props.label} onClose={() => setOpen(false)}>
           <Scroll>
             <View role="radiogroup" aria-label={props.label}>
-              {noneLabel ? option() : null}
+              {option()}
               {teams.map(option)}
             </View>
           </Scroll>

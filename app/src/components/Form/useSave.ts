@@ -1,4 +1,4 @@
-import type { RecordKind } from '@league/rules';
+import type { RecordKind, Refusal } from '@league/rules';
 import { useAppNavigation } from '../../navigation/hooks';
 import {
   loadAndSave,
@@ -13,14 +13,13 @@ type Save = <K extends RecordKind>(
   record: Draft<K>,
 ) => Promise<boolean>;
 
-/** Saves a record. A refusal gives false, and opens Subscription or says why. */
-export const useSave = (groupId?: string): Save => {
+/** True with no refusal. Otherwise it opens Subscription, or says why. */
+export const useVerdict = (
+  groupId?: string,
+): ((refusal: Refusal | null) => boolean) => {
   const dispatch = useStoreDispatch();
   const navigation = useAppNavigation();
-  return async (kind, record) => {
-    const refusal = await dispatch(
-      loadAndSave([{ kind, record } as DraftWrite]),
-    );
+  return refusal => {
     if (refusal?.limit) {
       navigation.navigate('Subscription', { limit: refusal.limit, groupId });
     } else if (refusal) {
@@ -28,4 +27,12 @@ export const useSave = (groupId?: string): Save => {
     }
     return !refusal;
   };
+};
+
+/** Saves a record. A refusal gives false, and is shown. */
+export const useSave = (groupId?: string): Save => {
+  const dispatch = useStoreDispatch();
+  const isAccepted = useVerdict(groupId);
+  return async (kind, record) =>
+    isAccepted(await dispatch(loadAndSave([{ kind, record } as DraftWrite])));
 };

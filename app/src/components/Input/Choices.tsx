@@ -47,7 +47,7 @@ export const Choices = <T,>({
       const chosen = option.value === value;
       return (
         <Tappable
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           aria-checked={chosen}
           className={`min-h-[44px] ${inThirds ? 'min-w-[28%]' : 'min-w-[44px]'} items-center justify-center border ${pills ? 'rounded-full px-4' : 'grow rounded-xl px-2.5'} ${chosen ? 'border-amber bg-amber/20' : 'border-lineStrong bg-card'}`}
@@ -69,9 +69,13 @@ export const ChoiceField = <Values extends FieldValues, Parsed>({
   control,
   name,
   options,
+  onChange,
   ...props
 }: Bound<Values, Parsed> &
-  FieldProps & { options: readonly Option<unknown>[] }): ReactElement => {
+  FieldProps & {
+    options: readonly Option<unknown>[];
+    onChange?: () => void;
+  }): ReactElement => {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field {...props} error={fieldState.error?.message}>
@@ -79,7 +83,10 @@ export const ChoiceField = <Values extends FieldValues, Parsed>({
         label={props.label}
         options={options}
         value={field.value}
-        onChange={field.onChange}
+        onChange={value => {
+          field.onChange(value);
+          onChange?.();
+        }}
       />
     </Field>
   );

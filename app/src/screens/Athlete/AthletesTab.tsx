@@ -1,16 +1,21 @@
 import { foldName } from '@league/rules';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Search from 'lucide-react-native/icons/search';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Input } from '../../components/Input/Input';
 import { AddableList } from '../../components/List/AddableList';
 import { useOpenNew } from '../../navigation/useOpenNew';
+import { useTierGate } from '../../navigation/useTierGate';
 import { useStoreSelector } from '../../store/hooks';
 import { selectAthletes, selectTeams } from '../../store/selectors';
+import { pasteTexts } from '../../texts/pasteList';
 import { athleteTexts as texts } from '../../texts/setup';
 import { archivedLast, type GroupTabProps } from '../Groups/tab';
+import { PasteListPanel } from '../PasteList/PasteListPanel';
 import { AthleteRow } from './AthleteRow';
 
 export const AthletesTab = ({
@@ -21,6 +26,8 @@ export const AthletesTab = ({
   const athletes = useStoreSelector(state => selectAthletes(state, groupId));
   const teams = useStoreSelector(state => selectTeams(state, groupId));
   const [search, setSearch] = useState('');
+  const [isPasting, setPasting] = useState(false);
+  const gate = useTierGate();
 
   const entries = useMemo(() => {
     const teamNames = new Map(teams.map(team => [team.id, team.name]));
@@ -64,8 +71,21 @@ export const AthletesTab = ({
             message={texts.noResultMessage}
           />
         }
+        actions={
+          <Button
+            variant="link"
+            icon={ClipboardPaste}
+            label={pasteTexts.open}
+            onPress={() =>
+              gate({ kind: 'athlete', groupId }, () => setPasting(true))
+            }
+          />
+        }
         onAdd={openNew.athlete}
       />
+      {isPasting && (
+        <PasteListPanel groupId={groupId} onClose={() => setPasting(false)} />
+      )}
     </>
   );
 };

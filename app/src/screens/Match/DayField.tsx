@@ -1,11 +1,7 @@
 import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import {
-  useController,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button/IconButton';
 import { Field, type Bound } from '../../components/Input/Field';
@@ -19,9 +15,9 @@ import { readDay } from './typedKickoff';
 /** Typed or picked. The hint spells out the day that was understood. */
 export const DayField = <Values extends FieldValues, Parsed>({
   control,
-  name = 'day' as FieldPath<Values>,
-  label = texts.date,
-}: Partial<Bound<Values, Parsed>> & { label?: string }): ReactElement => {
+  name,
+  label,
+}: Bound<Values, Parsed> & { label: string }): ReactElement => {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
   const day = readDay(field.value);

@@ -1,12 +1,11 @@
 import { hasFixedTeams, type Championship, type Match } from '@league/rules';
-import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { MissingScreen } from '../../components/Feedback/MissingScreen';
 import { EditorScreen } from '../../components/Form/EditorScreen';
-import { TeamField } from '../../components/Form/TeamField';
 import { useEditorForm } from '../../components/Form/useEditorForm';
 import { useSave } from '../../components/Form/useSave';
+import { ChoiceField } from '../../components/Input/Choices';
 import { TextField } from '../../components/Input/TextField';
 import { randomId } from '../../device/randomId';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -20,7 +19,9 @@ import {
 } from '../../store/selectors';
 import { useMatchSheet } from '../../store/sheetHooks';
 import { matchTexts as texts } from '../../texts/setup';
+import { ClockField } from './ClockField';
 import { DayField } from './DayField';
+import { noteAdded } from './lastAdded';
 import { matchForm, matchValues } from './matchForm';
 import { joinKickoff } from './typedKickoff';
 
@@ -52,6 +53,8 @@ const MatchEditor = ({
   const { control, handleSubmit, getValues, trigger, allowLeaving, changed } =
     useEditorForm(matchForm(fixtures), matchValues(fixtures, teams));
 
+  const chips = teams.map(({ id, name }) => ({ value: id, label: name }));
+
   const submit = handleSubmit(async values => {
     const { homeTeamId, awayTeamId, day, clock, venue } = values;
     const id = stored?.id ?? randomId();
@@ -73,6 +76,9 @@ const MatchEditor = ({
     if (isSaved) {
       allowLeaving();
       navigation.popTo('MatchReport', { matchId: id });
+      if (!stored) {
+        noteAdded(id);
+      }
     }
   });
 
@@ -82,29 +88,21 @@ const MatchEditor = ({
       subtitle={championship.name}
       onSave={submit}
     >
-      <TeamField
+      <ChoiceField
         control={control}
         name="homeTeamId"
         label={texts.homeTeam}
-        teams={teams}
+        options={chips}
         onChange={() => getValues('awayTeamId') && trigger('awayTeamId')}
       />
-      <TeamField
+      <ChoiceField
         control={control}
         name="awayTeamId"
         label={texts.awayTeam}
-        teams={teams}
+        options={chips}
       />
-      <DayField control={control} />
-      <TextField
-        control={control}
-        name="clock"
-        label={texts.time}
-        hint={texts.timeHint}
-        icon={Clock}
-        keyboardType="numbers-and-punctuation"
-        selectTextOnFocus
-      />
+      <DayField control={control} name="day" label={texts.date} />
+      <ClockField control={control} name="clock" hint={texts.timeHint} />
       <TextField
         control={control}
         name="venue"

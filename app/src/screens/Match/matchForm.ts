@@ -1,38 +1,26 @@
 import {
   checkMeeting,
   checkTeams,
-  LIMITS,
+  kickoffDay,
   matchSchema,
   type Championship,
   type Match,
   type Team,
 } from '@league/rules';
 import dayjs from 'dayjs';
+import findLast from 'lodash-es/findLast.js';
 import { z } from 'zod';
 import { matchTexts as texts } from '../../texts/setup';
-import { readClock, readDay } from './typedKickoff';
-
-export const DAY_SHOWN = 'D MMM YYYY';
+import { kickoffForm, kickoffValues } from './kickoffForm';
+import { lastAdded } from './lastAdded';
 
 const teamId = z.string().nullable().pipe(z.string(texts.teamRequired));
 
-const fields = z.object({
+const fields = kickoffForm.extend({
   homeTeamId: teamId,
   awayTeamId: teamId,
-  day: z
-    .string()
-    .transform(readDay)
-    .pipe(z.string(texts.dateError))
-    .refine(
-      day => matchSchema.shape.kickoff.safeParse(`${day}T12:00:00Z`).success,
-      texts.dateOutOfRange(LIMITS.year.min, LIMITS.year.max),
-    ),
-  clock: z.string().transform(readClock).pipe(z.string(texts.timeError)),
   venue: matchSchema.shape.venue,
 });
-
-export type MatchValues = z.input<typeof fields>;
-export type ParsedMatch = z.output<typeof fields>;
 
 interface Fixtures {
   championship: Championship;
@@ -74,18 +62,36 @@ export const matchForm = ({
     }
   });
 
-/** A new match starts now, at the last venue, and between the only two teams if there are two. */
+/**
+ * A new match starts now, unless the one before was added today for another day: then a round is
+ * being typed in, and the date and time stay. So does the last venue.
+ */
+const newMatchDetails = (
+  matches: readonly Match[],
+): Pick<Match, 'kickoff' | 'venue'> => {
+  const now = dayjs().format();
+  const last = lastAdded(matches);
+  const keepsDate =
+    last &&
+    dayjs(last.createdAt).isSame(now, 'day') &&
+    kickoffDay(last.kickoff) !== kickoffDay(now);
+  return {
+    kickoff: keepsDate ? last.kickoff : now,
+    venue: (last ?? findLast(matches, 'venue'))?.venue ?? null,
+  };
+};
+
+/** Where a championship has only two teams, they are chosen. */
 export const matchValues = (
   { matches, stored }: Fixtures,
   teams: readonly Team[],
-): MatchValues => {
+): z.input<typeof fields> => {
   const [home, away] = teams.length === 2 ? teams : [];
-  const kickoff = stored?.kickoff ?? dayjs().format();
+  const { kickoff, venue } = stored ?? newMatchDetails(matches);
   return {
     homeTeamId: stored?.homeTeamId ?? home?.id ?? null,
     awayTeamId: stored?.awayTeamId ?? away?.id ?? null,
-    day: dayjs(kickoff.slice(0, 10)).format(DAY_SHOWN),
-    clock: kickoff.slice(11, 16),
-    venue: (stored ?? matches[matches.length - 1])?.venue ?? '',
+    ...kickoffValues(kickoff),
+    venue: venue ?? '',
   };
 };

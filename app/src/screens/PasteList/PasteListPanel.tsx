@@ -50,7 +50,8 @@ export const PasteListPanel = ({
   const count = onNamed ? added + found : added;
   const close = useUnsavedPanel(count + problems.length > 0, onClose);
   const meetsTier =
-    context.isOwner && problems.some(row => row.detail === context.noTeamRoom);
+    context.mayAddTeams &&
+    problems.some(row => row.detail === context.noTeamRoom);
 
   const submit = (): void => {
     const { writes, named } = listWrites(plan, groupId, context.teams);

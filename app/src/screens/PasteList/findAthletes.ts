@@ -1,5 +1,6 @@
-import { foldName, type Athlete } from '@league/rules';
+import type { Athlete } from '@league/rules';
 import type { Details } from './checkEntry';
+import { nameKey } from './nameKey';
 
 /** `teamId` stands for a team that does not exist yet, too. */
 export type Listed = Details & { teamId: string | null };
@@ -26,13 +27,13 @@ const likeness = (listed: Listed, athlete: Athlete): number =>
     2 +
   Number(!athlete.archived);
 
-const byFolded = <T>(
+const byKey = <T>(
   items: readonly T[],
   nameOf: (item: T) => string | null,
 ): Map<string, T[]> => {
   const groups = new Map<string, T[]>();
   for (const item of items) {
-    const name = foldName(nameOf(item) ?? '');
+    const name = nameKey(nameOf(item) ?? '');
     const group = groups.get(name) ?? [];
     group.push(item);
     groups.set(name, group);
@@ -48,8 +49,8 @@ export const findAthletes = (
   list: readonly Listed[],
   athletes: readonly Athlete[],
 ): Map<Listed, Finding> => {
-  const byName = byFolded(athletes, athlete => athlete.name);
-  const byNickname = byFolded(athletes, athlete => athlete.nickname);
+  const byName = byKey(athletes, athlete => athlete.name);
+  const byNickname = byKey(athletes, athlete => athlete.nickname);
   const findings = new Map<Listed, Finding>();
   const taken = new Set<Athlete>();
 
@@ -76,7 +77,7 @@ export const findAthletes = (
     return { is: 'found', athlete };
   };
 
-  byFolded(list, listed => listed.name).forEach((namesakes, name) => {
+  byKey(list, listed => listed.name).forEach((namesakes, name) => {
     const distinct: Listed[] = [];
     for (const listed of namesakes) {
       if (distinct.every(other => differ(listed, other))) {

@@ -1,9 +1,10 @@
 import { dotted } from '@league/cards';
-import { foldName, type Athlete, type Team } from '@league/rules';
+import type { Athlete, Team } from '@league/rules';
 import { commonTexts } from '../../texts/common';
 import { pasteTexts as texts } from '../../texts/pasteList';
 import { checkEntry } from './checkEntry';
 import { findAthletes, type Listed } from './findAthletes';
+import { nameKey } from './nameKey';
 import { readList } from './reading/readList';
 import type { Numbering } from './reading/rows';
 
@@ -54,10 +55,10 @@ export const planList = (
   const teamIds = new Map(
     [...teams]
       .sort((a, b) => Number(b.archived) - Number(a.archived))
-      .map(team => [foldName(team.name), team.id]),
+      .map(team => [nameKey(team.name), team.id]),
   );
   const newTeams = new Map<string, string>();
-  const reading = readList(text, name => teamIds.has(foldName(name)));
+  const reading = readList(text, name => teamIds.has(nameKey(name)));
   if ('refusal' in reading) {
     return { rows: [], newTeams, refusal: reading.refusal };
   }
@@ -74,9 +75,7 @@ export const planList = (
       return problem(row.source, result.cause);
     }
     const { details, team } = result;
-    const teamId = team
-      ? (teamIds.get(foldName(team)) ?? foldName(team))
-      : null;
+    const teamId = team ? (teamIds.get(nameKey(team)) ?? nameKey(team)) : null;
     return { source: row.source, team, listed: { ...details, teamId } };
   });
   const findings = findAthletes(

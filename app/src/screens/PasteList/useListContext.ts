@@ -4,7 +4,7 @@ import { useStoreSelector, type StoreState } from '../../store/hooks';
 import {
   selectAthletes,
   selectGroups,
-  selectRole,
+  selectMayWrite,
   selectTeams,
   selectUser,
 } from '../../store/selectors';
@@ -19,11 +19,11 @@ const countOwnTeams = (state: StoreState): number =>
 
 export const useListContext = (
   groupId: string,
-): ListContext & { isOwner: boolean } => {
+): ListContext & { mayAddTeams: boolean } => {
   const athletes = useStoreSelector(state => selectAthletes(state, groupId));
   const teams = useStoreSelector(state => selectTeams(state, groupId));
-  const isOwner = useStoreSelector(
-    state => selectRole(state, groupId) === 'owner',
+  const mayAddTeams = useStoreSelector(state =>
+    selectMayWrite(state, groupId, 'teams', 'create'),
   );
   const tier = useStoreSelector(state => selectUser(state)?.tier ?? 'free');
   const ownTeams = useStoreSelector(countOwnTeams);
@@ -32,11 +32,11 @@ export const useListContext = (
     return {
       athletes,
       teams,
-      isOwner,
-      teamRoom: isOwner ? allowed - ownTeams : 0,
-      noTeamRoom: isOwner
+      mayAddTeams,
+      teamRoom: mayAddTeams ? allowed - ownTeams : 0,
+      noTeamRoom: mayAddTeams
         ? pasteTexts.causes.teamLimit(TIER_NAMES[tier], allowed)
         : pasteTexts.causes.ownerAddsTeams,
     };
-  }, [athletes, teams, isOwner, tier, ownTeams]);
+  }, [athletes, teams, mayAddTeams, tier, ownTeams]);
 };

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '../../../components/Button/IconButton';
+import { selectOnFocus } from '../../../device/selectOnFocus';
 import { entryTexts as texts } from '../../../texts/report';
 import { colors } from '../../../theme';
 
@@ -58,7 +59,7 @@ export const MinuteStepper = ({
         inputMode="tel"
         returnKeyType="done"
         keyboardAppearance="dark"
-        selectTextOnFocus
+        {...selectOnFocus}
         maxLength={8}
         maxFontSizeMultiplier={1.2}
         placeholder={texts.minutePlaceholder}

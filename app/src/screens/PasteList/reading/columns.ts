@@ -18,6 +18,11 @@ export const namedColumns = (cells: readonly string[]): Columns | undefined => {
   return hasNames && filled(cells).length > 1 ? columns : undefined;
 };
 
+const ALL_COLUMN_WORDS = new Set(Object.values(COLUMN_WORDS).flat());
+
+export const looksLikeHeader = (cells: readonly string[]): boolean =>
+  cells.filter(cell => ALL_COLUMN_WORDS.has(asWord(cell))).length > 1;
+
 export const mostly = <T>(
   items: readonly T[],
   test: (item: T) => unknown,

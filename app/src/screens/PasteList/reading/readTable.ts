@@ -1,6 +1,12 @@
 import { LIMITS } from '@league/rules';
 import { pasteTexts as texts } from '../../../texts/pasteList';
-import { guessKinds, mostly, namedColumns, type Columns } from './columns';
+import {
+  guessKinds,
+  looksLikeHeader,
+  mostly,
+  namedColumns,
+  type Columns,
+} from './columns';
 import { countsUp, type IsTeam, type ListRow, type Reading } from './rows';
 import { filled, SEPARATORS, splitCells } from './splitCells';
 import { asWord } from './words';
@@ -12,6 +18,8 @@ const sourceOf = (cells: readonly string[]): string =>
   filled(cells).join(' · ');
 
 const isWide = (cells: readonly string[]): boolean => filled(cells).length > 1;
+
+const isTotal = (cell: string): boolean => /^totals?\b[\s\d:]*$/i.test(cell);
 
 const asHeading = (cells: readonly string[]): ListRow => ({
   kind: 'heading',
@@ -81,7 +89,8 @@ const readUnderHeader = (
   const isHeader = (cells: readonly string[] = []): boolean =>
     cells[nameAt] === header[nameAt];
   const read = (cells: string[], index: number): ListRow | [] => {
-    if (isHeader(cells)) {
+    const ownCells = used.map(column => cells[column] ?? '');
+    if (isHeader(cells) || !/[\p{L}\p{N}]/u.test(ownCells.join())) {
       return [];
     }
     if (filled(cells.slice(header.length)).length > 0) {
@@ -89,8 +98,8 @@ const readUnderHeader = (
       return { kind: 'problem', source: sourceOf(cells), cause };
     }
     // Squads under each other, each below its team's name.
-    return !isWide(cells) &&
-      (isTeam(sourceOf(cells)) || isHeader(body[index + 1]))
+    const isAbove = isTeam(sourceOf(cells)) || isHeader(body[index + 1]);
+    return (isAbove && !isWide(cells)) || ownCells.some(isTotal)
       ? asHeading(cells)
       : asEntry(cells, columns);
   };
@@ -126,6 +135,9 @@ const readWithoutHeader = (
   const at = rows.findIndex(isWide);
   const titles = rows.slice(0, at).map(asHeading);
   const body = rows.slice(at);
+  if (looksLikeHeader(body[0] ?? [])) {
+    return { refusal: texts.refusals.noNameColumn };
+  }
   const kinds = guessKinds(body, isTeam);
   const known = kinds.filter(Boolean);
 

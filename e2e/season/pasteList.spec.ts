@@ -1,0 +1,172 @@
+import { setupPage } from '../setup/setupPage';
+import {
+  aGroup,
+  createLeague,
+  doubleTap,
+  expect,
+  expectAccessible,
+  signIn,
+  test,
+} from '../support';
+import { offlineBanner } from '../sync/banner';
+import { countEffort, paste } from './effort';
+import { CLUBS, createSeason } from './seasonPage';
+
+const SQUADS = CLUBS.flatMap(team =>
+  [...'ABCDEFGHIJKLMNOP'].map((initial, at) => ({
+    team,
+    name: `${initial}. of ${team}`,
+    number: at * 2 + 1,
+  })),
+);
+const CELLS = [
+  'Team\tPlayer\tNo.',
+  ...SQUADS.map(({ team, name, number }) => `${team}\t${name}\t${number}`),
+].join('\r\n');
+
+const openGroup = async (page, account) => {
+  const setup = setupPage(page);
+  await signIn(page, account);
+  await setup.row('Sunday League').click();
+  await expect(setup.heading('Sunday League')).toBeVisible();
+  return setup;
+};
+
+const pasteList = async (page, text) => {
+  const setup = setupPage(page);
+  await setup.tab('Athletes');
+  await setup.tap('Paste a list');
+  await expect(setup.field('List')).toBeFocused();
+  await paste(page, text);
+};
+
+const storedSquads = async account => {
+  const { teams, athletes } = await account.pull();
+  return athletes
+    .map(({ teamId, name, number }) => ({
+      team: teams.find(team => team.id === teamId)?.name,
+      name,
+      number,
+    }))
+    .sort((a, b) => a.team?.localeCompare(b.team) || a.number - b.number);
+};
+
+for (const connection of ['online', 'offline']) {
+  test(`8 squads of 16 from a spreadsheet take one paste and 3 taps, ${connection}`, async ({
+    page,
+    context,
+    server,
+  }) => {
+    const owner = await server.signUp({ tier: 'free' });
+    await owner.save('groups', aGroup());
+    const setup = await openGroup(page, owner);
+    await context.setOffline(connection === 'offline');
+
+    const effort = await countEffort(page);
+    await pasteList(page, CELLS);
+    await expect(setup.dialog).toContainText('128 new · 8 new teams');
+    await setup.tap('Add 128 athletes');
+    await expect(setup.row('A. of Athletic')).toBeVisible();
+    expect(await effort()).toEqual({ taps: 3, pastes: 1 });
+
+    if (connection === 'offline') {
+      await expect(offlineBanner(page)).toContainText('136 changes pending');
+      await context.setOffline(false);
+    }
+    await expect.poll(() => storedSquads(owner)).toEqual(SQUADS);
+    const { teams } = await owner.pull();
+    expect(new Set(teams.map(team => team.color)).size).toBe(8);
+  });
+}
+
+test('neither a double tap nor a second paste adds anybody twice', async ({
+  page,
+  owner,
+}) => {
+  await createSeason(owner);
+  const setup = await openGroup(page, owner);
+  await pasteList(page, CELLS);
+  await doubleTap(setup.button('Add 128 athletes'));
+  await pasteList(page, CELLS.toUpperCase());
+
+  await expect(setup.dialog).toContainText('128 already in the group');
+  await expect(setup.button('Add 0 athletes')).toBeDisabled();
+  await expect.poll(() => storedSquads(owner)).toEqual(SQUADS);
+  expect((await owner.pull()).teams).toHaveLength(8);
+});
+
+test('a row that cannot be used shows its cause and can be mended, and closing asks first', async ({
+  page,
+  owner,
+}) => {
+  await createLeague(owner);
+  const setup = await openGroup(page, owner);
+  await pasteList(page, 'Name;Team;Number\nIvo;a;4\nb1;B;\nTó;A;100');
+
+  await expect(page.getByTestId('list-row')).toHaveText([
+    /Tó.*Shirt number must be a whole number from 0 to 99/,
+    'IvoNo. 4 · A',
+    'B1Already in the group',
+  ]);
+  await expectAccessible(page);
+  await setup.tap('Close');
+  await setup.tap('Keep editing');
+  await setup.field('List').press('ControlOrMeta+End');
+  await page.keyboard.press('Backspace');
+  await setup.tap('Add 2 athletes');
+
+  await expect
+    .poll(() => storedSquads(owner))
+    .toContainEqual({ team: 'A', name: 'Tó', number: 10 });
+});
+
+test('numbers that run 1, 2, 3 are places until the user says that they are shirts', async ({
+  page,
+  owner,
+}) => {
+  await owner.save('groups', aGroup());
+  const setup = await openGroup(page, owner);
+  await pasteList(page, '1. Ivo\n2. Rui');
+
+  await expect(page.getByTestId('list-row')).toHaveText(['Ivo', 'Rui']);
+  await setup.radio('Shirt numbers').click();
+  await setup.tap('Add 2 athletes');
+
+  await expect
+    .poll(() => storedSquads(owner))
+    .toEqual([
+      { name: 'Ivo', number: 1 },
+      { name: 'Rui', number: 2 },
+    ]);
+});
+
+test('a ninth team is left out on the Free tier, and the list outlasts a look at the tiers', async ({
+  page,
+  server,
+}) => {
+  const owner = await server.signUp({ tier: 'free' });
+  await createSeason(owner, CLUBS.slice(0, 7));
+  const setup = await openGroup(page, owner);
+  await pasteList(page, 'Name,Team\nIvo,Eighth\nRui,Ninth');
+
+  await expect(page.getByTestId('list-row').first()).toHaveText(
+    /Rui.*the Free tier includes 8 teams/,
+  );
+  await setup.tap('See the tiers');
+  await expect(setup.heading('Subscription')).toBeVisible();
+  await setup.tap('Back');
+  await setup.tap('Add 1 athlete');
+
+  await expect
+    .poll(() => storedSquads(owner))
+    .toEqual([{ team: 'Eighth', name: 'Ivo', number: null }]);
+});
+
+test('more than 2,000 rows are refused', async ({ page, owner }) => {
+  await owner.save('groups', aGroup());
+  const setup = await openGroup(page, owner);
+  await pasteList(page, 'Ivo\n'.repeat(2001));
+
+  await expect(setup.alert('at most 2,000 rows')).toBeVisible();
+  await expect(setup.button('Add 0 athletes')).toBeDisabled();
+});
