@@ -2,6 +2,7 @@ import { reportPage } from '../editor/reportPage';
 import {
   aMatch,
   anEvent,
+  aTeam,
   createLeague,
   edited,
   expect,
@@ -56,22 +57,25 @@ test('a new match takes a typed or picked day, and the offset of that day', asyn
   await expect(setup.heading('Spring Cup')).toBeVisible();
 });
 
-test('an edit keeps the offset and the result, and cannot change teams that have events', async ({
+test('an edit keeps the offset and the result, and can swap but not change teams that have events', async ({
   page,
   owner,
 }) => {
-  const { championship, teamA, teamB, a1 } = await createLeague(owner);
+  const { group, championship, teamA, teamB, a1 } = await createLeague(owner);
+  const teamC = aTeam(group, { name: 'C' });
+  const teamIds = [...championship.teamIds, teamC.id];
+  await owner.saveAll({
+    teams: [teamC],
+    championships: [edited(championship, { teamIds })],
+  });
   const { id } = await play(owner, championship, [teamA, teamB], [a1]);
   const setup = await open(page, owner, championship, id);
   await expect(setup.field('Time')).toHaveValue('10:00');
 
+  await setup.choose('Away team', 'C');
+  await expect(setup.alert('can only swap home and away')).toBeVisible();
   await setup.choose('Home team', 'B');
   await setup.choose('Away team', 'A');
-  await expect(
-    setup.alert('cannot change once the match has events'),
-  ).toBeVisible();
-  await setup.choose('Home team', 'A');
-  await setup.choose('Away team', 'B');
   await setup.fill({ Time: '1115' });
   await setup.tap('Save');
 
@@ -79,7 +83,9 @@ test('an edit keeps the offset and the result, and cannot change teams that have
     id,
     kickoff: '2026-05-03T11:15:00-03:00',
     status: 'finished',
-    homeGoals: 1,
+    homeTeamId: teamB.id,
+    homeGoals: 0,
+    awayGoals: 1,
   });
 });
 
