@@ -61,13 +61,14 @@ for (const release of releases) {
       await page.unrouteAll();
       await expect(offlineBanner(page)).toHaveCount(0);
       const token = storage.localStorage.find(({ name }) => name === 'token');
-      const sent = await clientOf(server.url, token.value).pull();
+      const owner = clientOf(server.url, token.value);
+      await expect.poll(async () => (await owner.pull()).events.length).toBe(5);
+      const sent = await owner.pull();
       const match = id => sent.matches.find(each => each.id === id);
       expect([match(matchId), match(rematchId)]).toMatchObject([
         { homeGoals: 2, awayGoals: 0, status: 'finished' },
         { homeGoals: 1, awayGoals: 0, status: 'in_progress' },
       ]);
-      expect(sent.events).toHaveLength(5);
       await expect(report.score).toHaveText('1–0');
       await attentionBanner(page).click();
       await expect(page.getByRole('group', { name: /Beto.*31/ })).toContainText(

@@ -40,7 +40,7 @@ test('a refused red is listed with its reason, and can be retried or discarded',
   const card = name => page.getByRole('group', { name });
   const tap = (name, action) =>
     card(name).getByRole('button', { name: action }).click();
-  await expect(card("Red card · Beto · 70'")).toContainText(
+  await expect(card("Red card · Beto · Praia FC · 70'")).toContainText(
     'Vila Nova v Praia FC',
   );
   await expect(card('Beto')).toContainText('already has a red card');

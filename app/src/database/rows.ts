@@ -41,6 +41,14 @@ export interface SheetArrival extends StoredSheet {
   attendance: Attendance[];
 }
 
+/** By id: just enough of a record to name it. */
+export type LastKnown = Record<
+  string,
+  Partial<
+    Pick<Match, 'homeTeamId' | 'awayTeamId' | 'kickoff'> & { name: string }
+  >
+>;
+
 /** Where the last pull stopped. */
 export interface Bookmark {
   cursor: string;
@@ -49,6 +57,8 @@ export interface Bookmark {
   format?: number;
   /** Set while later pages are still to come. */
   progress: { received: number; remaining: number } | null;
+  /** What queued writes refer to in groups that were lost. */
+  lastKnown?: LastKnown;
 }
 
 export interface PhotoUpload {

@@ -10,6 +10,9 @@ export interface Row {
   id: string;
 }
 
+/** The database did not take a write, as on a full phone. */
+export class StorageError extends Error {}
+
 export const withId = (ids: readonly string[]): Q.Clause =>
   Q.where('id', Q.oneOf([...ids]));
 
@@ -77,7 +80,9 @@ export class Tables {
 
   /** One transaction, on disk when the promise resolves. */
   commit(operations: BatchOperation[]): Promise<void> {
-    return this.adapter.batch(operations);
+    return this.adapter.batch(operations).catch(cause => {
+      throw new StorageError('The database took no write.', { cause });
+    });
   }
 
   erase(): Promise<void> {

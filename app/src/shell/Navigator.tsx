@@ -34,6 +34,7 @@ import { selectSessionPhase, selectUser } from '../store/selectors';
 import { colors } from '../theme';
 import { linksOver } from '../navigation/links';
 import type { Routes } from '../navigation/routes';
+import { useAccountSwitch } from './useAccountSwitch';
 import { useReachedLimit } from './useReachedLimit';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -56,6 +57,7 @@ export const Navigator = (): ReactElement => {
   const container = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);
   useReachedLimit(container, isReady);
+  useAccountSwitch();
   return (
     <NavigationContainer
       ref={container}

@@ -9,6 +9,7 @@ import type { AxiosInstance } from 'axios';
 import isEqual from 'lodash-es/isEqual.js';
 import type { LocalDatabase } from '../database/localDatabase';
 import type { PendingWrite, QueuedWrite } from '../database/rows';
+import { faultOf, isUnanswered, type SyncFault } from './faults';
 import { bearer, toServerError } from './http';
 import type { Ledger } from './ledger';
 import { uploadPhotos, type PhotoFiles } from './photos';
@@ -24,6 +25,7 @@ import {
   underNewTier,
   type ReachedLimit,
 } from './verdicts';
+import { Watchdog } from './watchdog';
 
 export interface SyncParts {
   http: AxiosInstance;
@@ -37,9 +39,12 @@ export interface SyncListener {
   onSnapshot: (snapshot: Snapshot) => void;
   onUser: (user: User) => void;
   onReachable: (reachable: boolean) => void;
+  onFault: (fault: SyncFault | null) => void;
   onExpired: () => void;
   onLimit: (reached: ReachedLimit) => void;
 }
+
+type Loop = 'records' | 'uploads';
 
 const LIVE_POLL_MS = 1500;
 const IDLE_POLL_MS = 30_000;
@@ -55,6 +60,13 @@ export class AccountSync {
   private readonly records: RetryLoop;
   /** Apart from the records, so that a slow upload never holds up a goal. */
   private readonly uploads: RetryLoop;
+  private readonly faults: Record<Loop, SyncFault | null> = {
+    records: null,
+    uploads: null,
+  };
+  private readonly watchdog: Watchdog;
+  /** As this run last heard it, which a full phone cannot store. */
+  private serverFormat: number | undefined;
 
   constructor(
     { token, user }: SessionReply,
@@ -68,13 +80,21 @@ export class AccountSync {
       () => this.user,
       snapshot => this.listener?.onSnapshot(snapshot),
     );
+    this.watchdog = new Watchdog({
+      ...parts,
+      send: this.request,
+      onSilence: () => this.listener?.onReachable(false),
+      onBack: () => this.syncNow(),
+    });
     this.records = new RetryLoop({
       work: () => this.exchange(),
+      report: error => this.report('records', error),
       rest: () => (this.watchers > 0 ? LIVE_POLL_MS : IDLE_POLL_MS),
       schedule: parts.schedule,
     });
     this.uploads = new RetryLoop({
       work: () => uploadPhotos(this, parts),
+      report: error => this.report('uploads', error),
       rest: () => null,
       schedule: parts.schedule,
     });
@@ -97,6 +117,7 @@ export class AccountSync {
     this.listener = null;
     const stopped = [this.records.stop(), this.uploads.stop()];
     this.requests.abort();
+    this.watchdog.close();
     await Promise.all(stopped);
     await this.replica.settled();
   }
@@ -156,9 +177,9 @@ export class AccountSync {
     const { token, requests } = this;
     try {
       return await this.parts.http.request({
+        signal: requests.signal,
         ...config,
         headers: { ...config.headers, ...bearer(token) },
-        signal: requests.signal,
       });
     } catch (error) {
       if (toServerError(error).status === 401 && token === this.token) {
@@ -175,15 +196,37 @@ export class AccountSync {
         await this.push();
       } while (await this.pull());
     } catch (error) {
-      this.listener?.onReachable(toServerError(error).status === 401);
+      // A server with a full disk takes no writes, but has what others sent before.
+      for (let more = faultOf(error) === 'serverFull'; more;) {
+        more = await this.pull();
+      }
       throw error;
     }
     this.uploads.nudge();
   }
 
+  /** `error` is null after a run that went well. */
+  private report(loop: Loop, error: unknown): void {
+    const fault = error === null ? null : faultOf(error);
+    if (fault === 'unexpected') {
+      console.error(error);
+    }
+    this.faults[loop] = fault;
+    this.listener?.onFault(this.faults.records ?? this.faults.uploads);
+    if (loop === 'records') {
+      this.listener?.onReachable(!isUnanswered(error));
+      if (isUnanswered(error) || fault === 'server' || fault === 'serverFull') {
+        this.watchdog.probeUntilBack();
+      } else {
+        this.watchdog.stopProbing();
+      }
+    }
+  }
+
   /** An older server would drop what it does not know, so its format must be heard first. */
   private canPush(): boolean {
-    return (this.replica.snapshot.bookmark?.format ?? 0) >= DATA_FORMAT;
+    const format = this.serverFormat ?? this.replica.snapshot.bookmark?.format;
+    return (format ?? 0) >= DATA_FORMAT;
   }
 
   private async push(): Promise<void> {
@@ -196,7 +239,7 @@ export class AccountSync {
       if (batch.length === 0) {
         return;
       }
-      await this.attempt(batch, () => pushBatch(this.request, batch));
+      await this.attempt(batch, () => pushBatch(this.watchdog.request, batch));
     }
   }
 
@@ -205,11 +248,12 @@ export class AccountSync {
     const { live, bookmark } = this.replica.snapshot;
     const couldPush = this.canPush();
     const accepted = live.filter(write => !isWaiting(write));
-    const { data } = await this.request<SyncReply>({
+    const { data } = await this.watchdog.request<SyncReply>({
       url: '/sync',
       params: { since: bookmark?.cursor, format: DATA_FORMAT },
     });
     const reply = readReply(data);
+    this.serverFormat = reply.format;
     await this.replica.takePage(reply, reply.hasMore ? [] : accepted);
     this.listener?.onReachable(true);
     if (!isEqual(reply.user, this.user)) {

@@ -21,7 +21,6 @@ const send = async (
         writes: writes.map(({ kind, record }) => ({ kind, record })),
       },
     });
-    // A Wi-Fi portal answers 200 too.
     if (data.results.length !== writes.length) {
       throw new Error('The reply does not answer the writes.');
     }

@@ -1,6 +1,7 @@
 import {
   keyOf,
   KINDS,
+  NO_ACCESS,
   parentOf,
   referencesOf,
   TEAMS_CHANGED,
@@ -62,11 +63,15 @@ const createdBy = (write: QueuedWrite, copy: Ledger): string | null =>
     ? null
     : keyOf(write.kind, write.record);
 
-/** A report whose teams were changed under it is one matter, however many writes it has. */
-const displacedReport = (write: PendingWrite): string | null =>
-  write.verdict.state === 'refused' && write.verdict.code === TEAMS_CHANGED.code
-    ? `report.${matchIdOf(write)}`
-    : null;
+/** A report whose teams were changed under it, or whose group is gone, is one matter, however many writes it has. */
+const displacedReport = (write: PendingWrite): string | null => {
+  const { verdict } = write;
+  const matchId =
+    verdict.state === 'refused' &&
+    [TEAMS_CHANGED.code, NO_ACCESS.code].includes(verdict.code) &&
+    matchIdOf(write);
+  return matchId ? `${verdict.code}.${matchId}` : null;
+};
 
 /**
  * Only the server's verdicts are stored. What a refusal takes along is worked out here, so it

@@ -2,6 +2,7 @@ import { NO_ROWS, type SyncReply, type User } from '@league/rules';
 import type { LocalDatabase, QueueChange } from '../database/localDatabase';
 import type { Bookmark, PendingWrite, QueuedWrite } from '../database/rows';
 import { replay } from './decide';
+import { namesToKeep } from './lastKnown';
 import {
   EMPTY_LEDGER,
   findMatch,
@@ -113,7 +114,10 @@ export class Replica {
     return this.inTurn(async () => {
       const queued = new Map(this.queue.map(write => [write.id, write]));
       const present = changed.filter(write => queued.has(write.id));
-      await this.store({ changed: present, removed });
+      // A verdict that a full phone cannot store only has its write sent again after a restart.
+      await this.store({ changed: present, removed }).catch(error =>
+        removed.length > 0 ? Promise.reject(error) : undefined,
+      );
       const versions = new Map(present.map(write => [write.id, write]));
       const removedIds = new Set(removed.map(write => write.id));
       const latest = (write: PendingWrite): PendingWrite =>
@@ -150,6 +154,12 @@ export class Replica {
         return;
       }
       const page = await readPage(reply, { database, copy, bookmark });
+      if (this.queue.length > landed.length) {
+        page.bookmark.lastKnown = Object.assign(
+          { ...bookmark?.lastKnown },
+          ...page.lostGroupIds.map(id => namesToKeep(this.queue, copy, id)),
+        );
+      }
       const landedWriteIds = landed.map(write => write.id);
       await database.storePage({ ...page, landedWriteIds });
 

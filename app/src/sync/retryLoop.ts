@@ -10,6 +10,8 @@ export const retryDelay = (failures: number): number =>
 interface LoopParts {
   /** Rejects to be tried again later. */
   work: () => Promise<void>;
+  /** Hears how each run ended: its error, or null. */
+  report: (error: unknown) => void;
   /** How long to rest after a success; null to wait until asked. */
   rest: () => number | null;
   schedule: Schedule;
@@ -46,16 +48,18 @@ export class RetryLoop {
   }
 
   private async run(): Promise<void> {
-    const { work, rest, schedule } = this.parts;
+    const { work, report, rest, schedule } = this.parts;
     this.cancelTimer();
     // Lets the tap that asked for this run finish first.
     await Promise.resolve();
     while (this.isWanted && !this.isStopped) {
       this.isWanted = false;
-      this.failures = await work().then(
-        () => 0,
-        () => this.failures + 1,
+      const error = await work().then(
+        () => null,
+        (reason: unknown) => reason,
       );
+      this.failures = error === null ? 0 : this.failures + 1;
+      report(error);
     }
     this.running = null;
     const delay = this.failures > 0 ? retryDelay(this.failures) : rest();

@@ -1,4 +1,5 @@
 import type { InvitePreview, Role } from '@league/rules';
+import { notSent } from './sync';
 
 const ROLE_NAMES: Record<Role, string> = {
   owner: 'Owner',
@@ -50,6 +51,13 @@ export const memberTexts = {
       'It is removed from your phone. What you recorded stays, and you need a new invite to come back.',
     confirmLabel: 'Leave',
   },
+  leaveUnsent: (count: number) => ({
+    title: notSent(count),
+    message:
+      'Whatever has not reached the server when you leave never counts in this group. Stay until it is sent.',
+    confirmLabel: 'Leave anyway',
+    cancelLabel: 'Stay in the group',
+  }),
   leaveLabel: 'Leave group',
 };
 

@@ -1,13 +1,20 @@
+import { notSent } from './sync';
+
 export const settingsTexts = {
   title: 'Settings',
   appleAccount: 'Signed in with Apple',
   signOut: 'Sign out',
   unsent: (count: number) => ({
-    title: `${count} ${count === 1 ? 'change has' : 'changes have'} not been sent`,
+    title: notSent(count),
     message:
       'Unsent changes stay on this phone only. Nobody else sees them until you sign in here again.',
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
+  }),
+  switchAccount: (count: number, recorder: string) => ({
+    title: notSent(count),
+    message: `That is another account. Unsent changes stay on this phone only, and nobody else sees them until ${recorder} signs in here again.`,
+    confirmLabel: 'Switch account anyway',
   }),
   deletion: {
     open: 'Delete account',

@@ -1,8 +1,11 @@
 const changes = (count: number): string =>
   `${count} ${count === 1 ? 'change' : 'changes'}`;
 
-const withPending = (text: string, pending: number): string =>
+export const withPending = (text: string, pending: number): string =>
   pending > 0 ? `${text} – ${changes(pending)} pending` : text;
+
+export const notSent = (count: number): string =>
+  `${changes(count)} ${count === 1 ? 'has' : 'have'} not been sent`;
 
 const attention = (count: number): string =>
   `${changes(count)} ${count === 1 ? 'needs' : 'need'} attention`;

@@ -13,6 +13,7 @@ import {
   selectStuckWrites,
   selectToast,
 } from '../../src/store/selectors';
+import { PROBE_REST_MS } from '../../src/sync/watchdog';
 import { standInForTests } from '../support/network';
 import { settle } from '../support/phone';
 import { everywhere, twoPhones } from './twoPhones';
@@ -87,7 +88,10 @@ describe('a tap', () => {
 });
 
 describe('retrying', () => {
-  const nextDelay = phone => [...phone.timers].map(timer => timer.delay);
+  const nextDelay = phone =>
+    [...phone.timers]
+      .map(timer => timer.delay)
+      .filter(delay => delay !== PROBE_REST_MS);
 
   test.each([0, 429, 500, 503])(
     'after status %i waits 2, 4, 8 s and so on up to 5 minutes',

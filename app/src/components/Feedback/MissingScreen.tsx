@@ -1,19 +1,20 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { useStoreSelector } from '../../store/hooks';
+import { selectHasSynced } from '../../store/selectors';
 import { commonTexts } from '../../texts/common';
 import { Header } from '../Layout/Header';
 import { Screen } from '../Layout/Screen';
+import { FirstSync } from '../Sync/FirstSync';
 import { EmptyState } from './EmptyState';
-import { Loading } from './Loading';
-import { useIsAwaitingData } from './useIsAwaitingData';
 
 const { header, title, message } = commonTexts.missing;
 
 /** Stands in for a screen whose record is gone, or has not arrived yet. */
 export const MissingScreen = (): ReactElement =>
-  useIsAwaitingData() ? (
+  !useStoreSelector(selectHasSynced) ? (
     <Screen header={<Header title={commonTexts.loading} />}>
-      <Loading />
+      <FirstSync />
     </Screen>
   ) : (
     <Screen scroll header={<Header title={header} />}>

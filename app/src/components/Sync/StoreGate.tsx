@@ -4,61 +4,84 @@ import {
   useEffect,
   useState,
   useSyncExternalStore,
+  type ComponentProps,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { storageAccess } from '../../device/storageAccess';
-import { launch } from '../../store/actions/session';
+import { launch, signOut } from '../../store/actions/session';
 import { createStore } from '../../store/createStore';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectSessionPhase } from '../../store/selectors';
 import { thisPhone } from '../../store/thisPhone';
+import { settingsTexts } from '../../texts/settings';
 import { syncTexts } from '../../texts/sync';
+import { troubleTexts } from '../../texts/trouble';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../Feedback/EmptyState';
 import { Loading } from '../Feedback/Loading';
+import { Scroll } from '../Layout/Scroll';
 
-const NoAccess = ({
-  reason,
-}: {
-  reason: 'otherTab' | 'denied';
-}): ReactElement => {
-  const { action, ...texts } = syncTexts[reason];
-  return (
-    <View role="main" className="flex-1 bg-screen px-5">
-      <EmptyState icon={reason === 'denied' ? HardDrive : AppWindow} {...texts}>
-        <Button label={action} onPress={storageAccess.claim} />
-      </EmptyState>
-    </View>
-  );
-};
+const Halt = (props: ComponentProps<typeof EmptyState>): ReactElement => (
+  <SafeAreaView role="main" className="flex-1 bg-screen px-5">
+    <Scroll>
+      <EmptyState {...props} />
+    </Scroll>
+  </SafeAreaView>
+);
 
-const Launched = ({ children }: PropsWithChildren): ReactElement => {
+const Launched = ({
+  onRetry,
+  children,
+}: PropsWithChildren<{ onRetry: () => void }>): ReactElement => {
   const dispatch = useStoreDispatch();
   useEffect(() => dispatch(launch()), [dispatch]);
-  return useStoreSelector(selectSessionPhase) === 'starting' ? (
-    <View className="flex-1 bg-screen">
-      <Loading />
-    </View>
-  ) : (
-    <>{children}</>
-  );
+  switch (useStoreSelector(selectSessionPhase)) {
+    case 'starting':
+      return (
+        <View className="flex-1 bg-screen">
+          <Loading />
+        </View>
+      );
+    case 'unreadable':
+      return (
+        <Halt icon={HardDrive} {...troubleTexts.unreadable}>
+          <Button label={troubleTexts.retry} onPress={onRetry} />
+          <Button
+            variant="link"
+            label={settingsTexts.signOut}
+            onPress={() => dispatch(signOut())}
+          />
+        </Halt>
+      );
+    default:
+      return <>{children}</>;
+  }
 };
 
-/** Provides the store, and shows the app once the last user's data is read. */
+/** Provides the store, and shows the app once the last user's data is read, and only while it can save. */
 export const StoreGate = ({ children }: PropsWithChildren): ReactElement => {
-  const [store] = useState(() => createStore(thisPhone));
+  const [store, setStore] = useState(() => createStore(thisPhone));
   const access = useSyncExternalStore(
     storageAccess.subscribe,
     storageAccess.state,
   );
-  return access === 'granted' ? (
+  if (access !== 'granted') {
+    const { action, ...texts } = syncTexts[access];
+    return (
+      <Halt icon={access === 'denied' ? HardDrive : AppWindow} {...texts}>
+        <Button label={action} onPress={storageAccess.claim} />
+      </Halt>
+    );
+  }
+  return (
     <Provider store={store}>
-      <Launched>{children}</Launched>
+      <Launched onRetry={() => setStore(createStore(thisPhone))}>
+        {children}
+      </Launched>
     </Provider>
-  ) : (
-    <NoAccess reason={access} />
   );
 };

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogIn from 'lucide-react-native/icons/log-in';
@@ -9,8 +10,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreSelector, type StoreState } from '../../store/hooks';
-import { selectSessionPhase, selectSyncStatus } from '../../store/selectors';
-import { syncTexts } from '../../texts/sync';
+import {
+  selectIsSyncStalled,
+  selectSessionPhase,
+  selectSyncStatus,
+  selectUser,
+} from '../../store/selectors';
+import { syncTexts, withPending } from '../../texts/sync';
+import { FAULT_NAMES, troubleTexts } from '../../texts/trouble';
 import { colors, gaps } from '../../theme';
 import { Tappable } from '../Button/Tappable';
 import { AppText } from '../Text/AppText';
@@ -59,10 +66,9 @@ const selectTrouble = (
   state: StoreState,
 ): ReturnType<typeof selectSyncStatus> | null => {
   const status = selectSyncStatus(state);
-  const phase = selectSessionPhase(state);
-  const { online, attention, progress } = status;
-  return phase === 'expired' ||
-    (phase === 'active' && (!online || attention > 0 || progress !== null))
+  const { attention, progress } = status;
+  return selectUser(state) &&
+    (selectIsSyncStalled(state) || attention > 0 || progress !== null)
     ? status
     : null;
 };
@@ -71,14 +77,21 @@ const selectTrouble = (
 export const SyncBanner = (): ReactElement | null => {
   const status = useStoreSelector(selectTrouble);
   const isExpired = useStoreSelector(selectSessionPhase) === 'expired';
+  const isStalled = useStoreSelector(selectIsSyncStalled);
   if (!status) {
     return null;
   }
-  const { online, pending, attention, progress } = status;
+  const { online, fault, pending, attention, progress } = status;
   return (
     <>
       {!online && (
         <StatusStrip icon={CloudOff} text={syncTexts.offline(pending)} />
+      )}
+      {online && fault && (
+        <StatusStrip
+          icon={CloudAlert}
+          text={withPending(FAULT_NAMES[fault], pending)}
+        />
       )}
       {online && isExpired && (
         <ActionStrip
@@ -87,10 +100,12 @@ export const SyncBanner = (): ReactElement | null => {
           route="RenewSession"
         />
       )}
-      {online && !isExpired && progress !== null && (
+      {progress !== null && (
         <StatusStrip
           icon={CloudDownload}
-          text={syncTexts.downloading(progress)}
+          text={(isStalled ? troubleTexts.incomplete : syncTexts.downloading)(
+            progress,
+          )}
         />
       )}
       {attention > 0 && (

@@ -4,17 +4,21 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge/Badge';
 import { IconTile } from '../../components/Badge/IconTile';
+import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/Button/IconButton';
-import { Loading } from '../../components/Feedback/Loading';
-import { useIsAwaitingData } from '../../components/Feedback/useIsAwaitingData';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { AddableList } from '../../components/List/AddableList';
 import { ListRow } from '../../components/List/ListRow';
+import { FirstSync } from '../../components/Sync/FirstSync';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTierGate } from '../../navigation/useTierGate';
 import { useStoreSelector } from '../../store/hooks';
-import { selectGroups, selectUser } from '../../store/selectors';
+import {
+  selectGroups,
+  selectHasSynced,
+  selectUser,
+} from '../../store/selectors';
 import { groupTexts as texts, MODALITY_NAMES } from '../../texts/setup';
 import { CurrentMatches } from './CurrentMatches';
 
@@ -23,7 +27,7 @@ export const GroupsScreen = ({
 }: ScreenProps<'Groups'>): ReactElement => {
   const groups = useStoreSelector(selectGroups);
   const userId = useStoreSelector(state => selectUser(state)?.id);
-  const isAwaitingData = useIsAwaitingData();
+  const hasSynced = useStoreSelector(selectHasSynced);
   const gate = useTierGate();
   const addGroup = (): void =>
     gate({ kind: 'group' }, () => navigation.navigate('GroupEditor'));
@@ -50,8 +54,10 @@ export const GroupsScreen = ({
         </Header>
       }
     >
-      {groups.length === 0 && isAwaitingData ? (
-        <Loading />
+      {groups.length === 0 && !hasSynced ? (
+        <FirstSync>
+          <Button variant="link" label={texts.add} onPress={addGroup} />
+        </FirstSync>
       ) : (
         <AddableList
           data={groups}

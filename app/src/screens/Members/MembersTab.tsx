@@ -10,7 +10,11 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { syncNow } from '../../store/actions/session';
 import { membersApi } from '../../store/api/members';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { selectMemberships, selectUser } from '../../store/selectors';
+import {
+  selectMemberships,
+  selectUnsentInGroup,
+  selectUser,
+} from '../../store/selectors';
 import { showToast } from '../../store/slices/toast';
 import { memberTexts as texts } from '../../texts/members';
 import type { GroupTabProps } from '../Groups/tab';
@@ -28,6 +32,7 @@ export const MembersTab = ({
   const confirm = useConfirm();
   const user = useStoreSelector(selectUser);
   const members = useStoreSelector(state => selectMemberships(state, groupId));
+  const unsent = useStoreSelector(state => selectUnsentInGroup(state, groupId));
   const [removeMember] = membersApi.useRemoveMemberMutation();
   const { invite, sent, dismiss } = useInviting(groupId, members);
   const own = members.find(member => member.userId === user?.id);
@@ -88,7 +93,9 @@ export const MembersTab = ({
                 variant="danger"
                 icon={LogOut}
                 label={texts.leaveLabel}
-                onPress={() => end(own, texts.leave)}
+                onPress={() =>
+                  end(own, unsent > 0 ? texts.leaveUnsent(unsent) : texts.leave)
+                }
               />
             </>
           ) : null

@@ -15,7 +15,7 @@ import { QueueRow } from '../../components/Sync/QueueRow';
 import type { ScreenProps } from '../../navigation/routes';
 import { signOut } from '../../store/actions/session';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { selectSyncStatus, selectUser } from '../../store/selectors';
+import { selectUnsentCount, selectUser } from '../../store/selectors';
 import { settingsTexts as texts } from '../../texts/settings';
 import { subscriptionTexts } from '../../texts/subscription';
 import { DeletionDialog } from './DeletionDialog';
@@ -26,12 +26,11 @@ export const AccountSettingsScreen = ({
   const dispatch = useStoreDispatch();
   const confirm = useConfirm();
   const user = useStoreSelector(selectUser);
-  const { pending, attention } = useStoreSelector(selectSyncStatus);
+  const unsent = useStoreSelector(selectUnsentCount);
   const { tier } = useBilling();
   const [isDeleting, setDeleting] = useState(false);
 
   const leave = async (): Promise<void> => {
-    const unsent = pending + attention;
     if (
       unsent === 0 ||
       (await confirm({ ...texts.unsent(unsent), danger: true }))

@@ -12,7 +12,7 @@ import type { StuckWrite } from '../../sync/queue';
 import { billedGroup } from '../../sync/verdicts';
 import { attentionTexts as texts } from '../../texts/sync';
 import { gaps } from '../../theme';
-import { describeWrite } from './describeWrite';
+import { describeDependents, describeWrite } from './describeWrite';
 
 export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
   const { write, refusal, dependents } = stuck;
@@ -23,6 +23,7 @@ export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
     state => describeWrite(state, write),
     shallowEqual,
   );
+  const waiting = useStoreSelector(state => describeDependents(state, stuck));
   const groupId = useStoreSelector(state =>
     billedGroup(state.replica.ledger, write),
   );
@@ -45,9 +46,14 @@ export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
           {refusal.message}
         </AppText>
         {dependents.length > 0 && (
-          <AppText className="mt-2 text-sm text-muted">
-            {texts.dependents(dependents.length)}
-          </AppText>
+          <>
+            <AppText className="mt-2 text-sm text-muted">
+              {texts.dependents(dependents.length)}
+            </AppText>
+            <AppText selectable className="mt-1 text-sm leading-[22px]">
+              {waiting}
+            </AppText>
+          </>
         )}
         {refusal.limit && (
           <Button

@@ -1,11 +1,11 @@
 import { dotted, kickoffText } from '@league/cards';
-import type { Sides } from '@league/rules';
 import type { StoreState } from '../../store/hooks';
 import {
   selectAthlete,
   selectAthleteNames,
   selectMatch,
   selectTeam,
+  selectUnlisted,
 } from '../../store/selectors';
 import { findStored } from '../../sync/localFacts';
 import type { StuckWrite } from '../../sync/queue';
@@ -18,23 +18,24 @@ export interface Description {
   detail: string;
 }
 
-/** What the user did, in their words. Names that are no longer on the phone are left out. */
+/** What the user did, in their words. */
 export const describeWrite = (
   state: StoreState,
   { kind, record }: StuckWrite['write'],
 ): Description => {
-  const athleteName = (id: string | null): string | undefined => {
+  const unlisted = selectUnlisted(state);
+  const nameOf = (id?: string | null): string | undefined => {
     const athlete = selectAthlete(state, id);
-    return (
-      athlete && selectAthleteNames(state, athlete.groupId).get(athlete.id)
-    );
+    return athlete
+      ? selectAthleteNames(state, athlete.groupId).get(athlete.id)
+      : (selectTeam(state, id) ?? unlisted[id ?? ''])?.name;
   };
-  const fixture = (match?: Partial<Sides & { kickoff: string }>): string => {
-    const home = selectTeam(state, match?.homeTeamId);
-    const away = selectTeam(state, match?.awayTeamId);
+  const fixture = (id = '', edit?: (typeof unlisted)[string]): string => {
+    const match = { ...(selectMatch(state, id) ?? unlisted[id]), ...edit };
+    const [home, away] = [match.homeTeamId, match.awayTeamId].map(nameOf);
     return dotted(
-      home && away && texts.versus(home.name, away.name),
-      match?.kickoff && kickoffText(match.kickoff),
+      home && away && texts.versus(home, away),
+      match.kickoff && kickoffText(match.kickoff),
     );
   };
   const removal = kind !== 'photo' && record.deleted ? texts.removal : null;
@@ -45,42 +46,40 @@ export const describeWrite = (
         title: dotted(
           removal,
           EVENT_NAMES[record.type],
-          athleteName(record.athleteId) ??
-            selectTeam(state, record.teamId)?.name,
+          nameOf(record.athleteId),
+          nameOf(record.teamId),
           minuteText(record),
         ),
-        detail: fixture(selectMatch(state, record.matchId)),
+        detail: fixture(record.matchId),
       };
     case 'attendance': {
       const mark = record.present ? texts.present : texts.absent;
       return {
         title: dotted(
           removal ? texts.offMatch : mark,
-          athleteName(record.athleteId),
+          nameOf(record.athleteId),
+          nameOf(record.teamId),
         ),
-        detail: fixture(selectMatch(state, record.matchId)),
+        detail: fixture(record.matchId),
       };
     }
-    case 'matches': {
-      const match = { ...selectMatch(state, record.id), ...record };
+    case 'matches':
       return {
         title: dotted(
           texts.kinds.matches,
           record.status && STATUS_NAMES[record.status],
         ),
-        detail: dotted(fixture(match), record.venue),
+        detail: dotted(fixture(record.id, record), record.venue),
       };
-    }
     case 'adjustments':
       return {
         title: dotted(removal, texts.kinds[kind]),
-        detail: dotted(selectTeam(state, record.teamId)?.name, record.reason),
+        detail: dotted(nameOf(record.teamId), record.reason),
       };
     case 'photo':
       return {
         title: texts.kinds.photo,
-        detail:
-          athleteName(record.id) ?? selectTeam(state, record.id)?.name ?? '',
+        detail: nameOf(record.id) ?? '',
       };
     default:
       return {
@@ -88,7 +87,20 @@ export const describeWrite = (
         detail:
           record.name ??
           findStored(state.replica.ledger, kind, record)?.name ??
+          nameOf(record.id) ??
           '',
       };
   }
+};
+
+/** A line for each write that waits with the refused one, without what its card says already. */
+export const describeDependents = (
+  state: StoreState,
+  { write, dependents }: StuckWrite,
+): string => {
+  const said = describeWrite(state, write).detail;
+  return dependents
+    .map(dependent => describeWrite(state, dependent))
+    .map(({ title, detail }) => dotted(title, detail === said ? null : detail))
+    .join('\n');
 };

@@ -4,14 +4,18 @@ import { bearer } from '../../sync/http';
 import { syncTexts } from '../../texts/sync';
 import { serverApi } from '../api/serverApi';
 import type { StoreThunk } from '../createStore';
+import { selectUnsentCount } from '../selectors/session';
 import { replicaChanged } from '../slices/replica';
 import {
+  databaseUnreadable,
   deviceNamed,
+  faultChanged,
   limitReached,
   onlineChanged,
   sessionClosed,
   sessionExpired,
   sessionOpened,
+  switchAsked,
   userChanged,
 } from '../slices/session';
 import { showToast } from '../slices/toast';
@@ -46,6 +50,13 @@ export const setUser =
     }
   };
 
+const giveUp =
+  (error: unknown): StoreThunk =>
+  dispatch => {
+    console.error(error);
+    dispatch(databaseUnreadable());
+  };
+
 const openAccount =
   (reply: SessionReply): StoreThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
@@ -60,6 +71,8 @@ const openAccount =
       onUser: user => dispatch(rememberUser(user)),
       onReachable: online =>
         online === getState().session.online || dispatch(onlineChanged(online)),
+      onFault: fault =>
+        fault === getState().session.fault || dispatch(faultChanged(fault)),
       onExpired: () => dispatch(sessionExpired()),
       onLimit: reached => dispatch(limitReached(reached)),
     });
@@ -77,8 +90,7 @@ const closeAccount =
     await closed;
   };
 
-/** After any sign-in, including one that renews an expired session. */
-export const startSession =
+const enterAccount =
   (reply: SessionReply): StoreThunk<Promise<void>> =>
   async (dispatch, _getState, services) => {
     const { account } = services;
@@ -89,25 +101,50 @@ export const startSession =
       if (account) {
         await dispatch(closeAccount());
       }
-      try {
-        await dispatch(openAccount(reply));
-      } catch {
-        dispatch(showStorageFault());
-        return;
-      }
+      await dispatch(openAccount(reply)).catch(error =>
+        dispatch(giveUp(error)),
+      );
     }
     services.tokens.set(reply.token);
     dispatch(rememberUser(reply.user));
   };
 
+/** After any sign-in, including one that renews an expired session. */
+export const startSession =
+  (reply: SessionReply): StoreThunk<Promise<void>> =>
+  async (dispatch, getState, { account }) => {
+    const unsent = selectUnsentCount(getState());
+    if (account && account.user.id !== reply.user.id && unsent > 0) {
+      dispatch(switchAsked({ from: account.user, to: reply, unsent }));
+    } else {
+      await dispatch(enterAccount(reply));
+    }
+  };
+
+const revoke =
+  (token: string): StoreThunk =>
+  (_dispatch, _getState, { http }) => {
+    http.post('/auth/signout', {}, { headers: bearer(token) }).catch(() => {});
+  };
+
+export const answerSwitch =
+  (reply: SessionReply, isConfirmed: boolean): StoreThunk<Promise<void>> =>
+  async dispatch => {
+    dispatch(switchAsked(null));
+    if (isConfirmed) {
+      await dispatch(enterAccount(reply));
+    } else {
+      dispatch(revoke(reply.token));
+    }
+  };
+
 /** Works offline too. Pending changes are sent when the same user signs in again. */
 export const signOut =
   (): StoreThunk<Promise<void>> =>
-  async (dispatch, _getState, { account, http }) => {
-    if (account) {
-      http
-        .post('/auth/signout', {}, { headers: bearer(account.token) })
-        .catch(() => {});
+  async (dispatch, _getState, { tokens }) => {
+    const token = tokens.get();
+    if (token) {
+      dispatch(revoke(token));
     }
     await dispatch(closeAccount());
   };
@@ -137,10 +174,7 @@ export const launch =
       } else {
         dispatch(sessionClosed());
       }
-    })().catch(() => {
-      dispatch(sessionClosed());
-      dispatch(showStorageFault());
-    });
+    })().catch(error => dispatch(giveUp(error)));
 
     const subscriptions = [
       connection.subscribe(online =>

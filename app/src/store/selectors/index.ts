@@ -4,3 +4,4 @@ export * from './matches';
 export * from './session';
 export * from './setUp';
 export * from './tiers';
+export * from './unlisted';

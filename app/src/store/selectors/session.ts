@@ -1,15 +1,17 @@
 import type { User } from '@league/rules';
 import { createSelector } from '@reduxjs/toolkit';
 import type { KeptPhoto } from '../../device/types';
+import type { SyncFault } from '../../sync/faults';
 import { isWaiting, matchIdOf, type StuckWrite } from '../../sync/queue';
-import type { ReachedLimit } from '../../sync/verdicts';
+import { billedGroup, type ReachedLimit } from '../../sync/verdicts';
 import type { StoreState } from '../createStore';
-import type { SessionPhase } from '../slices/session';
+import type { AskedSwitch, SessionPhase } from '../slices/session';
 import type { ToastMessage } from '../slices/toast';
 import type { ByIdSelector } from './setUp';
 
 export interface SyncStatus {
   online: boolean;
+  fault: SyncFault | null;
   /** Changes that the server has not answered yet. */
   pending: number;
   /** Changes that it refused, with those that depend on them. */
@@ -32,6 +34,9 @@ export const selectDeviceId = (state: StoreState): string =>
 export const selectReachedLimit = (state: StoreState): ReachedLimit | null =>
   state.session.reachedLimit;
 
+export const selectAskedSwitch = (state: StoreState): AskedSwitch | null =>
+  state.session.askedSwitch;
+
 export const selectToast = (state: StoreState): ToastMessage | null =>
   state.toast;
 
@@ -41,6 +46,7 @@ export const selectStuckWrites = (state: StoreState): readonly StuckWrite[] =>
 export const selectSyncStatus = createSelector(
   [
     (state: StoreState) => state.session.online,
+    (state: StoreState) => state.session.fault,
     (state: StoreState) => state.replica.live.filter(isWaiting).length,
     (state: StoreState) =>
       state.replica.stuck.reduce(
@@ -50,8 +56,9 @@ export const selectSyncStatus = createSelector(
     (state: StoreState) => state.replica.bookmark !== null,
     (state: StoreState) => state.replica.bookmark?.progress,
   ],
-  (online, pending, attention, hasBookmark, progress): SyncStatus => ({
+  (online, fault, pending, attention, hasBookmark, progress): SyncStatus => ({
     online,
+    fault,
     pending,
     attention,
     hasSynced: hasBookmark && !progress,
@@ -60,6 +67,31 @@ export const selectSyncStatus = createSelector(
       : null,
   }),
 );
+
+export const selectHasSynced = (state: StoreState): boolean =>
+  selectSyncStatus(state).hasSynced;
+
+/** Whether nothing will arrive until something changes. */
+export const selectIsSyncStalled = ({ session }: StoreState): boolean =>
+  !session.online || session.fault !== null || session.phase === 'expired';
+
+/** The changes that exist on this phone alone. */
+export const selectUnsentCount = (state: StoreState): number => {
+  const { pending, attention } = selectSyncStatus(state);
+  return pending + attention;
+};
+
+/** Those of them that belong to one group. */
+export const selectUnsentInGroup: ByIdSelector<number> = (
+  { replica: { live, stuck, ledger } },
+  groupId,
+) =>
+  [
+    ...live.filter(isWaiting).map(write => ({ write, dependents: [] })),
+    ...stuck,
+  ]
+    .filter(({ write }) => billedGroup(ledger, write) === groupId)
+    .reduce((sum, { dependents }) => sum + 1 + dependents.length, 0);
 
 /** Whether the server has all of this phone's changes to the match, so that its link is right. */
 export const selectIsMatchSynced: ByIdSelector<boolean> = (state, matchId) =>

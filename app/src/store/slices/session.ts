@@ -1,15 +1,29 @@
-import type { User } from '@league/rules';
+import type { SessionReply, User } from '@league/rules';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SyncFault } from '../../sync/faults';
 import type { ReachedLimit } from '../../sync/verdicts';
 
-/** When `expired`, the user keeps their data and can record; only syncing waits for a sign-in. */
-export type SessionPhase = 'starting' | 'signedOut' | 'active' | 'expired';
+/**
+ * When `expired`, the user keeps their data and can record; only syncing waits for a sign-in.
+ * When `unreadable`, their database did not open, so nothing can be shown or recorded.
+ */
+export type SessionPhase =
+  'starting' | 'signedOut' | 'active' | 'expired' | 'unreadable';
+
+/** A sign-in that waits for a yes, because the user before has unsent changes. */
+export interface AskedSwitch {
+  from: User;
+  to: SessionReply;
+  unsent: number;
+}
 
 interface Session {
   phase: SessionPhase;
   user: User | null;
   deviceId: string;
   online: boolean;
+  fault: SyncFault | null;
+  askedSwitch: AskedSwitch | null;
   /** Set when the server refuses a queued write for a tier limit, until Subscription is shown. */
   reachedLimit: ReachedLimit | null;
 }
@@ -19,6 +33,8 @@ const initialState: Session = {
   user: null,
   deviceId: '',
   online: true,
+  fault: null,
+  askedSwitch: null,
   reachedLimit: null,
 };
 
@@ -39,7 +55,17 @@ export const session = createSlice({
     sessionClosed(state) {
       state.phase = 'signedOut';
       state.user = null;
+      state.fault = null;
       state.reachedLimit = null;
+    },
+    databaseUnreadable(state) {
+      state.phase = 'unreadable';
+    },
+    switchAsked(state, { payload }: PayloadAction<AskedSwitch | null>) {
+      state.askedSwitch = payload;
+    },
+    faultChanged(state, { payload }: PayloadAction<SyncFault | null>) {
+      state.fault = payload;
     },
     userChanged(state, { payload }: PayloadAction<User>) {
       state.user = payload;
@@ -61,6 +87,9 @@ export const {
   sessionOpened,
   sessionExpired,
   sessionClosed,
+  databaseUnreadable,
+  switchAsked,
+  faultChanged,
   userChanged,
   onlineChanged,
   limitReached,
