@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { aMark, aMatch, anAthlete, edited, expect, signIn } from '../support';
+import { expect } from '../support';
 import { test } from './fixtures';
-import { reportPage } from './reportPage';
 
 const side = (page: Page, team: string) =>
   page.getByRole('group', { name: team, exact: true }).getByRole('checkbox');
@@ -114,56 +113,4 @@ test('anyone can change sides or be taken off, unless they have an event', async
   await expect(
     side(page, 'Praia FC').filter({ hasText: 'Caio' }),
   ).toContainText('guest');
-});
-
-test('the last match’s line-ups are repeated without its absences', async ({
-  page,
-  owner,
-  league,
-}) => {
-  const { named, home, away, match } = league;
-  const guest = await owner.save(
-    'athletes',
-    anAthlete(home, { name: 'Convidado', teamId: null }),
-  );
-  for (const mark of [
-    aMark(match, guest, true, { teamId: home.id }),
-    aMark(match, named.Caio, true, { teamId: away.id }),
-    aMark(match, named.Duda, true, { deleted: true }),
-    aMark(match, named.Tico, false),
-  ]) {
-    await owner.save('attendance', mark);
-  }
-  await owner.save('matches', edited(match, { status: 'finished' }));
-  const next = await owner.save(
-    'matches',
-    aMatch(league.championship, away, home, {
-      kickoff: '2026-05-10T10:00:00-03:00',
-    }),
-  );
-
-  const report = reportPage(page);
-  await signIn(page, owner);
-  await report.open(next);
-  await report.tab('Attendance');
-  await report.button('Same line-ups as the last match').click();
-  await expect(side(page, 'Vila Nova')).toHaveText([
-    /Tico$/,
-    /Léo/,
-    /Nando/,
-    /Zeca/,
-    /Gato/,
-    /Convidado/,
-  ]);
-  await expect(side(page, 'Praia FC')).toHaveCount(8);
-  await report.undo.click();
-  await expect(side(page, 'Vila Nova')).toHaveText([
-    /Caio/,
-    /Duda/,
-    /Tico/,
-    /Léo/,
-    /Nando/,
-    /Zeca/,
-    /Gato/,
-  ]);
 });

@@ -24,6 +24,7 @@ export const LIMITS = {
   teamsPerChampionship: { min: 2, max: 200 },
   eventsPerMatch: 2000,
   athletesPerMatch: 500,
+  athletesPerDay: 2000,
   writesPerBatch: 200,
   rankingRows: 50,
 } as const;

@@ -19,8 +19,13 @@ export const kickoffYear = (kickoff: string): number =>
 /** The day where it was played, as `YYYY-MM-DD`. */
 export const kickoffDay = (kickoff: string): string => kickoff.slice(0, 10);
 
-type Timed = Record<'id' | 'kickoff', string>;
+type Timed = Record<'id' | 'kickoff' | 'createdAt', string>;
 
-/** By the day and time as shown, which an offset left from before a clock change cannot upset. */
+/**
+ * By the day and time as shown, which an offset left from before a clock change cannot upset.
+ * Games given one kickoff time were played in the order they were entered.
+ */
 export const byKickoff = (a: Timed, b: Timed): number =>
-  compareText(a.kickoff, b.kickoff) || compareText(a.id, b.id);
+  compareText(a.kickoff, b.kickoff) ||
+  Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
+  compareText(a.id, b.id);

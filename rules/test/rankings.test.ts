@@ -1,8 +1,10 @@
 import {
   countsInScope,
+  defaultPlaces,
   rankAthletes,
   readCareer,
   readLineUp,
+  readMatchDay,
   totalsByAthlete,
 } from '../src';
 import {
@@ -68,7 +70,7 @@ test('a career follows an athlete across teams and years', () => {
     { year: 2026, scorers: 2 },
   ]);
   expect(
-    readLineUp(first, [athlete('A9', { teamId: 'B' })]).get('A9').teamId,
+    readLineUp(first, [{ athleteId: 'A9', teamId: 'B' }]).get('A9').teamId,
   ).toBe('A');
 });
 
@@ -92,9 +94,10 @@ test('a later signing is in no finished match', () => {
     athlete('A3', { archived: true }),
     athlete('C1'),
   ];
-  expect([...readLineUp(sheet(), roster).keys()]).toEqual(['A1', 'A2']);
+  const defaults = defaultPlaces(sheet(), roster, readMatchDay(undefined, []));
+  expect([...readLineUp(sheet(), defaults).keys()]).toEqual(['A1', 'A2']);
   expect([
-    ...readLineUp(finished([], { lineUp: places('A1') }), roster).keys(),
+    ...readLineUp(finished([], { lineUp: places('A1') }), defaults).keys(),
   ]).toEqual(['A1']);
 });
 

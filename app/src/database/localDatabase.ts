@@ -44,7 +44,7 @@ const GROUP_TABLES = ['records', 'sheets', 'held_sheets'] as const;
 const recordRows = (lists: RecordLists): RecordRow[] =>
   (Object.keys(lists) as (keyof Records)[]).flatMap(kind =>
     lists[kind].map(record => ({
-      id: `${kind}.${kind === 'memberships' ? record.id : keyOf(kind, record)}`,
+      id: `${kind}.${kind === 'memberships' ? (record as Records[typeof kind]).id : keyOf(kind, record)}`,
       kind,
       group_id: 'groupId' in record ? record.groupId : record.id,
       body: JSON.stringify(record),

@@ -29,6 +29,8 @@ const screens: NonNullable<LinkingOptions<Routes>['config']>['screens'] = {
   AdjustmentEditor: 'championships/:championshipId/teams/:teamId/adjustment',
   MatchEditor: 'championships/:championshipId/match',
   MatchReport: 'matches/:matchId',
+  DayTeams: 'championships/:championshipId/teams',
+  ResultEntry: 'matches/:matchId/result',
   SharePreview: {
     path: 'share/:subject',
     stringify: { subject: ({ kind }) => kind },

@@ -33,7 +33,10 @@ export type Routes = {
     adjustmentId?: string;
   };
   MatchEditor: { championshipId: string; matchId?: string };
-  MatchReport: { matchId: string };
+  /** `after` is the game whose Next began this one. */
+  MatchReport: { matchId: string; after?: string; wasFixture?: boolean };
+  DayTeams: { championshipId: string; day?: string };
+  ResultEntry: { matchId: string };
   SharePreview: { subject: ShareSubject };
   Subscription: { limit?: LimitName; groupId?: string } | undefined;
   Settings: undefined;

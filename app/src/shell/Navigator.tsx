@@ -19,6 +19,8 @@ import { GroupEditorScreen } from '../screens/Groups/GroupEditorScreen';
 import { GroupsScreen } from '../screens/Groups/GroupsScreen';
 import { MatchEditorScreen } from '../screens/Match/MatchEditorScreen';
 import { DayTableScreen } from '../screens/Matches/DayTableScreen';
+import { DayTeamsScreen } from '../screens/MatchDay/DayTeams/DayTeamsScreen';
+import { ResultEntryScreen } from '../screens/MatchDay/Result/ResultEntryScreen';
 import { MatchLinkScreen } from '../screens/MatchLink/MatchLinkScreen';
 import { MatchReportScreen } from '../screens/MatchReport/MatchReportScreen';
 import { SharePreviewScreen } from '../screens/Share/SharePreviewScreen';
@@ -97,6 +99,8 @@ export const Navigator = (): ReactElement => {
             />
             <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
             <Stack.Screen name="MatchReport" component={MatchReportScreen} />
+            <Stack.Screen name="DayTeams" component={DayTeamsScreen} />
+            <Stack.Screen name="ResultEntry" component={ResultEntryScreen} />
             <Stack.Screen
               name="AthleteProfile"
               component={AthleteProfileScreen}

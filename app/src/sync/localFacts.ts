@@ -76,6 +76,7 @@ export const factsOf = (ledger: Ledger): Facts => {
       return undefined;
     },
     rowsOf: matchId => loadedRows(ledger, matchId),
+    rowsInView: matchId => ledger.sheets.get(matchId) ?? NO_ROWS,
     hasAppeared: athleteId =>
       [...ledger.sheets.values()].some(({ events, attendance }) =>
         [...events, ...attendance].some(row => row.athleteId === athleteId),

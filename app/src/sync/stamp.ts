@@ -56,8 +56,8 @@ const shownOf = ({
 });
 
 /** The server's rosters may have changed by the time that the write reaches it. */
-const lineUpOf = (ledger: Ledger, { match }: MatchSheet): Place[] =>
-  answerAtOnce(startingPlaces(match), factsOf(ledger));
+const lineUpOf = (ledger: Ledger, sheet: MatchSheet): Place[] =>
+  answerAtOnce(startingPlaces(sheet), factsOf(ledger));
 
 /** Starting, or taking a start back, is timed just after the status before it: any finish or cancellation beats it. */
 const isKickOff = (from: MatchStatus, to: MatchStatus): boolean =>

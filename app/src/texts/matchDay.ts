@@ -7,24 +7,21 @@ export const dayTeamsTexts = {
   shuffle: 'Shuffle',
   repeat: (day: string): string => `Same as ${day}`,
   out: 'Out',
-  absent: 'marked absent',
+  isOut: (name: string): string => `Out: ${name}`,
   goalkeeper: 'goalkeeper',
   count: (name: string, athletes: number): string => `${name} ${athletes}`,
-  unplaced: 'No team',
+  rest: (unplaced: number, out: number): string =>
+    `${unplaced > 0 ? `${unplaced} to place, ` : ''}${out} out`,
   emptyTitle: 'Who is playing?',
   emptyMessage:
     'Paste the names from your group chat, then shuffle them into teams.',
-  saved:
-    'Teams saved. They hold for every game of the day that has not started.',
-  notDrawn: 'This day has no teams yet',
+  notDrawn: 'Draw the day’s teams',
 };
 
 export const nextTexts = {
   next: (pairing: string): string => `Next: ${pairing}`,
   pairing: (home: string, away: string): string => `${home} v ${away}`,
   whoStaysOn: 'A draw. Who stays on?',
-  staysOn: (team: string, against: string): string =>
-    `Next: ${team} stays on, v ${against}`,
   other: 'Other pairing',
   otherTitle: 'Who plays next?',
   otherHint: 'The clock starts when you choose.',
@@ -43,10 +40,11 @@ export const resultTexts = {
     `Saved: ${home} ${score} ${away}`,
   alreadyRecorded:
     'This match is no longer unplayed. Open its report to change it.',
-  openReport: 'Open report',
 };
 
 export const lineUpTexts = {
+  nobodyYet: 'Nobody is in this match yet.',
+  scoreAlone: 'This result has no line-up, so it gives nobody an appearance.',
   onlyThisMatch: 'For this match only',
   keepAllDay: (name: string, team: string): string =>
     `Keep ${name} in ${team} all day`,

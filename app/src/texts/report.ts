@@ -150,9 +150,6 @@ export const attendanceTexts = {
   addTo: (name: string, team: string): string => `Add ${name} to ${team}`,
   takenOff: (name: string): string => `${name} taken off`,
   done: 'Done',
-  repeat: 'Same line-ups as the last match',
-  repeated: 'Line-ups copied from the last match.',
-  nothingToRepeat: 'The line-ups are already the same as in the last match.',
 };
 
 export const statusTexts = {

@@ -84,6 +84,7 @@ export const attentionTexts = {
     athletes: 'Athlete',
     championships: 'Championship',
     matches: 'Match',
+    dayTeams: 'The day’s teams',
     adjustments: 'Points adjustment',
     photo: 'Photo',
   },

@@ -66,6 +66,15 @@ export const DRAFTS = {
     );
   },
 
+  dayTeams: ({ teams, athletes, championships }, pick) => ({
+    championshipId: pick(championships).id,
+    day: pick(['2026-05-03', '2026-05-10']),
+    places: [pick(athletes), pick(athletes)].map(({ id }) => ({
+      athleteId: id,
+      ...pick([{ out: true }, { teamId: pick(teams).id }]),
+    })),
+  }),
+
   matches: ({ teams, championships, matches }, pick) => {
     const sides = { homeTeamId: pick(teams).id, awayTeamId: pick(teams).id };
     return createOrEdit(

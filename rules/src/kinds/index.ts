@@ -6,6 +6,7 @@ import { adjustments } from './adjustments';
 import { athletes } from './athletes';
 import { attendance } from './attendance';
 import { championships } from './championships';
+import { dayTeams } from './dayTeams';
 import { events } from './events';
 import { groups } from './groups';
 import type { Kind } from './kind';
@@ -19,6 +20,7 @@ export const KINDS: { [K in RecordKind]: Kind<K> } = {
   teams,
   athletes,
   championships,
+  dayTeams,
   matches,
   attendance,
   events,

@@ -103,7 +103,7 @@ export const clockAt = (
   phase: addedTime && minute === length?.minutes ? 'firstHalf' : undefined,
 });
 
-type Timed = Pick<Match, 'id' | 'kickoff' | 'length'>;
+type Timed = Pick<Match, 'id' | 'kickoff' | 'createdAt' | 'length'>;
 
 /** The length of the latest earlier match that has one, among a championship's `matches`. */
 export const previousLength = (

@@ -1,8 +1,7 @@
 import uniqBy from 'lodash-es/uniqBy.js';
-import type { Athlete, Attendance, Match, MatchSheet } from '../records/types';
+import type { Attendance, Match, MatchSheet } from '../records/types';
 import { DEFAULT_TIME } from '../time';
-import { ask, type Deciding } from '../writes/facts';
-import { readReport, sideOf, type MatchReport, type Sides } from './report';
+import { readReport, sideOf, type MatchReport } from './report';
 
 export interface Place {
   athleteId: string;
@@ -11,27 +10,6 @@ export interface Place {
 
 export interface LineUpEntry extends Place {
   present: boolean;
-}
-
-type Rostered = Pick<Athlete, 'id' | 'teamId' | 'archived' | 'deleted'>;
-
-/** Both teams' current athletes. */
-export const rosterPlaces = (
-  match: Sides,
-  athletes: readonly Rostered[],
-): Place[] =>
-  athletes.flatMap(({ id, teamId, archived, deleted }) =>
-    teamId && !archived && !deleted && sideOf(match, teamId)
-      ? [{ athleteId: id, teamId }]
-      : [],
-  );
-
-/** Who is in the match until someone says otherwise. */
-export function* startingPlaces(match: Match): Deciding<Place[]> {
-  return rosterPlaces(
-    match,
-    yield* ask(facts => facts.inGroup('athletes', match.groupId)),
-  );
 }
 
 /** Made by starting or finishing the match, and not by someone. */
@@ -45,18 +23,22 @@ export const currentMarks = ({ match, attendance }: MatchSheet): Attendance[] =>
       sideOf(match, mark.teamId) && !(mark.deleted && isDefaultMark(mark)),
   );
 
+/** Whether starting or finishing the match gave it any athlete. A score entered alone gives none. */
+export const isPinned = (sheet: MatchSheet): boolean =>
+  currentMarks(sheet).some(isDefaultMark);
+
 /**
- * Who is in the match, by athlete id: the rosters until the first finish, overruled by
+ * Who is in the match, by athlete id: `defaults` until the first finish, overruled by
  * attendance marks, overruled by events.
  */
 export const readLineUp = (
   sheet: MatchSheet,
-  athletes: readonly Rostered[],
+  defaults: readonly Place[],
   report: Pick<MatchReport, 'athletes'> = readReport(sheet.match, sheet.events),
 ): Map<string, LineUpEntry> => {
   const lineUp = new Map<string, LineUpEntry>();
   if (!sheet.match.lineUpFixed) {
-    for (const place of rosterPlaces(sheet.match, athletes)) {
+    for (const place of defaults) {
       lineUp.set(place.athleteId, { ...place, present: true });
     }
   }

@@ -1,13 +1,8 @@
+import { startingPlaces } from '../matchDay/startingPlaces';
 import type { Change, MatchSheet, SheetRows } from '../records/types';
 import { NO_ACCESS, refuse, type Refusal } from '../refusal';
 import { ask, type Deciding } from '../writes/facts';
-import {
-  pinLineUp,
-  pinsLineUp,
-  startingPlaces,
-  unpinLineUp,
-  type Place,
-} from './lineUp';
+import { pinLineUp, pinsLineUp, unpinLineUp, type Place } from './lineUp';
 import { sideOf, type Sides } from './report';
 import { deriveMatch } from './status';
 
@@ -106,7 +101,7 @@ export function* settleSheet(
       sheet,
       lineUp
         ? yield* knownPlaces(lineUp, match.groupId)
-        : yield* startingPlaces(match),
+        : yield* startingPlaces({ ...sheet, match }),
     );
     match = { ...match, lineUpFixed: match.declaredStatus === 'finished' };
   }

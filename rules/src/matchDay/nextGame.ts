@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy.js';
 import { sideOf, type Sides } from '../match/report';
 import { isReopened } from '../match/status';
 import type { Format, Match } from '../records/types';
-import { kickoffDay } from '../time';
+import { byKickoff, kickoffDay } from '../time';
 
 /** A match that exists already, or else a pairing for a new one. */
 export type NextGame = Match | Sides;
@@ -86,15 +86,24 @@ export const nextGames = (
   return { proposed, others: [...waiting.slice(1), ...pairings] };
 };
 
+/** The first match after this one that is still to be played. `matches` are by kickoff. */
+export const nextUnplayed = (
+  match: Match,
+  matches: readonly Match[],
+): Match | undefined =>
+  matches.find(
+    other => other.status === 'scheduled' && byKickoff(other, match) > 0,
+  );
+
 /**
- * The kickoff of a game that starts now, on the clock of the one before it. It stays on that game's
- * day and after it, so that a night which runs past midnight keeps its teams and its table.
+ * The kickoff of a game that starts now, on the clock of the one before it. It never leaves that
+ * game's day, so that a night which runs past midnight keeps its teams and its table.
  */
 export const nextKickoff = (previous: string, now: number): string => {
   const offset = previous.endsWith('Z') ? 'Z' : previous.slice(-6);
-  const dayEnd = Date.parse(`${kickoffDay(previous)}T23:59:59${offset}`);
-  const justAfter = Math.min(Date.parse(previous) + 1000, dayEnd);
-  const start = now > dayEnd ? justAfter : Math.max(now, justAfter);
-  const onTheClock = start - Date.parse(`1970-01-01T00:00:00${offset}`);
-  return new Date(onTheClock).toISOString().slice(0, 19) + offset;
+  const onTheClock = now - Date.parse(`1970-01-01T00:00:00${offset}`);
+  const kickoff = `${new Date(onTheClock).toISOString().slice(0, 16)}:00${offset}`;
+  return kickoffDay(kickoff) === kickoffDay(previous) && kickoff > previous
+    ? kickoff
+    : previous;
 };

@@ -109,6 +109,28 @@ export const championshipSchema = z.object({
   ...version,
 });
 
+const dayPlaceSchema = z.object(
+  {
+    athleteId: id('The athlete id'),
+    teamId: optional(id('The team id')),
+    /** Without a team and not out, they wait for the draw. */
+    out: flag('out'),
+    /** The match whose absence no longer leaves them out. */
+    backFrom: optional(id('The match id')),
+    /** When this place was chosen, if that was before the write's `updatedAt`. */
+    at: optional(time('at')),
+  },
+  'A place must be {athleteId, teamId}.',
+);
+
+export const dayTeamsSchema = z.object({
+  championshipId: id('The championship id'),
+  day: z.iso.date('The day must be a date such as 2027-03-14.'),
+  places: z.array(dayPlaceSchema, 'places must be a list.'),
+  updatedAt: version.updatedAt,
+  createdAt: version.createdAt,
+});
+
 const placeSchema = z.object({
   athleteId: id('The athlete id'),
   teamId: id('The team id'),
@@ -230,6 +252,7 @@ export const RECORD_SCHEMAS = {
   teams: teamSchema,
   athletes: athleteSchema,
   championships: championshipSchema,
+  dayTeams: dayTeamsSchema,
   matches: matchSchema,
   attendance: attendanceSchema,
   events: eventSchema,

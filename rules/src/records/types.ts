@@ -54,6 +54,12 @@ export type Athlete = InGroup<'athletes'>;
 export type Championship = InGroup<'championships'>;
 export type Adjustment = InGroup<'adjustments'>;
 
+export type DayPlace = Written<'dayTeams'>['places'][number] & { at: string };
+
+export interface DayTeams extends InGroup<'dayTeams'> {
+  places: DayPlace[];
+}
+
 /** `deleted` takes the athlete off the match without an absence. */
 export type Attendance = InGroup<'attendance'>;
 
@@ -86,6 +92,7 @@ export interface Match extends Omit<
 
 interface WithDerivedFields {
   groups: Group;
+  dayTeams: DayTeams;
   matches: Match;
   events: MatchEvent;
 }

@@ -29,6 +29,8 @@ export interface Facts {
   matchesOf(championshipId: string): Answer<readonly Match[]>;
   matchWithToken(shareToken: string): Answer<Match | undefined>;
   rowsOf(matchId: string): Answer<SheetRows>;
+  /** Of another match than the one written to. A phone has them only while a screen holds them. */
+  rowsInView(matchId: string): Answer<SheetRows>;
   /** Whether any event or mark names the athlete. */
   hasAppeared(athleteId: string): Answer<boolean>;
   groupsOf(ownerId: string): Answer<readonly Group[]>;

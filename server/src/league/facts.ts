@@ -25,6 +25,11 @@ export const factsIn = (database: Database): StoredFacts => {
   const sheets = new Map<string, SheetRows>();
   const nameOf = (kind: RecordKind, key: object): string =>
     `${kind}.${keyOf(kind, key)}`;
+  const rowsOf = async (matchId: string): Promise<SheetRows> => {
+    const rows = sheets.get(matchId) ?? (await loadRows(database, matchId));
+    sheets.set(matchId, rows);
+    return rows;
+  };
 
   return {
     async find<K extends RecordKind>(kind: K, key: object) {
@@ -34,11 +39,8 @@ export const factsIn = (database: Database): StoredFacts => {
       }
       return records.get(name) as StoredRecords[K] | undefined;
     },
-    async rowsOf(matchId) {
-      const rows = sheets.get(matchId) ?? (await loadRows(database, matchId));
-      sheets.set(matchId, rows);
-      return rows;
-    },
+    rowsOf,
+    rowsInView: rowsOf,
     inGroup: (kind, groupId) => listRecords(database, kind, groupId),
     matchesOf: id => listMatches(database, id),
     matchWithToken: token => findMatchByToken(database, token),

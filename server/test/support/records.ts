@@ -89,3 +89,18 @@ export const anAdjustment = (championship, team, fields = {}) =>
     },
     fields,
   );
+
+/** `places` are `[athlete, team]`, with no team for someone who is out. */
+export const aDay = (championship, places, fields = {}) =>
+  edited(
+    {
+      championshipId: championship.id,
+      day: '2026-05-03',
+      places: places.map(([athlete, team]) => ({
+        athleteId: athlete.id,
+        teamId: team?.id,
+        out: !team,
+      })),
+    },
+    fields,
+  );

@@ -3,6 +3,7 @@ import { addCoorganizer, invite } from './members';
 import { pictureForm, plainPicture } from './pictures';
 import {
   aChampionship,
+  aDay,
   aGroup,
   aMark,
   aMatch,
@@ -181,6 +182,7 @@ export const ROUTE_TABLE = [
     ['athletes', OWNER, w => edited(w.a2, { deleted: true })],
     ['championships', OWNER, w => aChampionship([w.teamA, w.teamB])],
     ['adjustments', OWNER, w => anAdjustment(w.championship, w.teamA)],
+    ['dayTeams', MEMBERS, w => aDay(w.championship, [[w.a1, w.teamB]])],
     ['matches', MEMBERS, w => aMatch(w.championship, w.teamB, w.teamA)],
     [
       'matches',

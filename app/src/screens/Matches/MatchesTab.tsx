@@ -1,19 +1,23 @@
 import { repeatedMeetings, type Championship } from '@league/rules';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { AddableList } from '../../components/List/AddableList';
 import { MatchRow } from '../../components/Match/MatchRow';
 import { Heading } from '../../components/Text/Heading';
 import { useToday } from '../../device/useToday';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useOpenNew } from '../../navigation/useOpenNew';
 import { useShownSelector } from '../../navigation/useShownSelector';
 import { useTierGate } from '../../navigation/useTierGate';
 import { selectMatches } from '../../store/selectors';
 import { fixtureTexts } from '../../texts/fixtures';
+import { dayTeamsTexts } from '../../texts/matchDay';
 import { matchListTexts as texts } from '../../texts/matchList';
 import { AddFixturesPanel } from '../Fixtures/AddFixturesPanel';
+import { EnterResultButton } from '../MatchDay/Result/EnterResultButton';
 import { DayHeading } from './DayHeading';
 import { matchLines, type MatchLine } from './matchLines';
 
@@ -23,6 +27,7 @@ export const MatchesTab = ({
   championship: Championship;
 }): ReactElement => {
   const { id, groupId } = championship;
+  const { navigate } = useAppNavigation();
   const openNew = useOpenNew(groupId);
   const matches = useShownSelector(state => selectMatches(state, id));
   const today = useToday();
@@ -55,6 +60,11 @@ export const MatchesTab = ({
           <MatchRow
             match={line.match}
             caption={line.showsVenue ? line.match.venue : null}
+            action={
+              line.match.status === 'scheduled' ? (
+                <EnterResultButton match={line.match} />
+              ) : undefined
+            }
             warning={repeated.has(line.match.id) ? texts.repeated : undefined}
           />
         );
@@ -77,12 +87,20 @@ export const MatchesTab = ({
         icon={CalendarDays}
         texts={texts}
         actions={
-          <Button
-            variant="link"
-            icon={CalendarPlus}
-            label={fixtureTexts.open}
-            onPress={addFixtures}
-          />
+          <>
+            <Button
+              variant="link"
+              icon={Shuffle}
+              label={dayTeamsTexts.open}
+              onPress={() => navigate('DayTeams', { championshipId: id })}
+            />
+            <Button
+              variant="link"
+              icon={CalendarPlus}
+              label={fixtureTexts.open}
+              onPress={addFixtures}
+            />
+          </>
         }
         renderItem={renderLine}
         onAdd={() => openNew.match(id)}

@@ -38,7 +38,7 @@ export const describeWrite = (
       match.kickoff && kickoffText(match.kickoff),
     );
   };
-  const removal = kind !== 'photo' && record.deleted ? texts.removal : null;
+  const removal = 'deleted' in record && record.deleted ? texts.removal : null;
 
   switch (kind) {
     case 'events':
@@ -76,6 +76,8 @@ export const describeWrite = (
         title: dotted(removal, texts.kinds[kind]),
         detail: dotted(nameOf(record.teamId), record.reason),
       };
+    case 'dayTeams':
+      return { title: texts.kinds[kind], detail: record.day ?? '' };
     case 'photo':
       return {
         title: texts.kinds.photo,

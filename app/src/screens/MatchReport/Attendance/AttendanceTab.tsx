@@ -1,5 +1,5 @@
 import { dotted } from '@league/cards';
-import { calledName } from '@league/rules';
+import { teamOnDay } from '@league/rules';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,14 +9,15 @@ import { Scroll } from '../../../components/Layout/Scroll';
 import { AppText } from '../../../components/Text/AppText';
 import { useStoreDispatch } from '../../../store/hooks';
 import { showToast } from '../../../store/slices/toast';
+import { lineUpTexts } from '../../../texts/matchDay';
 import { attendanceTexts as texts } from '../../../texts/report';
 import { gaps } from '../../../theme';
 import { markAttendance } from '../model/edits';
 import { SIDES } from '../model/reportView';
-import { squadsOf, type SquadMember } from '../model/squads';
+import { lineUpOf, squadsOf, type SquadMember } from '../model/squads';
 import type { StepProps } from '../model/steps';
 import { TeamHeading } from '../TeamHeading';
-import { RepeatLineUpsButton } from './RepeatLineUpsButton';
+import { LeftOutNotice } from './DayNotices';
 
 /** Read-only without `apply` and `goTo`. */
 export const AttendanceTab = ({
@@ -25,10 +26,11 @@ export const AttendanceTab = ({
   goTo,
 }: Pick<StepProps, 'open'> & Partial<StepProps>): ReactElement => {
   const dispatch = useStoreDispatch();
-  const squads = squadsOf(open);
+  const lineUp = lineUpOf(open);
+  const squads = squadsOf(open, lineUp);
 
   const mark = ({ athlete, teamId }: SquadMember, present: boolean): void => {
-    const label = texts.marked(calledName(athlete), present);
+    const label = texts.marked(open.nameOf(athlete.id), present);
     const refusal = apply?.(
       markAttendance(
         open,
@@ -67,11 +69,11 @@ export const AttendanceTab = ({
               {squads[side].map(member => (
                 <CheckboxRow
                   key={member.athlete.id}
-                  label={calledName(member.athlete)}
+                  label={open.nameOf(member.athlete.id)}
                   detail={dotted(
                     !member.present && texts.absent,
                     !open.match.lineUpFixed &&
-                      member.athlete.teamId !== member.teamId &&
+                      teamOnDay(member.athlete, open.day) !== member.teamId &&
                       texts.guest,
                   )}
                   leading={
@@ -94,7 +96,14 @@ export const AttendanceTab = ({
             </View>
           ))}
         </View>
-        {apply && <RepeatLineUpsButton open={open} apply={apply} />}
+        <LeftOutNotice open={open} />
+        {lineUp.size === 0 && (
+          <AppText className="mt-2 text-sm text-muted">
+            {open.match.lineUpFixed
+              ? lineUpTexts.scoreAlone
+              : lineUpTexts.nobodyYet}
+          </AppText>
+        )}
       </Scroll>
       {goTo && (
         <Button

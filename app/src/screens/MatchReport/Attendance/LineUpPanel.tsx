@@ -1,5 +1,11 @@
 import { dotted } from '@league/cards';
-import { foldName, LIMITS, type Athlete, type PublicTeam } from '@league/rules';
+import {
+  foldName,
+  LIMITS,
+  teamOnDay,
+  type Athlete,
+  type PublicTeam,
+} from '@league/rules';
 import sortBy from 'lodash-es/sortBy.js';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
@@ -22,6 +28,7 @@ import { markAttendance } from '../model/edits';
 import { SIDES } from '../model/reportView';
 import { lineUpOf } from '../model/squads';
 import type { StepProps } from '../model/steps';
+import { KeepAllDayButton } from './KeepAllDayButton';
 
 interface LineUpPanelProps extends Omit<StepProps, 'goTo'> {
   onDone: () => void;
@@ -53,7 +60,10 @@ export const LineUpPanel = ({
         (!sought ||
           ` ${foldName(`${name} ${nickname ?? ''}`)}`.includes(` ${sought}`)),
     ),
-    ({ teamId }) => [teams.away.id, teams.home.id, null].indexOf(teamId) * -1,
+    athlete =>
+      -[teams.away.id, teams.home.id, null].indexOf(
+        teamOnDay(athlete, open.day),
+      ),
   );
 
   const place = async (athlete: Athlete, team: PublicTeam): Promise<void> => {
@@ -104,6 +114,42 @@ export const LineUpPanel = ({
     }
   };
 
+  const renderAthlete = ({
+    item: athlete,
+  }: {
+    item: Athlete;
+  }): ReactElement => {
+    const name = open.nameOf(athlete.id);
+    const entry = lineUp.get(athlete.id);
+    const ownTeamId = teamOnDay(athlete, open.day);
+    return (
+      <>
+        <PlaceRow
+          name={name}
+          detail={dotted(
+            (entry ? !entry.present : open.day.absences.has(athlete.id)) &&
+              texts.absent,
+            athlete.nickname && athlete.name,
+            groupTeams.find(({ id }) => id === ownTeamId)?.name,
+          )}
+          chipRole="checkbox"
+          chips={sides.map(team => ({
+            ...teamChip(team, texts.playsFor(name, team.name)),
+            isOn: entry?.teamId === team.id,
+            onPress: () => place(athlete, team),
+          }))}
+        />
+        {entry?.present && (
+          <KeepAllDayButton
+            open={open}
+            athlete={athlete}
+            teamId={entry.teamId}
+          />
+        )}
+      </>
+    );
+  };
+
   return (
     <Panel
       fills
@@ -134,25 +180,7 @@ export const LineUpPanel = ({
             </AppText>
           )
         }
-        renderItem={({ item: athlete }) => (
-          <PlaceRow
-            name={open.nameOf(athlete.id)}
-            detail={dotted(
-              lineUp.get(athlete.id)?.present === false && texts.absent,
-              athlete.nickname && athlete.name,
-              groupTeams.find(({ id }) => id === athlete.teamId)?.name,
-            )}
-            chipRole="checkbox"
-            chips={sides.map(team => ({
-              ...teamChip(
-                team,
-                texts.playsFor(open.nameOf(athlete.id), team.name),
-              ),
-              isOn: lineUp.get(athlete.id)?.teamId === team.id,
-              onPress: () => place(athlete, team),
-            }))}
-          />
-        )}
+        renderItem={renderAthlete}
         ListFooterComponent={
           sought ? (
             <PlaceRow

@@ -5,6 +5,8 @@ import { Button } from '../../../components/Button/Button';
 import { reportTexts as texts } from '../../../texts/report';
 import { gaps } from '../../../theme';
 import type { OpenMatch } from '../model/useOpenMatch';
+import { NextButtons } from '../Next/NextButtons';
+import { useNextGames } from '../Next/useNextGames';
 import { useShareResult } from './useShareResult';
 
 interface FinishedBarProps {
@@ -16,6 +18,7 @@ interface FinishedBarProps {
 export const FinishedBar = ({ open, pad }: FinishedBarProps): ReactElement => {
   const share = useShareResult(open.match.id);
   const [isEditing, setEditing] = useState(false);
+  const next = useNextGames(open);
   return (
     <>
       {isEditing && pad}
@@ -30,12 +33,13 @@ export const FinishedBar = ({ open, pad }: FinishedBarProps): ReactElement => {
           />
         )}
         <Button
-          variant={isEditing ? 'outline' : 'main'}
+          variant={isEditing || next ? 'outline' : 'main'}
           className="flex-1 px-3"
           label={texts.share}
           onPress={share}
         />
       </View>
+      {next && !isEditing && <NextButtons last={open.match} offer={next} />}
     </>
   );
 };

@@ -3,11 +3,13 @@ import { useCallback, type ReactElement } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { clockTexts } from '../../../texts/clock';
 import { statusTexts } from '../../../texts/report';
+import { DrawReminder } from '../Attendance/DayNotices';
 import { KickOffBar } from '../Clock/KickOffBar';
 import type { MatchClock } from '../Clock/useMatchClock';
 import { EventPad } from '../Entry/EventPad';
 import type { StepProps } from '../model/steps';
 import type { EditHistory } from '../model/useEditHistory';
+import { useTakeBackNext } from '../Next/useTakeBackNext';
 import { ActionBar } from './ActionBar';
 import { FinishedBar } from './FinishedBar';
 import { RestoreButton } from './RestoreButton';
@@ -36,6 +38,7 @@ export const ReportFooter = ({
       ),
     [clock, goTo],
   );
+  const takeBack = useTakeBackNext(open);
   const andClose = (action: () => void) => (): void => {
     action();
     goTo(null);
@@ -60,6 +63,7 @@ export const ReportFooter = ({
     default:
       return (
         <>
+          <DrawReminder open={open} />
           {isScheduled && (
             <KickOffBar
               clock={clock}
@@ -68,9 +72,11 @@ export const ReportFooter = ({
           )}
           {pad}
           <ActionBar
-            undoLabel={history.undoable?.label}
+            undoLabel={(history.undoable ?? takeBack)?.label}
             redoLabel={history.redoable?.label}
-            onUndo={andClose(history.undo)}
+            onUndo={andClose(
+              (!history.undoable && takeBack?.undo) || history.undo,
+            )}
             onRedo={andClose(history.redo)}
           >
             <Button

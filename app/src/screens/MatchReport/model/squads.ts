@@ -1,7 +1,10 @@
 import {
+  defaultPlaces,
+  isPinned,
   readLineUp,
   type Athlete,
   type LineUpEntry,
+  type Place,
   type Side,
 } from '@league/rules';
 import sortBy from 'lodash-es/sortBy.js';
@@ -16,16 +19,28 @@ export interface SquadMember {
   card: 'yellow' | 'red' | null;
 }
 
-export const lineUpOf = ({
-  sheet,
-  athletes,
-  report,
-}: OpenMatch): Map<string, LineUpEntry> =>
-  readLineUp(sheet, [...athletes.values()], report);
+const defaultsOf = ({ sheet, athletes, day }: OpenMatch): Place[] =>
+  defaultPlaces(sheet, [...athletes.values()], day);
+
+export const lineUpOf = (open: OpenMatch): Map<string, LineUpEntry> =>
+  readLineUp(open.sheet, defaultsOf(open), open.report);
+
+/** A finished match that never had a line-up still offers its rosters, for naming the scorers. */
+const choicesOf = (open: OpenMatch): Map<string, LineUpEntry> => {
+  const { sheet, match, report } = open;
+  const lineUpFixed = match.lineUpFixed && isPinned(sheet);
+  return readLineUp(
+    { ...sheet, match: { ...match, lineUpFixed } },
+    defaultsOf(open),
+    report,
+  );
+};
 
 /** Each side by shirt number, then by name, so that nobody's place moves during the match. */
-export const squadsOf = (open: OpenMatch): Record<Side, SquadMember[]> => {
-  const lineUp = lineUpOf(open);
+export const squadsOf = (
+  open: OpenMatch,
+  lineUp = choicesOf(open),
+): Record<Side, SquadMember[]> => {
   const members: SquadMember[] = [];
   for (const athlete of open.athletes.values()) {
     const entry = lineUp.get(athlete.id);

@@ -4,10 +4,12 @@ import {
   type CardRecords,
   type Championship,
   type Match,
+  type MatchDay,
   type MatchEvent,
   type MatchSheet,
 } from '@league/rules';
 import { useMemo } from 'react';
+import { useMatchDay } from '../../../store/dayHooks';
 import { useStoreSelector } from '../../../store/hooks';
 import {
   selectAthleteNames,
@@ -27,6 +29,7 @@ export interface OpenMatch extends ReportView<MatchEvent> {
   athletes: ReadonlyMap<string, Athlete>;
   /** From the championship's earlier matches. Empty where it has no suspensions. */
   cardRecords: CardRecords;
+  day: MatchDay;
 }
 
 const NO_CARDS: CardRecords = new Map();
@@ -34,6 +37,7 @@ const NO_CARDS: CardRecords = new Map();
 /** A match kept live, with its report and the names around it; undefined until all are loaded. */
 export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
   const sheet = useMatchSheet(matchId);
+  const day = useMatchDay(sheet?.match);
   const {
     homeTeamId = '',
     awayTeamId = '',
@@ -67,13 +71,15 @@ export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
   return useMemo(
     () =>
       sheet &&
+      day &&
       setting && {
         ...setting,
         cardRecords,
+        day,
         sheet,
         match: sheet.match,
         report: readReport(sheet.match, sheet.events),
       },
-    [cardRecords, setting, sheet],
+    [cardRecords, day, setting, sheet],
   );
 };

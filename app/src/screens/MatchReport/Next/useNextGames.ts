@@ -1,0 +1,97 @@
+import {
+  kickoffDay,
+  nextGames,
+  nextKickoff,
+  teamsOnDay,
+  type NextGame,
+  type NextGames,
+  type Sides,
+} from '@league/rules';
+import { useSaveAll } from '../../../components/Form/useSaveAll';
+import { randomId } from '../../../device/randomId';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
+import {
+  selectChampionshipTeams,
+  selectDayMatches,
+} from '../../../store/selectors';
+import { storeClock } from '../Clock/storedClock';
+import type { OpenMatch } from '../model/useOpenMatch';
+
+/** An older result is opened to be read or corrected, not to play on. */
+const OFFERED_FOR = 3 * 60 * 60_000;
+
+export interface NextOffer extends NextGames {
+  namesOf: (game: Sides) => [home: string, away: string];
+  /** Starts the game and its clock, and opens its report in place of this one. */
+  begin: (game: NextGame) => void;
+}
+
+/** Undefined when nothing follows this finished match. */
+export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
+  const { match: last, championship, athletes, day } = open;
+  const { championshipId, venue, length } = last;
+  const navigation = useAppNavigation();
+  const dispatch = useStoreDispatch();
+  const saveAll = useSaveAll(last.groupId);
+  const teams = useStoreSelector(state =>
+    selectChampionshipTeams(state, championshipId),
+  );
+  const matches = useStoreSelector(state =>
+    selectDayMatches(state, championshipId, kickoffDay(last.kickoff)),
+  );
+  const now = (): number => dispatch((_, __, { clock }) => clock.now());
+  const nameOf = (teamId: string): string =>
+    teams.find(({ id }) => id === teamId)?.name ?? '';
+
+  const begin = (game: NextGame): void => {
+    const fixture = 'id' in game ? game : undefined;
+    if (fixture?.status === 'in_progress') {
+      return navigation.replace('MatchReport', { matchId: fixture.id });
+    }
+    const id = fixture?.id ?? randomId();
+    const details = fixture
+      ? {
+          ...(!fixture.venue && venue && { venue }),
+          ...(!fixture.length && length && { length }),
+        }
+      : {
+          homeTeamId: game.homeTeamId,
+          awayTeamId: game.awayTeamId,
+          shareToken: randomId(),
+          kickoff: nextKickoff(last.kickoff, now()),
+          venue,
+          length,
+        };
+    // Starting is a write of its own, which carries the line-up that this phone shows.
+    const isSaved = saveAll([
+      { kind: 'matches', record: { id, championshipId, ...details } },
+      {
+        kind: 'matches',
+        record: { id, championshipId, status: 'in_progress' },
+      },
+    ]);
+    if (isSaved) {
+      storeClock(id, { elapsed: 0, runningSince: Date.now() });
+      navigation.replace('MatchReport', {
+        matchId: id,
+        after: last.id,
+        ...(fixture && { wasFixture: true }),
+      });
+    }
+  };
+
+  const games = nextGames(last, {
+    format: championship.format,
+    teamIds: teamsOnDay(teams, [...athletes.values()], day),
+    matches,
+  });
+  return games.proposed.length > 0 &&
+    now() - Date.parse(last.statusAt) < OFFERED_FOR
+    ? {
+        ...games,
+        namesOf: game => [nameOf(game.homeTeamId), nameOf(game.awayTeamId)],
+        begin,
+      }
+    : undefined;
+};
