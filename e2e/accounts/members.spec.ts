@@ -39,6 +39,8 @@ test('an invited newcomer signs up, gets the history, records, and is removed', 
     Password: 'long enough',
   });
   await guest.tap('Create account');
+  await guest.fill({ 'Six-digit code': await mailbox.codeFor(email) });
+  await guest.tap('Continue');
   await guest.tap('Accept invite');
   await expect(guest.heading(group.name)).toBeVisible();
 

@@ -5,9 +5,10 @@ import { expectStored } from '../setup/setupPage';
 import { createLeague, expect, signIn } from '../support';
 import { accountPage, test } from './fixtures';
 
-test('a newcomer signs up, stays signed in after a restart, and signs out', async ({
+test('a newcomer signs up, confirms, stays signed in after a restart, and signs out', async ({
   page,
   server,
+  mailbox,
 }) => {
   const app = accountPage(page);
   const email = newEmail();
@@ -27,11 +28,14 @@ test('a newcomer signs up, stays signed in after a restart, and signs out', asyn
     Password: 'long enough',
   });
   await page.keyboard.press('Enter');
+  await app.fill({ 'Six-digit code': await mailbox.codeFor(email) });
+  await app.tap('Continue');
   await expect(app.heading('Create your first group')).toBeVisible();
 
   await page.reload();
   await app.tap('Settings');
   await expect(app.text(email)).toBeVisible();
+  await expect(app.row('Confirm your e-mail')).toHaveCount(0);
   const ended = page.waitForResponse('**/auth/signout');
   await app.tap('Sign out');
   const { authorization } = (await ended).request().headers();
@@ -99,6 +103,48 @@ test('a forgotten password is reset with the mailed code', async ({
   expect((await owner.get('/me')).status).toBe(401);
   await signIn(await newPhone(), { email: owner.email, password });
 });
+
+test('a code is still good after Back, and after a restart', async ({
+  page,
+  owner,
+  mailbox,
+}) => {
+  const app = accountPage(page);
+  await page.goto('/');
+  await app.fill({ 'E-mail': owner.email });
+  await app.tap('Forgot password?');
+  await app.tap('Send code');
+  const code = await mailbox.codeFor(owner.email);
+  await expect(app.field('Six-digit code')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.heading('Reset password')).toBeVisible();
+  await page.reload();
+  await app.tap('I already have a code');
+  await app.fill({ 'Six-digit code': code });
+  await app.tap('Continue');
+  await expect(app.field('New password')).toBeVisible();
+});
+
+for (const where of ['signed out', 'signed in as someone else']) {
+  test(`the e-mail's link resets the password on a phone that is ${where}`, async ({
+    page,
+    server,
+    owner,
+    mailbox,
+  }) => {
+    const app = accountPage(page);
+    const { group } = await createLeague(owner);
+    if (where !== 'signed out') {
+      await signIn(page, await server.signUp());
+    }
+    await server.nobody.must('POST', '/auth/reset', { email: owner.email });
+    await page.goto(await mailbox.linkFor(owner.email));
+    await page.getByRole('link', { name: 'Open in the browser' }).click();
+    await app.fill({ 'New password': 'a brand new password' });
+    await app.tap('Save and sign in');
+    await expect(app.row(group.name)).toBeVisible();
+  });
+}
 
 test('an ended session keeps recording, and signing in again sends the queue', async ({
   page,

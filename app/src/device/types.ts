@@ -42,6 +42,8 @@ export interface KeptPhoto {
 export interface AppleCredential {
   identityToken: string;
   nonce: string;
+  /** The server trades it for the token that it revokes when the account is deleted. */
+  authorizationCode?: string | null;
   displayName?: string;
 }
 

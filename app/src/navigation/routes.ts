@@ -16,6 +16,9 @@ export type Routes = {
   SignIn: undefined;
   SignUp: undefined;
   PasswordReset: { email?: string } | undefined;
+  ResetCode: { email: string };
+  ResetLink: { token: string };
+  ConfirmAddress: undefined;
   RenewSession: undefined;
   Groups: undefined;
   GroupEditor: { groupId?: string } | undefined;

@@ -7,7 +7,12 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { PanelHost } from '../components/Layout/PanelHost';
-import { PasswordResetScreen } from '../screens/Account/PasswordResetScreen';
+import { ConfirmAddressScreen } from '../screens/Account/ConfirmAddressScreen';
+import {
+  PasswordResetScreen,
+  ResetCodeScreen,
+} from '../screens/Account/PasswordResetScreen';
+import { ResetLinkScreen } from '../screens/Account/ResetLinkScreen';
 import { AccountSignInScreen } from '../screens/Account/AccountSignInScreen';
 import { AccountSignUpScreen } from '../screens/Account/AccountSignUpScreen';
 import { AthleteEditorScreen } from '../screens/Athlete/AthleteEditorScreen';
@@ -37,6 +42,7 @@ import { colors } from '../theme';
 import { linksOver } from '../navigation/links';
 import type { Routes } from '../navigation/routes';
 import { useAccountSwitch } from './useAccountSwitch';
+import { useAddressPrompt } from './useAddressPrompt';
 import { useReachedLimit } from './useReachedLimit';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -58,6 +64,7 @@ export const Navigator = (): ReactElement => {
   const linking = useMemo(() => linksOver(firstScreen), [firstScreen]);
   const container = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);
+  useAddressPrompt(container);
   useReachedLimit(container, isReady);
   useAccountSwitch();
   return (
@@ -108,6 +115,10 @@ export const Navigator = (): ReactElement => {
             <Stack.Screen name="SharePreview" component={SharePreviewScreen} />
             <Stack.Screen name="Subscription" component={SubscriptionScreen} />
             <Stack.Screen name="Settings" component={AccountSettingsScreen} />
+            <Stack.Screen
+              name="ConfirmAddress"
+              component={ConfirmAddressScreen}
+            />
           </Stack.Group>
         ) : (
           <Stack.Group>
@@ -119,8 +130,15 @@ export const Navigator = (): ReactElement => {
           <Stack.Screen name="RenewSession" component={AccountSignInScreen} />
         )}
         {phase !== 'active' && (
-          <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+          <Stack.Group>
+            <Stack.Screen
+              name="PasswordReset"
+              component={PasswordResetScreen}
+            />
+            <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
+          </Stack.Group>
         )}
+        <Stack.Screen name="ResetLink" component={ResetLinkScreen} />
         <Stack.Screen name="MatchLink" component={MatchLinkScreen} />
         <Stack.Screen name="Invite" component={InviteScreen} />
       </Stack.Navigator>

@@ -3,6 +3,8 @@ import { notSent } from './sync';
 export const settingsTexts = {
   title: 'Settings',
   appleAccount: 'Signed in with Apple',
+  noAddress: 'No e-mail address',
+  unconfirmed: 'Needed to reset your password',
   signOut: 'Sign out',
   unsent: (count: number) => ({
     title: notSent(count),
@@ -20,9 +22,12 @@ export const settingsTexts = {
     open: 'Delete account',
     title: 'Delete your account?',
     message:
-      'This removes the groups you own for everyone, with all their teams, athletes, matches, photos and links. It cannot be undone. Other devices where you signed in keep their copy until you remove the app.',
+      'This removes the groups you own for everyone, with all their teams, athletes, matches, photos and links. It cannot be undone. Your other phones erase their copy when they next connect.',
     field: 'Type DELETE to confirm',
     confirm: 'Delete',
+    underWay: 'Deleting…',
+    unanswered:
+      'The server did not answer, so the account may or may not be deleted. If it is, this phone erases its copy as soon as it connects.',
     done: 'Your account was deleted.',
   },
 };

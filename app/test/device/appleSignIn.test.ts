@@ -25,13 +25,14 @@ test.each([
   [{ givenName: null, familyName: null }, undefined],
   [null, undefined],
 ])(
-  'the name %j comes with the token and the raw nonce',
+  'the name %j comes with the token, the code and the raw nonce',
   async (fullName, displayName) => {
-    performRequest.mockResolvedValue({ identityToken: 'jwt', fullName });
+    const fromApple = { identityToken: 'jwt', authorizationCode: 'code' };
+    performRequest.mockResolvedValue({ ...fromApple, fullName });
     const credential = await onIos().request();
     const { nonce } = performRequest.mock.lastCall[0];
     expect(nonce).toHaveLength(22);
-    expect(credential).toEqual({ identityToken: 'jwt', nonce, displayName });
+    expect(credential).toEqual({ ...fromApple, nonce, displayName });
   },
 );
 

@@ -55,9 +55,12 @@ export interface TierUsage {
 /** Something new. Bringing a team out of the archive, or changing a photo, counts as new. */
 export type Addition =
   | { kind: 'group' }
+  | { kind: 'team' | 'athlete' | 'championship' | 'photo'; groupId: string }
   | {
-      kind: 'team' | 'athlete' | 'championship' | 'coorganizer' | 'photo';
+      kind: 'coorganizer';
       groupId: string;
+      /** Has an invite already, which holds while those who have joined leave a place. */
+      isInvited?: boolean;
     }
   | { kind: 'match'; groupId: string; championshipId: string };
 

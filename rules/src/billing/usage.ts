@@ -31,7 +31,9 @@ export function* checkAddition(
 
   const members =
     addition.kind === 'coorganizer'
-      ? present(yield* ask(facts => facts.membersOf(addition.groupId)))
+      ? present(yield* ask(facts => facts.membersOf(addition.groupId))).filter(
+          ({ status }) => status === 'active' || !addition.isInvited,
+        )
       : [];
   const teams = yield* owned('teams', 'team');
   return checkTier(addition, {

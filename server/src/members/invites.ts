@@ -15,6 +15,7 @@ import { listMemberships } from '../league/memberships';
 import { enforceTier } from '../league/tiers';
 import { inviteLetter } from '../mail/letters';
 import { sendLetter } from '../mail/mailer';
+import { endMembership } from './removal';
 
 const OWNER_ONLY = refuse(
   'owner_only',
@@ -31,7 +32,24 @@ const INVITE_GONE = refuse(
   "This invite was already used, replaced or withdrawn. Ask the group's owner for a new one.",
 );
 
+const OWNER_MUST_UPGRADE =
+  'This group has no place for another co-organizer. Ask its owner to upgrade, then open the link again.';
+
 const inviteGone = (): ApiError => new ApiError(404, INVITE_GONE);
+
+/** A member's own address need not be the one that their invite went to. */
+const hasMemberAt = async (
+  { transaction, id }: LockedGroup,
+  email: string,
+): Promise<boolean> =>
+  (await transaction
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select('users.id')
+    .where('groupId', '=', id)
+    .where('deleted', '=', 0)
+    .where('users.email', '=', email)
+    .executeTakeFirst()) !== undefined;
 
 /** Inviting an address again replaces its link and takes no second place. */
 const storeInvite = async (
@@ -42,12 +60,11 @@ const storeInvite = async (
   const { transaction, id: groupId } = group;
   const members = await listMemberships(transaction, groupId, 'owner');
   const earlier = members.find(member => member.email === email);
-  if (earlier?.status === 'active') {
+  if (earlier?.status === 'active' || (await hasMemberAt(group, email))) {
     throw new ApiError(422, ALREADY_MEMBER);
   }
-  if (!earlier) {
-    await enforceTier(group, [{ kind: 'coorganizer', groupId }]);
-  }
+  const isInvited = earlier !== undefined;
+  await enforceTier(group, [{ kind: 'coorganizer', groupId, isInvited }]);
   await countAttempt(transaction, { action: `invite to ${groupId}`, email });
 
   const invite = {
@@ -101,9 +118,6 @@ export const inviteMember = async (
       if ((await requireRole(transaction, groupId, caller.id)) !== 'owner') {
         throw new ApiError(403, OWNER_ONLY);
       }
-      if (email === caller.email) {
-        throw new ApiError(422, ALREADY_MEMBER);
-      }
       return {
         membership: await storeInvite(group, email, token),
         preview: await previewInvite(transaction, token),
@@ -114,31 +128,64 @@ export const inviteMember = async (
   return { membership, link, mailed };
 };
 
-/** Gives the group's id. Someone who is already in the group leaves the invite as it is. */
+/** The owner may have moved to a lower tier since the invite was sent. */
+const admit = async (
+  group: LockedGroup,
+  id: string,
+  userId: string,
+): Promise<void> => {
+  await enforceTier(group, [
+    { kind: 'coorganizer', groupId: group.id, isInvited: true },
+  ]).catch(error => {
+    throw error instanceof ApiError
+      ? new ApiError(402, { ...error.refusal, message: OWNER_MUST_UPGRADE })
+      : error;
+  });
+  await group.transaction
+    .updateTable('memberships')
+    .set({ userId, status: 'active', revision: group.nextRevision() })
+    .where('id', '=', id)
+    .execute();
+};
+
+/** Gives the group's id. A person takes one place, so their further invites are withdrawn. */
 export const acceptInvite = async (
   database: Database,
-  userId: string,
+  { id: userId, email }: User,
   token: string,
 ): Promise<string> => {
-  const inviteHash = fingerprint(token);
-  const { groupId } = await database
-    .selectFrom('memberships')
-    .select('groupId')
-    .where('inviteHash', '=', inviteHash)
-    .executeTakeFirstOrThrow(inviteGone);
+  const findInvite = (
+    source: Database,
+  ): Promise<Record<'id' | 'groupId', string>> =>
+    source
+      .selectFrom('memberships')
+      .select(['id', 'groupId'])
+      .where('inviteHash', '=', fingerprint(token))
+      .executeTakeFirstOrThrow(inviteGone);
+  const { groupId } = await findInvite(database);
 
   await changeGroup(database, groupId, async group => {
-    const members = await listMemberships(group.transaction, groupId, 'owner');
-    if (members.some(member => member.userId === userId && !member.deleted)) {
+    const { transaction } = group;
+    const { id } = await findInvite(transaction);
+    const members = await listMemberships(transaction, groupId, 'owner');
+    const own = members.find(one => one.userId === userId && !one.deleted);
+    if (own?.role === 'owner') {
       return;
     }
-    await group.transaction
-      .updateTable('memberships')
-      .set({ userId, status: 'active', revision: group.nextRevision() })
-      .where('inviteHash', '=', inviteHash)
-      .where('status', '=', 'invited')
-      .returning('id')
-      .executeTakeFirstOrThrow(inviteGone);
+    const pending = members.filter(
+      one => one.status === 'invited' && !one.deleted,
+    );
+    if (!own) {
+      if (!pending.some(one => one.id === id)) {
+        throw inviteGone();
+      }
+      await admit(group, id, userId);
+    }
+    for (const one of pending) {
+      if (one.id === id ? own : one.email === email) {
+        await endMembership(group, one.id);
+      }
+    }
   });
   return groupId;
 };

@@ -51,7 +51,7 @@ export const memberRoutes = async (app: FastifyInstance): Promise<void> => {
 
   app.post('/invites/accept', async ({ user, body }) => {
     const { token } = readInput(tokenSchema, body);
-    return { groupId: await acceptInvite(app.database, user.id, token) };
+    return { groupId: await acceptInvite(app.database, user, token) };
   });
 
   app.delete('/groups/:id/members/:membershipId', async ({ user, params }) => {

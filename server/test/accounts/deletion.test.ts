@@ -1,3 +1,4 @@
+import { clientOf } from '../support/client';
 import { createLeague } from '../support/league';
 import { addCoorganizer, invite } from '../support/members';
 import { pictureForm, plainPicture } from '../support/pictures';
@@ -83,6 +84,33 @@ test('no row, image or link of the account and its groups is left, and nothing e
   expect((await member.pull(cursor)).groupIds).toEqual([]);
   const again = await signUp(server, { email: owner.email });
   expect((await again.post('/groups', edited(group))).status).toBe(404);
+});
+
+test("each token that the account ever had says that it was deleted, and nobody else's does", async () => {
+  const account = await register(server);
+  const signedOut = clientOf(
+    server.url,
+    (await signIn(server, account.email)).body.token,
+  );
+  const bystander = await server.signUp();
+  await signedOut.must('POST', '/auth/signout');
+  await bystander.must('POST', '/auth/signout');
+  await deleteAccount(account);
+
+  const callers = [
+    account,
+    signedOut,
+    bystander,
+    clientOf(server.url, 'unknown'),
+  ];
+  const replies = await Promise.all(callers.map(one => one.get('/sync')));
+  expect(statusCounts(replies)).toEqual({ 401: 4 });
+  expect(replies.map(({ body }) => body.code)).toEqual([
+    'account_deleted',
+    'account_deleted',
+    'signed_out',
+    'signed_out',
+  ]);
 });
 
 test.each([undefined, {}, { confirm: 'delete' }, { confirm: true }])(

@@ -94,6 +94,32 @@ describe('an invite', () => {
     }
   });
 
+  test('is refused for a member who joined by an invite to another address', async () => {
+    const { owner, group } = await ownedGroup();
+    const member = await server.signUp();
+    await accept(member, (await invite(owner, group)).token);
+    const { body } = await tryInvite(owner, group, member.user.email);
+    expect(body.code).toBe('already_member');
+  });
+
+  test("frees its place when its person has joined by another, and leaves other people's", async () => {
+    const { owner, group } = await ownedGroup();
+    const member = await server.signUp();
+    await invite(owner, group, member.user.email);
+    const [first, second, other] = await times(3, () => invite(owner, group));
+    await accept(member, first.token);
+    expect((await accept(member, second.token)).status).toBe(200);
+
+    const { memberships } = await owner.pull();
+    const places = memberships.filter(
+      one => !one.deleted && one.role !== 'owner',
+    );
+    expect(places).toMatchObject([
+      { id: other.membership.id, status: 'invited' },
+      { userId: member.user.id, status: 'active' },
+    ]);
+  });
+
   test('keeps names as text in the letter and on the page', async () => {
     const name = `<script>&"' Ação`;
     const { owner, group } = await ownedGroup(
@@ -148,6 +174,31 @@ describe('the limit on co-organizers', () => {
     expect((await tryInvite(owner, group, membership.email)).status).toBe(200);
     await owner.must('DELETE', `/groups/${group.id}/members/${membership.id}`);
     expect((await tryInvite(owner, group)).status).toBe(200);
+  });
+
+  test('holds a pending invite back after a downgrade, until the next upgrade', async () => {
+    const { owner, group } = await ownedGroup({ tier: 'pro' });
+    const member = await server.signUp();
+    const { token, membership } = await invite(owner, group);
+    await owner.must('POST', '/me/tier', { tier: 'free' });
+
+    const refused = { status: 402, body: { limit: 'coorganizers' } };
+    expect(await tryInvite(owner, group, membership.email)).toMatchObject(
+      refused,
+    );
+    expect(await accept(member, token)).toMatchObject(refused);
+    await owner.must('POST', '/me/tier', { tier: 'pro' });
+    expect((await accept(member, token)).status).toBe(200);
+  });
+
+  test('admits five of seven pending invites after a move from Premium to Pro', async () => {
+    const { owner, group } = await ownedGroup();
+    const invites = await times(7, () => invite(owner, group));
+    await owner.must('POST', '/me/tier', { tier: 'pro' });
+    const replies = await times(7, async index =>
+      accept(await server.signUp(), invites[index].token),
+    );
+    expect(statusCounts(replies)).toEqual({ 200: 5, 402: 2 });
   });
 
   test('leaves a member recording after a downgrade', async () => {

@@ -1,14 +1,20 @@
 import { APP_NAME } from '@league/cards';
+import type { Refusal } from '@league/rules';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '../../components/Badge/IconTile';
-import { Notice } from '../../components/Feedback/Notice';
+import { RefusalNotice } from '../../components/Feedback/RefusalNotice';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { AppText } from '../../components/Text/AppText';
 import { Heading } from '../../components/Text/Heading';
 import { gaps } from '../../theme';
+
+/** How a call to the server ended. */
+export interface Answer {
+  error?: Partial<Refusal>;
+}
 
 interface AccountPageProps {
   title: string;
@@ -16,7 +22,7 @@ interface AccountPageProps {
   /** On the first screen of the stack: shown with the app's name, in place of a way back. */
   emblem?: LucideIcon;
   /** Why the server said no. It appears right above the buttons. */
-  refusal?: string;
+  refusal?: Answer['error'];
   actions: ReactNode;
   children: ReactNode;
 }
@@ -53,7 +59,7 @@ export const AccountPage = ({
       )}
       {children}
       <View className="grow justify-end" style={gaps.small}>
-        {refusal ? <Notice tone="error" text={refusal} /> : null}
+        <RefusalNotice refusal={refusal} />
         {actions}
       </View>
     </View>

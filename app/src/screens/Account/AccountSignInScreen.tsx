@@ -39,7 +39,7 @@ export const AccountSignInScreen = ({
       title={title}
       intro={intro}
       emblem={isFirst ? Trophy : undefined}
-      refusal={error?.message}
+      refusal={error}
       actions={
         <>
           <Button label={texts.title} busy={isLoading} onPress={submit} />

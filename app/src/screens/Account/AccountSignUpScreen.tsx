@@ -1,31 +1,50 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { registrationSchema } from '@league/rules';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/Input/TextField';
 import { accountsApi } from '../../store/api/accounts';
 import { accountTexts } from '../../texts/account';
 import { AccountPage } from './AccountPage';
-import { AS_YOU_TYPE, EMAIL_FIELD, NEW_PASSWORD_FIELD } from './fields';
+import {
+  AS_YOU_TYPE,
+  CODE_FIELD,
+  EMAIL_FIELD,
+  NEW_PASSWORD_FIELD,
+} from './fields';
 
 const texts = accountTexts.signUp;
+
+/** An empty code asks for a new one. */
+const signUpForm = registrationSchema.extend({
+  code: z
+    .string()
+    .transform<unknown>(typed => typed.trim() || undefined)
+    .pipe(registrationSchema.shape.code),
+});
 
 export const AccountSignUpScreen = (): ReactElement => {
   const [signUp, { error, isLoading }] = accountsApi.useSignUpMutation();
   const { control, handleSubmit, setFocus } = useForm({
     ...AS_YOU_TYPE,
-    resolver: zodResolver(registrationSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+    resolver: zodResolver(signUpForm),
+    defaultValues: { displayName: '', email: '', password: '', code: '' },
   });
-  const submit = handleSubmit(registration => signUp(registration));
+  const [needsCode, setNeedsCode] = useState(false);
+  const submit = handleSubmit(async registration => {
+    if ((await signUp(registration)).error?.code === 'email_unconfirmed') {
+      setNeedsCode(true);
+    }
+  });
 
   return (
     <AccountPage
       title={texts.title}
       intro={texts.intro}
-      refusal={error?.message}
+      refusal={error}
       actions={<Button label={texts.title} busy={isLoading} onPress={submit} />}
     >
       <TextField
@@ -49,6 +68,14 @@ export const AccountSignUpScreen = (): ReactElement => {
         control={control}
         onSubmitEditing={submit}
       />
+      {needsCode && (
+        <TextField
+          {...CODE_FIELD}
+          control={control}
+          hint={texts.codeHint}
+          onSubmitEditing={submit}
+        />
+      )}
     </AccountPage>
   );
 };

@@ -1,3 +1,4 @@
+import Hash from 'lucide-react-native/icons/hash';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { accountTexts } from '../../texts/account';
@@ -27,6 +28,14 @@ export const NEW_PASSWORD_FIELD = {
   ...PASSWORD_FIELD,
   autoComplete: 'new-password',
   hint: accountTexts.passwordHint,
+} as const;
+
+export const CODE_FIELD = {
+  name: 'code',
+  label: accountTexts.code.label,
+  icon: Hash,
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
 } as const;
 
 /** Checks as the user types, but lets them finish an address before calling it wrong. */

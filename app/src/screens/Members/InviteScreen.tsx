@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Loading } from '../../components/Feedback/Loading';
-import { Notice } from '../../components/Feedback/Notice';
+import { RefusalNotice } from '../../components/Feedback/RefusalNotice';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { AppText } from '../../components/Text/AppText';
@@ -37,7 +37,7 @@ const Acceptance = ({ token }: { token: string }): ReactElement => {
 
   return user ? (
     <>
-      {error?.message ? <Notice tone="error" text={error.message} /> : null}
+      <RefusalNotice refusal={error} />
       <Button
         label={texts.accept}
         busy={isLoading || isSuccess}

@@ -65,7 +65,7 @@ export const MembersTab = ({
 
   const resend = async (email: string): Promise<void> => {
     if (await confirm(texts.resend(email))) {
-      complain((await invite(email)).refusal);
+      complain((await invite(email)).refusal?.message);
     }
   };
 

@@ -8,7 +8,7 @@ import { selectTierRefusal } from '../../store/selectors';
 /** A tier limit is neither sent nor a refusal to show: it opens Subscription. */
 export type Invite = (
   email: string,
-) => Promise<{ isSent: boolean; refusal?: string }>;
+) => Promise<{ isSent: boolean; refusal?: Partial<Refusal> }>;
 
 interface Inviting {
   invite: Invite;
@@ -44,7 +44,7 @@ export const useInviting = (
       navigation.navigate('Subscription', { limit: refusal.limit, groupId });
       return { isSent: false };
     }
-    return { isSent: !refusal, refusal: refusal?.message };
+    return { isSent: !refusal, refusal };
   };
 
   return { invite, sent: data, dismiss: reset };

@@ -1,5 +1,6 @@
 import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
@@ -16,6 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { signOut } from '../../store/actions/session';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectUnsentCount, selectUser } from '../../store/selectors';
+import { accountTexts } from '../../texts/account';
 import { settingsTexts as texts } from '../../texts/settings';
 import { subscriptionTexts } from '../../texts/subscription';
 import { DeletionDialog } from './DeletionDialog';
@@ -31,7 +33,9 @@ export const AccountSettingsScreen = ({
   const [isDeleting, setDeleting] = useState(false);
 
   const leave = async (): Promise<void> => {
-    if (
+    if (user?.emailUnconfirmed && !user.email) {
+      navigation.navigate('ConfirmAddress');
+    } else if (
       unsent === 0 ||
       (await confirm({ ...texts.unsent(unsent), danger: true }))
     ) {
@@ -44,8 +48,19 @@ export const AccountSettingsScreen = ({
       {user && (
         <ListRow
           title={user.displayName}
-          subtitle={user.email || texts.appleAccount}
+          subtitle={
+            user.email ||
+            (user.emailUnconfirmed ? texts.noAddress : texts.appleAccount)
+          }
           leading={<IconTile icon={UserRound} />}
+        />
+      )}
+      {user?.emailUnconfirmed && (
+        <ListRow
+          title={accountTexts.confirm.title}
+          subtitle={texts.unconfirmed}
+          leading={<IconTile icon={MailWarning} />}
+          onPress={() => navigation.navigate('ConfirmAddress')}
         />
       )}
       <ListRow

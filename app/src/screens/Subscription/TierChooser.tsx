@@ -2,6 +2,7 @@ import {
   TIER_ALLOWANCES,
   TIERS,
   type LimitName,
+  type Refusal,
   type Tier,
 } from '@league/rules';
 import { useState, type ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { useBilling } from '../../billing/useBilling';
 import { Button } from '../../components/Button/Button';
 import { useConfirm } from '../../components/Feedback/Confirm';
 import { Notice } from '../../components/Feedback/Notice';
+import { RefusalNotice } from '../../components/Feedback/RefusalNotice';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { AppText } from '../../components/Text/AppText';
@@ -30,8 +32,12 @@ export const TierChooser = ({ limit }: { limit?: LimitName }): ReactElement => {
   const goBack = useGoBack();
   const [picked, setPicked] = useState<Tier>();
   const [running, setRunning] = useState<'purchase' | 'restore'>();
-  const [failure, setFailure] = useState<string>();
-  const lifting = limit && TIERS.find(one => allowsMore(one, tier, limit));
+  const [failure, setFailure] = useState<Partial<Refusal>>();
+  const [tierAtFirst] = useState(tier);
+  const stands = limit && !allowsMore(tier, tierAtFirst, limit);
+  const lifting = stands
+    ? TIERS.find(one => allowsMore(one, tier, limit))
+    : undefined;
   const chosen = picked ?? lifting ?? tier;
 
   const run = async (action: 'purchase' | 'restore'): Promise<void> => {
@@ -47,7 +53,7 @@ export const TierChooser = ({ limit }: { limit?: LimitName }): ReactElement => {
         goBack();
       }
     } catch (error) {
-      setFailure((error as Error).message);
+      setFailure(error as Partial<Refusal>);
     }
     setRunning(undefined);
   };
@@ -65,7 +71,7 @@ export const TierChooser = ({ limit }: { limit?: LimitName }): ReactElement => {
       header={<Header title={texts.title} subtitle={texts.currentTier(tier)} />}
       footer={
         <>
-          {failure ? <Notice tone="error" text={failure} /> : null}
+          <RefusalNotice refusal={failure} />
           <Button
             label={
               chosen === tier ? texts.isCurrent(tier) : texts.choose(chosen)
@@ -77,7 +83,7 @@ export const TierChooser = ({ limit }: { limit?: LimitName }): ReactElement => {
         </>
       }
     >
-      {limit && (
+      {stands && (
         <Notice
           className="mb-3"
           text={`${texts.reached(tier, limit)} ${lifting ? texts.upgradeTo(lifting) : texts.noHigher}`}

@@ -9,7 +9,7 @@ import type {
 import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import type { AppleCredential } from '../../device/types';
-import { startSession } from '../actions/session';
+import { setUser, startSession } from '../actions/session';
 import type { StoreDispatch } from '../createStore';
 import { serverApi } from './serverApi';
 
@@ -19,18 +19,28 @@ const postTo =
   (url: string) =>
   (data: object): AxiosRequestConfig => ({ method: 'POST', url, data });
 
-interface SessionRequest {
+interface Request<Reply> {
   dispatch: StoreDispatch;
-  queryFulfilled: Promise<{ data: SessionReply }>;
+  queryFulfilled: Promise<{ data: Reply }>;
 }
 
 /** A refusal is not handled here: the screen that asked shows it. */
 const onQueryStarted = (
   _input: unknown,
-  { dispatch, queryFulfilled }: SessionRequest,
+  { dispatch, queryFulfilled }: Request<SessionReply>,
 ): Promise<void> =>
   queryFulfilled.then(
     ({ data }) => dispatch(startSession(data)),
+    () => {},
+  );
+
+/** For a call that answers with the account as it now is. */
+const keepUser = (
+  _input: unknown,
+  { dispatch, queryFulfilled }: Request<{ user: User }>,
+): Promise<void> =>
+  queryFulfilled.then(
+    ({ data }) => dispatch(setUser(data.user)),
     () => {},
   );
 
@@ -57,6 +67,22 @@ export const accountsApi = serverApi.injectEndpoints({
     setPassword: mutation<SessionReply, Reset>({
       query: postTo('/auth/reset'),
       onQueryStarted,
+    }),
+    setPasswordByLink: mutation<
+      SessionReply,
+      Record<'token' | 'password', string>
+    >({
+      query: ({ token, password }) =>
+        postTo(`/auth/reset/${encodeURIComponent(token)}`)({ password }),
+      onQueryStarted,
+    }),
+    setAddress: mutation<{ user: User }, { email: string }>({
+      query: postTo('/me/email'),
+      onQueryStarted: keepUser,
+    }),
+    confirmAddress: mutation<{ user: User }, { code: string }>({
+      query: postTo('/me/email/confirm'),
+      onQueryStarted: keepUser,
     }),
     readUser: query<{ user: User }, void>({ query: () => ({ url: '/me' }) }),
     reportTier: mutation<{ user: User }, { tier: Tier }>({
