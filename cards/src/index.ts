@@ -6,7 +6,7 @@ export { creditLines, readCredits } from './result/credits';
 export { drawResultCard } from './result/resultCard';
 export type { Crests } from './result/scoreboard';
 export { drawTableCard } from './tableCard';
-export { fitsWhole } from './text/measure';
+export { fitsWhole, textWidth } from './text/measure';
 export { FONT_WEIGHTS } from './text/write';
 export {
   adjustmentText,

@@ -92,3 +92,21 @@ export const CROWDED = {
     ),
   ],
 };
+
+/** Full names as they are registered, with namesakes and shared surnames. */
+export const SIXTEEN = {
+  homeNames: [
+    ...['Carlos Eduardo Lima', 'João Silva', 'José Silva', 'Paulinho'],
+    ...['Paulinho', 'Wellington Nascimento', 'Rodrigo de Oliveira'],
+    ...['Matheus Henrique', 'Matheus Carvalho', 'Alexandre Gonçalves'],
+    ...['Thiago Albuquerque', 'Zé', 'Guilherme dos Santos', 'Bruno Costa'],
+    ...['Washington Pereira', 'Leonardo Fernandes'],
+  ],
+  awayNames: [
+    ...['Anderson Ribeiro', 'Gabriel Barbosa', 'Gabriel Monteiro', 'Rafa'],
+    ...['Vinícius Cavalcanti', 'Pedro Henrique Alves', 'Lucas Teixeira'],
+    ...['Fernando Rodrigues', 'Marcelo Vieira', 'Diego Souza', 'Didi'],
+    ...['Everton Magalhães', 'André Luiz', 'Renato Figueiredo'],
+    ...['Cristiano Almeida', 'Eduardo Martins'],
+  ],
+};

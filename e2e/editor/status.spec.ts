@@ -135,3 +135,107 @@ test('keeping both of a possible duplicate leaves a finished match finished', as
     .toBe(true);
   await statusOn(owner, league.match).toBe('finished');
 });
+
+const cancel = async report => {
+  await report.button('Match options').click();
+  await report.button('Cancel match').click();
+  await expect(report.button('Keep it')).toBeVisible();
+  await report.button('Cancel match').click();
+  await expect(report.scoreboard).toContainText('Cancelled');
+};
+
+test('a finished 0–0 that is cancelled comes back finished', async ({
+  owner,
+  league,
+  report,
+}) => {
+  await report.finish();
+  await cancel(report);
+  await report.button('Restore match').click();
+  await expect(report.scoreboard).toContainText('Finished');
+  await statusOn(owner, league.match).toBe('finished');
+});
+
+test('restoring a round-robin match that was replayed asks first', async ({
+  page,
+  owner,
+  league,
+  report,
+}) => {
+  const { championship, home, away } = league;
+  await cancel(report);
+  await owner.saveAll({
+    championships: [edited(championship, { format: 'single_round_robin' })],
+    matches: [aMatch(championship, away, home, { status: 'finished' })],
+  });
+  await report.tab('Table');
+  await expect(page.getByRole('row').nth(1)).toHaveText(/1$/);
+
+  await report.button('Restore match').click();
+  await expect(page.getByText('both will count')).toBeVisible();
+  await report.button('Leave it cancelled').click();
+  await expect(report.scoreboard).toContainText('Cancelled');
+  await report.button('Restore match').click();
+  await report.button('Restore it too').click();
+  await expect(report.scoreboard).toContainText('Scheduled');
+});
+
+test('a start by mistake is taken back, until there is an event', async ({
+  owner,
+  league,
+  report,
+}) => {
+  await report.button('Start clock').click();
+  await statusOn(owner, league.match).toBe('in_progress');
+  await report.button('Match options').click();
+  await report.button('Take back the start').click();
+  await expect(report.scoreboard).toContainText('Scheduled');
+  await expect(report.button('Set clock, now 00:00')).toBeVisible();
+  await statusOn(owner, league.match).toBe('scheduled');
+
+  await report.button('Kick off').click();
+  await report.record('foul', 'Rafa');
+  await report.button('Match options').click();
+  await expect(report.button('Cancel match')).toBeVisible();
+  await expect(report.button('Take back the start')).toBeHidden();
+});
+
+test('home and away swap with their goals, and the match stays finished', async ({
+  owner,
+  league,
+  report,
+}) => {
+  await report.record('goal', 'Nando');
+  await report.finish();
+  await report.button('Match options').click();
+  await report.button('Swap home and away').click();
+  await expect(report.score).toHaveAccessibleName('Praia FC 0, Vila Nova 1');
+  await expect
+    .poll(async () => (await owner.pull()).matches)
+    .toMatchObject([
+      { homeTeamId: league.away.id, awayGoals: 1, status: 'finished' },
+    ]);
+});
+
+test('a team of a finished 0–0 cannot be changed', async ({ page, report }) => {
+  await report.finish();
+  await report.button('Match options').click();
+  await report.button('Edit match details').click();
+  await report.button(/^Away team/).click();
+  await page.getByRole('radio', { name: 'Unidos' }).click();
+  await report.button('Save').click();
+  await expect(page.getByText('can only swap home and away')).toBeVisible();
+});
+
+test('a finished report leads with Share, and keeps the pad behind Edit', async ({
+  report,
+}) => {
+  await report.finish();
+  await expect(report.button('Share result card')).toBeVisible();
+  await expect(report.pad).toBeHidden();
+  await report.button('Edit').click();
+  await expect(report.pad).toBeVisible();
+  await report.button('Done').click();
+  await expect(report.pad).toBeHidden();
+  await expect(report.scoreboard).toContainText('Finished');
+});

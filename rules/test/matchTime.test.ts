@@ -2,6 +2,7 @@ import {
   findPossibleDuplicates,
   readMinute,
   readReport,
+  sentOffBefore,
   writeMinute,
 } from '../src';
 import { event } from './builders';
@@ -57,6 +58,15 @@ test('the red comes with the yellow that was shown second', () => {
     at('45+3', 'yellow', 'A5'),
   ]);
   expect(timeline.find(entry => entry.automatic).event.minute).toBe(47);
+});
+
+test('a red in the first half’s added time is before the second half', () => {
+  const red = at('45+3', 'red', 'A5');
+  expect(
+    ['45+1', '45+4', '46'].map(typed =>
+      sentOffBefore(at(typed, 'foul', 'A5'), report([red])),
+    ),
+  ).toEqual([null, red, red]);
 });
 
 test('two phones’ goals are alike by the time played, added time included', () => {

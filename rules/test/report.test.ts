@@ -101,7 +101,7 @@ describe('cards', () => {
       [50, 30, null].map(minute =>
         sentOffBefore(event('goal', 'A5', { minute }), report(events)),
       ),
-    ).toEqual([30, null, null]);
+    ).toEqual([events[0], null, null]);
   });
 });
 

@@ -84,6 +84,11 @@ export const entryTexts = {
     foul: 'Who fouled?',
   },
   countsFor: (team: string): string => `counts for ${team}`,
+  whose: (type: EventType): string =>
+    `this ${SHORT_EVENT_NAMES[type].toLowerCase()} is theirs`,
+  changesScore: 'changes the score',
+  otherTeam: 'Other team',
+  nowCountsFor: (team: string): string => `That goal now counts for ${team}.`,
   unknownFor: (team: string): string => `Unknown, ${team}`,
   addAthlete: 'Add athlete',
   emptySide: 'No athletes yet',
@@ -108,9 +113,9 @@ export const entryTexts = {
     `Second yellow for ${name}: a red card was added.`,
   assistRemoved: (name: string): string =>
     `The assist by ${name} no longer fits this goal, so it was removed.`,
-  afterRed: (name: string, redMinute: number, minute: number): Question => ({
-    title: `${name} was sent off at ${redMinute}'`,
-    message: `This event is at ${minute}'. Record it all the same?`,
+  afterRed: (name: string, red: MatchTime, time: MatchTime): Question => ({
+    title: `${name} was sent off at ${minuteText(red)}`,
+    message: `This event is at ${minuteText(time)}. Record it all the same?`,
     confirmLabel: 'Record it',
   }),
 };
@@ -175,6 +180,13 @@ export const statusTexts = {
   takeBackStart: 'Take back the start',
   cancel: 'Cancel match',
   restore: 'Restore match',
+  replayQuestion: (home: string, away: string): Question => ({
+    title: 'These teams have another match',
+    message: `${home} and ${away} meet once in this round-robin. If you restore this match, both will count.`,
+    confirmLabel: 'Restore it too',
+    cancelLabel: 'Leave it cancelled',
+  }),
+  swapSides: 'Swap home and away',
   cancelQuestion: {
     title: 'Cancel this match?',
     message:

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits';
 import { currentMarks, isDefaultMark } from '../match/lineUp';
+import { placeInPlay, type MatchTime } from '../match/minute';
 import {
   assistFault,
   isCard,
@@ -189,21 +190,20 @@ export const checkGoalTakesAssist = ({
   return assist ? ASSIST_REFUSALS.second : null;
 };
 
-/** The minute of the athlete's red, if this event is after it. Allowed, but worth a question. */
+/** The time of the athlete's red, if this event is after it. Allowed, but worth a question. */
 export const sentOffBefore = (
-  { id, athleteId, minute }: Pick<MatchEvent, 'id' | 'athleteId' | 'minute'>,
+  entered: Pick<MatchEvent, 'id' | 'athleteId'> & MatchTime,
   { timeline }: MatchReport,
-): number | null => {
+): MatchTime | null => {
+  const { id, athleteId } = entered;
   const own = timeline.filter(({ event }) => event.athleteId === athleteId);
   const correctsCard = own.some(
     ({ type, event }) => event.id === id && isCard(type),
   );
-  const redMinute =
-    own.find(({ type }) => type === 'red')?.event.minute ?? null;
-  return !correctsCard &&
-    redMinute !== null &&
-    minute !== null &&
-    minute > redMinute
-    ? redMinute
+  const red = own.find(({ type }) => type === 'red')?.event;
+  return red &&
+    !correctsCard &&
+    (placeInPlay(entered) ?? 0) > (placeInPlay(red) ?? Infinity)
+    ? red
     : null;
 };

@@ -51,6 +51,18 @@ export const sideOf = (match: Sides, teamId: string): Side | null => {
 export const otherSide = (side: Side): Side =>
   side === 'home' ? 'away' : 'home';
 
+/** The side that a goal or an own goal counts for; null for any other event. */
+export const scoringSide = (
+  match: Sides,
+  { type, teamId }: Pick<PublicEvent, 'type' | 'teamId'>,
+): Side | null => {
+  const side = sideOf(match, teamId);
+  if (type === 'own_goal') {
+    return side && otherSide(side);
+  }
+  return type === 'goal' ? side : null;
+};
+
 export const isCard = (type: EventType): boolean =>
   type === 'yellow' || type === 'red';
 
@@ -159,11 +171,11 @@ export const readReport = <E extends PublicEvent>(
     }
     const { yellow = 0, red = 0 } =
       (athleteId && athletes.get(athleteId)?.tally) || {};
+    const scoring = scoringSide(match, event);
     if (type === 'assist') {
       assists.push(event);
-    } else if (type === 'goal' || type === 'own_goal') {
-      const scoringSide = type === 'goal' ? side : otherSide(side);
-      report[`${scoringSide}Goals`] += 1;
+    } else if (scoring) {
+      report[`${scoring}Goals`] += 1;
       const entry = add(type, side, event);
       entry.score = {
         homeGoals: report.homeGoals,

@@ -49,7 +49,8 @@ export const AssistChoices = ({
       >
         <AthleteGrid
           {...layout}
-          label={open.teams[goal.side].name}
+          team={open.teams[goal.side]}
+          nameOf={open.nameOf}
           choices={squad.map(member => ({
             ...member,
             isRefused: check(assistFor(goal.event, member.athlete.id)) !== null,

@@ -1,3 +1,5 @@
+import { nameShortener, type PublicTeam } from '@league/rules';
+import clamp from 'lodash-es/clamp.js';
 import type { ReactElement } from 'react';
 import {
   StyleSheet,
@@ -7,17 +9,20 @@ import {
 } from 'react-native';
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts } from '../../../texts/report';
+import { keyColors } from '../../../theme/keyColors';
+import type { ReportView } from '../model/reportView';
 import type { SquadMember } from '../model/squads';
-import { AthleteTile, TILE_HEIGHT, type AthleteChoice } from './AthleteTile';
+import { AthleteTile, type AthleteChoice, type TileSize } from './AthleteTile';
 
 const GAP = 4;
+const TILE_HEIGHT = { least: 44, most: 56 };
 /** A number tells athletes apart where a cut name would not. */
 const NARROWEST_TILE = { numbered: 56, named: 70 };
 const WIDEST_STACKED_TILE = 120;
 
 export interface GridLayout {
   columns: number;
-  isStacked: boolean;
+  tile: TileSize;
 }
 
 export interface Room {
@@ -32,11 +37,12 @@ export const useGridLayout = (
   fewest = 1,
 ): GridLayout => {
   const { fontScale } = useWindowDimensions();
+  const { least, most: tallest } = TILE_HEIGHT;
   const rows = Math.max(
     1,
-    Math.floor(height / (TILE_HEIGHT * Math.max(1, fontScale) + GAP)),
+    Math.floor(height / (least * Math.max(1, fontScale) + GAP)),
   );
-  const athletes = Math.max(...squads.map(squad => squad.length));
+  const athletes = Math.max(1, ...squads.map(squad => squad.length));
   const unnumbered = squads
     .flat()
     .filter(({ athlete }) => athlete.number === null);
@@ -44,24 +50,34 @@ export const useGridLayout = (
     NARROWEST_TILE[unnumbered.length > athletes / 3 ? 'named' : 'numbered'];
   const most = Math.floor(width / (narrowest * fontScale));
   const columns = Math.max(fewest, Math.min(most, Math.ceil(athletes / rows)));
+  const isStacked = width / columns < WIDEST_STACKED_TILE * fontScale;
+  const rowHeight = Math.floor(height / Math.ceil(athletes / columns));
   return {
     columns,
-    isStacked: width / columns < WIDEST_STACKED_TILE * fontScale,
+    tile: {
+      isStacked,
+      width: (width / columns - GAP) / fontScale,
+      height: isStacked ? clamp(rowHeight - GAP, least, tallest) : least,
+    },
   };
 };
 
 interface AthleteGridProps
-  extends GridLayout, Pick<ViewProps, 'style' | 'className'> {
-  label: string;
+  extends
+    GridLayout,
+    Pick<ReportView, 'nameOf'>,
+    Pick<ViewProps, 'style' | 'className'> {
+  team: PublicTeam;
   choices: readonly AthleteChoice[];
   onChoose: (choice: AthleteChoice) => void;
 }
 
 export const AthleteGrid = ({
-  label,
+  team,
+  nameOf,
   choices,
   columns,
-  isStacked,
+  tile,
   style,
   onChoose,
 }: AthleteGridProps): ReactElement => {
@@ -69,17 +85,28 @@ export const AthleteGrid = ({
     styles.cell,
     { width: `${Math.floor(10_000 / columns) / 100}%` as const },
   ];
+  const tint = keyColors(team.color);
+  // A key shows the shirt number by itself.
+  const nameOnKey = ({ athlete }: AthleteChoice): string =>
+    nameOf(athlete.id).replace(new RegExp(` #${athlete.number}$`), '');
+  const shorten = nameShortener(choices.map(nameOnKey), 'word');
   return (
-    <View role="group" aria-label={label} style={[styles.grid, style]}>
-      {choices.map(choice => (
-        <View key={choice.athlete.id} style={cell}>
-          <AthleteTile
-            choice={choice}
-            isStacked={isStacked}
-            onPress={() => onChoose(choice)}
-          />
-        </View>
-      ))}
+    <View role="group" aria-label={team.name} style={[styles.grid, style]}>
+      {choices.map(choice => {
+        const name = nameOnKey(choice);
+        return (
+          <View key={choice.athlete.id} style={cell}>
+            <AthleteTile
+              choice={choice}
+              name={name}
+              shortName={shorten(name)}
+              size={tile}
+              tint={tint}
+              onPress={() => onChoose(choice)}
+            />
+          </View>
+        );
+      })}
       {choices.length === 0 && (
         <AppText className="px-1 py-3 text-sm text-muted">
           {entryTexts.emptySide}

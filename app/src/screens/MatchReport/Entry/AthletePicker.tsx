@@ -9,6 +9,7 @@ import {
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button/Button';
 import { IconButton } from '../../../components/Button/IconButton';
 import { Tappable } from '../../../components/Button/Tappable';
 import { Scroll } from '../../../components/Layout/Scroll';
@@ -16,6 +17,7 @@ import { Panel } from '../../../components/Layout/Panel';
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts as texts, reportTexts } from '../../../texts/report';
 import { gaps } from '../../../theme';
+import { keyColors } from '../../../theme/keyColors';
 import { useIsNarrow } from '../../../theme/useIsNarrow';
 import { SIDES } from '../model/reportView';
 import { inPickingOrder, squadsOf } from '../model/squads';
@@ -46,7 +48,13 @@ export const AthletePicker = ({
   const { type, eventId } = step;
   const [typedMinute, setTypedMinute] = useState(step.minute);
   const { problem, setProblem, record } = useRecordEvent({ open, apply });
-  const stored = entryOf(open, eventId)?.event;
+  const entry = entryOf(open, eventId);
+  const stored = entry?.event;
+  // Naming an unknown athlete offers that team alone, so that no slip moves the event.
+  const [onlySide, setOnlySide] = useState(
+    stored?.athleteId === null ? entry?.side : undefined,
+  );
+  const sides = onlySide ? [onlySide] : SIDES;
   const draftFor = (teamId: string, athleteId: string | null): EventDraft => ({
     type,
     teamId,
@@ -59,25 +67,41 @@ export const AthletePicker = ({
     () => eventChecker(open.sheet, eventId),
     [open.sheet, eventId],
   );
-  const layout = useGridLayout([squads.home, squads.away], {
-    width: stage.width / 2,
-    height: stage.height - FRAME_HEIGHT,
-  });
+  const layout = useGridLayout(
+    sides.map(side => squads[side]),
+    {
+      width: onlySide ? stage.width : (stage.width - gaps.medium.gap) / 2,
+      height: stage.height - FRAME_HEIGHT,
+    },
+  );
 
   const choose = (teamId: string, athleteId: string | null): void => {
     const read = readMinute(typedMinute);
     if ('error' in read) {
       return setProblem(read.error);
     }
+    const offersAssist =
+      type === 'goal' && (!stored || (!stored.athleteId && athleteId));
     record({ ...draftFor(teamId, athleteId), ...read }, stored, goalId =>
-      goTo(type === 'goal' && !stored ? { kind: 'assistOffer', goalId } : null),
+      goTo(offersAssist ? { kind: 'assistOffer', goalId } : null),
     );
+  };
+
+  const detailOf = (side: Side): string | undefined => {
+    if (type === 'own_goal') {
+      return texts.countsFor(open.teams[otherSide(side)].name);
+    }
+    if (side === entry?.side) {
+      return texts.whose(type);
+    }
+    return entry && type === 'goal' ? texts.changesScore : undefined;
   };
 
   const unknownKey = (side: Side): ReactElement => (
     <Tappable
       aria-label={texts.unknownFor(open.teams[side].name)}
-      className={`min-h-[44px] flex-1 items-center justify-center rounded-xl border border-lineStrong ${needsAthlete(type) ? 'border-dashed' : 'bg-raised'}`}
+      className={`min-h-[44px] flex-1 items-center justify-center rounded-xl border ${needsAthlete(type) ? 'border-dashed' : 'bg-raised'}`}
+      style={{ borderColor: keyColors(open.teams[side].color).borderColor }}
       onPress={() => choose(open.teams[side].id, null)}
     >
       <AppText
@@ -99,13 +123,16 @@ export const AthletePicker = ({
         <MinuteStepper
           boxOnly={useIsNarrow()}
           value={typedMinute}
-          onChange={setTypedMinute}
+          onChange={typed => {
+            setTypedMinute(typed);
+            setProblem(undefined);
+          }}
         />
       }
       onClose={() => goTo(null)}
       footer={
         <View className="flex-row" style={gaps.small}>
-          {unknownKey('home')}
+          {unknownKey(onlySide ?? 'home')}
           <IconButton
             icon={UserPlus}
             label={texts.addAthlete}
@@ -113,21 +140,26 @@ export const AthletePicker = ({
               goTo({ kind: 'lineUps', from: { ...step, minute: typedMinute } })
             }
           />
-          {unknownKey('away')}
+          {onlySide ? (
+            <Button
+              variant="link"
+              className="flex-1"
+              label={texts.otherTeam}
+              onPress={() => setOnlySide(undefined)}
+            />
+          ) : (
+            unknownKey('away')
+          )}
         </View>
       }
     >
       <Problem text={problem} />
       <View className="flex-row" style={gaps.medium}>
-        {SIDES.map(side => (
+        {sides.map(side => (
           <TeamHeading
             key={side}
             team={open.teams[side]}
-            detail={
-              type === 'own_goal'
-                ? texts.countsFor(open.teams[otherSide(side)].name)
-                : undefined
-            }
+            detail={detailOf(side)}
           />
         ))}
       </View>
@@ -137,11 +169,12 @@ export const AthletePicker = ({
         contentContainerStyle={undefined}
       >
         <View className="flex-row" style={gaps.medium}>
-          {SIDES.map(side => (
+          {sides.map(side => (
             <AthleteGrid
               key={side}
               {...layout}
-              label={open.teams[side].name}
+              team={open.teams[side]}
+              nameOf={open.nameOf}
               className="flex-1"
               choices={inPickingOrder(squads[side], type === 'save').map(
                 member => ({

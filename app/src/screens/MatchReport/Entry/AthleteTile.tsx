@@ -1,17 +1,21 @@
-import { calledName } from '@league/rules';
+import { textWidth } from '@league/cards';
+import clamp from 'lodash-es/clamp.js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../../components/Button/Tappable';
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts } from '../../../texts/report';
 import { colors } from '../../../theme';
+import type { KeyColors } from '../../../theme/keyColors';
 import { EventIcon } from '../EventIcon';
 import type { SquadMember } from '../model/squads';
 
 const { states } = entryTexts;
 const CARD_STATES = { yellow: states.booked, red: states.sentOff };
 
-export const TILE_HEIGHT = 44;
+const NAME_SIZE = { least: 11, most: 15 };
+/** What the edges, the number and a card or a note take of a tile's width. */
+const TAKEN = { stacked: 6, inline: 20, number: 32, card: 18, note: 40 };
 
 export interface AthleteChoice extends SquadMember {
   /** Dimmed, but a tap still says why. */
@@ -20,21 +24,38 @@ export interface AthleteChoice extends SquadMember {
   note?: string;
 }
 
-interface AthleteTileProps {
-  choice: AthleteChoice;
+export interface TileSize {
+  /** At the usual text size. */
+  width: number;
+  height: number;
   /** Number over name, for a narrow tile. */
   isStacked: boolean;
+}
+
+interface AthleteTileProps {
+  choice: AthleteChoice;
+  name: string;
+  /** For a narrow tile, and where the name does not fit. */
+  shortName: string;
+  size: TileSize;
+  tint: KeyColors;
   onPress: () => void;
 }
+
+const largestSize = (text: string, width: number): number =>
+  Math.floor(width / textWidth(text, { face: 'semibold', size: 1 }));
 
 /** Styled without classes: fifty of these are drawn between one tap and the next. */
 export const AthleteTile = ({
   choice,
-  isStacked,
+  name,
+  shortName,
+  size: { width, height, isStacked },
+  tint,
   onPress,
 }: AthleteTileProps): ReactElement => {
   const { athlete, card, present, isRefused, isCurrent } = choice;
-  const name = calledName(athlete);
+  const hasNumber = athlete.number !== null;
   const note = choice.note ?? (present ? undefined : states.absent);
   const isDimmed = isRefused || !present;
   const label = [
@@ -43,18 +64,37 @@ export const AthleteTile = ({
     card && CARD_STATES[card],
     isRefused && states.refused,
   ];
+
+  const room = isStacked
+    ? width - TAKEN.stacked
+    : width -
+      TAKEN.inline -
+      (hasNumber ? TAKEN.number : 0) -
+      (card ? TAKEN.card : 0) -
+      (note ? TAKEN.note : 0);
+  const shown = isStacked || largestSize(name, room) < NAME_SIZE.most ? shortName : name;
+  const lines = isStacked && hasNumber ? 1 : 2;
+  const widestLine = lines === 1 ? [shown] : shown.split(' ');
+  const fontSize = clamp(
+    Math.min(...widestLine.map(text => largestSize(text, room))),
+    NAME_SIZE.least,
+    NAME_SIZE.most,
+  );
+
   return (
     <Tappable
       aria-label={label.filter(Boolean).join(', ')}
       style={[
         styles.tile,
+        tint,
+        { minHeight: height },
         isStacked ? styles.stacked : styles.inline,
         isDimmed && styles.dimmed,
         isCurrent && styles.current,
       ]}
       onPress={onPress}
     >
-      {athlete.number !== null && (
+      {hasNumber && (
         <AppText
           tabular
           weight="bold"
@@ -69,13 +109,14 @@ export const AthleteTile = ({
       )}
       <AppText
         weight="semibold"
-        numberOfLines={isStacked && athlete.number !== null ? 1 : 2}
+        numberOfLines={lines}
         style={[
-          isStacked ? styles.smallName : styles.name,
+          isStacked ? styles.nameBelow : styles.nameBeside,
+          { fontSize },
           isDimmed && styles.muted,
         ]}
       >
-        {name}
+        {shown}
       </AppText>
       {note && !isStacked ? (
         <AppText style={styles.note}>{note}</AppText>
@@ -90,28 +131,15 @@ export const AthleteTile = ({
 };
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    minHeight: TILE_HEIGHT,
-    alignItems: 'center',
-    borderRadius: 12,
-    borderWidth: 1,
-    borderColor: colors.lineStrong,
-    backgroundColor: colors.raised,
-  },
+  tile: { flexGrow: 1, alignItems: 'center', borderRadius: 12, borderWidth: 1 },
   inline: { flexDirection: 'row', gap: 4, paddingHorizontal: 8 },
-  stacked: { justifyContent: 'center', paddingHorizontal: 1 },
+  stacked: { justifyContent: 'center' },
   dimmed: { borderStyle: 'dashed', backgroundColor: 'transparent' },
   current: { borderColor: colors.amber, borderWidth: 2 },
-  number: { color: colors.gold, fontSize: 15 },
-  leading: { minWidth: 24 },
-  name: { flex: 1, fontSize: 15 },
-  smallName: {
-    maxWidth: '100%',
-    fontSize: 12,
-    letterSpacing: -0.3,
-    textAlign: 'center',
-  },
+  number: { fontSize: 21, lineHeight: 23 },
+  leading: { minWidth: 28 },
+  nameBeside: { flex: 1 },
+  nameBelow: { maxWidth: '100%', textAlign: 'center' },
   note: { color: colors.muted, fontSize: 11 },
   muted: { color: colors.muted },
   corner: { position: 'absolute', top: 3, right: 3 },

@@ -1,3 +1,4 @@
+import { dotted } from '@league/cards';
 import {
   readMinute,
   writeMinute,
@@ -54,12 +55,6 @@ export const EventPanel = ({
     const read = readMinute(minute);
     if ('error' in read) {
       setProblem(read.error);
-    } else if (
-      type === event.type &&
-      writeMinute(read) === writeMinute(event)
-    ) {
-      // Saving nothing must not reopen a finished match.
-      goTo(next);
     } else {
       record({ ...event, type, ...read }, event, () => goTo(next));
     }
@@ -79,7 +74,10 @@ export const EventPanel = ({
         <MinuteStepper
           boxOnly={useIsNarrow()}
           value={minute}
-          onChange={setMinute}
+          onChange={typed => {
+            setMinute(typed);
+            setProblem(undefined);
+          }}
         />
       }
       onClose={() => goTo(null)}
@@ -98,7 +96,7 @@ export const EventPanel = ({
       <Scroll>
         <ListRow
           title={open.nameOf(event.athleteId)}
-          subtitle={texts.athlete}
+          subtitle={dotted(texts.athlete, open.teams[entry.side].name)}
           leading={<EventIcon type={type} />}
           onPress={() =>
             goTo({ kind: 'athlete', type, minute, eventId: event.id })

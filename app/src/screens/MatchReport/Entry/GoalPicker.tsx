@@ -40,7 +40,7 @@ export const GoalPicker = ({
             <Tappable
               key={line.eventId}
               aria-label={dotted(line.spoken, refusal && texts.states.refused)}
-              className={`min-h-[52px] flex-row items-center rounded-xl border border-lineStrong px-3 py-1 ${refusal ? 'border-dashed' : 'bg-raised'}`}
+              className={`min-h-[52px] flex-row items-center rounded-xl border border-keyLine px-3 py-1 ${refusal ? 'border-dashed' : 'bg-raised'}`}
               style={gaps.medium}
               onPress={() =>
                 refusal

@@ -10,6 +10,7 @@ import { gaps } from '../../../theme';
 import { AwardButton } from '../Award/AwardButton';
 import type { MatchClock } from '../Clock/useMatchClock';
 import type { StepProps } from '../model/steps';
+import { SwapSidesButton } from './SwapSidesButton';
 import { TakeBackStartButton } from './TakeBackStartButton';
 import { useSetStatus } from './useSetStatus';
 
@@ -45,6 +46,7 @@ export const MatchMenu = ({
           label={texts.editDetails}
           onPress={editDetails}
         />
+        <SwapSidesButton open={open} goTo={goTo} />
         {clock.phase !== 'lastPeriod' && (
           <Button
             variant="outline"

@@ -43,7 +43,7 @@ export const TimelineRow = memo(
           <AppText
             tabular
             weight="semibold"
-            className="min-w-[44px] text-center text-[13px] text-gold"
+            className="min-w-[54px] px-1 text-center text-[13px] text-gold"
           >
             {line.minute || '·'}
           </AppText>
@@ -63,7 +63,7 @@ export const TimelineRow = memo(
           <AppText
             key={note}
             numberOfLines={2}
-            className={`w-1/2 text-xs text-muted ${align} ${isHome ? 'pr-[22px]' : 'self-end pl-[22px]'}`}
+            className={`w-1/2 text-xs text-muted ${align} ${isHome ? 'pr-[27px]' : 'self-end pl-[27px]'}`}
           >
             {note}
           </AppText>

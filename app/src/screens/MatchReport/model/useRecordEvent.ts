@@ -1,7 +1,9 @@
 import {
   assistBrokenBy,
   checkEvent,
+  scoringSide,
   sentOffBefore,
+  writeMinute,
   type MatchEvent,
 } from '@league/rules';
 import { startTransition, useRef, useState } from 'react';
@@ -40,32 +42,39 @@ const sideEffect = (
   if (assist) {
     return entryTexts.assistRemoved(open.nameOf(assist.athleteId));
   }
-  const isSecondYellow =
-    fields.type === 'yellow' &&
-    open.report.timeline.some(
-      ({ type, event }) =>
-        type === 'yellow' &&
-        event.athleteId === fields.athleteId &&
-        event.id !== stored?.id,
-    );
-  return isSecondYellow
-    ? entryTexts.secondYellow(open.nameOf(fields.athleteId))
+  const before = stored && scoringSide(open.match, stored);
+  const after = scoringSide(open.match, fields);
+  if (before && after && before !== after) {
+    return entryTexts.nowCountsFor(open.teams[after].name);
+  }
+  const { athleteId, type } = fields;
+  const isNewYellow =
+    type === 'yellow' &&
+    !(stored?.type === 'yellow' && stored.athleteId === athleteId);
+  return isNewYellow &&
+    open.report.athletes.get(athleteId ?? '')?.tally.yellow === 1
+    ? entryTexts.secondYellow(open.nameOf(athleteId))
     : null;
 };
+
+/** An assist has no time of its own. */
+const isUnchanged = (fields: EventFields, stored: MatchEvent): boolean =>
+  fields.type === stored.type &&
+  fields.teamId === stored.teamId &&
+  fields.athleteId === stored.athleteId &&
+  (fields.type === 'assist' || writeMinute(fields) === writeMinute(stored));
 
 /** What to ask before an event that is allowed, but more likely a slip. */
 const doubtAbout = (
   open: OpenMatch,
   event: EventFields & Pick<MatchEvent, 'id'>,
 ): Question | null => {
-  const { athleteId, minute } = event;
+  const { athleteId } = event;
   if (athleteId && lineUpOf(open).get(athleteId)?.present === false) {
     return lineUpTexts.wasAbsent(open.nameOf(athleteId));
   }
-  const redMinute = sentOffBefore(event, open.report);
-  return redMinute === null || minute === null
-    ? null
-    : entryTexts.afterRed(open.nameOf(athleteId), redMinute, minute);
+  const red = sentOffBefore(event, open.report);
+  return red && entryTexts.afterRed(open.nameOf(athleteId), red, event);
 };
 
 export const useRecordEvent = ({
@@ -81,6 +90,10 @@ export const useRecordEvent = ({
   const record: Recording['record'] = (fields, stored, onRecorded) => {
     if (hasRecorded.current) {
       return;
+    }
+    // Saving nothing must not reopen a finished match.
+    if (stored && isUnchanged(fields, stored)) {
+      return onRecorded(stored.id);
     }
     const id = stored?.id ?? randomId();
     const commit = (): void => {
