@@ -148,7 +148,10 @@ test('moving the first of two yellows announces no red', async ({
 }) => {
   for (const minute of [10, 20]) {
     const { match, named } = league;
-    await owner.save('events', anEvent(match, 'yellow', named.Duda, { minute }));
+    await owner.save(
+      'events',
+      anEvent(match, 'yellow', named.Duda, { minute }),
+    );
   }
   await expect(report.rows).toHaveCount(3);
   await report.row(/10'/).click();

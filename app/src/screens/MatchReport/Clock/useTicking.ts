@@ -1,5 +1,5 @@
 import type { ClockReading } from '@league/rules';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import { announce } from '../../../device/announce';
 import { vibrateLong } from '../../../device/vibrate';
 import { clockTexts } from '../../../texts/clock';
@@ -10,17 +10,16 @@ export const useTicking = (clock: MatchClock): ClockReading => {
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
   const reading = clock.read();
   const { isRunning, elapsed, overrun } = reading;
+  const wasInTime = useRef(false);
 
   useEffect(() => {
-    const nextSecond = (): void => {
-      if (overrun === null && clock.read().overrun !== null) {
-        vibrateLong();
-        announce(clockTexts.timeIsUp);
-      }
-      tick();
-    };
+    if (wasInTime.current && overrun !== null) {
+      vibrateLong();
+      announce(clockTexts.timeIsUp);
+    }
+    wasInTime.current = isRunning && overrun === null;
     const timer = isRunning
-      ? setTimeout(nextSecond, 1000 - (elapsed % 1000))
+      ? setTimeout(tick, 1000 - (elapsed % 1000))
       : undefined;
     return () => clearTimeout(timer);
   });

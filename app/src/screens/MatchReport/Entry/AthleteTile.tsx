@@ -72,7 +72,8 @@ export const AthleteTile = ({
       (hasNumber ? TAKEN.number : 0) -
       (card ? TAKEN.card : 0) -
       (note ? TAKEN.note : 0);
-  const shown = isStacked || largestSize(name, room) < NAME_SIZE.most ? shortName : name;
+  const shown =
+    isStacked || largestSize(name, room) < NAME_SIZE.most ? shortName : name;
   const lines = isStacked && hasNumber ? 1 : 2;
   const widestLine = lines === 1 ? [shown] : shown.split(' ');
   const fontSize = clamp(
