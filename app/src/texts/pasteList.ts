@@ -14,6 +14,7 @@ export const pasteTexts = {
     athletes: (count: number): string => `${count} new`,
     found: (count: number): string => `${count} already in the group`,
     teams: (count: number): string => counted(count, 'new team'),
+    headings: (count: number): string => counted(count, 'heading'),
     problems: (count: number): string => `${counted(count, 'row')} left out`,
   },
   newTeam: (name: string): string => `${name} (new team)`,

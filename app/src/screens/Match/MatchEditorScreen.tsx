@@ -88,6 +88,9 @@ const MatchEditor = ({
       subtitle={championship.name}
       onSave={submit}
     >
+      {/* First, so that a long list of teams cannot hide a date that was kept. */}
+      <DayField control={control} name="day" label={texts.date} />
+      <ClockField control={control} name="clock" hint={texts.timeHint} />
       <ChoiceField
         control={control}
         name="homeTeamId"
@@ -101,8 +104,6 @@ const MatchEditor = ({
         label={texts.awayTeam}
         options={chips}
       />
-      <DayField control={control} name="day" label={texts.date} />
-      <ClockField control={control} name="clock" hint={texts.timeHint} />
       <TextField
         control={control}
         name="venue"

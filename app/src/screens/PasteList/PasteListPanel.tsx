@@ -1,5 +1,4 @@
 import { dotted } from '@league/cards';
-import partition from 'lodash-es/partition.js';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { useSaveAll } from '../../components/Form/useSaveAll';
@@ -44,9 +43,11 @@ export const PasteListPanel = ({
     () => planList(text, context, numbering),
     [text, context, numbering],
   );
-  const [problems, others] = partition(plan.rows, { outcome: 'problem' });
-  const added = others.filter(row => row.outcome === 'new').length;
-  const found = others.filter(row => row.outcome === 'found').length;
+  const problems = plan.rows.filter(row => row.outcome === 'problem');
+  const headings = plan.rows.filter(row => row.outcome === 'heading');
+  const athletes = plan.rows.filter(row => 'listed' in row);
+  const added = athletes.filter(row => row.outcome === 'new').length;
+  const found = athletes.length - added;
   const count = onNamed ? added + found : added;
   const close = useUnsavedPanel(count + problems.length > 0, onClose);
   const meetsTier =
@@ -72,6 +73,7 @@ export const PasteListPanel = ({
     found > 0 && texts.counts.found(found),
     plan.newTeams.size > 0 && texts.counts.teams(plan.newTeams.size),
     problems.length > 0 && texts.counts.problems(problems.length),
+    headings.length > 0 && texts.counts.headings(headings.length),
   );
   const header = (
     <>
@@ -122,7 +124,7 @@ export const PasteListPanel = ({
       onClose={close}
     >
       <List
-        data={[...problems, ...others]}
+        data={[...problems, ...athletes, ...headings]}
         ListHeaderComponent={header}
         renderItem={({ item }) => <PreviewRow row={item} />}
       />

@@ -48,11 +48,12 @@ export const readChatLine = (source: string): ChatLine => {
 export const withoutAsides = (text: string): string =>
   tidy(text.replace(ASIDE, ' '));
 
+export const isDetail = (part: string): boolean =>
+  /^#?\d{0,2}$/.test(part) || readPosition(part) !== undefined;
+
 /** A shirt number or a position beside the name is kept. Any other remark is dropped. */
 export const asAthlete = ({ source, text, leading }: ChatLine): ListRow => {
   const [named = '', ...afterComma] = withoutAsides(text).split(/\s*[,;|]\s*/);
-  const isDetail = (part: string): boolean =>
-    /^#?\d*$/.test(part) || readPosition(part) !== undefined;
   if (MARKED_OUT.test(source) || !afterComma.every(isDetail)) {
     const { markedOut, twoNames } = pasteTexts.causes;
     const cause = MARKED_OUT.test(source) ? markedOut : twoNames;

@@ -1,26 +1,29 @@
 import { pasteTexts } from '../../../texts/pasteList';
 import {
   asAthlete,
+  isDetail,
   readChatLine,
   withoutAsides,
   type ChatLine,
 } from './chatLine';
 import { countsUp, type IsTeam, type ListRow, type Reading } from './rows';
-import { filled, SEPARATORS, splitCells } from './splitCells';
+import { filled, LONGEST_LINE, SEPARATORS, splitCells } from './splitCells';
 import { soundsLikeHeading } from './words';
 
-const LONGEST_LINE = 300;
 const MOST_WORDS = 7;
 
-/** What a chat app puts before each message that is copied with others. */
-const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\][^:]{1,40}:/gm;
 /** A label, a question, a link, a time, a date or a price. */
 const NOTICE = /^#(?!\s?\d)|[:?!@$€£]|\d[/.]\d|\d(h\d*|\s?[ap]m)\b|\d.a.side/i;
 
+/** A number or a position stays with the name before it. */
 const namesAcross = (line: string): string[] => {
   const separator = SEPARATORS.find(mark => line.includes(mark));
   const cells = separator ? splitCells(line, separator).rows[0] : undefined;
-  return cells ? filled(cells) : [line];
+  const names: string[] = [];
+  for (const cell of filled(cells ?? [line])) {
+    names.push(isDetail(cell) ? `${names.pop() ?? ''} (${cell})` : cell);
+  }
+  return names;
 };
 
 /** "Tonight: Kiko, Juca and Didi" becomes a heading and a line for each name. */
@@ -42,10 +45,9 @@ const oneNameALine = (lines: readonly string[]): string[] => {
   });
 };
 
-const looksLikeHeading = ({ text, isBold }: ChatLine): boolean => {
+const looksLikeHeading = (text: string): boolean => {
   const words = withoutAsides(text);
   return (
-    isBold ||
     NOTICE.test(words) ||
     words.split(' ').length > MOST_WORDS ||
     soundsLikeHeading(words)
@@ -55,7 +57,6 @@ const looksLikeHeading = ({ text, isBold }: ChatLine): boolean => {
 /** Reads names as people write them in a message: numbered or not, among titles and remarks. */
 export const readChat = (text: string, isTeam: IsTeam): Reading => {
   const pasted = text
-    .replace(SENDER, '')
     .trim()
     .split('\n')
     .map(line => line.trim());
@@ -69,6 +70,7 @@ export const readChat = (text: string, isTeam: IsTeam): Reading => {
   // A squad may mix names with and without a shirt number. Other lists start at their first item.
   const isSquad = numbers.length > 0 && numbering === 'shirts';
   const firstItem = isSquad ? 0 : lines.findIndex(line => line.isItem);
+  const isAllBold = lines.every(line => line.isBold);
   const titleStandsApart =
     pasted[1] === '' && pasted.some((line, at) => line && pasted[at + 1]);
 
@@ -82,7 +84,8 @@ export const readChat = (text: string, isTeam: IsTeam): Reading => {
       (index < firstItem ||
         (index === 0 && titleStandsApart && pasted[0] === source) ||
         lines[index + 1]?.leading === '1' ||
-        looksLikeHeading(line) ||
+        (line.isBold && !isAllBold) ||
+        looksLikeHeading(line.text) ||
         isTeam(line.text));
     if (isHeading) {
       const heading = withoutAsides(line.text).replace(/:$/, '');

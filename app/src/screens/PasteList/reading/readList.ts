@@ -9,6 +9,8 @@ const MOST_CHARACTERS = MOST_ROWS * 500;
 const TOO_LONG = { refusal: pasteTexts.refusals.tooLong(MOST_ROWS) };
 
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+/** What a chat app puts before each message that is copied with others. */
+const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\][^:]{1,40}:/gm;
 
 /** A heading that names one of the group's teams puts the athletes below it in that team. */
 const underTeams = (rows: readonly ListRow[], isTeam: IsTeam): ListRow[] => {
@@ -32,10 +34,14 @@ export const readList = (pasted: string, isTeam: IsTeam): Reading => {
   const text = pasted
     .replace(INVISIBLE, '')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(SENDER, '')
     // A word processor puts a tab after each item's number.
     .replace(/^(\d+[.)]|•)\t/gm, '$1 ');
-  const lineCount = text.match(/[^\s,;|].*/g)?.length ?? 0;
-  if (lineCount > MOST_ROWS + TITLE_ROWS) {
+  const lines = text.match(/[^\s,;|].*/g) ?? [];
+  if (
+    lines.length > MOST_ROWS + TITLE_ROWS ||
+    lines.some(line => line.split(/[\t,;|]+/).length > MOST_ROWS + 1)
+  ) {
     return TOO_LONG;
   }
   const reading = readTable(text, isTeam) ?? readChat(text, isTeam);

@@ -2,11 +2,15 @@ import Papa from 'papaparse';
 
 export const SEPARATORS = ['\t', ';', '|', ','];
 
+/** Far longer than any athlete's row. The rest is cut, so that no pattern is slow on it. */
+export const LONGEST_LINE = 300;
+
 const PLACEHOLDER = /^([-–—?]+|#?n\/a|null|none)$/i;
 
 const tidy = (cell: string): string =>
   cell
     .trim()
+    .slice(0, LONGEST_LINE)
     .replace(/^"([^"]*)"$/, '$1')
     .replace(PLACEHOLDER, '');
 

@@ -55,7 +55,7 @@ const HEADING_WORDS = new Set([
 ]);
 
 const TITLE_WORD =
-  /\b(lists?|lista|squads?|roster|line-?up|teams?|players|league|football|futsal|soccer|pelada|game|match|training|pitch|tonight|today|tomorrow|(mon|tues|wednes|thurs|fri|satur|sun)day)\b/;
+  /\b(lists?|lista|squads?|roster|line-?up|teams?|players|league|football|futsal|soccer|pelada|game|match|training|pitch|season|fc|united|u-?\d\d|tonight|today|tomorrow|(mon|tues|wednes|thurs|fri|satur|sun)day)\b/;
 
 export const soundsLikeHeading = (text: string): boolean =>
   HEADING_WORDS.has(asWord(text)) || TITLE_WORD.test(foldName(text));
