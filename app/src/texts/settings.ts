@@ -25,7 +25,6 @@ export const settingsTexts = {
       'This removes the groups you own for everyone, with all their teams, athletes, matches, photos and links. It cannot be undone. Your other phones erase their copy when they next connect.',
     field: 'Type DELETE to confirm',
     confirm: 'Delete',
-    underWay: 'Deleting…',
     unanswered:
       'The server did not answer, so the account may or may not be deleted. If it is, this phone erases its copy as soon as it connects.',
     done: 'Your account was deleted.',

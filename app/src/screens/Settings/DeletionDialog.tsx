@@ -6,7 +6,7 @@ import { Button } from '../../components/Button/Button';
 import { Field } from '../../components/Input/Field';
 import { Input } from '../../components/Input/Input';
 import { Row } from '../../components/Layout/Row';
-import { forgetAccount } from '../../store/actions/session';
+import { forgetAccount, syncNow } from '../../store/actions/session';
 import { accountsApi } from '../../store/api/accounts';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
@@ -16,7 +16,10 @@ import { colors, fonts } from '../../theme';
 
 const texts = settingsTexts.deletion;
 
-/** The phone erases its copy only after the server has confirmed. */
+/** No reply, or a proxy's word that it got none: the server may have done it all the same. */
+const UNANSWERED = [0, 502, 504];
+
+/** The phone erases its copy only after the server has confirmed. A sent request cannot be cancelled. */
 export const DeletionDialog = ({
   onClose,
 }: {
@@ -32,11 +35,21 @@ export const DeletionDialog = ({
   }).data;
 
   const remove = async (): Promise<void> => {
-    if (confirmation && !(await request(confirmation)).error) {
+    if (!confirmation) {
+      return;
+    }
+    if ((await request(confirmation)).error) {
+      // Any request finds out whether the account is gone.
+      await dispatch(syncNow());
+    } else {
       await dispatch(forgetAccount());
       dispatch(showToast({ tone: 'success', text: texts.done }));
     }
   };
+  const failure =
+    error && 'status' in error && UNANSWERED.includes(error.status)
+      ? texts.unanswered
+      : error?.message;
 
   // The library's own input and buttons are under 44 points and have no roles.
   return (
@@ -46,16 +59,17 @@ export const DeletionDialog = ({
       contentStyle={styles.box}
       blurStyle={styles.surface}
       headerStyle={styles.header}
-      onRequestClose={onClose}
+      onRequestClose={() => isLoading || onClose()}
     >
       <Dialog.Title style={styles.title}>{texts.title}</Dialog.Title>
       <Dialog.Description style={styles.message}>
         {texts.message}
       </Dialog.Description>
-      <Field label={texts.field} error={error?.message}>
+      <Field label={texts.field} error={failure}>
         <Input
           label={texts.field}
           value={typed}
+          readOnly={isLoading}
           autoCapitalize="characters"
           autoComplete="off"
           onChangeText={setTyped}
@@ -66,6 +80,7 @@ export const DeletionDialog = ({
           variant="outline"
           className="grow"
           label={commonTexts.cancel}
+          disabled={isLoading}
           onPress={onClose}
         />
         <Button
