@@ -263,3 +263,18 @@ test('a crowded result card does not shorten two names to the same initial', () 
   expect(text).toContain('João, José, A. Souza');
   expect(text).not.toContain('J. Silva');
 });
+
+test('an awarded match says so, and credits its cards but no goal', () => {
+  const shared = sharedMatch(ORDINARY_PLAYS);
+  Object.assign(shared.match, {
+    homeGoals: 0,
+    awayGoals: 3,
+    award: { to: 'away', goals: 3 },
+  });
+  const card = drawResultCard(shared);
+  expect(linesOf(card)).toEqual(
+    expect.arrayContaining(['0–3', 'AWARDED', 'Beto 31’']),
+  );
+  expect(linesOf(card).join()).not.toMatch(/FULL TIME|Nando|Léo/);
+  expect(card.description).toContain('Awarded 3–0 to Praia FC');
+});

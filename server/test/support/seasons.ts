@@ -1,11 +1,21 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import {
   aChampionship,
   aGroup,
   aMatch,
+  anAdjustment,
   anEvent,
   aTeam,
   edited,
-} from '../support';
+} from './records';
+
+const folder = join(__dirname, '../../../../shared/tables');
+
+/** Real seasons with their published tables. Empty where their folder is absent. */
+export const publishedSeasons = (existsSync(folder) ? readdirSync(folder) : [])
+  .filter(name => name.endsWith('.json'))
+  .map(name => JSON.parse(readFileSync(join(folder, name), 'utf8')));
 
 const COLORS = ['#EF4444', '#38BDF8', '#FACC15', '#22C55E', '#000000'];
 
@@ -36,4 +46,26 @@ export const seedSeason = async (owner, names, results, fields = {}) => {
     matches: matches.map(match => edited(match, { status: 'finished' })),
   });
   return { group, named, championship, matches };
+};
+
+export const seedPublishedSeason = async (
+  owner,
+  { table, results, tiebreak },
+) => {
+  const season = await seedSeason(
+    owner,
+    table.map(row => row.team).sort(),
+    results,
+    { tiebreak },
+  );
+  await owner.saveAll({
+    adjustments: table
+      .filter(row => row.adjustment)
+      .map(({ team, adjustment }) =>
+        anAdjustment(season.championship, season.named[team], {
+          points: adjustment,
+        }),
+      ),
+  });
+  return season;
 };
