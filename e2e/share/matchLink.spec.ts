@@ -70,6 +70,8 @@ test("a member's link opens read-only while the app runs, offline too, and leads
   await expect(page.getByRole('tab')).toHaveCount(3);
   await expect(report.pad).toBeHidden();
   await report.button('Edit').click();
+  await expect(report.button('Share result card')).toBeVisible();
+  await report.button('Edit').click();
   await expect(report.pad).toBeVisible();
 });
 
@@ -119,4 +121,30 @@ test('a link that cannot be loaded says so, and can be tried again', async ({
   await expect(page.getByText('Could not load the match')).toBeVisible();
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(shownCard(page, 'A 2–1 B')).toBeVisible();
+});
+
+test.describe('a viewer is told while the refresh fails', () => {
+  for (const isSignedIn of [false, true]) {
+    test(
+      isSignedIn ? 'signed in' : 'signed out',
+      async ({ page, owner, server }) => {
+        const { played } = await playedLeague(owner);
+        const warning = page.getByRole('alert').getByText('may be out of date');
+        await page.clock.install();
+        if (isSignedIn) {
+          await signIn(page, await server.signUp());
+        }
+        await page.goto(`/app/m/${played.shareToken}/`);
+        await expect(page.getByText('Spring Cup').first()).toBeVisible();
+
+        await page.route(`${server.url}/m/*`, route => route.abort(), {
+          times: 1,
+        });
+        await page.clock.fastForward(10_000);
+        await expect(warning).toBeVisible();
+        await page.clock.fastForward(10_000);
+        await expect(warning).toBeHidden();
+      },
+    );
+  }
 });

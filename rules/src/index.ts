@@ -29,6 +29,7 @@ export * from './matchDay/startingPlaces';
 export * from './names';
 export * from './records/accounts';
 export * from './records/merge';
+export * from './records/pictures';
 export * from './records/schemas';
 export * from './records/types';
 export * from './records/wire';

@@ -34,3 +34,6 @@ export async function cardImage({ svg, name }: ShownCard): Promise<LocalFile> {
   canvas.getContext('2d')?.drawImage(image, 0, 0);
   return { uri: canvas.toDataURL(), type: 'image/png', name: `${name}.png` };
 }
+
+/** A browser's cards are never stored. */
+export async function dropCardImages(): Promise<void> {}

@@ -39,6 +39,15 @@ export interface KeptPhoto {
   type: string;
 }
 
+/** The server's crests and photos on this device, by their names there. */
+export interface PictureCopies {
+  names(): Promise<string[]>;
+  /** An address as in `LocalFile`. */
+  find(name: string): Promise<string | undefined>;
+  keep(name: string, dataAddress: string): Promise<void>;
+  drop(name: string): Promise<void>;
+}
+
 export interface AppleCredential {
   identityToken: string;
   nonce: string;

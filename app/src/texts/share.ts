@@ -30,6 +30,8 @@ export const matchLinkTexts = {
       "It was cancelled or removed, or has not synced from the organizer's phone yet.",
   },
   notLoaded: 'Could not load the match',
+  notRefreshed:
+    'Could not refresh, so the score may be out of date. Trying again.',
   tryAgain: 'Try again',
   signIn: 'Sign in for the full report',
 };

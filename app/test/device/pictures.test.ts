@@ -10,6 +10,7 @@ import {
   keepPhoto,
   keptPhotoFile,
 } from '../../src/device/keptPhotos';
+import { pictureCopies } from '../../src/device/pictureCopies';
 import { systemShare } from '../../src/device/systemShare';
 
 const launchImageLibrary = jest.fn();
@@ -86,4 +87,18 @@ describe('the share sheet', () => {
     open.mockResolvedValue({ success: false, message: 'CANCELED' });
     expect(await systemShare({ link })).toBe('cancelled');
   });
+});
+
+test("a copy of the server's picture is a file in the cache until it is dropped", async () => {
+  expect(await pictureCopies.names()).toEqual([]);
+  await pictureCopies.keep(
+    'crest.png',
+    `data:image/png;base64,${btoa('pixels')}`,
+  );
+  expect(await pictureCopies.names()).toEqual(['crest.png']);
+  const uri = await pictureCopies.find('crest.png');
+  expect(readFileSync(new URL(uri), 'utf8')).toBe('pixels');
+
+  await pictureCopies.drop('crest.png');
+  expect(await pictureCopies.find('crest.png')).toBeUndefined();
 });

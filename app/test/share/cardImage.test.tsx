@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
@@ -8,7 +8,7 @@ import { createRef } from 'react';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { playerCard, SAMPLE_CARDS } from '../../../cards/test/samples';
-import { cardImage } from '../../src/device/cardImage';
+import { cardImage, dropCardImages } from '../../src/device/cardImage';
 import { CardPicture } from '../../src/screens/Share/CardPicture';
 
 jest.mock('react-native-view-shot', () => ({
@@ -55,6 +55,9 @@ test.each([
     expect(file.uri).toContain(`file://${CachesDirectoryPath}/`);
     expect(readFileSync(file.uri.slice(7), 'utf8')).toBe(system);
     expect(releaseCapture).toHaveBeenLastCalledWith(scheme + captured);
+
+    await dropCardImages();
+    expect(existsSync(file.uri.slice(7))).toBe(false);
   },
 );
 

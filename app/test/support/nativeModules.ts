@@ -27,7 +27,10 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     copyFile: (from: string, to: string) =>
       fs.promises.copyFile(pathOf(from), pathOf(to)),
     exists: async (path: string) => fs.existsSync(pathOf(path)),
-    unlink: (path: string) => fs.promises.unlink(pathOf(path)),
+    unlink: (path: string) => fs.promises.rm(pathOf(path), { recursive: true }),
+    mkdir: (path: string) => fs.promises.mkdir(path, { recursive: true }),
+    readdir: fs.promises.readdir,
+    writeFile: fs.promises.writeFile,
   };
 });
 

@@ -1,10 +1,12 @@
-import type { PublicAthlete } from '@league/rules';
+import type { Athlete } from '@league/rules';
 import type { ReactElement } from 'react';
 import { colors } from '../../theme';
 import { Disc } from './Disc';
+import { Picture } from './Picture';
+import { usePicture } from './usePicture';
 
 interface AthleteAvatarProps {
-  athlete: Omit<PublicAthlete, 'id'> & { photoUrl?: string | null };
+  athlete: Pick<Athlete, 'id' | 'name' | 'number' | 'photoUrl'>;
   size?: number;
 }
 
@@ -12,11 +14,17 @@ interface AthleteAvatarProps {
 export const AthleteAvatar = ({
   athlete,
   size = 40,
-}: AthleteAvatarProps): ReactElement => (
-  <Disc
-    color={colors.raised}
-    letters={String(athlete.number ?? [...athlete.name][0] ?? '').toUpperCase()}
-    pictureUrl={athlete.photoUrl}
-    size={size}
-  />
-);
+}: AthleteAvatarProps): ReactElement => {
+  const photo = usePicture(athlete.id, athlete.photoUrl);
+  return photo ? (
+    <Picture kind="athletes" uri={photo} size={size} />
+  ) : (
+    <Disc
+      color={colors.raised}
+      letters={String(
+        athlete.number ?? [...athlete.name][0] ?? '',
+      ).toUpperCase()}
+      size={size}
+    />
+  );
+};

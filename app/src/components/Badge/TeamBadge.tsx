@@ -1,9 +1,11 @@
 import type { PublicTeam } from '@league/rules';
 import type { ReactElement } from 'react';
 import { Disc } from './Disc';
+import { Picture } from './Picture';
+import { usePicture } from './usePicture';
 
 interface TeamBadgeProps {
-  team: Omit<PublicTeam, 'id' | 'name'>;
+  team: Omit<PublicTeam, 'name'>;
   size?: number;
 }
 
@@ -11,11 +13,11 @@ interface TeamBadgeProps {
 export const TeamBadge = ({
   team,
   size = 40,
-}: TeamBadgeProps): ReactElement => (
-  <Disc
-    color={team.color}
-    letters={team.shortName}
-    pictureUrl={team.crestUrl}
-    size={size}
-  />
-);
+}: TeamBadgeProps): ReactElement => {
+  const crest = usePicture(team.id, team.crestUrl);
+  return crest ? (
+    <Picture kind="teams" uri={crest} size={size} />
+  ) : (
+    <Disc color={team.color} letters={team.shortName} size={size} />
+  );
+};

@@ -24,6 +24,7 @@ import { Button } from '../Button/Button';
 import { EmptyState } from '../Feedback/EmptyState';
 import { Loading } from '../Feedback/Loading';
 import { Scroll } from '../Layout/Scroll';
+import { PictureCopier } from './PictureCopier';
 
 const Halt = (props: ComponentProps<typeof EmptyState>): ReactElement => (
   <SafeAreaView role="main" className="flex-1 bg-screen px-5">
@@ -58,7 +59,12 @@ const Launched = ({
         </Halt>
       );
     default:
-      return <>{children}</>;
+      return (
+        <>
+          <PictureCopier />
+          {children}
+        </>
+      );
   }
 };
 

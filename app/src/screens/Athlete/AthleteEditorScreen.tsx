@@ -84,6 +84,13 @@ const AthleteEditor = ({
     navigation.goBack();
   };
 
+  /** Their profile, if it is underneath, has nothing left to show. */
+  const leaveDeleted = (): void => {
+    const under = navigation.getState().routes.at(-2);
+    form.allowLeaving();
+    navigation.pop(under?.name === 'AthleteProfile' ? 2 : 1);
+  };
+
   const addAnother = saveThen(saved =>
     form.restart(saved.name, athleteValues({ teamId: saved.teamId })),
   );
@@ -161,7 +168,11 @@ const AthleteEditor = ({
         />
       )}
       {athlete && (
-        <RetireButtons kind="athletes" record={athlete} onDeleted={leave} />
+        <RetireButtons
+          kind="athletes"
+          record={athlete}
+          onDeleted={leaveDeleted}
+        />
       )}
     </EditorScreen>
   );

@@ -21,12 +21,23 @@ const Cell = (props: AppTextProps): ReactElement => (
   />
 );
 
+const YearCell = ({ style, ...props }: AppTextProps): ReactElement => (
+  <AppText
+    tabular
+    role="cell"
+    maxFontSizeMultiplier={1.15}
+    className="w-11"
+    style={style}
+    {...props}
+  />
+);
+
 const YearTable = ({ years }: Pick<Career, 'years'>): ReactElement => (
   <View role="table" aria-label={texts.byYear}>
     <View role="row" className="flex-row py-1.5">
-      <Cell role="columnheader" className="w-10 text-xs text-muted">
+      <YearCell role="columnheader" className="text-xs text-muted">
         {texts.year}
-      </Cell>
+      </YearCell>
       {FIGURES.map(figure => (
         <Cell
           key={figure}
@@ -44,9 +55,9 @@ const YearTable = ({ years }: Pick<Career, 'years'>): ReactElement => (
         role="row"
         className="flex-row border-t border-line py-3"
       >
-        <Cell weight="semibold" className="w-10 text-[13px] text-gold">
+        <YearCell weight="semibold" className="text-[13px] text-gold">
           {totals.year}
-        </Cell>
+        </YearCell>
         {FIGURES.map(figure => (
           <Cell key={figure}>{totals[figure]}</Cell>
         ))}

@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Loading } from '../../components/Feedback/Loading';
+import { Notice } from '../../components/Feedback/Notice';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -35,13 +36,20 @@ const Unavailable = (): ReactElement => (
   </LinkScreen>
 );
 
-const SignedOutCard = ({ shared }: { shared: SharedMatch }): ReactElement => {
+const SignedOutCard = ({
+  shared,
+  notice,
+}: {
+  shared: SharedMatch;
+  notice: ReactNode;
+}): ReactElement => {
   const navigation = useAppNavigation();
   const card = useResultCard(shared);
   // Sign-in opens on top, so that this screen is still here afterwards.
   const signIn = (): void => navigation.push('SignIn');
   return (
     <LinkScreen footer={<Button label={texts.signIn} onPress={signIn} />}>
+      {notice}
       {card && <CardPicture card={card} />}
     </LinkScreen>
   );
@@ -60,10 +68,13 @@ const VisitorView = ({ shareToken }: { shareToken: string }): ReactElement => {
     return <Unavailable />;
   }
   if (shared) {
+    const notice = error && (
+      <Notice tone="error" text={texts.notRefreshed} className="mb-3" />
+    );
     return isSignedIn ? (
-      <ReadOnlyReport shared={shared} />
+      <ReadOnlyReport shared={shared} notice={notice} />
     ) : (
-      <SignedOutCard shared={shared} />
+      <SignedOutCard shared={shared} notice={notice} />
     );
   }
   return (

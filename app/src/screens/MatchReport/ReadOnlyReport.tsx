@@ -1,6 +1,6 @@
 import { readReport, type SharedMatch } from '@league/rules';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StatusBadge } from '../../components/Badge/StatusBadge';
 import { Button } from '../../components/Button/Button';
 import { Loading } from '../../components/Feedback/Loading';
@@ -38,12 +38,14 @@ interface ReadOnlyReportProps {
   shared: SharedMatch;
   /** For a member of the match's group, who also gets attendance and the table. */
   onEdit?: () => void;
+  notice?: ReactNode;
 }
 
 /** The report as a link opens it. */
 export const ReadOnlyReport = ({
   shared,
   onEdit,
+  notice,
 }: ReadOnlyReportProps): ReactElement => {
   const { match, athletes } = shared;
   const [tab, setTab] = useState<ReportTab>('events');
@@ -72,6 +74,7 @@ export const ReadOnlyReport = ({
         )
       }
     >
+      {notice}
       <Scoreboard
         view={view}
         status={<StatusBadge match={{ ...match, lineUpFixed: false }} />}

@@ -2,16 +2,15 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Image, View } from 'react-native';
 import { z } from 'zod';
 import { IconTile } from '../../components/Badge/IconTile';
-import { pictureSource } from '../../components/Badge/pictureSource';
+import { Picture } from '../../components/Badge/Picture';
+import { usePicture } from '../../components/Badge/usePicture';
 import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/Button/IconButton';
 import { Notice } from '../../components/Feedback/Notice';
 import { Field, type Bound } from '../../components/Input/Field';
 import { ListRow } from '../../components/List/ListRow';
-import { keptPhotoFile } from '../../device/keptPhotos';
 import { openSystemSettings } from '../../device/openSystemSettings';
 import { pickPhoto } from '../../device/pickPhoto';
 import { useTierGate } from '../../navigation/useTierGate';
@@ -45,15 +44,12 @@ export const PhotoField = <Values extends FieldValues, Parsed>({
   const [trouble, setTrouble] = useState<'denied' | 'failed'>();
   const change: PhotoChange = field.value;
 
-  const picture = (): { uri?: string; status?: string } => {
-    if (change === 'unchanged') {
-      return queued
-        ? { uri: keptPhotoFile(queued).uri, status: texts.queued }
-        : { uri: pictureSource(url)?.uri };
-    }
-    return change === 'removed' ? {} : { ...change, status: texts.picked };
-  };
-  const { uri, status } = picture();
+  const saved = usePicture(id, url);
+  const picked = typeof change === 'object' ? change : undefined;
+  const uri = change === 'unchanged' ? saved : picked?.uri;
+  // A stored picture can be changed or removed even while it cannot be loaded.
+  const hasPicture = Boolean(change === 'unchanged' ? queued || url : picked);
+  const status = picked ? texts.picked : queued && texts.queued;
 
   const pick = async (): Promise<void> => {
     const result = await pickPhoto();
@@ -68,23 +64,17 @@ export const PhotoField = <Values extends FieldValues, Parsed>({
   return (
     <Field label={texts[kind].label}>
       <ListRow
-        title={uri ? texts[kind].change : texts[kind].add}
-        subtitle={uri ? status : texts.optional}
+        title={hasPicture ? texts[kind].change : texts[kind].add}
+        subtitle={hasPicture ? status : texts.optional}
         leading={
           uri ? (
-            <View aria-hidden>
-              <Image
-                alt=""
-                source={{ uri }}
-                className="h-14 w-14 rounded-full"
-              />
-            </View>
+            <Picture kind={kind} uri={uri} size={56} />
           ) : (
             <IconTile icon={ImagePlus} />
           )
         }
         action={
-          uri && (
+          hasPicture && (
             <IconButton
               bare
               icon={Trash}

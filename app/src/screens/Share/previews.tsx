@@ -13,6 +13,7 @@ import {
 } from '@league/rules';
 import keyBy from 'lodash-es/keyBy.js';
 import type { ReactElement } from 'react';
+import { usePicture } from '../../components/Badge/usePicture';
 import { Loading } from '../../components/Feedback/Loading';
 import { tableWarnings } from '../../components/Standings/TableWarnings';
 import { serverAddress } from '../../device/serverAddress';
@@ -39,7 +40,6 @@ import { checkTexts } from '../../texts/checkResult';
 import { dayText } from '../../texts/matchList';
 import { shareTexts as texts } from '../../texts/share';
 import { CardPreview } from './CardPreview';
-import { usePictureData } from './usePictureData';
 import { useResultCard } from './useResultCard';
 import { useSharedMatch } from './useSharedMatch';
 
@@ -129,7 +129,7 @@ export const PlayerPreview = ({
   const athlete = useStoreSelector(state => selectAthlete(state, athleteId));
   const team = useStoreSelector(state => selectTeam(state, athlete?.teamId));
   const career = useCareer(athleteId);
-  const photo = usePictureData(athlete?.photoUrl);
+  const photo = usePicture(athleteId, athlete?.photoUrl);
   if (!athlete || !career) {
     return <Loading />;
   }

@@ -1,13 +1,13 @@
 import { drawResultCard, type Card } from '@league/cards';
 import type { SharedMatch } from '@league/rules';
 import { useMemo } from 'react';
-import { usePictureData } from './usePictureData';
+import { usePicture } from '../../components/Badge/usePicture';
 
 export const useResultCard = (
   shared: SharedMatch | undefined,
 ): Card | undefined => {
-  const home = usePictureData(shared?.homeTeam.crestUrl);
-  const away = usePictureData(shared?.awayTeam.crestUrl);
+  const home = usePicture(shared?.homeTeam.id, shared?.homeTeam.crestUrl);
+  const away = usePicture(shared?.awayTeam.id, shared?.awayTeam.crestUrl);
   return useMemo(
     () => shared && drawResultCard(shared, { home, away }),
     [shared, home, away],

@@ -1,5 +1,4 @@
 import type { SharedMatch } from '@league/rules';
-import { dataAddress } from '../../device/dataAddress';
 import { formPart } from '../../device/formPart';
 import type { LocalFile } from '../../device/types';
 import { serverApi } from './serverApi';
@@ -12,10 +11,6 @@ const sharingApi = serverApi.injectEndpoints({
         headers: { Accept: 'application/json' },
       }),
       keepUnusedDataFor: 0,
-    }),
-    pictureData: build.query<string, string>({
-      query: url => ({ url, responseType: 'blob' }),
-      transformResponse: dataAddress,
     }),
     uploadCard: build.mutation<
       { url: string },
@@ -36,8 +31,4 @@ const sharingApi = serverApi.injectEndpoints({
   }),
 });
 
-export const {
-  useLinkedMatchQuery,
-  usePictureDataQuery,
-  useUploadCardMutation,
-} = sharingApi;
+export const { useLinkedMatchQuery, useUploadCardMutation } = sharingApi;
