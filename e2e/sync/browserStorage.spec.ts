@@ -3,6 +3,11 @@ import { expect, expectAccessible, signIn } from '../support';
 
 const heading = (page, name) => page.getByRole('heading', { name });
 
+const untilSaved = page =>
+  page.waitForFunction(() =>
+    Object.keys(localStorage).every(key => !key.includes('.unsaved.')),
+  );
+
 /** Runs `fault` in every page that loads, until the function that this gives is called. */
 const breakStorage = async (page, fault: () => void) => {
   await page.addInitScript(`if (window.name !== 'mended') (${fault})()`);
@@ -77,9 +82,7 @@ for (const [what, fault] of Object.entries(INDEXED_DB_FAULTS)) {
     await page.route('**/writes', route => route.abort());
     await report.record('goal', 'Nando');
     await report.record('goal', 'Tico');
-    await page.waitForFunction(() =>
-      Object.keys(localStorage).every(key => !key.includes('.unsaved.')),
-    );
+    await untilSaved(page);
 
     const mend = await breakStorage(page, fault);
     await page.reload();
@@ -92,6 +95,35 @@ for (const [what, fault] of Object.entries(INDEXED_DB_FAULTS)) {
     await expect(report.score).toHaveText('2–0');
   });
 }
+
+test('a database that failed to open once opens with Try again', async ({
+  page,
+  report,
+}) => {
+  await report.record('goal', 'Nando');
+  await breakStorage(page, INDEXED_DB_FAULTS['opens, but fails one read']);
+  await page.reload();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(report.score).toHaveText('1–0');
+});
+
+test('a browser that has filled up still sends the goals that it had saved', async ({
+  page,
+  context,
+  owner,
+  report,
+}) => {
+  await context.setOffline(true);
+  await report.record('goal', 'Nando');
+  await untilSaved(page);
+  await page.evaluate('delete IDBObjectStore.prototype.put');
+  await context.setOffline(false);
+  await expect(
+    page.getByRole('status').getByText(/^Cannot save on this phone/),
+  ).toBeVisible();
+  await expect(report.score).toHaveText('1–0');
+  expect((await owner.pull()).events).toHaveLength(1);
+});
 
 test('the browser is asked to keep the data of whoever signs in', async ({
   page,

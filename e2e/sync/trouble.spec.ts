@@ -1,5 +1,6 @@
+import { PAGE_SIZE } from '../../server/src/sync/pull';
 import { test } from '../editor/fixtures';
-import { expect, expectAccessible, signIn } from '../support';
+import { anAthlete, expect, expectAccessible, signIn } from '../support';
 import { offlineBanner } from './banner';
 
 const API = /\/(writes|sync|health)\b/;
@@ -37,6 +38,22 @@ for (const [banner, fail] of Object.entries(FAILURES)) {
     await expect(status(page, banner)).toHaveCount(0);
   });
 }
+
+test('a first sync that stops half way says that the history is incomplete', async ({
+  page,
+  owner,
+  league,
+}) => {
+  await owner.saveAll({
+    athletes: Array.from({ length: PAGE_SIZE }, () => anAthlete(league.home)),
+  });
+  await page.route(/\/health|since=/, route => route.abort());
+  await signIn(page, owner);
+  const incomplete = status(page, /^History incomplete – 9\d% downloaded/);
+  await expect(incomplete).toBeVisible();
+  await page.unrouteAll();
+  await expect(incomplete).toHaveCount(0);
+});
 
 // The waits here end before the 30 s that a request is given.
 test('a hanging connection shows the banner, which goes when the connection is back', async ({
