@@ -96,6 +96,7 @@ export const entryTexts = {
     booked: 'booked',
     sentOff: 'sent off',
     absent: 'absent',
+    suspended: 'suspended',
     scorer: 'scorer',
     refused: 'not allowed',
   },

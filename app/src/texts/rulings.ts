@@ -52,9 +52,9 @@ export const suspensionTexts = {
   toServe: (count: number): string => `${matches(count)} to serve`,
   yellows: (count: number): string =>
     count === 1 ? '1 yellow' : `${count} yellows`,
-  beforeEvent: (name: string, left: number): Question => ({
+  beforeEvent: (name: string, left: number, isAbsent: boolean): Question => ({
     title: `${name} is suspended`,
-    message: `There ${left === 1 ? 'is' : 'are'} ${matches(left)} to serve, and a match that they play in is not one of them.`,
+    message: `They have ${matches(left)} to serve. With an event here they have played, so this match is not one of them${isAbsent ? ', and their absence is removed' : ''}.`,
     confirmLabel: 'Record anyway',
   }),
   stillPresent: (name: string): string =>

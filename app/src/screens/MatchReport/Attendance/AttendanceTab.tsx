@@ -11,6 +11,7 @@ import { useStoreDispatch } from '../../../store/hooks';
 import { showToast } from '../../../store/slices/toast';
 import { lineUpTexts } from '../../../texts/matchDay';
 import { attendanceTexts as texts } from '../../../texts/report';
+import { suspensionTexts } from '../../../texts/rulings';
 import { gaps } from '../../../theme';
 import { markAttendance } from '../model/edits';
 import { SIDES } from '../model/reportView';
@@ -71,6 +72,7 @@ export const AttendanceTab = ({
                   key={member.athlete.id}
                   label={open.nameOf(member.athlete.id)}
                   detail={dotted(
+                    member.isSuspended && suspensionTexts.suspended,
                     !member.present && texts.absent,
                     !open.match.lineUpFixed &&
                       teamOnDay(member.athlete, open.day) !== member.teamId &&

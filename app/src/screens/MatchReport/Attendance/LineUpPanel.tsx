@@ -23,6 +23,7 @@ import { useStoreSelector } from '../../../store/hooks';
 import { selectTeams } from '../../../store/selectors';
 import { lineUpTexts } from '../../../texts/matchDay';
 import { attendanceTexts as texts } from '../../../texts/report';
+import { suspensionTexts } from '../../../texts/rulings';
 import { Problem } from '../Entry/Problem';
 import { markAttendance } from '../model/edits';
 import { SIDES } from '../model/reportView';
@@ -127,6 +128,8 @@ export const LineUpPanel = ({
         <PlaceRow
           name={name}
           detail={dotted(
+            Boolean(open.cardRecords.get(athlete.id)?.matchesLeft) &&
+              suspensionTexts.suspended,
             (entry ? !entry.present : open.day.absences.has(athlete.id)) &&
               texts.absent,
             athlete.nickname && athlete.name,

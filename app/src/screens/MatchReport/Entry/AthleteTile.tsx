@@ -1,5 +1,6 @@
 import { textWidth } from '@league/cards';
 import clamp from 'lodash-es/clamp.js';
+import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../../components/Button/Tappable';
@@ -14,8 +15,9 @@ const { states } = entryTexts;
 const CARD_STATES = { yellow: states.booked, red: states.sentOff };
 
 const NAME_SIZE = { least: 11, most: 15 };
-/** What the edges, the number and a card or a note take of a tile's width. */
-const TAKEN = { stacked: 6, inline: 20, number: 32, card: 18, note: 40 };
+/** What the edges, the number and a card take of a tile's width. */
+const TAKEN = { stacked: 6, inline: 20, number: 32, card: 18 };
+const NOTE_FONT = { face: 'regular', size: 11 } as const;
 
 export interface AthleteChoice extends SquadMember {
   /** Dimmed, but a tap still says why. */
@@ -54,10 +56,11 @@ export const AthleteTile = ({
   tint,
   onPress,
 }: AthleteTileProps): ReactElement => {
-  const { athlete, card, present, isRefused, isCurrent } = choice;
+  const { athlete, card, present, isSuspended, isRefused, isCurrent } = choice;
   const hasNumber = athlete.number !== null;
-  const note = choice.note ?? (present ? undefined : states.absent);
-  const isDimmed = isRefused || !present;
+  const note =
+    choice.note ?? (isSuspended ? states.suspended : !present && states.absent);
+  const isDimmed = isRefused || isSuspended || !present;
   const label = [
     `${athlete.number ?? ''} ${name}`.trim(),
     note,
@@ -71,7 +74,7 @@ export const AthleteTile = ({
       TAKEN.inline -
       (hasNumber ? TAKEN.number : 0) -
       (card ? TAKEN.card : 0) -
-      (note ? TAKEN.note : 0);
+      (note ? textWidth(note, NOTE_FONT) + 4 : 0);
   const shown =
     isStacked || largestSize(name, room) < NAME_SIZE.most ? shortName : name;
   const lines = isStacked && hasNumber ? 1 : 2;
@@ -120,8 +123,15 @@ export const AthleteTile = ({
         {shown}
       </AppText>
       {note && !isStacked ? (
-        <AppText style={styles.note}>{note}</AppText>
+        <AppText style={[styles.note, isSuspended && styles.suspended]}>
+          {note}
+        </AppText>
       ) : null}
+      {isSuspended && isStacked && (
+        <View style={styles.otherCorner}>
+          <Ban color={colors.danger} size={14} strokeWidth={3} />
+        </View>
+      )}
       {card && (
         <View style={isStacked && styles.corner}>
           <EventIcon type={card} size={isStacked ? 15 : 18} />
@@ -141,7 +151,9 @@ const styles = StyleSheet.create({
   leading: { minWidth: 28 },
   nameBeside: { flex: 1 },
   nameBelow: { maxWidth: '100%', textAlign: 'center' },
-  note: { color: colors.muted, fontSize: 11 },
+  note: { color: colors.muted, fontSize: NOTE_FONT.size },
   muted: { color: colors.muted },
+  suspended: { color: colors.danger },
+  otherCorner: { position: 'absolute', top: 3, left: 3 },
   corner: { position: 'absolute', top: 3, right: 3 },
 });

@@ -14,6 +14,7 @@ import { showToast } from '../../../store/slices/toast';
 import type { Question } from '../../../texts/common';
 import { lineUpTexts } from '../../../texts/matchDay';
 import { entryTexts } from '../../../texts/report';
+import { suspensionTexts } from '../../../texts/rulings';
 import { addEvent, correctEvent, type EventFields } from './edits';
 import { lineUpOf } from './squads';
 import type { StepProps } from './steps';
@@ -70,7 +71,17 @@ const doubtAbout = (
   event: EventFields & Pick<MatchEvent, 'id'>,
 ): Question | null => {
   const { athleteId } = event;
-  if (athleteId && lineUpOf(open).get(athleteId)?.present === false) {
+  const isAbsent = lineUpOf(open).get(athleteId ?? '')?.present === false;
+  const ban = open.cardRecords.get(athleteId ?? '');
+  // Once they have an event, the recorder has said that they are playing.
+  if (ban?.matchesLeft && !open.report.athletes.has(ban.athleteId)) {
+    return suspensionTexts.beforeEvent(
+      open.nameOf(athleteId),
+      ban.matchesLeft,
+      isAbsent,
+    );
+  }
+  if (isAbsent) {
     return lineUpTexts.wasAbsent(open.nameOf(athleteId));
   }
   const red = sentOffBefore(event, open.report);
