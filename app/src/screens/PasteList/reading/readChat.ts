@@ -1,11 +1,5 @@
 import { pasteTexts } from '../../../texts/pasteList';
-import {
-  asAthlete,
-  isDetail,
-  readChatLine,
-  withoutAsides,
-  type ChatLine,
-} from './chatLine';
+import { asAthlete, isDetail, readChatLine, withoutAsides } from './chatLine';
 import { countsUp, type IsTeam, type ListRow, type Reading } from './rows';
 import { filled, LONGEST_LINE, SEPARATORS, splitCells } from './splitCells';
 import { soundsLikeHeading } from './words';
