@@ -38,3 +38,4 @@ export * from './time';
 export * from './writes/decideWrite';
 export * from './writes/facts';
 export * from './writes/readWrite';
+export * from './writes/recreate';

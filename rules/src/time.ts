@@ -29,3 +29,6 @@ export const byKickoff = (a: Timed, b: Timed): number =>
   compareText(a.kickoff, b.kickoff) ||
   Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
   compareText(a.id, b.id);
+
+export const shiftTime = (time: string, milliseconds: number): string =>
+  new Date(Date.parse(time) + milliseconds).toISOString();

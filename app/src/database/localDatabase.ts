@@ -1,5 +1,6 @@
 import { keyOf, withDefaults, type SheetRows } from '@league/rules';
 import { Q, type DatabaseAdapter } from '@nozbe/watermelondb';
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 import { pack, unpack, type Packed } from './packing';
 import {
   noRecords,
@@ -11,7 +12,15 @@ import {
   type SheetArrival,
   type StoredSheet,
 } from './rows';
-import { insert, remove, Tables, update, withId, type Table } from './tables';
+import {
+  insert,
+  remove,
+  Tables,
+  update,
+  withId,
+  type Row,
+  type Table,
+} from './tables';
 
 interface BodyRow {
   id: string;
@@ -31,6 +40,7 @@ interface PendingRow {
   attempts: number;
   created_at: number;
   verdict: string;
+  origin?: string | null;
 }
 
 export interface QueueChange {
@@ -39,7 +49,8 @@ export interface QueueChange {
   removed?: readonly PendingWrite[];
 }
 
-const GROUP_TABLES = ['records', 'sheets', 'held_sheets'] as const;
+const inGroups = (groupIds: readonly string[]): Q.Clause =>
+  Q.where('group_id', Q.oneOf([...groupIds]));
 
 const recordRows = (lists: RecordLists): RecordRow[] =>
   (Object.keys(lists) as (keyof Records)[]).flatMap(kind =>
@@ -85,7 +96,18 @@ const pendingRow = (write: PendingWrite): PendingRow => ({
   attempts: write.attempts,
   created_at: write.createdAt,
   verdict: JSON.stringify(write.verdict),
+  origin: JSON.stringify({ timing: write.timing, givenBack: write.givenBack }),
 });
+
+const queueOperations = ({
+  added = [],
+  changed = [],
+  removed = [],
+}: QueueChange): BatchOperation[] => [
+  ...added.map(write => insert('pending_writes', pendingRow(write))),
+  ...changed.map(write => update('pending_writes', pendingRow(write))),
+  ...removed.map(write => remove('pending_writes', write.id)),
+];
 
 /** One user's copy of their groups, and their queue. */
 export class LocalDatabase {
@@ -119,6 +141,10 @@ export class LocalDatabase {
     );
   }
 
+  readSheetsOfGroups(groupIds: readonly string[]): Promise<StoredSheet[]> {
+    return this.readSheetsIn('sheets', inGroups(groupIds));
+  }
+
   /** Those of the given matches, or else all. */
   readHeld(matchIds?: readonly string[]): Promise<SheetArrival[]> {
     return this.readSheetsIn(
@@ -145,41 +171,41 @@ export class LocalDatabase {
       attempts: row.attempts,
       createdAt: row.created_at,
       verdict: JSON.parse(row.verdict),
+      ...JSON.parse(row.origin ?? '{}'),
     }));
   }
 
   /** Reads nothing first, so a tap's write reaches the adapter before the screen paints. */
-  changeQueue({
-    added = [],
-    changed = [],
-    removed = [],
-  }: QueueChange): Promise<void> {
-    return this.tables.commit([
-      ...added.map(write => insert('pending_writes', pendingRow(write))),
-      ...changed.map(write => update('pending_writes', pendingRow(write))),
-      ...removed.map(write => remove('pending_writes', write.id)),
-    ]);
+  changeQueue(change: QueueChange): Promise<void> {
+    return this.tables.commit(queueOperations(change));
   }
 
   /** Callers store one page at a time. */
-  async storePage(page: PulledPage): Promise<void> {
+  async storePage(page: PulledPage, queue: QueueChange): Promise<void> {
     const { tables } = this;
-    const inLostGroup = Q.where('group_id', Q.oneOf(page.lostGroupIds));
+    const records = recordRows(page.records);
+    const sheets = page.sheets.map(sheet => ({
+      ...sheetRow(sheet),
+      athlete_ids: athleteIds(sheet),
+    }));
+    const cleared = [...page.lostGroupIds, ...page.replacedGroupIds];
+    const clear = (
+      table: Table,
+      kept: readonly Row[],
+    ): Promise<BatchOperation[]> | [] =>
+      cleared.length > 0 ? tables.removals(table, inGroups(cleared), kept) : [];
     const operations = await Promise.all([
-      ...(page.lostGroupIds.length > 0 ? GROUP_TABLES : []).map(table =>
-        tables.removals(table, inLostGroup),
+      clear('records', records),
+      clear('sheets', sheets),
+      clear(
+        'held_sheets',
+        page.releasedMatchIds.map(id => ({ id })),
       ),
-      tables.upserts('records', recordRows(page.records)),
-      tables.upserts(
-        'sheets',
-        page.sheets.map(sheet => ({
-          ...sheetRow(sheet),
-          athlete_ids: athleteIds(sheet),
-        })),
-      ),
+      tables.upserts('records', records),
+      tables.upserts('sheets', sheets),
       tables.upserts('held_sheets', page.held.map(sheetRow)),
       page.releasedMatchIds.map(id => remove('held_sheets', id)),
-      page.landedWriteIds.map(id => remove('pending_writes', id)),
+      queueOperations(queue),
       tables.upserts('bookmarks', [
         { id: 'pull', body: JSON.stringify(page.bookmark) } as BodyRow,
       ]),

@@ -52,7 +52,10 @@ export type LastKnown = Record<
 /** Where the last pull stopped. */
 export interface Bookmark {
   cursor: string;
-  groupIds: string[];
+  /** Whose pull it was. Format 1 stored none. */
+  userId?: string;
+  /** Groups that the server has lost the user's place in. */
+  unknownGroupIds?: string[];
   /** The server's data format. Format 1 stored none. */
   format?: number;
   /** Set while later pages are still to come. */
@@ -79,12 +82,33 @@ export interface Refused extends Refusal {
 /** An accepted write stays in the queue until a pull has brought the server's copy. */
 export type Verdict = { state: 'waiting' | 'accepted' } | Refused;
 
+export interface ClockReading {
+  phoneTime: number;
+  offset: number;
+  heardAt: number;
+  ticks: number;
+  /** Ticks compare only within one run of the app. */
+  run: string;
+}
+
+/** How a write got its times, kept until it is first sent in case the clock proves wrong. */
+export interface Timing {
+  reading: ClockReading;
+  /** Its fields that say "now". */
+  fields: string[];
+  /** The latest time that had been pulled of its record and match. */
+  after: string;
+}
+
 export type PendingWrite = QueuedWrite & {
   id: string;
   position: number;
   attempts: number;
   createdAt: number;
   verdict: Verdict;
+  timing?: Timing;
+  /** It repeats what a restored server had lost. */
+  givenBack?: boolean;
 };
 
 /** One page of a pull, stored whole or not at all. */
@@ -93,7 +117,9 @@ export interface PulledPage {
   sheets: StoredSheet[];
   held: SheetArrival[];
   releasedMatchIds: string[];
+  /** Deleted, or the user is out of them. */
   lostGroupIds: string[];
-  landedWriteIds: string[];
+  /** Of these, the page holds all that the server still has. */
+  replacedGroupIds: string[];
   bookmark: Bookmark;
 }

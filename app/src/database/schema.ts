@@ -1,11 +1,16 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
-import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import {
+  addColumns,
+  schemaMigrations,
+} from '@nozbe/watermelondb/Schema/migrations';
 
 const groupId = { name: 'group_id', type: 'string' } as const;
 const body = { name: 'body', type: 'string' } as const;
 
+const origin = { name: 'origin', type: 'string', isOptional: true } as const;
+
 export const schema = appSchema({
-  version: 1,
+  version: 2,
   tables: [
     // The server's last version of everything but events and attendance.
     tableSchema({
@@ -29,10 +34,18 @@ export const schema = appSchema({
         { name: 'attempts', type: 'number' },
         { name: 'created_at', type: 'number' },
         { name: 'verdict', type: 'string' },
+        origin,
       ],
     }),
   ],
 });
 
 /** WatermelonDB erases a database that it cannot migrate, so every new version needs a step here. */
-export const migrations = schemaMigrations({ migrations: [] });
+export const migrations = schemaMigrations({
+  migrations: [
+    {
+      toVersion: 2,
+      steps: [addColumns({ table: 'pending_writes', columns: [origin] })],
+    },
+  ],
+});

@@ -73,9 +73,14 @@ export class Tables {
     return rows.map(row => (stored.has(row.id) ? update : insert)(table, row));
   }
 
-  async removals(table: Table, clause: Q.Clause): Promise<BatchOperation[]> {
+  async removals(
+    table: Table,
+    clause: Q.Clause,
+    except: readonly Row[],
+  ): Promise<BatchOperation[]> {
+    const kept = new Set(except.map(row => row.id));
     const ids = await this.adapter.queryIds(query(table, [clause]));
-    return ids.map(id => remove(table, id));
+    return ids.filter(id => !kept.has(id)).map(id => remove(table, id));
   }
 
   /** One transaction, on disk when the promise resolves. */

@@ -12,6 +12,7 @@ export interface PhoneParts extends Omit<SyncParts, 'http' | 'clock'> {
   openAdapter: (name: string) => DatabaseAdapter;
   httpDefaults: CreateAxiosDefaults;
   phoneTime: () => number;
+  ticks: () => number;
   settings: SettingsStore;
   tokens: TokenStore;
   connection: Connection;
@@ -25,7 +26,7 @@ export interface Services extends PhoneParts, SyncParts {
 }
 
 export const createServices = (parts: PhoneParts): Services => {
-  const clock = new ServerClock(parts.phoneTime, parts.settings);
+  const clock = new ServerClock(parts);
   return {
     ...parts,
     clock,

@@ -12,6 +12,7 @@ export const thisPhone: PhoneParts = {
   openAdapter,
   httpDefaults: { baseURL: serverAddress },
   phoneTime: () => Date.now(),
+  ticks: () => performance.now(),
   schedule: (task, delay) => {
     const timer = setTimeout(task, delay);
     return () => clearTimeout(timer);

@@ -1,5 +1,6 @@
 import {
   DATA_FORMAT,
+  writeTime,
   type SessionReply,
   type SyncReply,
   type User,
@@ -8,17 +9,26 @@ import {
 import type { AxiosInstance } from 'axios';
 import isEqual from 'lodash-es/isEqual.js';
 import type { LocalDatabase } from '../database/localDatabase';
-import type { PendingWrite, QueuedWrite } from '../database/rows';
+import type {
+  ClockReading,
+  PendingWrite,
+  QueuedWrite,
+  Timing,
+} from '../database/rows';
+import type { TimedWrite } from './decide';
 import { faultOf, isUnanswered, type SyncFault } from './faults';
 import { bearer, toServerError } from './http';
 import type { Ledger } from './ledger';
 import { uploadPhotos, type PhotoFiles } from './photos';
-import { nextBatch, pushBatch, type Requester } from './push';
+import { mustPullFirst, nextBatch, pushBatch, type Requester } from './push';
 import { isWaiting, writesOf, type StuckWrite } from './queue';
 import { readReply } from './readPage';
+import { groupsToRecover, joinPages, worthRetrying } from './recovery';
 import { Replica, type Snapshot } from './replica';
+import { retime } from './retime';
 import { RetryLoop, type Schedule } from './retryLoop';
 import type { ServerClock } from './serverClock';
+import { timesSeenBy } from './stamp';
 import {
   attemptWrites,
   requeue,
@@ -67,6 +77,8 @@ export class AccountSync {
   private readonly watchdog: Watchdog;
   /** As this run last heard it, which a full phone cannot store. */
   private serverFormat: number | undefined;
+  /** When the last pull that was answered was sent. */
+  private lastHeard: ClockReading | undefined;
 
   constructor(
     { token, user }: SessionReply,
@@ -77,6 +89,7 @@ export class AccountSync {
     this.user = user;
     this.replica = new Replica(
       database,
+      parts,
       () => this.user,
       snapshot => this.listener?.onSnapshot(snapshot),
     );
@@ -143,20 +156,29 @@ export class AccountSync {
   }
 
   /** `ledger` is the one on screen with the writes in it. */
-  async enqueue(writes: readonly QueuedWrite[], ledger: Ledger): Promise<void> {
-    const { randomId, clock } = this.parts;
-    await this.replica.add(
-      writes.map(write => ({
-        ...write,
-        id: randomId(),
-        position: this.replica.nextPosition(),
-        attempts: 0,
-        createdAt: clock.now(),
-        verdict: { state: 'waiting' },
-      })),
+  async enqueue(
+    writes: readonly (QueuedWrite | TimedWrite)[],
+    ledger: Ledger,
+  ): Promise<void> {
+    const { replica } = this;
+    await replica.add(
+      writes.map(write => replica.pending(write, this.timingOf(write))),
       ledger,
     );
     this.records.nudge();
+  }
+
+  /** Queues `writes` in place of refused ones, in one step. */
+  async replace(
+    stuck: StuckWrite,
+    writes: readonly (QueuedWrite | TimedWrite)[],
+  ): Promise<void> {
+    const { replica } = this;
+    await replica.changeQueue({
+      removed: writesOf(stuck),
+      added: writes.map(write => replica.pending(write, this.timingOf(write))),
+    });
+    await this.syncNow();
   }
 
   async retry(stuck: readonly StuckWrite[]): Promise<void> {
@@ -193,12 +215,15 @@ export class AccountSync {
     try {
       // Pages and writes take turns, so a long first sync holds up no write.
       do {
-        await this.push();
+        await this.push().catch(
+          error => mustPullFirst(error) || Promise.reject(error),
+        );
       } while (await this.pull());
     } catch (error) {
       // A server with a full disk takes no writes, but has what others sent before.
       for (let more = faultOf(error) === 'serverFull'; more;) {
-        more = await this.pull();
+        await this.pull();
+        more = Boolean(this.replica.snapshot.bookmark?.progress);
       }
       throw error;
     }
@@ -223,47 +248,92 @@ export class AccountSync {
     }
   }
 
-  /** An older server would drop what it does not know, so its format must be heard first. */
+  private timingOf(write: QueuedWrite | TimedWrite): Timing | undefined {
+    return 'fieldsNow' in write
+      ? {
+          reading: this.parts.clock.read(),
+          fields: write.fieldsNow,
+          after: writeTime(0, timesSeenBy(this.replica.copy, write)),
+        }
+      : undefined;
+  }
+
+  /**
+   * A pull must come first: an older server would drop what it does not know, and a clock that
+   * was set since the last one may have put wrong times on the queue.
+   */
   private canPush(): boolean {
-    const format = this.serverFormat ?? this.replica.snapshot.bookmark?.format;
-    return (format ?? 0) >= DATA_FORMAT;
+    const { serverFormat = 0, lastHeard, parts } = this;
+    return (
+      serverFormat >= DATA_FORMAT &&
+      lastHeard !== undefined &&
+      parts.clock.isSteadySince(lastHeard)
+    );
   }
 
   private async push(): Promise<void> {
-    while (this.canPush()) {
-      const batch = nextBatch(
-        (await this.replica.storedWrites()).filter(
-          write => isWaiting(write) && write.kind !== 'photo',
-        ),
+    const { replica } = this;
+    for (;;) {
+      const waiting = (await replica.storedWrites()).filter(
+        write => isWaiting(write) && write.kind !== 'photo',
       );
-      if (batch.length === 0) {
+      if (waiting.length === 0 || !this.canPush()) {
         return;
       }
-      await this.attempt(batch, () => pushBatch(this.watchdog.request, batch));
+      const changed = retime(waiting, this.parts.clock);
+      if (changed.length > 0) {
+        await replica.changeQueue({ changed });
+        continue;
+      }
+      const batch = nextBatch(waiting);
+      const cursor = replica.snapshot.bookmark?.cursor;
+      await this.attempt(batch, () =>
+        pushBatch(this.watchdog.request, batch, cursor),
+      );
     }
+  }
+
+  private async fetchPage(since: string | undefined): Promise<SyncReply> {
+    const sent = this.parts.clock.read();
+    const { data } = await this.watchdog.request<SyncReply>({
+      url: '/sync',
+      params: { since, format: DATA_FORMAT },
+    });
+    const reply = readReply(data);
+    this.serverFormat = reply.format;
+    this.lastHeard = sent;
+    return reply;
   }
 
   /** Takes one page, and tells whether there is more to do at once. */
   private async pull(): Promise<boolean> {
-    const { live, bookmark } = this.replica.snapshot;
-    const couldPush = this.canPush();
+    const { replica } = this;
+    const { live, bookmark } = replica.snapshot;
     const accepted = live.filter(write => !isWaiting(write));
-    const { data } = await this.watchdog.request<SyncReply>({
-      url: '/sync',
-      params: { since: bookmark?.cursor, format: DATA_FORMAT },
-    });
-    const reply = readReply(data);
-    this.serverFormat = reply.format;
-    await this.replica.takePage(reply, reply.hasMore ? [] : accepted);
+    let reply = await this.fetchPage(bookmark?.cursor);
+    // What a server has lost shows only against all that it still has.
+    while (
+      reply.hasMore &&
+      groupsToRecover(reply, { copy: replica.copy, bookmark }).length > 0
+    ) {
+      reply = joinPages(reply, await this.fetchPage(reply.cursor));
+    }
+    await replica.takePage(reply, reply.hasMore ? [] : accepted);
     this.listener?.onReachable(true);
     if (!isEqual(reply.user, this.user)) {
       this.user = reply.user;
       this.listener?.onUser(reply.user);
     }
-    const upgraded = underNewTier(this.replica, this.user);
-    await requeue(this.replica, upgraded);
+    await requeue(replica, [
+      ...underNewTier(replica, this.user),
+      ...worthRetrying(replica.snapshot.stuck, reply),
+    ]);
     return (
-      reply.hasMore || upgraded.length > 0 || (!couldPush && this.canPush())
+      reply.hasMore ||
+      (reply.format >= DATA_FORMAT &&
+        replica.snapshot.live.some(
+          write => isWaiting(write) && write.kind !== 'photo',
+        ))
     );
   }
 

@@ -1,6 +1,7 @@
 import {
   answerAtOnce,
   decideWrite,
+  KINDS,
   NO_ROWS,
   readWrite,
   replayWrite,
@@ -11,8 +12,8 @@ import {
 } from '@league/rules';
 import type { QueuedWrite } from '../database/rows';
 import { findMatch, LedgerDraft, type Ledger } from './ledger';
-import { factsOf, writerOf } from './localFacts';
-import { stamp, type DraftWrite, type Stamping } from './stamp';
+import { factsOf, findStored, writerOf } from './localFacts';
+import { fieldsNow, stamp, type DraftWrite, type Stamping } from './stamp';
 
 const putAll = (draft: LedgerDraft, changes: readonly Change[]): void => {
   for (const change of changes) {
@@ -25,8 +26,10 @@ const putAll = (draft: LedgerDraft, changes: readonly Change[]): void => {
   }
 };
 
+export type TimedWrite = Write & { fieldsNow: string[] };
+
 export interface Decided {
-  writes: Write[];
+  writes: TimedWrite[];
   /** With the writes in it. */
   ledger: Ledger;
 }
@@ -41,7 +44,7 @@ export const decideDrafts = (
   const next = new LedgerDraft(base);
   const { ledger } = next;
   const facts = factsOf(ledger);
-  const writes: Write[] = [];
+  const writes: TimedWrite[] = [];
   for (const draft of drafts) {
     const write = readWrite(draft.kind, stamp(ledger, draft, stamping));
     if ('code' in write) {
@@ -55,8 +58,8 @@ export const decideDrafts = (
       return decision;
     }
     if (decision.length > 0) {
+      writes.push({ ...write, fieldsNow: fieldsNow(ledger, draft, stamping) });
       putAll(next, decision);
-      writes.push(write);
     }
   }
   return { writes, ledger };
@@ -78,4 +81,29 @@ export const replay = (
     }
   }
   return ledger;
+};
+
+/** Whether the server's `copy` has all that an accepted write stores, or its group has ended. */
+export const hasLanded = (
+  write: QueuedWrite,
+  shown: Ledger,
+  copy: Ledger,
+  lostGroupIds: readonly string[],
+  user: User,
+): boolean => {
+  const groupId =
+    write.kind !== 'photo' && writerOf(shown, write, user)?.groupId;
+  if (!groupId || lostGroupIds.includes(groupId)) {
+    return true;
+  }
+  const { kind, record } = write;
+  if (!findStored(copy, kind, record)) {
+    return (
+      KINDS[kind].replaces === 'fields' &&
+      'deleted' in record &&
+      record.deleted === true
+    );
+  }
+  const writer = writerOf(copy, write, user);
+  return answerAtOnce(replayWrite(write, writer), factsOf(copy)).length === 0;
 };

@@ -5,6 +5,7 @@ import axios, {
   type AxiosResponse,
   type CreateAxiosDefaults,
 } from 'axios';
+import type { ClockReading } from '../database/rows';
 import { syncTexts } from '../texts/sync';
 import type { ServerClock } from './serverClock';
 
@@ -44,9 +45,9 @@ export const createHttp = (
   clock: ServerClock,
 ): AxiosInstance => {
   const http = axios.create({ timeout: TIMEOUT_MS, ...defaults });
-  const sentAt = new WeakMap<object, number>();
+  const sentAt = new WeakMap<object, ClockReading>();
   http.interceptors.request.use(request => {
-    sentAt.set(request, clock.phoneTime());
+    sentAt.set(request, clock.read());
     return request;
   });
   http.interceptors.response.use((response: AxiosResponse) => {

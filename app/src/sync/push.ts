@@ -12,6 +12,7 @@ const TOO_LARGE = 413;
 const send = async (
   request: Requester,
   writes: readonly QueuedWrite[],
+  cursor: string | undefined,
 ): Promise<WriteResult[]> => {
   try {
     const { data } = await request<BatchReply>({
@@ -19,6 +20,7 @@ const send = async (
       url: '/writes',
       data: {
         writes: writes.map(({ kind, record }) => ({ kind, record })),
+        cursor,
       },
     });
     if (data.results.length !== writes.length) {
@@ -31,10 +33,14 @@ const send = async (
       throw error;
     }
     return writes.length > 1
-      ? send(request, writes.slice(0, writes.length / 2))
+      ? send(request, writes.slice(0, writes.length / 2), cursor)
       : [{ ok: false, ...refusal }];
   }
 };
+
+/** The server has lost changes since the cursor, and takes no write until they are given back. */
+export const mustPullFirst = (error: unknown): boolean =>
+  toServerError(error).code === 'pull_first';
 
 export const nextBatch = <T>(writes: readonly T[]): T[] =>
   writes.slice(0, LIMITS.writesPerBatch);
@@ -43,8 +49,9 @@ export const nextBatch = <T>(writes: readonly T[]): T[] =>
 export const pushBatch = async (
   request: Requester,
   writes: readonly QueuedWrite[],
+  cursor: string | undefined,
 ): Promise<WriteResult[]> => {
-  const results = await send(request, writes);
+  const results = await send(request, writes, cursor);
   const open = results.findIndex(each => !each.ok && isPassing(each.status));
   if (open === 0) {
     throw new Error('The server cannot take writes now.');

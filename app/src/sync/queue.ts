@@ -6,6 +6,7 @@ import {
   referencesOf,
   TEAMS_CHANGED,
 } from '@league/rules';
+import type { QueueChange } from '../database/localDatabase';
 import type { PendingWrite, QueuedWrite, Refused } from '../database/rows';
 import type { Ledger } from './ledger';
 import { findStored } from './localFacts';
@@ -123,3 +124,16 @@ export const writesOf = ({ write, dependents }: StuckWrite): PendingWrite[] => [
   write,
   ...dependents,
 ];
+
+export const WAITING = { state: 'waiting' } as const;
+
+export const changedQueue = (
+  queue: readonly PendingWrite[],
+  { changed = [], removed = [] }: QueueChange,
+): PendingWrite[] => {
+  const versions = new Map(changed.map(write => [write.id, write]));
+  const removedIds = new Set(removed.map(write => write.id));
+  return queue
+    .filter(write => !removedIds.has(write.id))
+    .map(write => versions.get(write.id) ?? write);
+};

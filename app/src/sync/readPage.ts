@@ -17,9 +17,15 @@ import {
   type RecordLists,
   type SheetArrival,
 } from '../database/rows';
-import { findMatch, type Ledger } from './ledger';
+import {
+  findMatch,
+  withLists,
+  withoutGroups,
+  withSheets,
+  type Ledger,
+} from './ledger';
 
-interface Source {
+export interface Source {
   database: LocalDatabase;
   copy: Ledger;
   bookmark: Bookmark | null;
@@ -28,7 +34,12 @@ interface Source {
 /** A page as this release reads it, whatever the release of the server or of its rows. */
 export const readReply = (sent: SyncReply): SyncReply =>
   Object.assign(
-    { ...sent, format: sent.format ?? 1 },
+    {
+      ...sent,
+      format: sent.format ?? 1,
+      rewoundGroupIds: sent.rewoundGroupIds ?? [],
+      unknownGroupIds: sent.unknownGroupIds ?? [],
+    },
     mapKinds(kind => (sent[kind] ?? []).map(row => withDefaults(kind, row))),
   );
 
@@ -40,7 +51,8 @@ const countRecords = (reply: SyncReply): number =>
 
 const nextBookmark = (reply: SyncReply, last: Bookmark | null): Bookmark => ({
   cursor: reply.cursor,
-  groupIds: reply.groupIds,
+  userId: reply.user.id,
+  unknownGroupIds: reply.unknownGroupIds,
   format: reply.format,
   progress: reply.hasMore
     ? {
@@ -106,7 +118,8 @@ const readStoredSheets = async (
 export const readPage = async (
   reply: SyncReply,
   source: Source,
-): Promise<Omit<PulledPage, 'landedWriteIds'>> => {
+  replacedGroupIds: string[],
+): Promise<PulledPage> => {
   const { database, copy, bookmark } = source;
   const readable = new Set(reply.groupIds);
   const isReadable = ({ groupId }: { groupId: string }): boolean =>
@@ -116,7 +129,11 @@ export const readPage = async (
     ? await database.readHeld(reply.hasMore ? matchIdsIn(reply) : undefined)
     : [];
   const heldIds = new Set(held.map(arrival => arrival.matchId));
-  const arrivals = gatherArrivals(reply, held).filter(isReadable);
+  const isKept = ({ groupId }: { groupId: string }): boolean =>
+    !replacedGroupIds.includes(groupId);
+  const arrivals = gatherArrivals(reply, held.filter(isKept)).filter(
+    isReadable,
+  );
   const stored = await readStoredSheets(
     source,
     arrivals.map(arrival => arrival.matchId),
@@ -128,7 +145,7 @@ export const readPage = async (
       Object.assign(records, { [kind]: reply[kind].filter(isReadable) });
     }
   }
-  const page: Omit<PulledPage, 'landedWriteIds'> = {
+  const page: PulledPage = {
     records: {
       ...records,
       groups: reply.groups.filter(
@@ -138,14 +155,20 @@ export const readPage = async (
     sheets: [],
     held: [],
     releasedMatchIds: [],
-    lostGroupIds: bookmark?.groupIds.filter(id => !readable.has(id)) ?? [],
+    lostGroupIds: reply.groups
+      .filter(({ deleted }) => deleted)
+      .map(({ id }) => id),
+    replacedGroupIds,
     bookmark: nextBookmark(reply, bookmark),
   };
 
   for (const arrival of arrivals) {
     const { matchId, groupId } = arrival;
     const match = arrival.match ?? findMatch(copy, matchId);
-    const rows = mergeRows(stored.get(matchId) ?? NO_ROWS, arrival);
+    const rows = mergeRows(
+      (isKept(arrival) && stored.get(matchId)) || NO_ROWS,
+      arrival,
+    );
     if (
       reply.hasMore &&
       (!match || deriveMatch({ match, ...rows }) !== match)
@@ -164,6 +187,16 @@ export const readPage = async (
   return page;
 };
 
+/** The copy with the page in it. Sheets that are not loaded stay so. */
+export const withPage = (copy: Ledger, page: PulledPage): Ledger =>
+  withSheets(
+    withLists(
+      withoutGroups(copy, [...page.lostGroupIds, ...page.replacedGroupIds]),
+      page.records,
+    ),
+    page.sheets.filter(sheet => copy.sheets.has(sheet.matchId)),
+  );
+
 /** A poll that brings nothing is not written to the disk. */
 export const bringsNothing = (
   reply: SyncReply,
@@ -174,4 +207,4 @@ export const bringsNothing = (
   !bookmark.progress &&
   !reply.hasMore &&
   countRecords(reply) === 0 &&
-  bookmark.groupIds.join() === reply.groupIds.join();
+  bookmark.userId === reply.user.id;

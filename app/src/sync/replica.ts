@@ -1,19 +1,33 @@
 import { NO_ROWS, type SyncReply, type User } from '@league/rules';
+import partition from 'lodash-es/partition.js';
+import sortBy from 'lodash-es/sortBy.js';
 import type { LocalDatabase, QueueChange } from '../database/localDatabase';
-import type { Bookmark, PendingWrite, QueuedWrite } from '../database/rows';
-import { replay } from './decide';
+import type {
+  Bookmark,
+  PendingWrite,
+  QueuedWrite,
+  Timing,
+} from '../database/rows';
+import { hasLanded, replay } from './decide';
 import { namesToKeep } from './lastKnown';
 import {
   EMPTY_LEDGER,
   findMatch,
   keeping,
   withLists,
-  withoutGroups,
   withSheets,
   type Ledger,
 } from './ledger';
-import { matchIdOf, sortQueue, type SortedQueue } from './queue';
-import { bringsNothing, readPage } from './readPage';
+import {
+  changedQueue,
+  matchIdOf,
+  sortQueue,
+  WAITING,
+  type SortedQueue,
+} from './queue';
+import { bringsNothing, readPage, withPage } from './readPage';
+import { groupsToRecover, writesToGiveBack } from './recovery';
+import type { ServerClock } from './serverClock';
 import type { DraftWrite } from './stamp';
 
 export interface Snapshot extends SortedQueue {
@@ -60,6 +74,7 @@ export class Replica {
 
   constructor(
     readonly database: LocalDatabase,
+    private readonly parts: { randomId: () => string; clock: ServerClock },
     private readonly author: () => User,
     private readonly onChange: (snapshot: Snapshot) => void,
   ) {}
@@ -76,9 +91,19 @@ export class Replica {
     await this.publishReplayed({ bookmark });
   }
 
-  nextPosition(): number {
+  /** The write as the queue's next. */
+  pending(write: QueuedWrite, timing?: Timing): PendingWrite {
+    const { randomId, clock } = this.parts;
     this.lastPosition += 1;
-    return this.lastPosition;
+    return {
+      ...({ kind: write.kind, record: write.record } as QueuedWrite),
+      id: randomId(),
+      position: this.lastPosition,
+      attempts: 0,
+      createdAt: clock.now(),
+      verdict: WAITING,
+      timing,
+    };
   }
 
   /** Shows `ledger`, which has the writes in it, at once. If they cannot be stored, takes them back and rejects. */
@@ -109,29 +134,34 @@ export class Replica {
     }
   }
 
-  /** Stores verdicts, retries and discards, then shows them. */
-  changeQueue({ changed = [], removed = [] }: QueueChange): Promise<void> {
+  /** Stores verdicts, retries, new times and discards, then shows them. */
+  changeQueue({
+    added = [],
+    changed = [],
+    removed = [],
+  }: QueueChange): Promise<void> {
     return this.inTurn(async () => {
       const queued = new Map(this.queue.map(write => [write.id, write]));
       const present = changed.filter(write => queued.has(write.id));
       // A verdict that a full phone cannot store only has its write sent again after a restart.
-      await this.store({ changed: present, removed }).catch(error =>
+      await this.store({ added, changed: present, removed }).catch(error =>
         removed.length > 0 ? Promise.reject(error) : undefined,
       );
-      const versions = new Map(present.map(write => [write.id, write]));
-      const removedIds = new Set(removed.map(write => write.id));
-      const latest = (write: PendingWrite): PendingWrite =>
-        versions.get(write.id) ?? write;
-      this.queue = this.queue
-        .filter(write => !removedIds.has(write.id))
-        .map(latest);
+      const change = { changed: present, removed };
+      this.queue = sortBy(
+        [...changedQueue(this.queue, change), ...added],
+        'position',
+      );
 
       const { live, stuck } = this.snapshot;
       const countsAsBefore =
         stuck.length + removed.length === 0 &&
-        present.every(write => write.verdict.state !== 'refused');
+        present.every(
+          ({ id, verdict, record }) =>
+            verdict.state !== 'refused' && record === queued.get(id)?.record,
+        );
       if (countsAsBefore) {
-        this.publish({ live: live.map(latest) }, []);
+        this.publish({ live: changedQueue(live, change) }, []);
       } else {
         await this.publishReplayed();
       }
@@ -145,35 +175,67 @@ export class Replica {
     return this.snapshot.live.filter(write => write.position <= upTo);
   }
 
-  /** `landed` are accepted writes that the server's copy holds once this page is in. */
-  takePage(reply: SyncReply, landed: readonly PendingWrite[]): Promise<void> {
+  /**
+   * `accepted` writes leave the queue if the server's copy has them once this page is in. If it
+   * does not, the server was restored since it accepted them, and they are sent again.
+   */
+  takePage(reply: SyncReply, accepted: readonly PendingWrite[]): Promise<void> {
     return this.inTurn(async () => {
-      const { database, copy, snapshot } = this;
-      const { bookmark } = snapshot;
-      if (landed.length === 0 && bringsNothing(reply, bookmark)) {
+      const { bookmark } = this.snapshot;
+      if (accepted.length === 0 && bringsNothing(reply, bookmark)) {
         return;
       }
-      const page = await readPage(reply, { database, copy, bookmark });
+      await this.loadNeededSheets();
+      const source = { database: this.database, copy: this.copy, bookmark };
+      const page = await readPage(
+        reply,
+        source,
+        groupsToRecover(reply, source),
+      );
+      const givenBack = await writesToGiveBack(page, source, reply.user);
+      const first =
+        (this.queue[0]?.position ?? this.lastPosition + 1) - givenBack.length;
+      const added = givenBack.map((write, index): PendingWrite => ({
+        ...this.pending(write),
+        position: first + index,
+        givenBack: true,
+      }));
+      const pulled = withPage(source.copy, page);
+      const [landed, lost] = partition(accepted, write =>
+        hasLanded(
+          write,
+          this.snapshot.ledger,
+          pulled,
+          page.lostGroupIds,
+          reply.user,
+        ),
+      );
+      const changed = lost.map(write => ({ ...write, verdict: WAITING }));
       if (this.queue.length > landed.length) {
         page.bookmark.lastKnown = Object.assign(
           { ...bookmark?.lastKnown },
-          ...page.lostGroupIds.map(id => namesToKeep(this.queue, copy, id)),
+          ...page.lostGroupIds.map(id =>
+            namesToKeep(this.queue, source.copy, id),
+          ),
         );
       }
-      const landedWriteIds = landed.map(write => write.id);
-      await database.storePage({ ...page, landedWriteIds });
+      await this.database.storePage(page, { added, changed, removed: landed });
 
-      const landedIds = new Set(landedWriteIds);
-      this.queue = this.queue.filter(write => !landedIds.has(write.id));
-      this.copy = withSheets(
-        withLists(withoutGroups(this.copy, page.lostGroupIds), page.records),
-        page.sheets.filter(sheet => this.copy.sheets.has(sheet.matchId)),
-      );
+      this.queue = [
+        ...added,
+        ...changedQueue(this.queue, { changed, removed: landed }),
+      ];
+      // A tap may have added a sheet meanwhile.
+      this.copy =
+        this.copy === source.copy ? pulled : withPage(this.copy, page);
       await this.publishReplayed(
         { bookmark: page.bookmark },
-        page.lostGroupIds.length > 0
+        page.lostGroupIds.length + page.replacedGroupIds.length > 0
           ? undefined
-          : [...page.sheets.map(sheet => sheet.matchId), ...matchIdsOf(landed)],
+          : [
+              ...page.sheets.map(sheet => sheet.matchId),
+              ...matchIdsOf(accepted),
+            ],
       );
     });
   }
@@ -231,11 +293,8 @@ export class Replica {
     return sheets.flat().map(sheet => sheet.matchId);
   }
 
-  /** Loads the sheets that the screens and the queue need, drops the rest, and replays the queue. */
-  private async publishReplayed(
-    change: Partial<Snapshot> = {},
-    matchIds?: readonly string[],
-  ): Promise<void> {
+  /** Loads the sheets that the screens and the queue need, and drops the rest. */
+  private async loadNeededSheets(): Promise<void> {
     const appearances = await this.appearancesOf(leavingAthletes(this.queue));
     const needed = (): Set<string> =>
       new Set([
@@ -258,6 +317,13 @@ export class Replica {
       ...this.copy,
       sheets: keeping(this.copy.sheets, (_, id) => kept.has(id)),
     };
+  }
+
+  private async publishReplayed(
+    change: Partial<Snapshot> = {},
+    matchIds?: readonly string[],
+  ): Promise<void> {
+    await this.loadNeededSheets();
     const sorted = sortQueue(this.queue, this.copy);
     const ledger = replay(this.copy, sorted.live, this.author());
     this.publish({ ...change, ...sorted, ledger }, matchIds);

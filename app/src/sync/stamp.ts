@@ -4,6 +4,7 @@ import {
   startingPlaces,
   timesSeen,
   writeTime,
+  type Match,
   type MatchSheet,
   type MatchStatus,
   type Place,
@@ -11,10 +12,12 @@ import {
   type RecordKind,
   type Sides,
   type SheetRows,
+  type Write,
 } from '@league/rules';
 import type { z } from 'zod';
 import { findMatch, findSheet, type Ledger } from './ledger';
 import { factsOf, findStored, loadedRows } from './localFacts';
+import { matchIdOf } from './queue';
 
 type Input<K extends RecordKind> = z.input<(typeof RECORD_SCHEMAS)[K]>;
 
@@ -60,8 +63,9 @@ const lineUpOf = (ledger: Ledger, sheet: MatchSheet): Place[] =>
   answerAtOnce(startingPlaces(sheet), factsOf(ledger));
 
 /** Starting, or taking a start back, is timed just after the status before it: any finish or cancellation beats it. */
-const isKickOff = (from: MatchStatus, to: MatchStatus): boolean =>
-  [from, to].every(
+const isKickOff = (match: Match, to: MatchStatus): boolean =>
+  !match.lineUpFixed &&
+  [match.declaredStatus, to].every(
     status => status === 'scheduled' || status === 'in_progress',
   );
 
@@ -72,10 +76,9 @@ const stampStatus = (
   now: number,
 ): object => {
   const { match } = sheet;
-  const statusAt =
-    isKickOff(match.declaredStatus, status) && !match.lineUpFixed
-      ? writeTime(0, [match.statusAt])
-      : writeTime(now, timesSeen(sheet));
+  const statusAt = isKickOff(match, status)
+    ? writeTime(0, [match.statusAt])
+    : writeTime(now, timesSeen(sheet));
   const pins = status !== 'scheduled' && status !== 'cancelled';
   return {
     statusAt,
@@ -85,18 +88,47 @@ const stampStatus = (
   };
 };
 
+/** Every time that the ledger has of a write's record and its match. */
+export const timesSeenBy = (
+  ledger: Ledger,
+  write: Write | DraftWrite,
+): string[] => {
+  const stored = findStored(ledger, write.kind, write.record);
+  const sheet = findSheet(ledger, matchIdOf(write) ?? '');
+  return [
+    ...(stored ? [stored.updatedAt] : []),
+    ...(sheet ? timesSeen(sheet) : []),
+  ];
+};
+
+/** The fields that `stamp` sets by the clock, and not just after another time. */
+export const fieldsNow = (
+  ledger: Ledger,
+  { kind, record }: DraftWrite,
+  { justAfterStored }: SaveOptions,
+): string[] => {
+  const match = kind === 'matches' && findMatch(ledger, record.id ?? '');
+  return [
+    ...(justAfterStored ? [] : ['updatedAt']),
+    ...(match && record.status && !isKickOff(match, record.status)
+      ? ['statusAt']
+      : []),
+  ];
+};
+
 /** The draft with its times, each later than all this phone has seen, and what its screen showed. */
 export const stamp = (
   ledger: Ledger,
-  { kind, record }: DraftWrite,
+  draft: DraftWrite,
   { now, deviceId, justAfterStored }: Stamping,
 ): object => {
+  const { kind, record } = draft;
   const stored = findStored(ledger, kind, record);
   const sheet = 'matchId' in record && findSheet(ledger, record.matchId);
-  const updatedAt = writeTime(justAfterStored && stored ? 0 : now, [
-    ...(stored ? [stored.updatedAt] : []),
-    ...(sheet && !justAfterStored ? timesSeen(sheet) : []),
-  ]);
+  const updatedAt =
+    justAfterStored && stored
+      ? writeTime(0, [stored.updatedAt])
+      : writeTime(now, timesSeenBy(ledger, draft));
   if (sheet) {
     const starts = kind === 'events' && sheet.match.status === 'scheduled';
     return {

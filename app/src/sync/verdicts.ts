@@ -2,7 +2,7 @@ import type { LimitName, Tier, User, WriteResult } from '@league/rules';
 import type { PendingWrite, QueuedWrite, Verdict } from '../database/rows';
 import { ownerTier, type Ledger } from './ledger';
 import { groupOf } from './localFacts';
-import { isWaiting, writesOf, type StuckWrite } from './queue';
+import { isWaiting, WAITING, writesOf, type StuckWrite } from './queue';
 import type { Replica } from './replica';
 
 export interface ReachedLimit {
@@ -61,6 +61,7 @@ export const attemptWrites = async (
     await replica.changeQueue({
       changed: sent.map(({ write, tier }, index) => ({
         ...write,
+        timing: undefined,
         attempts: write.attempts + 1,
         verdict: verdictOf(results[index], tier),
       })),
@@ -89,7 +90,7 @@ export const requeue = async (
     .filter(write => !isWaiting(write))
     .map((write): PendingWrite => ({
       ...write,
-      verdict: { state: 'waiting' },
+      verdict: WAITING,
     }));
   if (changed.length > 0) {
     await replica.changeQueue({ changed });

@@ -22,6 +22,11 @@ export const syncTexts = {
   offline: (pending: number): string => withPending('Offline', pending),
   expired: (pending: number): string => withPending('Sign in again', pending),
   attention,
+  updateApp: 'Update the app to see everything. You can keep recording.',
+  updateServer: (pending: number): string =>
+    withPending('The server must be updated', pending),
+  unknownGroup:
+    'The server was restored and no longer has you in this group. Ask its owner to invite you again. What you recorded stays on this phone until then.',
   downloading: (progress: number): string =>
     `Downloading your history – ${Math.floor(progress * 100)}%`,
   queue: {
@@ -62,6 +67,8 @@ export const attentionTexts = {
   retryAll: 'Retry all',
   discard: 'Discard',
   upgrade: 'See the tiers',
+  placeReport: 'Put this report in place',
+  placed: 'The report is in place, under the teams that played.',
   refusedAgain: 'The server refused it again.',
   dependents: (count: number): string =>
     `${changes(count)} made after it ${count === 1 ? 'waits' : 'wait'} with it.`,

@@ -56,7 +56,9 @@ export class Network {
         /** The server gets the request, again if it had it, and the reply is still on its way. */
         arrive: async () => {
           request.hasArrived = true;
-          outcome = overHttp({ ...config, signal: undefined });
+          outcome = overHttp({ ...config, signal: undefined }).then(
+            response => ({ ...response, config }),
+          );
           return outcome.catch(error => error.response);
         },
         answer: async () => {

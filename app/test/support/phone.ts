@@ -57,6 +57,7 @@ export class Phone {
           run.isKilled ? new Promise(() => {}) : this.network.adapter(config),
       },
       phoneTime: () => Date.now() + this.clockError,
+      ticks: () => Date.now(),
       schedule: (task, delay) => {
         const timer = { task, delay };
         if (!run.isKilled) {

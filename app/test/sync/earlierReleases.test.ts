@@ -58,7 +58,11 @@ test.each(releases)(
     const token = await createSession(server.database, user.id);
     const sent = await clientOf(server.url, token).pull();
     expect(phone.status.pending).toBe(0);
-    expect(sent.matches.map(resultOf)).toEqual(['2–0 finished']);
+    // This server never had the synced group, so that is given back too.
+    expect(sent.matches.map(resultOf)).toEqual([
+      '1–0 finished',
+      '2–0 finished',
+    ]);
     expect(sent.attendance.filter(mark => !mark.present)).toHaveLength(1);
     expect(sent.athletes.filter(athlete => athlete.photoUrl)).toHaveLength(1);
   },

@@ -1,3 +1,4 @@
+import { RECORD_KINDS } from '@league/rules';
 import { changeGroup } from '../../src/league/groupLock';
 import { storeRecord } from '../../src/league/records';
 import { newId } from './records';
@@ -21,4 +22,21 @@ export const everythingStored = async database => {
     .map(row => JSON.stringify(row))
     .sort()
     .join('\n');
+};
+
+/** Gives the function that puts one group back as it is now, and leaves the others alone. */
+export const snapshotOfGroup = async (database, { id }) => {
+  const read = (table, column) =>
+    database.selectFrom(table).selectAll().where(column, '=', id).execute();
+  const tables = { groups: await read('groups', 'id') };
+  for (const table of ['memberships', 'commits', ...RECORD_KINDS]) {
+    tables[table] ??= await read(table, 'groupId');
+  }
+  return async () => {
+    await database.deleteFrom('groups').where('id', '=', id).execute();
+    for (const [table, rows] of Object.entries(tables)) {
+      await (rows.length > 0 &&
+        database.insertInto(table).values(rows).execute());
+    }
+  };
 };

@@ -66,9 +66,12 @@ const selectTrouble = (
   state: StoreState,
 ): ReturnType<typeof selectSyncStatus> | null => {
   const status = selectSyncStatus(state);
-  const { attention, progress } = status;
+  const { attention, progress, outdated } = status;
   return selectUser(state) &&
-    (selectIsSyncStalled(state) || attention > 0 || progress !== null)
+    (selectIsSyncStalled(state) ||
+      attention > 0 ||
+      progress !== null ||
+      outdated)
     ? status
     : null;
 };
@@ -81,7 +84,7 @@ export const SyncBanner = (): ReactElement | null => {
   if (!status) {
     return null;
   }
-  const { online, fault, pending, attention, progress } = status;
+  const { online, fault, pending, attention, progress, outdated } = status;
   return (
     <>
       {!online && (
@@ -98,6 +101,16 @@ export const SyncBanner = (): ReactElement | null => {
           icon={LogIn}
           text={syncTexts.expired(pending)}
           route="RenewSession"
+        />
+      )}
+      {outdated && (
+        <StatusStrip
+          icon={CloudAlert}
+          text={
+            outdated === 'app'
+              ? syncTexts.updateApp
+              : syncTexts.updateServer(pending)
+          }
         />
       )}
       {progress !== null && (

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button/IconButton';
 import { MissingScreen } from '../../components/Feedback/MissingScreen';
+import { Notice } from '../../components/Feedback/Notice';
 import { optionsFrom } from '../../components/Input/Choices';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
@@ -10,6 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
 import { selectGroup, selectMayWrite } from '../../store/selectors';
 import { groupTexts as texts } from '../../texts/setup';
+import { syncTexts } from '../../texts/sync';
 import { AthletesTab } from '../Athlete/AthletesTab';
 import { ChampionshipsTab } from '../Championship/ChampionshipsTab';
 import { MembersTab } from '../Members/MembersTab';
@@ -24,6 +26,9 @@ export const GroupScreen = ({
   const { groupId } = route.params;
   const group = useStoreSelector(state => selectGroup(state, groupId));
   const [tab, setTab] = useState<keyof typeof texts.tabs>('championships');
+  const isUnknown = useStoreSelector(({ replica }) =>
+    replica.bookmark?.unknownGroupIds?.includes(groupId),
+  );
   const mayEditGroup = useStoreSelector(state =>
     selectMayWrite(state, groupId, 'groups'),
   );
@@ -48,6 +53,9 @@ export const GroupScreen = ({
         </Header>
       }
     >
+      {isUnknown && !mayEditGroup && (
+        <Notice text={syncTexts.unknownGroup} className="mb-3" />
+      )}
       <Tabs options={TABS} value={tab} onChange={setTab} />
       {tab === 'championships' && (
         <ChampionshipsTab groupId={groupId} mayEdit={mayEdit} />

@@ -1,3 +1,4 @@
+import { TEAMS_CHANGED } from '@league/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -6,8 +7,10 @@ import { useConfirm } from '../../components/Feedback/Confirm';
 import { Card } from '../../components/Layout/Card';
 import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
+import { placeReport } from '../../store/actions/placeReport';
 import { discardWrite, retryWrites } from '../../store/actions/queue';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { showToast } from '../../store/slices/toast';
 import type { StuckWrite } from '../../sync/queue';
 import { billedGroup } from '../../sync/verdicts';
 import { attentionTexts as texts } from '../../texts/sync';
@@ -27,6 +30,17 @@ export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
   const groupId = useStoreSelector(state =>
     billedGroup(state.replica.ledger, write),
   );
+
+  const place = async (): Promise<void> => {
+    const refused = await dispatch(placeReport(stuck));
+    dispatch(
+      showToast(
+        refused
+          ? { tone: 'error', text: refused.message }
+          : { tone: 'success', text: texts.placed },
+      ),
+    );
+  };
 
   const discard = async (): Promise<void> => {
     const question = texts.confirmDiscard(dependents.length + 1);
@@ -54,6 +68,9 @@ export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
               {waiting}
             </AppText>
           </>
+        )}
+        {refusal.code === TEAMS_CHANGED.code && (
+          <Button className="mt-3" label={texts.placeReport} onPress={place} />
         )}
         {refusal.limit && (
           <Button

@@ -3,6 +3,7 @@ import { AccountSync } from '../../sync/accountSync';
 import { bearer } from '../../sync/http';
 import { syncTexts } from '../../texts/sync';
 import { serverApi } from '../api/serverApi';
+import { claimDatabase, moveDatabase, releaseDatabase } from '../databaseNames';
 import type { StoreThunk } from '../createStore';
 import { selectUnsentCount } from '../selectors/session';
 import { replicaChanged } from '../slices/replica';
@@ -34,7 +35,8 @@ export const syncNow =
 
 const rememberUser =
   (user: User): StoreThunk =>
-  (dispatch, _getState, { settings }) => {
+  (dispatch, getState, { settings }) => {
+    moveDatabase(settings, getState().session.user ?? user, user);
     settings.set(USER_KEY, JSON.stringify(user));
     dispatch(userChanged(user));
   };
@@ -60,7 +62,9 @@ const giveUp =
 const openAccount =
   (reply: SessionReply): StoreThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
-    const database = services.databaseOf(reply.user.id);
+    const database = services.databaseOf(
+      claimDatabase(services.settings, reply.user),
+    );
     const account = new AccountSync(reply, database, services);
     await account.replica.load();
     services.account = account;
@@ -96,6 +100,7 @@ const enterAccount =
     const { account } = services;
     if (account?.user.id === reply.user.id) {
       account.renew(reply);
+      dispatch(rememberUser(reply.user));
       dispatch(sessionOpened(reply.user));
     } else {
       if (account) {
@@ -114,7 +119,12 @@ export const startSession =
   (reply: SessionReply): StoreThunk<Promise<void>> =>
   async (dispatch, getState, { account }) => {
     const unsent = selectUnsentCount(getState());
-    if (account && account.user.id !== reply.user.id && unsent > 0) {
+    if (
+      account &&
+      account.user.id !== reply.user.id &&
+      account.user.authId !== reply.user.authId &&
+      unsent > 0
+    ) {
       dispatch(switchAsked({ from: account.user, to: reply, unsent }));
     } else {
       await dispatch(enterAccount(reply));
@@ -152,9 +162,12 @@ export const signOut =
 /** Once the server has deleted the account: signs out and erases its data from the phone. */
 export const forgetAccount =
   (): StoreThunk<Promise<void>> =>
-  async (dispatch, _getState, { account }) => {
+  async (dispatch, _getState, { account, settings }) => {
     await dispatch(closeAccount());
-    await account?.erase();
+    if (account) {
+      await account.erase();
+      releaseDatabase(settings, account.user);
+    }
   };
 
 /** Opens the last user's data, with no need for the server. Gives a function that stops all work. */

@@ -1,4 +1,4 @@
-import type { User } from '@league/rules';
+import { DATA_FORMAT, type User } from '@league/rules';
 import { createSelector } from '@reduxjs/toolkit';
 import type { KeptPhoto } from '../../device/types';
 import type { SyncFault } from '../../sync/faults';
@@ -20,6 +20,8 @@ export interface SyncStatus {
   hasSynced: boolean;
   /** From 0 to 1 while a pull of several pages is under way. */
   progress: number | null;
+  /** Which side knows an older data format than the other. */
+  outdated: 'app' | 'server' | null;
 }
 
 export const selectUser = (state: StoreState): User | null =>
@@ -55,12 +57,23 @@ export const selectSyncStatus = createSelector(
       ),
     (state: StoreState) => state.replica.bookmark !== null,
     (state: StoreState) => state.replica.bookmark?.progress,
+    (state: StoreState) => state.replica.bookmark?.format ?? DATA_FORMAT,
   ],
-  (online, fault, pending, attention, hasBookmark, progress): SyncStatus => ({
+  (
     online,
     fault,
     pending,
     attention,
+    hasBookmark,
+    progress,
+    format,
+  ): SyncStatus => ({
+    online,
+    fault,
+    pending,
+    attention,
+    outdated:
+      format === DATA_FORMAT ? null : format > DATA_FORMAT ? 'app' : 'server',
     hasSynced: hasBookmark && !progress,
     progress: progress
       ? progress.received / (progress.received + progress.remaining || 1)
