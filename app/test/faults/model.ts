@@ -21,6 +21,9 @@ export class MatchModel {
         return this.receiveEvent(action);
       case 'mark':
         return this.receiveMark(action);
+      case 'status':
+        this.receiveStatus(action);
+        return true;
       default:
         keepLatest(this.latest, action.kind, action);
         return true;
@@ -45,7 +48,7 @@ export class MatchModel {
     const reopened =
       status === 'finished' &&
       [...this.events.values(), ...this.marks.values()].some(
-        change => change.time > time,
+        change => change.time > time && !change.twinOf,
       );
     return `${home}–${goals.length - home} ${started || reopened ? 'in_progress' : status}`;
   }
@@ -54,11 +57,65 @@ export class MatchModel {
     if (event.time <= (this.events.get(event.id)?.time ?? 0)) {
       return true;
     }
-    if (!event.deleted && !this.allows(event)) {
+    const stored = this.events.get(event.id);
+    const late = stored?.late ?? this.isLate(event);
+    const twinOf =
+      late && !event.deleted ? this.originalOf(event) : stored?.twinOf;
+    if (!event.deleted && !twinOf && !this.allows(event)) {
       return false;
     }
-    this.events.set(event.id, event);
+    const recorder = (stored ?? event).recorder;
+    this.events.set(event.id, { ...event, recorder, late, twinOf });
     return true;
+  }
+
+  private isLate({ time, knewOfFinish }) {
+    const { status, before, time: since } = this.latest.get('status') ?? {};
+    return status === 'finished'
+      ? time < since || !knewOfFinish
+      : status === 'cancelled' && before === 'finished';
+  }
+
+  /** The confirmed event that a late one repeats, unless another late one does. */
+  private originalOf(event) {
+    const { id, type, athleteId, minute } = event;
+    const { recorder } = this.events.get(id) ?? event;
+    const repeated = [...this.events.values()]
+      .filter(other => other.id !== id && !other.deleted)
+      .map(other => other.twinOf);
+    const [original] = this.live()
+      .filter(
+        other =>
+          !other.late &&
+          !repeated.includes(other.id) &&
+          other.recorder !== recorder &&
+          [other.type, other.athleteId, other.minute].join() ===
+            [type, athleteId, minute].join(),
+      )
+      .map(other => other.id)
+      .sort();
+    return type === 'assist' || repeated.includes(id) ? undefined : original;
+  }
+
+  private receiveStatus(action) {
+    const standing = this.latest.get('status');
+    if (action.time <= (standing?.time ?? 0)) {
+      return;
+    }
+    const shown = this.result.split(' ')[1];
+    const before = shown === 'cancelled' ? standing.before : shown;
+    this.latest.set('status', { ...action, before });
+    if (action.status === 'finished') {
+      for (const event of this.events.values()) {
+        if (!event.deleted) {
+          event.late =
+            Boolean(event.twinOf) || !action.seenIds.includes(event.id);
+        }
+      }
+      for (const event of this.live().filter(({ late }) => late)) {
+        event.twinOf = this.originalOf(event);
+      }
+    }
   }
 
   private receiveMark(mark) {
@@ -92,6 +149,7 @@ export class MatchModel {
       case 'assist':
         return (
           goal.deleted ||
+          Boolean(goal.twinOf) ||
           (this.fits({ athleteId, teamId }, goal) && !this.assistOf(goalId, id))
         );
       default:
@@ -102,6 +160,7 @@ export class MatchModel {
   private fits(assist, goal) {
     return (
       !goal.deleted &&
+      !goal.twinOf &&
       goal.type === 'goal' &&
       goal.teamId === assist.teamId &&
       goal.athleteId !== assist.athleteId
@@ -117,7 +176,7 @@ export class MatchModel {
 
   private live(exceptId = undefined) {
     return [...this.events.values()]
-      .filter(event => !event.deleted && event.id !== exceptId)
+      .filter(event => !event.deleted && !event.twinOf && event.id !== exceptId)
       .sort((a, b) => a.enteredAt - b.enteredAt);
   }
 }

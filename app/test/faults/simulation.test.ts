@@ -34,9 +34,9 @@ const script = fc.noBias(
 
 /** Gives the tally of each run to `onEnd`. */
 const simulation = ({ sabotage = undefined, onEnd = (_run: Run) => {} }) =>
-  fc.asyncProperty(script, async steps => {
+  fc.asyncProperty(script, fc.boolean(), async (steps, hasCoorganizer) => {
     const run = new Run(server);
-    await run.setUp(sabotage);
+    await run.setUp(hasCoorganizer, sabotage);
     for (const step of steps) {
       await run.take(step);
     }
@@ -47,8 +47,18 @@ const simulation = ({ sabotage = undefined, onEnd = (_run: Run) => {} }) =>
 test(
   `three phones agree with the server and the model after each of ${RUNS} faulty runs`,
   async () => {
-    const seen = { writes: 0, repeated: 0, refused: 0 };
-    const onEnd = ({ actions }) => {
+    const seen = {
+      writes: 0,
+      repeated: 0,
+      refused: 0,
+      restores: 0,
+      held: 0,
+      marked: 0,
+    };
+    const onEnd = ({ actions, restores, truth }) => {
+      seen.restores += restores;
+      seen.held += truth.events.filter(event => event.heldFor).length;
+      seen.marked += truth.matches.filter(match => match.needsCheck).length;
       for (const { verdicts } of actions) {
         seen.writes += 1;
         seen.repeated += Number(verdicts.length > 1);
@@ -73,11 +83,62 @@ describe('the simulation fails on a phone that', () => {
     };
   };
 
+  /** Changes what the phone sends and what it hears. */
+  const tamper = (
+    { network },
+    { write = each => each, reply = each => each },
+  ) => {
+    const { adapter } = network;
+    network.adapter = async config => {
+      const answered = adapter(config);
+      if (config.url === '/writes') {
+        const { writes, ...rest } = JSON.parse(config.data);
+        config.data = JSON.stringify({ ...rest, writes: writes.map(write) });
+      }
+      return reply(await answered);
+    };
+  };
+
   const SABOTAGES = {
-    'forgets its clock offset when it restarts': [
-      /model differs|toEqual/,
+    'does not say which report it confirms': [
+      /with no mark/,
+      (phone, run) => {
+        run.isModelled = false;
+        tamper(phone, {
+          write: ({ kind, record }) => ({
+            kind,
+            record: { ...record, confirmed: null },
+          }),
+        });
+      },
+    ],
+    'sends a field that its user did not edit': [
+      /edit was undone/,
       phone =>
-        beforeEachStart(phone, () => phone.disk.strings.delete('clockOffset')),
+        tamper(phone, {
+          write: ({ kind, record }) => ({
+            kind,
+            record: record.number ? { ...record, nickname: null } : record,
+          }),
+        }),
+    ],
+    'gives nothing back to a restored server': [
+      /event was lost|vanished/,
+      phone =>
+        tamper(phone, {
+          reply: response => ({
+            ...response,
+            data: JSON.stringify({
+              ...JSON.parse(response.data),
+              rewoundGroupIds: [],
+            }),
+          }),
+        }),
+    ],
+    'never learns that its clock was changed': [
+      /model differs|toEqual|edit was undone/,
+      phone =>
+        tamper(phone, { reply: response => ({ ...response, headers: {} }) }),
     ],
     'does not store its queue': [
       /vanished|neither accepted/,
@@ -112,7 +173,7 @@ describe('the simulation fails on a phone that', () => {
     const [symptom, sabotage] = SABOTAGES[name];
     const { errorInstance } = await fc.check(simulation({ sabotage }), {
       seed: 1,
-      numRuns: 100,
+      numRuns: 300,
       endOnFailure: true,
     });
     expect(String(errorInstance)).toMatch(symptom);

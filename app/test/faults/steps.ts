@@ -1,3 +1,4 @@
+import mapValues from 'lodash-es/mapValues.js';
 import { fingerprint } from '../../../server/src/access/secrets';
 import {
   aMark,
@@ -5,7 +6,7 @@ import {
   anEvent,
 } from '../../../server/test/support/records';
 import { discardWrite, retryWrites } from '../../src/store/actions/queue';
-import { save } from '../../src/store/actions/save';
+import { loadAndSave, save } from '../../src/store/actions/save';
 import { signOut } from '../../src/store/actions/session';
 import {
   selectAthletes,
@@ -13,12 +14,15 @@ import {
   selectStuckWrites,
 } from '../../src/store/selectors';
 import { writesOf } from '../../src/sync/queue';
+import { DAY } from '../support/phone';
 
 // Each step gets the run, one of its phones, one of its matches, and `pick`, which chooses from a
 // list by the step's seeded numbers.
 
 const saveEvent = ({ run, phone, match }, event) => {
-  const { id, type, teamId, athleteId, deleted, relatedEventId } = event;
+  const { id, type, teamId, athleteId, minute, deleted, relatedEventId } =
+    event;
+  const knewOfFinish = phone.sheet(match).match.declaredStatus === 'finished';
   if (!phone.dispatch(save('events', event))) {
     run.enteredAt[id] ??= Date.now();
     run.noteAction(phone, match, {
@@ -27,6 +31,9 @@ const saveEvent = ({ run, phone, match }, event) => {
       type,
       teamId,
       athleteId,
+      minute,
+      knewOfFinish,
+      recorder: phone,
       deleted: Boolean(deleted),
       goalId: relatedEventId ?? undefined,
       enteredAt: run.enteredAt[id],
@@ -35,11 +42,19 @@ const saveEvent = ({ run, phone, match }, event) => {
 };
 
 const athletesOn = ({ run, phone }) =>
-  phone.select(selectAthletes, run.league.group.id);
+  phone
+    .select(selectAthletes, run.league.group.id)
+    .filter(({ teamId }) => run.league.championship.teamIds.includes(teamId));
+
+/** Far enough apart that only events of the same minute look alike. */
+const nextMinute = ({ run }) => ({ minute: (run.actions.length * 4) % 128 });
 
 const record = (types: string[]) => step => {
   const { match, pick } = step;
-  saveEvent(step, anEvent(match, pick(types), pick(athletesOn(step))));
+  saveEvent(
+    step,
+    anEvent(match, pick(types), pick(athletesOn(step)), nextMinute(step)),
+  );
 };
 
 const withEvent = (filter, change) => step => {
@@ -48,13 +63,64 @@ const withEvent = (filter, change) => step => {
     const mate = step.pick(
       athletesOn(step).filter(({ teamId }) => teamId === event.teamId),
     );
-    saveEvent(step, change(event, mate, step.match));
+    saveEvent(
+      step,
+      change(
+        event,
+        mate ?? { id: event.athleteId, teamId: event.teamId },
+        step.match,
+      ),
+    );
   }
 };
 
+const EDITS = {
+  teams: ({ count }) => [{ name: `Team ${count}` }, { shortName: `T${count}` }],
+  athletes: ({ count }) => [
+    { nickname: `Nick ${count}` },
+    { number: count % 100 },
+  ],
+  championships: ({ count, teamIds }) => [
+    { seasonLabel: `Season ${count}` },
+    { ptsWin: count % 100 },
+    { teamIds },
+  ],
+};
+
+const DELETIONS = mapValues(EDITS, () => () => [{ deleted: true }]);
+
+/** The recorded matches' championship keeps its teams, and the other one changes freely. */
+const changeSetUp =
+  changes =>
+  async ({ run, phone, pick }) => {
+    const { ledger } = phone.store.getState().replica;
+    const { kind, id, groupId } = pick(
+      Object.keys(changes).flatMap(each =>
+        [...ledger[each].values()]
+          .filter(
+            stored =>
+              !stored.deleted && stored.id !== run.league.championship.id,
+          )
+          .map(stored => ({ ...stored, kind: each })),
+      ),
+    );
+    const count = run.actions.length;
+    const teamIds = [...ledger.teams.keys()].sort().slice(count % 3);
+    const fields = pick(changes[kind]({ count, teamIds }));
+    if (
+      !(await phone.dispatch(
+        loadAndSave([{ kind, record: { id, groupId, ...fields } }]),
+      ))
+    ) {
+      run.noteAction(phone, null, { kind, id, fields });
+    }
+  };
+
 const withRequest = act => async step => {
-  const request = step.pick(step.phone.network.held);
-  await (request && act(request, step.run));
+  const { run, phone, pick } = step;
+  const request = pick(phone.network.held);
+  await (request &&
+    (run.cutOff.has(phone) ? request.lose() : act(request, run)));
 };
 
 const withStuck = act => step => {
@@ -71,7 +137,32 @@ export const STEPS = {
     step => {
       const { run, match, pick } = step;
       const athlete = pick([run.league.a1, run.league.b1]);
-      saveEvent(step, anEvent(match, pick(['yellow', 'red']), athlete));
+      saveEvent(
+        step,
+        anEvent(match, pick(['yellow', 'red']), athlete, nextMinute(step)),
+      );
+    },
+  ],
+  // What another phone recorded, whether or not this one has heard of it.
+  twin: [
+    4,
+    step => {
+      const { run, phone, match, pick } = step;
+      const { type, teamId, athleteId, minute } =
+        pick(
+          run.actions
+            .filter(
+              action => action.minute !== undefined && action.type !== 'assist',
+            )
+            .filter(action => action.match === match && action.phone !== phone)
+            .slice(-3),
+        ) ?? {};
+      if (type) {
+        saveEvent(
+          step,
+          anEvent(match, type, { id: athleteId, teamId }, { minute }),
+        );
+      }
     },
   ],
   assist: [
@@ -116,8 +207,22 @@ export const STEPS = {
         'cancelled',
         'scheduled',
       ]);
+      const { match: shown, events } = phone.sheet(match);
+      const isKickOff =
+        !shown.lineUpFixed &&
+        [shown.declaredStatus, status].every(each =>
+          ['scheduled', 'in_progress'].includes(each),
+        );
       expect(await phone.setStatus(match, status)).toBeNull();
-      run.noteAction(phone, match, { kind: 'status', status });
+      run.noteAction(phone, match, {
+        kind: 'status',
+        status,
+        isKickOff,
+        score: `${shown.homeGoals}–${shown.awayGoals}`,
+        seenIds: events
+          .filter(event => !event.deleted && !event.heldFor)
+          .map(event => event.id),
+      });
     },
   ],
   venue: [
@@ -130,10 +235,24 @@ export const STEPS = {
   ],
   guest: [
     1,
-    ({ run, phone, match }) => {
+    ({ run, phone }) => {
       const name = `Guest ${run.actions.length}`;
       phone.save('athletes', anAthlete(run.league.teamB, { name }));
-      run.noteAction(phone, match, { kind: 'guest' });
+      run.noteAction(phone, null, { kind: 'guest' });
+    },
+  ],
+  editSetUp: [6, changeSetUp(EDITS)],
+  deleteSetUp: [2, changeSetUp(DELETIONS)],
+
+  backUp: [2, ({ run }) => run.backUp()],
+  restore: [1, ({ run }) => run.restore()],
+  changeClock: [
+    2,
+    ({ run, phone, pick }) => {
+      if (!run.cutOff.has(phone)) {
+        run.cutOff.add(phone);
+        phone.clockError += pick([DAY, -DAY]);
+      }
     },
   ],
 
@@ -212,7 +331,7 @@ export const STEPS = {
     withStuck(async (stuck, { run, phone }) => {
       phone.disk.onWrite = () => {};
       await phone.dispatch(discardWrite(stuck));
-      writesOf(stuck).forEach(write => run.discardedIds.add(write.id));
+      run.discarded.push(...writesOf(stuck));
     }),
   ],
 };
