@@ -16,7 +16,7 @@ import {
 import { PROBE_REST_MS } from '../../src/sync/watchdog';
 import { standInForTests } from '../support/network';
 import { settle } from '../support/phone';
-import { everywhere, twoPhones } from './twoPhones';
+import { everywhere, queueFouls, twoPhones } from './twoPhones';
 
 const server = standInForTests();
 
@@ -158,21 +158,15 @@ describe('retrying', () => {
 });
 
 describe('a long queue', () => {
-  const queueFouls = async count => {
-    const scene = await twoPhones(server);
-    const { first, match, a1 } = scene;
-    await first.goOffline();
-    for (let index = 0; index < count; index++) {
-      first.save('events', anEvent(match, 'foul', a1));
-    }
-    await settle();
-    first.network.log = [];
-    first.network.mode = 'online';
+  const readyToSend = async count => {
+    const scene = await queueFouls(server, count);
+    scene.first.network.log = [];
+    scene.first.network.mode = 'online';
     return scene;
   };
 
   test('of 500 writes drains in four requests', async () => {
-    const { first, owner } = await queueFouls(500);
+    const { first, owner } = await readyToSend(500);
     await first.sync();
     expect(first.network.log).toHaveLength(4);
     expect(first.store.getState().replica.live).toEqual([]);
@@ -180,7 +174,7 @@ describe('a long queue', () => {
   });
 
   test('is split where a proxy finds it too large', async () => {
-    const { first, owner } = await queueFouls(9);
+    const { first, owner } = await readyToSend(9);
     first.network.refusal.status = 413;
     first.network.onRequest = ({ data = '' }) => {
       first.network.mode = data.length > 1500 ? 'refusing' : 'online';

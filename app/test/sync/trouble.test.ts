@@ -7,22 +7,11 @@ import { discardWrite } from '../../src/store/actions/queue';
 import { selectStuckWrites, selectToast } from '../../src/store/selectors';
 import { PROBE_REST_MS, SILENCE_MS } from '../../src/sync/watchdog';
 import { settle } from '../support/phone';
-import { twoPhones } from './twoPhones';
+import { queueFouls, twoPhones } from './twoPhones';
 
 const server = serverForTests({ LOG_LEVEL: 'silent' }, () =>
   openMigrated(sqliteDialect(':memory:')),
 );
-
-const queueFouls = async count => {
-  const scene = await twoPhones(server);
-  const { first, match, a1 } = scene;
-  await first.goOffline();
-  for (let index = 0; index < count; index++) {
-    first.save('events', anEvent(match, 'foul', a1));
-  }
-  await settle();
-  return scene;
-};
 
 /** Fires the timers of one length, and waits for the request that each starts. */
 const fire = async (phone, delay) => {
@@ -40,7 +29,7 @@ const until = async condition => {
 
 describe('a full phone', () => {
   test('sends all of 500 writes, and names its storage as the trouble', async () => {
-    const { first, owner, match } = await queueFouls(500);
+    const { first, owner, match } = await queueFouls(server, 500);
     first.disk.isFull = true;
     await first.goOnline();
     expect((await owner.pull()).events).toHaveLength(500);
@@ -92,7 +81,7 @@ test('an exception in the app is logged and shown, and not as being offline', as
 });
 
 test("with the server's disk full a phone says so, still pulls, and sends once there is room", async () => {
-  const { first, owner, match, b1 } = await queueFouls(200);
+  const { first, owner, match, b1 } = await queueFouls(server, 200);
   await owner.save('events', anEvent(match, 'goal', b1));
   const makeRoom = await limitPages(server.database);
   await first.goOnline();
@@ -157,7 +146,7 @@ describe('a hanging connection', () => {
 });
 
 test('a connection that comes back unannounced is used without waiting out the backoff', async () => {
-  const { first, owner } = await queueFouls(1);
+  const { first, owner } = await queueFouls(server, 1);
   for (let attempt = 0; attempt < 9; attempt++) {
     await first.sync();
   }

@@ -1,5 +1,6 @@
 import { createLeague } from '../../../server/test/support/league';
-import { Phone, resultOf } from '../support/phone';
+import { anEvent } from '../../../server/test/support/records';
+import { Phone, resultOf, settle } from '../support/phone';
 
 /** One account on two phones, each with the league's match open. */
 export const twoPhones = async (
@@ -42,3 +43,15 @@ export const expireSessions = (server, { user }) =>
     .set({ expiresAt: 0 })
     .where('userId', '=', user.id)
     .execute();
+
+/** The first phone is offline, with that many writes waiting. */
+export const queueFouls = async (server, count) => {
+  const scene = await twoPhones(server);
+  const { first, match, a1 } = scene;
+  await first.goOffline();
+  for (let index = 0; index < count; index++) {
+    first.save('events', anEvent(match, 'foul', a1));
+  }
+  await settle();
+  return scene;
+};
