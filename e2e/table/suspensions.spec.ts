@@ -45,7 +45,7 @@ test('a ban is listed, marked, asked about and served, offline and on a second p
   await page.goto(`/app/championships/${championship.id}`);
   await app.tap('Edit championship');
   await context.setOffline(true);
-  await app.fill({ 'Ban for a red': 1, 'Yellows for a ban': 2 });
+  await app.fill({ 'Matches for a red': 1, 'Yellows for a ban': 2 });
   await app.tap('Save');
   await expect(app.row('Nando')).toContainText('1 match to serve');
   await expect(app.heading('One card away')).toBeVisible();

@@ -19,7 +19,7 @@ export const kickoffYear = (kickoff: string): number =>
 /** The day where it was played, as `YYYY-MM-DD`. */
 export const kickoffDay = (kickoff: string): string => kickoff.slice(0, 10);
 
-type Timed = Record<'id' | 'kickoff' | 'createdAt', string>;
+export type Timed = Record<'id' | 'kickoff' | 'createdAt', string>;
 
 /**
  * By the day and time as shown, which an offset left from before a clock change cannot upset.

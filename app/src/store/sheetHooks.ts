@@ -6,6 +6,7 @@ import {
   type MatchSheet,
   type RankedTotals,
   type RankingScope,
+  type Timed,
 } from '@league/rules';
 import { useEffect, useMemo, useState } from 'react';
 import { showStorageFault } from './actions/session';
@@ -82,14 +83,20 @@ export const useCareer = (athleteId: string): Career | undefined =>
 /** Now, or before one match. Undefined while loading, and in a championship with no suspensions. */
 export const useCardRecords = (
   championship: Championship | undefined,
-  untilMatchId?: string,
-): CardRecords | undefined =>
-  useHistory(
+  until?: Timed,
+): CardRecords | undefined => {
+  // Not the match itself, which every goal replaces.
+  const { id, kickoff = '', createdAt = '' } = until ?? {};
+  return useHistory(
     useMemo(
       () =>
         championship && hasSuspensions(championship)
-          ? readChampionshipCards(championship, untilMatchId)
+          ? readChampionshipCards(
+              championship,
+              id ? { id, kickoff, createdAt } : undefined,
+            )
           : undefined,
-      [championship, untilMatchId],
+      [championship, createdAt, id, kickoff],
     ),
   );
+};

@@ -77,8 +77,14 @@ export const tableRulesTexts = {
     goal_difference: 'Goal difference',
     head_to_head: 'Head-to-head',
   } satisfies Record<Championship['tiebreak'], string>,
-  redBanMatches: { label: 'Ban for a red', hint: 'Matches to miss.' },
-  yellowsPerBan: { label: 'Yellows for a ban', hint: 'The ban is one match.' },
+  redBanMatches: {
+    label: 'Matches for a red',
+    hint: 'Suspends whoever is sent off.',
+  },
+  yellowsPerBan: {
+    label: 'Yellows for a ban',
+    hint: 'Suspends for one match.',
+  },
   off: 'Off',
   oddPoints: (better: string, worse: string): Question => ({
     title: `A ${better.toLowerCase()} is worth less than a ${worse.toLowerCase()}`,

@@ -1,7 +1,6 @@
 import { readLineUp, type LineUpEntry } from '../match/lineUp';
 import type { MatchReport } from '../match/report';
-import { compareText } from '../names';
-import type { Match, MatchSheet } from '../records/types';
+import type { MatchSheet } from '../records/types';
 
 /** Who played in a finished match, and who was marked absent. Nobody plays in a walkover. */
 export const readAppearances = (
@@ -12,9 +11,3 @@ export const readAppearances = (
   const lineUp = [...readLineUp(sheet, [], report).values()];
   return isWalkover ? lineUp.filter(entry => !entry.present) : lineUp;
 };
-
-/** As `byKickoff`, but games given one kickoff time were played in the order they were entered. */
-export const inPlayingOrder = (a: Match, b: Match): number =>
-  compareText(a.kickoff, b.kickoff) ||
-  Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
-  compareText(a.id, b.id);

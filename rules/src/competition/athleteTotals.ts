@@ -1,7 +1,7 @@
 import { readReport } from '../match/report';
 import type { Match, MatchSheet } from '../records/types';
-import { kickoffYear } from '../time';
-import { inPlayingOrder, readAppearances } from './appearances';
+import { byKickoff, kickoffYear } from '../time';
+import { readAppearances } from './appearances';
 
 export const RANKING_CATEGORIES = [
   'scorers',
@@ -62,7 +62,7 @@ export const totalsByAthlete = (
       if (
         !last ||
         (Number(present) - Number(last.present) ||
-          inPlayingOrder(match, last.match)) > 0
+          byKickoff(match, last.match)) > 0
       ) {
         latest.set(athleteId, { present, match });
         totals.teamId = teamId;

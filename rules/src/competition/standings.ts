@@ -61,7 +61,8 @@ const tabulate = (
   results: readonly Result[],
   rules: TableRules,
 ): Map<string, StandingRow> => {
-  const rows = new Map(teamIds.map(id => [id, emptyRow(id)]));
+  const rows = new Map<string, StandingRow>();
+  teamIds.forEach(id => rows.set(id, emptyRow(id)));
   results.forEach(result => {
     const home = rows.get(result.homeTeamId);
     const away = home && rows.get(result.awayTeamId);
@@ -85,14 +86,14 @@ const tabulate = (
       (homeGoals > awayGoals ? away : home).lost += 1;
     }
   });
-  for (const row of rows.values()) {
+  rows.forEach(row => {
     row.played = row.won + row.drawn + row.lost;
     row.goalDifference = row.goalsFor - row.goalsAgainst;
     row.points =
       row.won * rules.ptsWin +
       row.drawn * rules.ptsDraw +
       row.lost * rules.ptsLoss;
-  }
+  });
   return rows;
 };
 
@@ -101,12 +102,18 @@ const runsBy = (
   rows: readonly StandingRow[],
   figureOf: (row: StandingRow) => number,
 ): StandingRow[][] => {
-  const runs = new Map<number, StandingRow[]>();
-  for (const row of rows) {
-    const figure = figureOf(row);
-    runs.set(figure, [...(runs.get(figure) ?? []), row]);
-  }
-  return [...runs].sort(([a], [b]) => b - a).map(([, run]) => run);
+  const runs: StandingRow[][] = [];
+  let run: StandingRow[] = [];
+  [...rows]
+    .sort((a, b) => figureOf(b) - figureOf(a))
+    .forEach(row => {
+      if (!run[0] || figureOf(run[0]) !== figureOf(row)) {
+        run = [];
+        runs.push(run);
+      }
+      run.push(row);
+    });
+  return runs;
 };
 
 /** Points, then the championship's tiebreaks, each among the teams still level, then name. */
@@ -142,31 +149,27 @@ export const computeStandings = (
     ).map(team => level.filter(row => row.teamId === team.id));
 
   const steps = TIEBREAK_ORDERS[rules.tiebreak ?? 'wins'];
-  const breakTie = (level: StandingRow[], depth: number): StandingRow[] => {
-    if (level.length === 1) {
-      return level;
+  const table: StandingRow[] = [];
+  const place = (level: StandingRow[], depth: number): void => {
+    const row = level[0];
+    if (row && level.length === 1) {
+      row.position = table.push(row);
+      return;
     }
     const step = steps[depth] ?? 'name';
     const runs =
       step === 'name' || step === 'headToHead'
         ? { name: byName, headToHead }[step](level)
-        : runsBy(level, row => row[step]);
-    return runs.flatMap((run, index) => {
-      const ordered = breakTie(run, depth + 1);
-      const last = ordered[ordered.length - 1];
-      if (last && index < runs.length - 1) {
-        last.aheadOn = step;
+        : runsBy(level, each => each[step]);
+    runs.forEach((run, index) => {
+      const above = table[table.length - 1];
+      if (above && index > 0) {
+        above.aheadOn = step;
       }
-      return ordered;
+      place(run, depth + 1);
     });
   };
-
-  const table = runsBy([...rows.values()], row => row.points).flatMap(run =>
-    breakTie(run, 0),
-  );
-  table.forEach((row, index) => {
-    row.position = index + 1;
-  });
+  runsBy([...rows.values()], row => row.points).forEach(run => place(run, 0));
   return table;
 };
 

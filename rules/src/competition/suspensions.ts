@@ -1,13 +1,9 @@
 import { currentMarks } from '../match/lineUp';
 import { readReport, sideOf, type MatchReport } from '../match/report';
 import { sortByName } from '../names';
-import type {
-  Athlete,
-  Championship,
-  Match,
-  MatchSheet,
-} from '../records/types';
-import { inPlayingOrder, readAppearances } from './appearances';
+import type { Athlete, Championship, MatchSheet } from '../records/types';
+import { byKickoff, type Timed } from '../time';
+import { readAppearances } from './appearances';
 
 export type BanRules = Pick<Championship, 'redBanMatches' | 'yellowsPerBan'>;
 
@@ -92,7 +88,7 @@ export const readCardRecords = (
   championship: BanRules & Pick<Championship, 'id'>,
   sheets: Iterable<MatchSheet>,
   athletes: readonly Pick<Athlete, 'id' | 'teamId'>[],
-  until?: Match,
+  until?: Timed,
 ): CardRecords => {
   const records = new Map<string, CardRecord>();
   const registered = new Map(athletes.map(({ id, teamId }) => [id, teamId]));
@@ -101,9 +97,9 @@ export const readCardRecords = (
       ({ match }) =>
         match.championshipId === championship.id &&
         match.status === 'finished' &&
-        (!until || inPlayingOrder(match, until) < 0),
+        (!until || byKickoff(match, until) < 0),
     )
-    .sort((a, b) => inPlayingOrder(a.match, b.match));
+    .sort((a, b) => byKickoff(a.match, b.match));
 
   const banned = new Set<CardRecord>();
   for (const sheet of counted) {

@@ -8,6 +8,7 @@ import { AppText } from '../Text/AppText';
 interface CheckboxRowProps extends TappableProps {
   label: string;
   detail?: string;
+  warning?: string;
   /** Between the box and the label. */
   leading?: ReactNode;
   checked: boolean;
@@ -17,6 +18,7 @@ interface CheckboxRowProps extends TappableProps {
 export const CheckboxRow = ({
   label,
   detail,
+  warning,
   leading,
   checked,
   onChange,
@@ -39,6 +41,9 @@ export const CheckboxRow = ({
     {leading}
     <View className="flex-1">
       <AppText numberOfLines={2}>{label}</AppText>
+      {warning ? (
+        <AppText className="text-[13px] text-danger">{warning}</AppText>
+      ) : null}
       {detail ? (
         <AppText className="text-[13px] text-muted">{detail}</AppText>
       ) : null}

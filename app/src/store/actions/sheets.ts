@@ -11,6 +11,7 @@ import {
   type RankedTotals,
   type RankingScope,
   type SheetRows,
+  type Timed,
 } from '@league/rules';
 import type { StoredSheet } from '../../database/rows';
 import type { LocalDatabase } from '../../database/localDatabase';
@@ -95,11 +96,11 @@ export const readAthleteCareer =
     return readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
   };
 
-/** As they stand now, or before the match `untilId`. */
+/** As they stand now, or before the match `until`. */
 export const readChampionshipCards =
   (
     championship: Championship,
-    untilId?: string,
+    until?: Timed,
   ): StoreThunk<Promise<CardRecords>> =>
   async (dispatch, getState) => {
     const matchIds = selectMatches(getState(), championship.id)
@@ -110,6 +111,6 @@ export const readChampionshipCards =
       championship,
       sheets,
       selectAthletes(getState(), championship.groupId),
-      selectMatch(getState(), untilId),
+      until,
     );
   };

@@ -71,8 +71,10 @@ export const AttendanceTab = ({
                 <CheckboxRow
                   key={member.athlete.id}
                   label={open.nameOf(member.athlete.id)}
+                  warning={
+                    member.isSuspended ? suspensionTexts.suspended : undefined
+                  }
                   detail={dotted(
-                    member.isSuspended && suspensionTexts.suspended,
                     !member.present && texts.absent,
                     !open.match.lineUpFixed &&
                       teamOnDay(member.athlete, open.day) !== member.teamId &&

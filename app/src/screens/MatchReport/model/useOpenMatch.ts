@@ -53,7 +53,7 @@ export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
     selectAthletes(state, groupId),
   );
   const names = useStoreSelector(state => selectAthleteNames(state, groupId));
-  const cardRecords = useCardRecords(championship, matchId) ?? NO_CARDS;
+  const cardRecords = useCardRecords(championship, sheet?.match) ?? NO_CARDS;
 
   const setting = useMemo(() => {
     const athletes = new Map(
