@@ -24,7 +24,7 @@ export const pasteTexts = {
   unreadColumns: 'These columns are not read',
   refusals: {
     tooLong: (rows: number): string =>
-      `A list can have at most ${rows.toLocaleString('en')} rows. Paste it in parts.`,
+      `A list can have at most ${String(rows).replace(/\B(?=\d{3}$)/, ',')} rows. Paste it in parts.`,
     needsHeader:
       'It is not clear what each column holds. Add a first row that names them, such as Name, Team, Number.',
     noNameColumn: 'No column is headed Name or Player. Give the names one.',

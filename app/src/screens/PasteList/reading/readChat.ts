@@ -12,9 +12,12 @@ const NOTICE = /^#(?!\s?\d)|[:?!@$€£]|\d[/.]\d|\d(h\d*|\s?[ap]m)\b|\d.a.side/
 /** A number or a position stays with the name before it. */
 const namesAcross = (line: string): string[] => {
   const separator = SEPARATORS.find(mark => line.includes(mark));
-  const cells = separator ? splitCells(line, separator).rows[0] : undefined;
+  if (!separator) {
+    return [line];
+  }
+  const [cells = []] = splitCells(line, separator).rows;
   const names: string[] = [];
-  for (const cell of filled(cells ?? [line])) {
+  for (const cell of filled(cells)) {
     names.push(isDetail(cell) ? `${names.pop() ?? ''} (${cell})` : cell);
   }
   return names;
@@ -27,7 +30,7 @@ const oneNameALine = (lines: readonly string[]): string[] => {
     isAlone || !readChatLine(line.slice(0, LONGEST_LINE)).isItem;
   const hasRuns =
     isAlone ||
-    lines.some(line => runsAcross(line) && namesAcross(line).length > 2);
+    lines.some(line => namesAcross(line).length > 2 && runsAcross(line));
   return lines.flatMap(line => {
     if (!hasRuns || !runsAcross(line) || namesAcross(line).length < 2) {
       return line;
