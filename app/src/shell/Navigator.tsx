@@ -121,16 +121,14 @@ export const Navigator = (): ReactElement => {
             />
           </Stack.Group>
         ) : (
-          <Stack.Group>
-            <Stack.Screen name="SignIn" component={AccountSignInScreen} />
-            <Stack.Screen name="SignUp" component={AccountSignUpScreen} />
-          </Stack.Group>
+          <Stack.Screen name="SignIn" component={AccountSignInScreen} />
         )}
         {phase === 'expired' && (
           <Stack.Screen name="RenewSession" component={AccountSignInScreen} />
         )}
         {phase !== 'active' && (
           <Stack.Group>
+            <Stack.Screen name="SignUp" component={AccountSignUpScreen} />
             <Stack.Screen
               name="PasswordReset"
               component={PasswordResetScreen}

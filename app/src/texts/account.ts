@@ -15,6 +15,7 @@ export const accountTexts = {
     title: 'Sign in again',
     intro:
       'Your session has ended. All that you recorded is safe on this phone, and is sent once you sign in.',
+    signUp: 'Server lost your account? Create it again',
   },
   signUp: {
     title: 'Create account',

@@ -44,13 +44,11 @@ export const AccountSignInScreen = ({
         <>
           <Button label={texts.title} busy={isLoading} onPress={submit} />
           {appleSignIn.isAvailable && <AppleEntry />}
-          {!isRenewal && (
-            <Button
-              variant="link"
-              label={texts.signUp}
-              onPress={() => navigation.navigate('SignUp')}
-            />
-          )}
+          <Button
+            variant="link"
+            label={isRenewal ? accountTexts.renew.signUp : texts.signUp}
+            onPress={() => navigation.navigate('SignUp')}
+          />
         </>
       }
     >

@@ -30,7 +30,10 @@ export const describeWrite = (
       ? selectAthleteNames(state, athlete.groupId).get(athlete.id)
       : (selectTeam(state, id) ?? unlisted[id ?? ''])?.name;
   };
-  const fixture = (id = '', edit?: (typeof unlisted)[string]): string => {
+  const fixture = (
+    id = '',
+    edit?: (typeof unlisted)[string] | null,
+  ): string => {
     const match = { ...(selectMatch(state, id) ?? unlisted[id]), ...edit };
     const [home, away] = [match.homeTeamId, match.awayTeamId].map(nameOf);
     return dotted(
@@ -50,7 +53,7 @@ export const describeWrite = (
           nameOf(record.teamId),
           minuteText(record),
         ),
-        detail: fixture(record.matchId),
+        detail: fixture(record.matchId, record.shown),
       };
     case 'attendance': {
       const mark = record.present ? texts.present : texts.absent;
@@ -60,7 +63,7 @@ export const describeWrite = (
           nameOf(record.athleteId),
           nameOf(record.teamId),
         ),
-        detail: fixture(record.matchId),
+        detail: fixture(record.matchId, record.shown),
       };
     }
     case 'matches':
@@ -69,7 +72,10 @@ export const describeWrite = (
           texts.kinds.matches,
           record.status && STATUS_NAMES[record.status],
         ),
-        detail: dotted(fixture(record.id, record), record.venue),
+        detail: dotted(
+          fixture(record.id, { ...record.shown, ...record }),
+          record.venue,
+        ),
       };
     case 'adjustments':
       return {
