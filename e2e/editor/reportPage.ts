@@ -106,6 +106,14 @@ export const reportPage = (page: Page) => {
       await expect(report.scoreboard).toContainText('Finished');
     },
 
+    cancel: async () => {
+      await button(page, 'Match options').click();
+      await button(page, 'Cancel match').click();
+      await expect(button(page, 'Keep it')).toBeVisible();
+      await button(page, 'Cancel match').click();
+      await expect(report.scoreboard).toContainText('Cancelled');
+    },
+
     /** What a screen reader says of each timeline row, newest first. */
     expectTimeline: (lines: (string | RegExp)[]) =>
       expect

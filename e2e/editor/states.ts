@@ -18,14 +18,24 @@ export const visitEditorStates = async (
   const close = () => report.button('Close').click();
 
   await at('empty', page.getByText('Nothing recorded yet'));
+  await report.button('Match length').click();
+  await at('length', report.panel);
+  await page.getByRole('radio', { name: '2 × 25 min' }).click();
+  await report.button('Kick off').click();
   await report.button(/^Set clock/).click();
-  await report.minute.fill('34');
+  await report.minute.fill('25+2');
+  await report.button('Set clock').click();
+  await at('added-time', report.scoreboard.getByText(/^25\+2/));
+  await report.button('Half-time').click();
+  await at('half-time', report.button('Second half'));
+  await report.button(/^Set clock/).click();
+  await report.minute.fill('33');
   await at('clock', report.panel);
   await report.button('Set clock').click();
   await report.record('goal', 'Tico', { minute: 9, assist: 'Caio' });
   await report.record('yellow', 'Beto', { minute: 15 });
   await report.record('own_goal', 'Caio', { minute: 22 });
-  await report.record('yellow', 'Duda', { minute: 27 });
+  await report.record('yellow', 'Duda', { minute: '25+2' });
   await report.record('yellow', 'Beto', { minute: 31 });
   await at('second-yellow', page.getByText('a red card was added'));
   await expect(page.getByText('a red card was added')).toBeHidden();
@@ -55,6 +65,13 @@ export const visitEditorStates = async (
   await report.row(/Nando/).click();
   await at('change-event', report.panel);
   await close();
+  await report.record('goal', null, { team: league.away.name });
+  await report.button('No assist').click();
+  await report.row(/Unknown/).click();
+  await report.button(/Change athlete/).click();
+  await at('name-unknown', report.button('Other team'));
+  await close();
+  await report.undo.click();
   await report.undo.click();
   await owner.save(
     'events',
@@ -77,6 +94,8 @@ export const visitEditorStates = async (
   await expect(page.getByText('Match finished')).toBeVisible();
   await expect(page.getByText('Match finished')).toBeHidden();
   await at('finished', report.button('Share result card'));
+  await report.button('Edit').click();
+  await at('finished-editing', report.pad);
   await report.button('Match options').click();
   await at('options', report.panel);
   await report.button('Reopen match').click();

@@ -1,3 +1,4 @@
+import { setupPage } from '../setup/setupPage';
 import { aMatch, anEvent, edited, expect } from '../support';
 import { test } from './fixtures';
 
@@ -98,10 +99,7 @@ test('a cancelled match keeps its events and can be restored', async ({
   report,
 }) => {
   await report.record('goal', 'Nando');
-  await report.button('Match options').click();
-  await report.button('Cancel match').click();
-  await expect(report.button('Keep it')).toBeVisible();
-  await report.button('Cancel match').click();
+  await report.cancel();
   await expect(report.pad).toBeHidden();
   await statusOn(owner, league.match).toBe('cancelled');
   await report.button('Restore match').click();
@@ -136,21 +134,13 @@ test('keeping both of a possible duplicate leaves a finished match finished', as
   await statusOn(owner, league.match).toBe('finished');
 });
 
-const cancel = async report => {
-  await report.button('Match options').click();
-  await report.button('Cancel match').click();
-  await expect(report.button('Keep it')).toBeVisible();
-  await report.button('Cancel match').click();
-  await expect(report.scoreboard).toContainText('Cancelled');
-};
-
 test('a finished 0–0 that is cancelled comes back finished', async ({
   owner,
   league,
   report,
 }) => {
   await report.finish();
-  await cancel(report);
+  await report.cancel();
   await report.button('Restore match').click();
   await expect(report.scoreboard).toContainText('Finished');
   await statusOn(owner, league.match).toBe('finished');
@@ -163,7 +153,7 @@ test('restoring a round-robin match that was replayed asks first', async ({
   report,
 }) => {
   const { championship, home, away } = league;
-  await cancel(report);
+  await report.cancel();
   await owner.saveAll({
     championships: [edited(championship, { format: 'single_round_robin' })],
     matches: [aMatch(championship, away, home, { status: 'finished' })],
@@ -221,8 +211,7 @@ test('a team of a finished 0–0 cannot be changed', async ({ page, report }) =>
   await report.finish();
   await report.button('Match options').click();
   await report.button('Edit match details').click();
-  await report.button(/^Away team/).click();
-  await page.getByRole('radio', { name: 'Unidos' }).click();
+  await setupPage(page).choose('Away team', 'Unidos');
   await report.button('Save').click();
   await expect(page.getByText('can only swap home and away')).toBeVisible();
 });

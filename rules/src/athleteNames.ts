@@ -1,7 +1,7 @@
 import countBy from 'lodash-es/countBy.js';
 import groupBy from 'lodash-es/groupBy.js';
 import sortBy from 'lodash-es/sortBy.js';
-import { calledName, foldName } from './names';
+import { foldName } from './names';
 import type { Athlete } from './records/types';
 
 export type NameFacts = Pick<
@@ -12,22 +12,23 @@ export type NameFacts = Pick<
 /** What `nameAthletes` puts after a namesake's name. */
 const TAG = / (#\d+|\([^()]*\))$/;
 
+const calledName = ({ nickname, name }: NameFacts): string => nickname ?? name;
+
 const wordsOf = (name: string): string[] => name.split(' ');
 
-/** The shirt number; else the surname behind a nickname; else the order of registration. */
-const tagsOf = (athlete: NameFacts, index: number): (string | null)[] => {
+/** The shirt number, and the surname behind a nickname. */
+const tagsOf = (athlete: NameFacts): string[] => {
   const surname = wordsOf(athlete.name).pop() ?? '';
   const isNews = !foldName(calledName(athlete)).includes(foldName(surname));
   return [
-    athlete.number === null ? null : `#${athlete.number}`,
-    isNews ? `(${surname})` : null,
-    `(${index + 1})`,
+    ...(athlete.number === null ? [] : [`#${athlete.number}`]),
+    ...(isNews ? [`(${surname})`] : []),
   ];
 };
 
 /**
  * The name to show for each athlete of a group, by id: what they are called, and after it what
- * tells them from a namesake, as in "Paulinho #9".
+ * tells them from a namesake, as in "Paulinho #9". At worst that is the order of registration.
  */
 export const nameAthletes = (
   athletes: readonly NameFacts[],
@@ -37,9 +38,9 @@ export const nameAthletes = (
   for (const found of Object.values(alike).filter(all => all.length > 1)) {
     const namesakes = sortBy(found, ['createdAt', 'id']);
     const tags = namesakes.map(tagsOf);
-    const uses = countBy(tags.flat(), tag => foldName(tag ?? ''));
+    const uses = countBy(tags.flat(), foldName);
     namesakes.forEach((athlete, index) => {
-      const own = tags[index]?.find(tag => tag && uses[foldName(tag)] === 1);
+      const own = tags[index]?.find(tag => uses[foldName(tag)] === 1);
       names.set(
         athlete.id,
         `${calledName(athlete)} ${own ?? `(${index + 1})`}`,

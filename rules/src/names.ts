@@ -36,9 +36,3 @@ export const findNamesake = <T extends Named>(
   const folded = foldName(name);
   return others.find(other => foldName(other.name) === folded);
 };
-
-/** What an athlete is called at the pitch. */
-export const calledName = (athlete: {
-  name: string;
-  nickname: string | null;
-}): string => athlete.nickname ?? athlete.name;

@@ -32,12 +32,14 @@ const MonthHeader = ({ month, addMonth }: MonthHeaderProps): ReactElement => (
       <IconButton
         icon={ChevronLeft}
         label={texts.previousMonth}
+        repeats
         onPress={() => addMonth(-1)}
       />
       <AppText weight="semibold">{month.toString('MMMM yyyy')}</AppText>
       <IconButton
         icon={ChevronRight}
         label={texts.nextMonth}
+        repeats
         onPress={() => addMonth(1)}
       />
     </View>

@@ -16,7 +16,7 @@ const CARD_STATES = { yellow: states.booked, red: states.sentOff };
 
 const NAME_SIZE = { least: 11, most: 15 };
 /** What the edges, the number and a card take of a tile's width. */
-const TAKEN = { stacked: 6, inline: 20, number: 32, card: 18 };
+const TAKEN = { stacked: 4, inline: 20, number: 32, card: 18 };
 const NOTE_FONT = { face: 'regular', size: 11 } as const;
 
 export interface AthleteChoice extends SquadMember {
@@ -150,8 +150,8 @@ const styles = StyleSheet.create({
   number: { fontSize: 21, lineHeight: 23 },
   leading: { minWidth: 28 },
   nameBeside: { flex: 1 },
-  nameBelow: { maxWidth: '100%', textAlign: 'center' },
   note: { color: colors.muted, fontSize: NOTE_FONT.size },
+  nameBelow: { maxWidth: '100%', letterSpacing: -0.3, textAlign: 'center' },
   muted: { color: colors.muted },
   suspended: { color: colors.danger },
   otherCorner: { position: 'absolute', top: 3, left: 3 },

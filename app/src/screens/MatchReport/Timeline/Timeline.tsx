@@ -7,6 +7,7 @@ import { AppText } from '../../../components/Text/AppText';
 import { reportTexts, timelineTexts as texts } from '../../../texts/report';
 import { AwardNotice } from '../Award/AwardNotice';
 import type { ReportView } from '../model/reportView';
+import { useIsShort } from '../useIsShort';
 import { TeamTotals } from './TeamTotals';
 import { timelineLines, type TimelineLine } from './timelineLines';
 import { TimelineRow } from './TimelineRow';
@@ -33,6 +34,9 @@ export const Timeline = <E extends PublicEvent>({
   const list = useRef<FlatList<TimelineLine>>(null);
   const lines = timelineLines(view, recorderOf);
   const newest = lines[0]?.eventId;
+  // Where height is scarce, the latest events come first.
+  const totals = <TeamTotals view={view} />;
+  const isShort = useIsShort();
   // What is new appears at the top, which may be scrolled out of view.
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -51,16 +55,19 @@ export const Timeline = <E extends PublicEvent>({
         <>
           <AwardNotice view={view} />
           {children}
-          <TeamTotals view={view} />
+          {!isShort && totals}
         </>
       }
       ListFooterComponent={
-        <AppText className="py-2 text-center text-xs text-muted">
-          {dotted(
-            texts.kickoff(kickoffText(view.match.kickoff)),
-            view.match.venue,
-          )}
-        </AppText>
+        <>
+          {isShort && <View className="pt-2">{totals}</View>}
+          <AppText className="py-2 text-center text-xs text-muted">
+            {dotted(
+              texts.kickoff(kickoffText(view.match.kickoff)),
+              view.match.venue,
+            )}
+          </AppText>
+        </>
       }
       ListEmptyComponent={
         <View className="grow items-center justify-center py-2">
