@@ -16,7 +16,7 @@ const CARD_STATES = { yellow: states.booked, red: states.sentOff };
 
 const NAME_SIZE = { least: 11, most: 15 };
 /** What the edges, the number and a card take of a tile's width. */
-const TAKEN = { stacked: 4, inline: 20, number: 32, card: 18 };
+const TAKEN = { stacked: 2, inline: 20, number: 32, card: 18 };
 const NOTE_FONT = { face: 'regular', size: 11 } as const;
 
 export interface AthleteChoice extends SquadMember {
