@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   bansEarned,
   listCardRecords,
+  playedBefore,
   readCardRecords,
   readReport,
 } from '../src';
@@ -31,8 +32,8 @@ const out = (teamId = 'A') => ({
 });
 const sentOff = game(1, 'AB', cards('red'));
 
-const recordOf = (sheets, { rules = RULES, teamId = 'A', until } = {}) =>
-  readCardRecords(rules, sheets, [athlete('A9', { teamId })], until).get('A9');
+const recordOf = (sheets, { rules = RULES, teamId = 'A' } = {}) =>
+  readCardRecords(rules, sheets, [athlete('A9', { teamId })]).get('A9');
 const listed = (sheets, { rules = RULES, athletes = [athlete('A9')] } = {}) =>
   listCardRecords(rules, readCardRecords(rules, sheets, athletes), athletes);
 const left = (sheets, options) => recordOf(sheets, options)?.matchesLeft ?? 0;
@@ -213,10 +214,27 @@ test('for one match only those played before it count, whenever they were entere
   );
   const sheets = [fourth, third, second, sentOff];
   expect(
-    [sentOff, second, third, fourth].map(({ match }) =>
-      left(sheets, { until: match }),
-    ),
+    [sentOff, second, third, fourth].map(({ match }) => {
+      const earlier = playedBefore(
+        sheets.map(each => each.match),
+        match,
+      );
+      return left(sheets.filter(each => earlier.includes(each.match)));
+    }),
   ).toEqual([0, 2, 1, 0]);
+});
+
+test('reading a season in parts gives what reading it whole does', () => {
+  const sheets = [
+    sentOff,
+    game(2, 'AC', cards('yellow')),
+    game(3, 'AD', [], out()),
+  ];
+  const start = readCardRecords(RULES, sheets.slice(0, 2), []);
+  expect(readCardRecords(RULES, sheets.slice(2), [], start)).toEqual(
+    readCardRecords(RULES, sheets, []),
+  );
+  expect(start.get('A9')).toMatchObject({ yellows: 1, matchesLeft: 2 });
 });
 
 test('games with one kickoff time count in the order they were entered', () => {

@@ -9,12 +9,12 @@ import {
   type Timed,
 } from '@league/rules';
 import { useEffect, useMemo, useState } from 'react';
+import { readChampionshipCards } from './actions/cardRecords';
 import { showStorageFault } from './actions/session';
 import {
   openSheet,
   readAthleteCareer,
   readAthleteTotals,
-  readChampionshipCards,
 } from './actions/sheets';
 import { useStoreDispatch, useStoreSelector, type StoreThunk } from './hooks';
 import { selectSheet } from './selectors/matches';

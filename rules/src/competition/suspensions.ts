@@ -1,7 +1,12 @@
 import { currentMarks } from '../match/lineUp';
 import { readReport, sideOf, type MatchReport } from '../match/report';
 import { sortByName } from '../names';
-import type { Athlete, Championship, MatchSheet } from '../records/types';
+import type {
+  Athlete,
+  Championship,
+  Match,
+  MatchSheet,
+} from '../records/types';
 import { byKickoff, type Timed } from '../time';
 import { readAppearances } from './appearances';
 
@@ -83,25 +88,39 @@ const teamAt = (
     : { teamId, isInMatch: sideOf(sheet.match, teamId) !== null };
 };
 
-/** From the championship's finished matches among `sheets`, or only those played before `until`. */
+/** In kickoff order, the finished matches whose cards bear on the match `until`, or else all. */
+export const playedBefore = (
+  matches: readonly Match[],
+  until?: Timed,
+): Match[] =>
+  matches
+    .filter(
+      match =>
+        match.status === 'finished' && (!until || byKickoff(match, until) < 0),
+    )
+    .sort(byKickoff);
+
+/** From the championship's finished matches among `sheets`, carrying on from the `earlier` ones' records. */
 export const readCardRecords = (
   championship: BanRules & Pick<Championship, 'id'>,
   sheets: Iterable<MatchSheet>,
   athletes: readonly Pick<Athlete, 'id' | 'teamId'>[],
-  until?: Timed,
+  earlier: CardRecords = new Map(),
 ): CardRecords => {
-  const records = new Map<string, CardRecord>();
+  const records = new Map(
+    [...earlier].map(([id, record]) => [id, { ...record }]),
+  );
   const registered = new Map(athletes.map(({ id, teamId }) => [id, teamId]));
   const counted = [...sheets]
     .filter(
       ({ match }) =>
-        match.championshipId === championship.id &&
-        match.status === 'finished' &&
-        (!until || byKickoff(match, until) < 0),
+        match.championshipId === championship.id && match.status === 'finished',
     )
     .sort((a, b) => byKickoff(a.match, b.match));
 
-  const banned = new Set<CardRecord>();
+  const banned = new Set(
+    [...records.values()].filter(record => record.matchesLeft > 0),
+  );
   for (const sheet of counted) {
     const report = readReport(sheet.match, sheet.events);
     const played = new Set<string>();

@@ -1,27 +1,18 @@
 import {
   countsInScope,
   NO_ROWS,
-  readCardRecords,
   readCareer,
   totalsByAthlete,
-  type CardRecords,
   type Career,
-  type Championship,
   type MatchSheet,
   type RankedTotals,
   type RankingScope,
   type SheetRows,
-  type Timed,
 } from '@league/rules';
 import type { StoredSheet } from '../../database/rows';
 import type { LocalDatabase } from '../../database/localDatabase';
 import type { StoreState, StoreThunk } from '../createStore';
-import {
-  selectGroupMatches,
-  selectMatch,
-  selectMatches,
-} from '../selectors/matches';
-import { selectAthletes } from '../selectors/setUp';
+import { selectGroupMatches, selectMatch } from '../selectors/matches';
 import { showStorageFault } from './session';
 
 /** Loads a match's sheet and keeps it live, until the returned function is called. */
@@ -60,7 +51,7 @@ const toSheets = (
     return match ? [{ match, events, attendance }] : [];
   });
 
-const readSheets =
+export const readSheets =
   (matchIds: readonly string[]): StoreThunk<Promise<MatchSheet[]>> =>
   async (dispatch, getState) => {
     const rows = await dispatch(
@@ -94,23 +85,4 @@ export const readAthleteCareer =
       readRows(database => database.readSheetsOf(athleteId)),
     );
     return readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
-  };
-
-/** As they stand now, or before the match `until`. */
-export const readChampionshipCards =
-  (
-    championship: Championship,
-    until?: Timed,
-  ): StoreThunk<Promise<CardRecords>> =>
-  async (dispatch, getState) => {
-    const matchIds = selectMatches(getState(), championship.id)
-      .filter(match => match.status === 'finished')
-      .map(match => match.id);
-    const sheets = await dispatch(readSheets(matchIds));
-    return readCardRecords(
-      championship,
-      sheets,
-      selectAthletes(getState(), championship.groupId),
-      until,
-    );
   };
