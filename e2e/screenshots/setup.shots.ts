@@ -72,6 +72,11 @@ test('a league under way', async ({ page, owner }) => {
   await shoot(page, 'team-picker');
   await setup.tap('Close');
   await setup.tap('Back');
+  await setup.tap('Paste a list');
+  await setup.fill({ List: 'Friday 8pm\n1. Ivo (GK)\n2. Rui\n3. ivo' });
+  await shoot(page, 'paste-list');
+  await setup.tap('Close');
+  await setup.tap('Discard');
   await setup.tab('Championships');
   await setup.row('City Cup').click();
   await shoot(page, 'table');
@@ -80,6 +85,12 @@ test('a league under way', async ({ page, owner }) => {
   await setup.tap('Back');
   await setup.tab('Matches');
   await shoot(page, 'matches');
+  await setup.tap('Add fixtures');
+  await shoot(page, 'add-fixtures');
+  await setup.tap('Close');
+  await page.getByTestId('day-heading').last().click();
+  await shoot(page, 'day-table');
+  await setup.tap('Back');
   await setup.tab('Rankings');
   await setup.radio('Whole year').click();
   await shoot(page, 'rankings-year');

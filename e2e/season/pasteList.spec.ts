@@ -1,3 +1,4 @@
+import { addCoorganizer } from '../../server/test/support/members';
 import { setupPage } from '../setup/setupPage';
 import {
   aGroup,
@@ -160,6 +161,27 @@ test('a ninth team is left out on the Free tier, and the list outlasts a look at
   await expect
     .poll(() => storedSquads(owner))
     .toEqual([{ team: 'Eighth', name: 'Ivo', number: null }]);
+});
+
+test('a co-organizer’s paste adds athletes, but no team', async ({
+  page,
+  owner,
+  server,
+}) => {
+  const { group } = await createSeason(owner);
+  const helper = await server.signUp();
+  await addCoorganizer(owner, group, helper);
+  const setup = await openGroup(page, helper);
+  await pasteList(page, 'Name,Team\nIvo,Forest\nRui,Newcomers');
+
+  await expect(page.getByTestId('list-row').first()).toHaveText(
+    /Rui.*only the group's owner adds them/,
+  );
+  await setup.tap('Add 1 athlete');
+
+  await expect
+    .poll(() => storedSquads(owner))
+    .toEqual([{ team: 'Forest', name: 'Ivo', number: null }]);
 });
 
 test('more than 2,000 rows are refused', async ({ page, owner }) => {
