@@ -91,7 +91,7 @@ module.exports = {
     },
     {
       // Playwright's fixtures take `{}` and call a function named `use`.
-      files: ['e2e/**'],
+      files: ['e2e/**', 'packaging/bundles/*.ts'],
       rules: {
         'no-empty-pattern': 'off',
         'react-hooks/rules-of-hooks': 'off',

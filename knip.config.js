@@ -8,6 +8,7 @@ module.exports = {
     '.': {
       entry: [
         'packaging/**/*.test.ts',
+        'packaging/bundles/{*.spec.ts,harness/inside/main.ts,release/metro.config.js}',
         'e2e/**/*.{spec,shots}.ts',
         'e2e/sync/writeBrowser.ts',
         'bench/phone/counter.tsx',
@@ -18,7 +19,9 @@ module.exports = {
         '@league/rules',
         '@nozbe/watermelondb',
         '@react-native/jest-preset',
+        '@react-native/metro-config',
         'axios',
+        'hermes-engine-cli',
         'react',
         'react-native',
       ],

@@ -63,15 +63,21 @@ function fingerprint(sources) {
   return hash.digest('hex');
 }
 
+async function buildIfChanged({ name, output, sources, build }) {
+  const stamp = path.join(root, output, '.sources');
+  const current = fingerprint([...SHARED, ...sources]);
+  if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== current) {
+    console.error(`Building ${name}.`);
+    await build();
+    fs.writeFileSync(stamp, current);
+  }
+}
+
+exports.buildIfChanged = buildIfChanged;
+
 /** Builds the browser app and the server, each only when its sources have changed. */
 exports.build = async () => {
-  for (const { name, output, sources, build } of TARGETS) {
-    const stamp = path.join(root, output, '.sources');
-    const current = fingerprint([...SHARED, ...sources]);
-    if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== current) {
-      console.error(`Building ${name}.`);
-      await build();
-      fs.writeFileSync(stamp, current);
-    }
+  for (const target of TARGETS) {
+    await buildIfChanged(target);
   }
 };

@@ -24,6 +24,7 @@ const STEPS = {
   browser: () =>
     require('./suite/browser').ensureBrowser() && script('test:browser'),
   native: () => script('check:native'),
+  bundles: () => script('test:bundles'),
   package: () => script('check:package'),
 };
 

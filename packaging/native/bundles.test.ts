@@ -1,13 +1,12 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import metro from '../../app/metro.config';
 import { colors } from '../../cards/src/tokens.json';
-import { inRepository, output, reactNative, scratchFolder } from '../support';
+import { hermesProgram } from '../../scripts/suite/hermes';
+import { bundlePath, makeBundle } from '../bundles/release/bundle';
+import { output, scratchFolder } from '../support';
 
 const LARGEST_BYTES = 5_500_000;
-const HERMES_FOLDER = { darwin: 'osx', linux: 'linux64', win32: 'win64' };
-const hermesc = inRepository(
-  `node_modules/hermes-compiler/hermesc/${HERMES_FOLDER[process.platform]}-bin/hermesc`,
-);
 const folder = scratchFolder();
 
 // The flags that each platform's own release build passes.
@@ -15,24 +14,21 @@ describe.each([
   ['android', ['-O', '-output-source-map']],
   ['ios', ['-O']],
 ])('the %s release bundle', (platform, hermesFlags) => {
-  const bundle = join(folder, `${platform}.js`);
+  const bundle = bundlePath(platform);
   let sources;
 
   beforeAll(async () => {
-    await reactNative(
-      'bundle',
-      ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
-      ...['--entry-file', 'index.js', '--bundle-output', bundle],
-      ...['--sourcemap-output', `${bundle}.map`],
-    );
+    await makeBundle(platform);
     sources = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources;
   });
 
   const matching = pattern => sources.filter(source => pattern.test(source));
 
   test('compiles for Hermes to less than 5.5 MB', async () => {
-    const bytecode = `${bundle}.hbc`;
-    await output(hermesc, [
+    const bytecode = join(folder, `${platform}.hbc`);
+    const hermesc = hermesProgram('hermes-compiler/hermesc', 'hermesc');
+    await output(hermesc.program, [
+      ...hermesc.args,
       '-w',
       '-emit-binary',
       ...hermesFlags,
@@ -69,4 +65,16 @@ describe.each([
       ),
     ).toEqual([]);
   });
+});
+
+test('only a development build may have an address that is not https', () => {
+  const resolving = (dev, serverAddress) => () => {
+    const filePath = join(folder, 'app.json');
+    writeFileSync(filePath, JSON.stringify({ serverAddress }));
+    const resolveRequest = () => ({ type: 'sourceFile', filePath });
+    metro.resolver.resolveRequest({ dev, resolveRequest }, './app.json', 'ios');
+  };
+  expect(resolving(false, 'http://localhost:3000')).toThrow(/app\.json.*https/);
+  expect(resolving(true, 'http://localhost:3000')).not.toThrow();
+  expect(resolving(false, 'https://league.example.com')).not.toThrow();
 });

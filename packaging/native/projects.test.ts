@@ -97,6 +97,11 @@ describe('Android', () => {
     expect(custom.data).toEqual([{ scheme }]);
   });
 
+  test('stays upright, and keeps the home team on the left in any language', () => {
+    expect(application.activity.screenOrientation).toBe('portrait');
+    expect(application.supportsRtl).toBe('false');
+  });
+
   test('asks only for the network and vibration', () => {
     const asked = manifest['uses-permission'].filter(
       ({ node }) => node !== 'remove',
@@ -206,6 +211,8 @@ describe('iOS', () => {
     expect(read('app/ios/Podfile')).toContain("build_setting: 'SERVER_HOST'");
     expect(info.NSPhotoLibraryUsageDescription).toMatch(/crest/);
     expect(info.NSPhotoLibraryAddUsageDescription).toMatch(/Save/);
+    // The store asks for it because the photo picker's code names the camera.
+    expect(info.NSCameraUsageDescription).toMatch(/crest/);
   });
 
   test('has an icon that the App Store accepts', async () => {
