@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Feedback/Confirm';
 import { StoreGate } from './src/components/Sync/StoreGate';
 import { DoubleTapGuard } from './src/device/DoubleTapGuard';
+import { CrashGuard } from './src/shell/CrashGuard';
 import { Navigator } from './src/shell/Navigator';
 
 const App = (): ReactElement => (
@@ -13,9 +14,11 @@ const App = (): ReactElement => (
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
         <StoreGate>
-          <ConfirmProvider>
-            <Navigator />
-          </ConfirmProvider>
+          <CrashGuard>
+            <ConfirmProvider>
+              <Navigator />
+            </ConfirmProvider>
+          </CrashGuard>
         </StoreGate>
       </SafeAreaProvider>
     </DoubleTapGuard>

@@ -5,6 +5,7 @@ import type { Database } from './database/tables';
 import './http/context';
 import { NOT_FOUND, replyWithError } from './http/errorReplies';
 import { addGuards } from './http/guards';
+import { networkOrigin } from './http/origins';
 import { ROUTES } from './routes';
 import type { Settings } from './settings';
 
@@ -29,7 +30,7 @@ export const buildServer = async (
   app.decorate('settings', settings);
   app.decorate('database', database);
   app.decorate('room', new RoomCheck(database));
-  app.decorate('publicUrl', () => settings.PUBLIC_URL ?? app.listeningOrigin);
+  app.decorate('publicUrl', () => settings.PUBLIC_URL ?? networkOrigin(app));
   app.decorate('routeNames', []);
   app.addHook('onRoute', ({ method, url }) => {
     app.routeNames.push(`${method} ${url}`);

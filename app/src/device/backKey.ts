@@ -1,12 +1,10 @@
-import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Takes Android's back button for as long as the caller is mounted. */
-export const useBackKey = (onBack: () => void): void =>
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onBack]);
+/** Takes Android's back button, until the function that it returns is called. */
+export function takeBackKey(onBack: () => void): () => void {
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+    onBack();
+    return true;
+  });
+  return () => listener.remove();
+}

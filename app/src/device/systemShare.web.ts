@@ -1,3 +1,4 @@
+import copy from 'copy-to-clipboard';
 import { formPart } from './formPart.web';
 import type { LocalFile, ShareContent, ShareOutcome } from './types';
 
@@ -16,7 +17,7 @@ export async function systemShare({
     ...(image && { files: [formPart(image)] }),
     ...(link && { text: link }),
   };
-  // Desktop browsers often have no share sheet.
+  // Desktop browsers often have no share sheet, and over plain http none has.
   if (navigator.canShare?.(data)) {
     return navigator.share(data).then(
       () => 'shared',
@@ -30,6 +31,8 @@ export async function systemShare({
   if (!link) {
     return 'downloaded';
   }
-  await navigator.clipboard.writeText(link);
+  if (!(await copy(link, { fallbackToPrompt: true }))) {
+    return image ? 'downloaded' : 'cancelled';
+  }
   return image ? 'downloadedAndCopied' : 'copied';
 }

@@ -3,6 +3,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { serverAddress } from '../device/serverAddress';
 import type { Routes } from './routes';
 
@@ -48,6 +49,8 @@ export const linksOver = (
   firstScreen: 'Groups' | 'SignIn',
 ): LinkingOptions<Routes> => ({
   prefixes: ['leaguemanager://', serverAddress],
+  // The library's own stops waiting after 150 ms, which a starting phone can take.
+  getInitialURL: () => Linking.getInitialURL(),
   config: { initialRouteName: firstScreen, screens },
   getPathFromState: (state, config) =>
     BROWSER_BASE + getPathFromState(state, config),

@@ -11,6 +11,7 @@ jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
   activate: jest.fn(),
   deactivate: jest.fn(),
 }));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-share/lib/commonjs/codegenSpec/NativeRNShare', () => ({
   getConstants: () => ({}),
   isBase64File: async () => false,

@@ -2,6 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 import type { FastifyInstance } from 'fastify';
 import { buildServer } from '../app';
 import { describeStore, openDatabase } from '../database/open';
+import { localOrigin } from '../http/origins';
 import { describeMail } from '../mail/mailer';
 import type { Settings } from '../settings';
 
@@ -27,8 +28,12 @@ export const serve = async (settings: Settings): Promise<string> => {
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => stop(app));
   }
-  console.log(`League Manager is running at ${app.listeningOrigin}`);
+  const origin = localOrigin(app);
+  console.log(`League Manager is running at ${origin}`);
+  if (app.publicUrl() !== origin) {
+    console.log(`Other devices find it at ${app.publicUrl()}`);
+  }
   console.log(`Data is kept in ${describeStore(settings)}`);
   console.log(describeMail(settings));
-  return app.listeningOrigin;
+  return origin;
 };

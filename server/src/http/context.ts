@@ -8,7 +8,7 @@ declare module 'fastify' {
     settings: Settings;
     database: Database;
     room: RoomCheck;
-    /** What links start with: `PUBLIC_URL`, or else the address being listened on. */
+    /** What links start with: `PUBLIC_URL`, or else the address where other devices find the server. */
     publicUrl(): string;
     /** Every route, as `METHOD /path`. */
     routeNames: string[];

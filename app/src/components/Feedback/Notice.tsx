@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useSpoken } from '../../device/useSpoken';
 import { colors } from '../../theme';
 import { AppText } from '../Text/AppText';
 
@@ -21,13 +22,15 @@ interface NoticeProps extends ViewProps {
 export const Notice = ({
   text,
   tone = 'info',
+  role = tone === 'error' ? 'alert' : undefined,
   style,
   ...props
 }: NoticeProps): ReactElement => {
   const { Icon, color } = TONES[tone];
+  useSpoken(role === 'alert' ? text : undefined);
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
+      role={role}
       className="flex-row items-center rounded-2xl border bg-card p-3"
       style={[{ borderColor: color }, style]}
       {...props}

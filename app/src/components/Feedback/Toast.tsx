@@ -6,7 +6,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectToast } from '../../store/selectors';
 import { dismissToast, type ToastMessage } from '../../store/slices/toast';
@@ -29,7 +29,6 @@ const ShownToast = ({ toast }: { toast: ToastMessage }): ReactElement => {
 
   useEffect(() => {
     const dismiss = (): unknown => dispatch(dismissToast(toast));
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(
       dismiss,
       SHORTEST_MS + toast.text.length * MS_PER_LETTER,

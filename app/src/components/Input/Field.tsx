@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View, type ViewProps } from 'react-native';
+import { useSpoken } from '../../device/useSpoken';
 import { AppText } from '../Text/AppText';
 
 /** What ties a field to its react-hook-form. */
@@ -15,6 +16,15 @@ export interface FieldProps extends Pick<ViewProps, 'style' | 'className'> {
   error?: string;
 }
 
+const FieldError = ({ text }: { text: string }): ReactElement => {
+  useSpoken(text);
+  return (
+    <AppText role="alert" className="mt-1.5 text-sm text-danger">
+      {text}
+    </AppText>
+  );
+};
+
 /** A label above an input, and its error or hint below. */
 export const Field = ({
   label,
@@ -28,11 +38,7 @@ export const Field = ({
       {label}
     </AppText>
     {children}
-    {error ? (
-      <AppText role="alert" className="mt-1.5 text-sm text-danger">
-        {error}
-      </AppText>
-    ) : null}
+    {error ? <FieldError text={error} /> : null}
     {hint && !error ? (
       <AppText className="mt-1.5 text-[13px] text-muted">{hint}</AppText>
     ) : null}

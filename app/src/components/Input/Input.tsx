@@ -44,6 +44,8 @@ export const Input = ({
         aria-invalid={invalid}
         autoCorrect={false}
         keyboardAppearance="dark"
+        // An iPhone's number pad has an Enter key only if one is named.
+        returnKeyType={props.inputMode === 'numeric' ? 'done' : undefined}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}
         selectionColor={colors.actionLine}

@@ -1,16 +1,16 @@
+import { useFocusEffect } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import {
-  Animated,
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+  useCallback,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackKey } from '../../device/backKey';
+import { takeBackKey } from '../../device/backKey';
+import { useKeyboardHeight } from '../../device/useKeyboardHeight';
 import { commonTexts } from '../../texts/common';
 import { gaps } from '../../theme';
 import { IconButton } from '../Button/IconButton';
@@ -28,7 +28,7 @@ interface PanelProps {
   footer?: ReactNode;
   /** False leaves the screen behind undimmed. */
   dim?: boolean;
-  /** How much of the window stays uncovered, unless the keyboard leaves no room. */
+  /** How much of the window stays uncovered, while the keyboard is down. */
   clearTop?: number;
   /** Takes all the height it may, so that its rows stay put as a list in it shrinks. */
   fills?: boolean;
@@ -51,15 +51,15 @@ export const Panel = ({
 }: PanelProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const { gesture, offset } = useDragDown(onClose);
-  useBackKey(onClose);
+  const keyboard = useKeyboardHeight();
+  useFocusEffect(useCallback(() => takeBackKey(onClose), [onClose]));
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <OverScreen>
-      <KeyboardAvoidingView
+      <View
         role="dialog"
         aria-modal
         aria-label={title}
-        behavior="padding"
         className={`absolute bottom-0 left-0 right-0 top-0 ${dim ? 'bg-inkDark/60' : ''}`}
         onAccessibilityEscape={onClose}
       >
@@ -67,7 +67,11 @@ export const Panel = ({
           accessible={false}
           tabIndex={-1}
           className={fills ? '' : 'shrink grow'}
-          style={{ minHeight: insets.top + 24, flexBasis: clearTop }}
+          style={
+            keyboard
+              ? { minHeight: insets.top }
+              : { minHeight: insets.top + 24, flexBasis: clearTop }
+          }
           onPress={onClose}
         />
         <Animated.View
@@ -79,7 +83,7 @@ export const Panel = ({
         >
           <Column
             className="shrink grow rounded-t-3xl border border-b-0 border-lineStrong bg-card"
-            style={{ paddingBottom: insets.bottom + 12 }}
+            style={{ paddingBottom: (keyboard || insets.bottom) + 12 }}
           >
             <GestureDetector gesture={gesture}>
               <View
@@ -113,7 +117,7 @@ export const Panel = ({
             ) : null}
           </Column>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </OverScreen>
   );
 };

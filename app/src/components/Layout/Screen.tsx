@@ -1,6 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { View } from 'react-native';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../device/useKeyboardHeight';
 import { gaps } from '../../theme';
 import { Toast } from '../Feedback/Toast';
 import { SyncBanner } from '../Sync/SyncBanner';
@@ -8,12 +12,16 @@ import { Column } from './Column';
 import { Glow } from './Glow';
 import { Scroll } from './Scroll';
 
+const EDGES = ['top', 'left', 'right'] as const;
+
 interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom, under the thumb and above the keyboard. */
   footer?: ReactNode;
   /** Leave it off when the content brings a `List` or `Scroll` of its own. */
   scroll?: boolean;
+  /** For a screen whose fields are all in panels: it stays put under the keyboard. */
+  ignoresKeyboard?: boolean;
   children?: ReactNode;
 }
 
@@ -21,28 +29,30 @@ export const Screen = ({
   header,
   footer,
   scroll,
+  ignoresKeyboard,
   children,
-}: ScreenProps): ReactElement => (
-  <KeyboardAvoidingView
-    role="main"
-    behavior="padding"
-    className="flex-1 bg-screen"
-  >
-    <Glow />
-    <SafeAreaView className="flex-1">
-      <SyncBanner />
-      <Column className="flex-1">
-        {header}
-        <View className="flex-1">
-          {scroll ? <Scroll>{children}</Scroll> : children}
-          <Toast />
-        </View>
-        {footer ? (
-          <View className="pb-3 pt-2" style={gaps.small}>
-            {footer}
+}: ScreenProps): ReactElement => {
+  const keyboard = useKeyboardHeight();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = (!ignoresKeyboard && keyboard) || insets.bottom;
+  return (
+    <View role="main" className="flex-1 bg-screen" style={{ paddingBottom }}>
+      <Glow />
+      <SafeAreaView edges={EDGES} className="flex-1">
+        <SyncBanner />
+        <Column className="flex-1">
+          {header}
+          <View className="flex-1">
+            {scroll ? <Scroll>{children}</Scroll> : children}
+            <Toast />
           </View>
-        ) : null}
-      </Column>
-    </SafeAreaView>
-  </KeyboardAvoidingView>
-);
+          {footer ? (
+            <View className="pb-3 pt-2" style={gaps.small}>
+              {footer}
+            </View>
+          ) : null}
+        </Column>
+      </SafeAreaView>
+    </View>
+  );
+};

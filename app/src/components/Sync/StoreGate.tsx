@@ -4,12 +4,10 @@ import {
   useEffect,
   useState,
   useSyncExternalStore,
-  type ComponentProps,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { storageAccess } from '../../device/storageAccess';
 import { launch, signOut } from '../../store/actions/session';
@@ -21,18 +19,9 @@ import { settingsTexts } from '../../texts/settings';
 import { syncTexts } from '../../texts/sync';
 import { troubleTexts } from '../../texts/trouble';
 import { Button } from '../Button/Button';
-import { EmptyState } from '../Feedback/EmptyState';
+import { Halt } from '../Feedback/Halt';
 import { Loading } from '../Feedback/Loading';
-import { Scroll } from '../Layout/Scroll';
 import { PictureCopier } from './PictureCopier';
-
-const Halt = (props: ComponentProps<typeof EmptyState>): ReactElement => (
-  <SafeAreaView role="main" className="flex-1 bg-screen px-5">
-    <Scroll>
-      <EmptyState {...props} />
-    </Scroll>
-  </SafeAreaView>
-);
 
 const Launched = ({
   onRetry,

@@ -8,6 +8,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSpoken } from '../../device/useSpoken';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreSelector, type StoreState } from '../../store/hooks';
 import {
@@ -27,16 +28,20 @@ interface StripProps {
   text: string;
 }
 
-const StatusStrip = ({ icon: Icon, text }: StripProps): ReactElement => (
-  <View
-    role="status"
-    className="flex-row items-center justify-center bg-line px-4 py-1"
-    style={gaps.small}
-  >
-    <Icon color={colors.ink} size={15} />
-    <AppText className="shrink text-[13px]">{text}</AppText>
-  </View>
-);
+const StatusStrip = ({ icon: Icon, text }: StripProps): ReactElement => {
+  // By its icon, so that a count that changes is not said again.
+  useSpoken(text, Icon);
+  return (
+    <View
+      role="status"
+      className="flex-row items-center justify-center bg-line px-4 py-1"
+      style={gaps.small}
+    >
+      <Icon color={colors.ink} size={15} />
+      <AppText className="shrink text-[13px]">{text}</AppText>
+    </View>
+  );
+};
 
 const ActionStrip = ({
   icon: Icon,
@@ -46,6 +51,7 @@ const ActionStrip = ({
   route: 'NeedsAttention' | 'RenewSession';
 }): ReactElement | null => {
   const navigation = useAppNavigation();
+  useSpoken(text, Icon);
   return useRoute().name === route ? null : (
     <Tappable
       className="min-h-[44px] flex-row items-center justify-center bg-amber px-4"

@@ -23,7 +23,8 @@ export const AppText = ({
 );
 
 const styles = StyleSheet.create({
-  base: { color: colors.ink, fontSize: 16 },
+  // Android's padding would make each text taller than on iOS and in a browser.
+  base: { color: colors.ink, fontSize: 16, includeFontPadding: false },
   regular: { fontFamily: fonts.regular },
   semibold: { fontFamily: fonts.semibold },
   bold: { fontFamily: fonts.bold },

@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '../../components/Badge/IconTile';
+import { PlainHttpNotice } from '../../components/Feedback/PlainHttpNotice';
 import { RefusalNotice } from '../../components/Feedback/RefusalNotice';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
@@ -57,6 +58,7 @@ export const AccountPage = ({
           {intro}
         </AppText>
       )}
+      {emblem && <PlainHttpNotice />}
       {children}
       <View className="grow justify-end" style={gaps.small}>
         <RefusalNotice refusal={refusal} />

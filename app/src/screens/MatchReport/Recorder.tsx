@@ -60,6 +60,7 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
 
   return (
     <Screen
+      ignoresKeyboard
       header={
         <ReportHeader
           subtitle={open.championship.name}

@@ -2,8 +2,9 @@ import isEqual from 'lodash-es/isEqual.js';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../device/useKeyboardHeight';
 
-/** The part of the window below the scoreboard, which is all that a picker may cover. */
+/** The part of the window below the scoreboard, which is all that a picker may cover, or all above the keyboard. */
 export interface Stage {
   top: number;
   width: number;
@@ -21,7 +22,8 @@ interface MeasuredBody {
 export const useStage = (): MeasuredBody => {
   const ref = useRef<View>(null);
   const screen = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
   const [body, setBody] = useState({ top: 0, width: screen.width, height: 0 });
   const onLayout = useCallback(
     () =>
@@ -38,7 +40,9 @@ export const useStage = (): MeasuredBody => {
     stage: {
       top: body.top,
       width: body.width,
-      height: screen.height - body.top - bottom,
+      height:
+        screen.height -
+        (keyboard ? insets.top + keyboard : body.top + insets.bottom),
     },
     bodyHeight: body.height,
     ref,

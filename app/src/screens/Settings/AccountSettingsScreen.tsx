@@ -9,6 +9,7 @@ import { useBilling } from '../../billing/useBilling';
 import { IconTile } from '../../components/Badge/IconTile';
 import { Button } from '../../components/Button/Button';
 import { useConfirm } from '../../components/Feedback/Confirm';
+import { PlainHttpNotice } from '../../components/Feedback/PlainHttpNotice';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { ListRow } from '../../components/List/ListRow';
@@ -45,6 +46,7 @@ export const AccountSettingsScreen = ({
 
   return (
     <Screen scroll header={<Header title={texts.title} />}>
+      <PlainHttpNotice />
       {user && (
         <ListRow
           title={user.displayName}

@@ -1,11 +1,12 @@
 import { accountDeletionSchema } from '@league/rules';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { Button } from '../../components/Button/Button';
 import { Field } from '../../components/Input/Field';
 import { Input } from '../../components/Input/Input';
 import { Row } from '../../components/Layout/Row';
+import { useKeyboardHeight } from '../../device/useKeyboardHeight';
 import { forgetAccount, syncNow } from '../../store/actions/session';
 import { accountsApi } from '../../store/api/accounts';
 import { useStoreDispatch } from '../../store/hooks';
@@ -28,6 +29,9 @@ export const DeletionDialog = ({
   const dispatch = useStoreDispatch();
   const [request, { error, isLoading }] =
     accountsApi.useDeleteAccountMutation();
+  const keyboard = useKeyboardHeight();
+  // The library moves out of the keyboard's way on iOS only.
+  const marginBottom = Platform.OS === 'android' ? keyboard : 0;
   const [typed, setTyped] = useState('');
   // A phone's keyboard adds a space after a suggested word.
   const confirmation = accountDeletionSchema.safeParse({
@@ -56,15 +60,17 @@ export const DeletionDialog = ({
     <Dialog.Container
       visible
       aria-label={texts.title}
-      contentStyle={styles.box}
+      contentStyle={{ ...styles.box, marginBottom }}
       blurStyle={styles.surface}
       headerStyle={styles.header}
       onRequestClose={() => isLoading || onClose()}
     >
       <Dialog.Title style={styles.title}>{texts.title}</Dialog.Title>
-      <Dialog.Description style={styles.message}>
-        {texts.message}
-      </Dialog.Description>
+      {keyboard === 0 && (
+        <Dialog.Description style={styles.message}>
+          {texts.message}
+        </Dialog.Description>
+      )}
       <Field label={texts.field} error={failure}>
         <Input
           label={texts.field}

@@ -1,0 +1,2 @@
+/** Whether the app opens with no connection. */
+export const startsOffline: boolean = true;
