@@ -3,7 +3,6 @@ import { randomId } from './randomId';
 import { settingsStore } from './settingsStore';
 import type { TokenStore } from './types';
 
-const VAULT = 'tokenVault';
 const TOKEN = 'token';
 
 type Vault = ReturnType<MMKVLoader['initialize']>;
@@ -16,25 +15,30 @@ const openVault = (id: string): Vault =>
     .encryptWithCustomKey(randomId(), true)
     .initialize();
 
-function currentVault(): Vault | null {
-  const id = settingsStore.get(VAULT);
-  return id === null ? null : openVault(id);
-}
-
 /**
- * A restored phone may have the vault without its key. That reads as signed out,
- * and the vault can never be written again, so each session gets a new one.
+ * A restored phone may have the vault without its key. That reads as empty,
+ * and the vault can never be written again, so each value gets a new one.
  */
-export const tokenStore: TokenStore = {
-  get: () => currentVault()?.getString(TOKEN) ?? null,
-  set(token) {
-    const id = randomId();
-    openVault(id).setString(TOKEN, token);
-    tokenStore.remove();
-    settingsStore.set(VAULT, id);
-  },
-  remove() {
+const storeNamedIn = (setting: string): TokenStore => {
+  const currentVault = (): Vault | null => {
+    const id = settingsStore.get(setting);
+    return id === null ? null : openVault(id);
+  };
+  const remove = (): void => {
     currentVault()?.removeItem(TOKEN);
-    settingsStore.remove(VAULT);
-  },
+    settingsStore.remove(setting);
+  };
+  return {
+    get: () => currentVault()?.getString(TOKEN) ?? null,
+    set(token) {
+      const id = randomId();
+      openVault(id).setString(TOKEN, token);
+      remove();
+      settingsStore.set(setting, id);
+    },
+    remove,
+  };
 };
+
+export const tokenStore = storeNamedIn('tokenVault');
+export const endedTokenStore = storeNamedIn('endedTokenVault');

@@ -1,11 +1,12 @@
 import { settingsStore } from './settingsStore';
 import type { TokenStore } from './types';
 
-const TOKEN = 'token';
-
 /** A browser has no keychain. */
-export const tokenStore: TokenStore = {
-  get: () => settingsStore.get(TOKEN),
-  set: token => settingsStore.set(TOKEN, token),
-  remove: () => settingsStore.remove(TOKEN),
-};
+const storeAt = (key: string): TokenStore => ({
+  get: () => settingsStore.get(key),
+  set: token => settingsStore.set(key, token),
+  remove: () => settingsStore.remove(key),
+});
+
+export const tokenStore = storeAt('token');
+export const endedTokenStore = storeAt('endedTokens');

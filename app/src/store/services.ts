@@ -5,6 +5,7 @@ import { LocalDatabase } from '../database/localDatabase';
 import type { Connection, SettingsStore, TokenStore } from '../device/types';
 import type { AccountSync, SyncParts } from '../sync/accountSync';
 import { createHttp } from '../sync/http';
+import type { RetryLoop } from '../sync/retryLoop';
 import { ServerClock } from '../sync/serverClock';
 
 /** All that the store needs of a phone. Tests pass their own, to run several in one process. */
@@ -15,6 +16,8 @@ export interface PhoneParts extends Omit<SyncParts, 'http' | 'clock'> {
   ticks: () => number;
   settings: SettingsStore;
   tokens: TokenStore;
+  /** Holds the sessions that were left, as JSON. */
+  endedTokens: TokenStore;
   connection: Connection;
 }
 
@@ -23,6 +26,8 @@ export interface Services extends PhoneParts, SyncParts {
   /** Each user has a database of their own, so nobody sees or sends another's changes. */
   databaseOf: (userId: string) => LocalDatabase;
   account: AccountSync | null;
+  /** Set at launch. */
+  endedSessions?: RetryLoop;
 }
 
 export const createServices = (parts: PhoneParts): Services => {

@@ -5,7 +5,7 @@ import { discardPhoto, keptPhotoFile } from '../device/keptPhotos';
 import { randomId } from '../device/randomId';
 import { serverAddress } from '../device/serverAddress';
 import { settingsStore } from '../device/settingsStore';
-import { tokenStore } from '../device/tokenStore';
+import { endedTokenStore, tokenStore } from '../device/tokenStore';
 import type { PhoneParts } from './services';
 
 export const thisPhone: PhoneParts = {
@@ -19,6 +19,7 @@ export const thisPhone: PhoneParts = {
   },
   settings: settingsStore,
   tokens: tokenStore,
+  endedTokens: endedTokenStore,
   connection,
   randomId,
   photos: {

@@ -249,10 +249,7 @@ export class Replica {
   }
 
   /** Runs `work` with the sheets that deciding the drafts reads: at once, if they are loaded. */
-  async withSheetsOf<T>(
-    drafts: readonly DraftWrite[],
-    work: () => T,
-  ): Promise<T> {
+  async withSheetsOf<T>(drafts: Writes, work: () => T): Promise<T> {
     const { ledger } = this.snapshot;
     const leaving = leavingAthletes(drafts);
     const matchIds = [

@@ -9,6 +9,8 @@ export const accountTexts = {
     intro: 'Record matches, even with no signal.',
     forgot: 'Forgot password?',
     signUp: 'New here? Create an account',
+    erased:
+      'Your account was deleted. Its data has been erased from this phone.',
     appleFailed: 'Sign in with Apple did not finish. Try again.',
   },
   renew: {

@@ -27,6 +27,5 @@ export const settingsTexts = {
     confirm: 'Delete',
     unanswered:
       'The server did not answer, so the account may or may not be deleted. If it is, this phone erases its copy as soon as it connects.',
-    done: 'Your account was deleted.',
   },
 };

@@ -69,6 +69,8 @@ export const attentionTexts = {
   upgrade: 'See the tiers',
   placeReport: 'Put this report in place',
   placed: 'The report is in place, under the teams that played.',
+  passed:
+    'What it was refused for no longer stands in its way. Retry sends it.',
   refusedAgain: 'The server refused it again.',
   dependents: (count: number): string =>
     `${changes(count)} made after it ${count === 1 ? 'waits' : 'wait'} with it.`,

@@ -26,6 +26,11 @@ export class Disk {
       set: (key, value) => run.isKilled || this.strings.set(key, value),
       remove: key => run.isKilled || this.strings.delete(key),
     };
+    const storeAt = key => ({
+      get: () => settings.get(key),
+      set: token => settings.set(key, token),
+      remove: () => settings.remove(key),
+    });
     const batch = (adapter, operations, callback) => {
       this.onWrite(operations);
       if (this.isFull) {
@@ -41,11 +46,8 @@ export class Disk {
       });
     return {
       settings,
-      tokens: {
-        get: () => settings.get('token'),
-        set: token => settings.set('token', token),
-        remove: () => settings.remove('token'),
-      },
+      tokens: storeAt('token'),
+      endedTokens: storeAt('endedTokens'),
       openAdapter: name => {
         const adapter = this.open(name);
         return Object.assign(Object.create(adapter), {

@@ -4,12 +4,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
+import { Notice } from '../../components/Feedback/Notice';
 import { TextField } from '../../components/Input/TextField';
 import { appleSignIn } from '../../device/appleSignIn';
 import type { ScreenProps } from '../../navigation/routes';
 import { accountsApi } from '../../store/api/accounts';
 import { useStoreSelector } from '../../store/hooks';
-import { selectUser } from '../../store/selectors';
+import { selectIsErased, selectUser } from '../../store/selectors';
 import { accountTexts } from '../../texts/account';
 import { AccountPage } from './AccountPage';
 import { AppleEntry } from './AppleEntry';
@@ -23,6 +24,7 @@ export const AccountSignInScreen = ({
   route,
 }: ScreenProps<'SignIn' | 'RenewSession'>): ReactElement => {
   const user = useStoreSelector(selectUser);
+  const isErased = useStoreSelector(selectIsErased);
   const [signIn, { error, isLoading }] = accountsApi.useSignInMutation();
   const { control, handleSubmit, getValues, setFocus } = useForm({
     ...AS_YOU_TYPE,
@@ -52,6 +54,7 @@ export const AccountSignInScreen = ({
         </>
       }
     >
+      {isErased && <Notice role="alert" className="mb-4" text={texts.erased} />}
       <TextField
         {...EMAIL_FIELD}
         control={control}

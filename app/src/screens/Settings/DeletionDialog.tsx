@@ -10,7 +10,6 @@ import { useKeyboardHeight } from '../../device/useKeyboardHeight';
 import { forgetAccount, syncNow } from '../../store/actions/session';
 import { accountsApi } from '../../store/api/accounts';
 import { useStoreDispatch } from '../../store/hooks';
-import { showToast } from '../../store/slices/toast';
 import { commonTexts } from '../../texts/common';
 import { settingsTexts } from '../../texts/settings';
 import { colors, fonts } from '../../theme';
@@ -39,15 +38,10 @@ export const DeletionDialog = ({
   }).data;
 
   const remove = async (): Promise<void> => {
-    if (!confirmation) {
-      return;
-    }
-    if ((await request(confirmation)).error) {
-      // Any request finds out whether the account is gone.
-      await dispatch(syncNow());
-    } else {
-      await dispatch(forgetAccount());
-      dispatch(showToast({ tone: 'success', text: texts.done }));
+    if (confirmation) {
+      const isDeleted = !(await request(confirmation)).error;
+      // After a lost reply, any request finds out whether the account is gone.
+      await dispatch(isDeleted ? forgetAccount() : syncNow());
     }
   };
   const failure =

@@ -16,6 +16,7 @@ import { billedGroup } from '../../sync/verdicts';
 import { attentionTexts as texts } from '../../texts/sync';
 import { gaps } from '../../theme';
 import { describeDependents, describeWrite } from './describeWrite';
+import { useStuckReason } from './useStuckReason';
 
 export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
   const { write, refusal, dependents } = stuck;
@@ -26,6 +27,7 @@ export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
     state => describeWrite(state, write),
     shallowEqual,
   );
+  const reason = useStuckReason(stuck);
   const waiting = useStoreSelector(state => describeDependents(state, stuck));
   const groupId = useStoreSelector(state =>
     billedGroup(state.replica.ledger, write),
@@ -56,8 +58,10 @@ export const StuckCard = ({ stuck }: { stuck: StuckWrite }): ReactElement => {
         {detail ? (
           <AppText className="mt-0.5 text-[13px] text-muted">{detail}</AppText>
         ) : null}
-        <AppText className="mt-2 text-sm text-danger">
-          {refusal.message}
+        <AppText
+          className={`mt-2 text-sm ${reason ? 'text-danger' : 'text-muted'}`}
+        >
+          {reason ?? texts.passed}
         </AppText>
         {dependents.length > 0 && (
           <>

@@ -1,6 +1,13 @@
-import type { PhotoUpload } from '../../database/rows';
+import {
+  answerAtOnce,
+  decideWrite,
+  NO_ACCESS,
+  type Refusal,
+} from '@league/rules';
+import type { PendingWrite, PhotoUpload } from '../../database/rows';
 import type { KeptPhoto } from '../../device/types';
 import type { AccountSync } from '../../sync/accountSync';
+import { factsOf, writerOf } from '../../sync/localFacts';
 import { writesOf, type StuckWrite } from '../../sync/queue';
 import { attentionTexts } from '../../texts/sync';
 import type { StoreThunk } from '../createStore';
@@ -26,9 +33,35 @@ export const retryWrites =
   async (dispatch, getState) => {
     await dispatch(changeQueue(account => account.retry(stuck)));
     const retried = new Set(stuck.map(({ write }) => write.id));
-    if (getState().replica.stuck.some(({ write }) => retried.has(write.id))) {
-      dispatch(showToast({ tone: 'error', text: attentionTexts.refusedAgain }));
+    const again = getState().replica.stuck.find(({ write }) =>
+      retried.has(write.id),
+    );
+    if (again) {
+      const text = `${attentionTexts.refusedAgain} ${again.refusal.message}`;
+      dispatch(showToast({ tone: 'error', text }));
     }
+  };
+
+/** Decides a refused write again on this phone's data. Only the server can judge a photo, a limit or access. */
+export const reasonNow =
+  (write: PendingWrite, refusal: Refusal): StoreThunk<Promise<string | null>> =>
+  async (_dispatch, _getState, { account }) => {
+    if (
+      !account ||
+      write.kind === 'photo' ||
+      refusal.limit ||
+      refusal.code === NO_ACCESS.code
+    ) {
+      return refusal.message;
+    }
+    return account.replica.withSheetsOf([write], () => {
+      const { ledger } = account.replica.snapshot;
+      const decision = answerAtOnce(
+        decideWrite(write, writerOf(ledger, write, account.user)),
+        factsOf(ledger),
+      );
+      return 'code' in decision ? decision.message : null;
+    });
   };
 
 export const discardWrite = (stuck: StuckWrite): StoreThunk<Promise<void>> =>

@@ -1,11 +1,13 @@
 import type { SessionReply, User } from '@league/rules';
+import type { AxiosError } from 'axios';
 import { AccountSync } from '../../sync/accountSync';
 import { bearer } from '../../sync/http';
 import { syncTexts } from '../../texts/sync';
 import { serverApi } from '../api/serverApi';
-import { claimDatabase, moveDatabase, releaseDatabase } from '../databaseNames';
+import { claimDatabase, moveDatabase } from '../databaseNames';
 import type { StoreThunk } from '../createStore';
 import { selectUnsentCount } from '../selectors/session';
+import type { Services } from '../services';
 import { replicaChanged } from '../slices/replica';
 import {
   databaseUnreadable,
@@ -20,9 +22,16 @@ import {
   userChanged,
 } from '../slices/session';
 import { showToast } from '../slices/toast';
+import { endedSessionLoop, keepEnded, saysDeleted } from './endedSessions';
 
 const USER_KEY = 'user';
 const DEVICE_KEY = 'deviceId';
+
+const storedSession = ({ tokens, settings }: Services): SessionReply | null => {
+  const token = tokens.get();
+  const user = settings.get(USER_KEY);
+  return token && user ? { token, user: JSON.parse(user) } : null;
+};
 
 export const showStorageFault = (): ReturnType<typeof showToast> =>
   showToast({ tone: 'error', text: syncTexts.storageFault });
@@ -84,13 +93,21 @@ const openAccount =
 
 /** Leaves the signed-in screens at once. The user's data and queue stay on the phone. */
 const closeAccount =
-  (): StoreThunk<Promise<void>> => async (dispatch, _getState, services) => {
+  (isDeleted = false): StoreThunk<Promise<void>> =>
+  async (dispatch, _getState, services) => {
+    const { tokens, settings } = services;
+    const session = storedSession(services);
     const closed = services.account?.close();
     services.account = null;
-    services.tokens.remove();
-    services.settings.remove(USER_KEY);
+    tokens.remove();
+    settings.remove(USER_KEY);
     dispatch(sessionClosed());
     dispatch(serverApi.util.resetApiState());
+    if (session) {
+      const { token, user } = session;
+      const data = { user, database: claimDatabase(settings, user) };
+      keepEnded(services, { token, data, isDeleted });
+    }
     await closed;
   };
 
@@ -112,6 +129,7 @@ const enterAccount =
     }
     services.tokens.set(reply.token);
     dispatch(rememberUser(reply.user));
+    services.endedSessions?.runNow();
   };
 
 /** After any sign-in, including one that renews an expired session. */
@@ -131,72 +149,88 @@ export const startSession =
     }
   };
 
-const revoke =
-  (token: string): StoreThunk =>
-  (_dispatch, _getState, { http }) => {
-    http.post('/auth/signout', {}, { headers: bearer(token) }).catch(() => {});
-  };
-
 export const answerSwitch =
   (reply: SessionReply, isConfirmed: boolean): StoreThunk<Promise<void>> =>
-  async dispatch => {
+  async (dispatch, _getState, services) => {
     dispatch(switchAsked(null));
     if (isConfirmed) {
       await dispatch(enterAccount(reply));
     } else {
-      dispatch(revoke(reply.token));
+      keepEnded(services, { token: reply.token });
+      services.endedSessions?.runNow();
     }
   };
 
 /** Works offline too. Pending changes are sent when the same user signs in again. */
 export const signOut =
   (): StoreThunk<Promise<void>> =>
-  async (dispatch, _getState, { tokens }) => {
-    const token = tokens.get();
-    if (token) {
-      dispatch(revoke(token));
-    }
+  async (dispatch, _getState, { endedSessions }) => {
     await dispatch(closeAccount());
+    endedSessions?.runNow();
   };
 
 /** Once the server has deleted the account: signs out and erases its data from the phone. */
 export const forgetAccount =
   (): StoreThunk<Promise<void>> =>
-  async (dispatch, _getState, { account, settings }) => {
-    await dispatch(closeAccount());
-    if (account) {
-      await account.erase();
-      releaseDatabase(settings, account.user);
-    }
+  async (dispatch, _getState, { endedSessions }) => {
+    await dispatch(closeAccount(true));
+    await endedSessions?.runNow();
+  };
+
+/** Any request can bring the news. Gives a function that stops the watching. */
+const watchForDeletion =
+  (): StoreThunk<() => void> => (dispatch, _getState, services) => {
+    const { response } = services.http.interceptors;
+    const id = response.use(null, (error: AxiosError) => {
+      const current = services.account && bearer(services.account.token);
+      if (
+        saysDeleted(error) &&
+        current?.Authorization === error.config?.headers.Authorization
+      ) {
+        dispatch(forgetAccount());
+      }
+      throw error;
+    });
+    return () => response.eject(id);
   };
 
 /** Opens the last user's data, with no need for the server. Gives a function that stops all work. */
 export const launch =
   (): StoreThunk<() => void> => (dispatch, _getState, services) => {
-    const { settings, tokens, connection } = services;
+    const { settings, connection } = services;
     const deviceId = settings.get(DEVICE_KEY) ?? services.randomId();
     settings.set(DEVICE_KEY, deviceId);
     dispatch(deviceNamed(deviceId));
     dispatch(onlineChanged(connection.isOnline()));
 
-    const token = tokens.get();
-    const user = settings.get(USER_KEY);
+    const endedSessions = dispatch(endedSessionLoop());
+    services.endedSessions = endedSessions;
+    const deletionWatch = dispatch(watchForDeletion());
+
     const opened = (async (): Promise<void> => {
-      if (token && user) {
-        await dispatch(openAccount({ token, user: JSON.parse(user) }));
+      const session = storedSession(services);
+      if (session) {
+        await dispatch(openAccount(session));
       } else {
         dispatch(sessionClosed());
       }
+      endedSessions.runNow();
     })().catch(error => dispatch(giveUp(error)));
 
+    const catchUp = (): void => {
+      endedSessions.runNow();
+      dispatch(syncNow());
+    };
     const subscriptions = [
+      deletionWatch,
       connection.subscribe(online =>
-        online ? dispatch(syncNow()) : dispatch(onlineChanged(false)),
+        online ? catchUp() : dispatch(onlineChanged(false)),
       ),
-      connection.onForeground(() => dispatch(syncNow())),
+      connection.onForeground(catchUp),
     ];
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
+      endedSessions.stop();
       opened.then(() => services.account?.close());
     };
   };

@@ -30,6 +30,9 @@ export const selectUser = (state: StoreState): User | null =>
 export const selectSessionPhase = (state: StoreState): SessionPhase =>
   state.session.phase;
 
+export const selectIsErased = (state: StoreState): boolean =>
+  state.session.isErased;
+
 export const selectDeviceId = (state: StoreState): string =>
   state.session.deviceId;
 

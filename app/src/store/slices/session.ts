@@ -24,6 +24,8 @@ interface Session {
   online: boolean;
   fault: SyncFault | null;
   askedSwitch: AskedSwitch | null;
+  /** Whether the last user's account was deleted, and erased here. Until the next sign-in. */
+  isErased: boolean;
   /** Set when the server refuses a queued write for a tier limit, until Subscription is shown. */
   reachedLimit: ReachedLimit | null;
 }
@@ -35,6 +37,7 @@ const initialState: Session = {
   online: true,
   fault: null,
   askedSwitch: null,
+  isErased: false,
   reachedLimit: null,
 };
 
@@ -47,6 +50,7 @@ export const session = createSlice({
     },
     sessionOpened(state, { payload }: PayloadAction<User>) {
       state.phase = 'active';
+      state.isErased = false;
       state.user = payload;
     },
     sessionExpired(state) {
@@ -57,6 +61,9 @@ export const session = createSlice({
       state.user = null;
       state.fault = null;
       state.reachedLimit = null;
+    },
+    accountErased(state) {
+      state.isErased = state.user === null;
     },
     databaseUnreadable(state) {
       state.phase = 'unreadable';
@@ -87,6 +94,7 @@ export const {
   sessionOpened,
   sessionExpired,
   sessionClosed,
+  accountErased,
   databaseUnreadable,
   switchAsked,
   faultChanged,
