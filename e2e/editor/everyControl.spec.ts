@@ -93,7 +93,7 @@ const EDITOR_STATES = {
   'choosing an assist': { open: tap('Assist') },
   'changing an event': { open: report => report.rows.click() },
   attendance: {
-    only: /^\d|Guests|line-ups/,
+    only: /^\d|Guests/,
     open: report => report.tab('Attendance'),
   },
   'the line-ups': { open: tap('Goal', 'Add athlete') },
@@ -132,11 +132,15 @@ for (const [state, setUp] of Object.entries<any>(EDITOR_STATES)) {
   }) => {
     const { championship, home, away, named } = await seedMatch(owner, SMALL);
     const report = reportPage(page);
+    let year = 2020;
     await signIn(page, owner);
     await expectOneTapEach(
       page,
       async () => {
-        const match = aMatch(championship, home, away);
+        // Earlier each time, so that it has no match before it to take anything from.
+        const match = aMatch(championship, home, away, {
+          kickoff: `${year--}-05-03T10:00:00Z`,
+        });
         await owner.saveAll({
           matches: [match],
           events:

@@ -16,13 +16,13 @@ const calledName = ({ nickname, name }: NameFacts): string => nickname ?? name;
 
 const wordsOf = (name: string): string[] => name.split(' ');
 
-/** The shirt number, and the surname behind a nickname. */
+/** The shirt number, and the initial of a surname that a nickname hides: links are public. */
 const tagsOf = (athlete: NameFacts): string[] => {
   const surname = wordsOf(athlete.name).pop() ?? '';
   const isNews = !foldName(calledName(athlete)).includes(foldName(surname));
   return [
     ...(athlete.number === null ? [] : [`#${athlete.number}`]),
-    ...(isNews ? [`(${surname})`] : []),
+    ...(isNews ? [`(${[...surname][0]}.)`] : []),
   ];
 };
 
@@ -55,18 +55,18 @@ const initialed = (name: string): string => {
   return rest.length ? `${[...first][0]}. ${rest.pop()}` : name;
 };
 
-/** The first name, the surname, and the words between that are more than a "da" or a "van". */
+/** The first name, the surname, and those between. A "da", an initial or a figure tells little. */
 const tellingWords = (name: string): string[] => {
   const [first = '', ...rest] = wordsOf(name);
   const last = rest.splice(-1);
   return [first, ...last, ...rest.filter(word => word.length > 3)].filter(
-    word => !word.endsWith('.'),
+    word => /\p{L}$/u.test(word),
   );
 };
 
 const SHORT_FORMS = {
   initial: (name: string) => [initialed(name), ...tellingWords(name)],
-  word: (name: string) => [...tellingWords(name), initialed(name)],
+  word: tellingWords,
 };
 
 /**

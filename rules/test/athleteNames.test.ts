@@ -23,7 +23,7 @@ test('an athlete without a namesake is shown as they are called', () => {
   ).toEqual(['Paulinho', 'Paulo Lima']);
 });
 
-test('namesakes go by number, then by surname, then by who was registered first', () => {
+test('namesakes go by number, then by their surname’s initial, then by who was registered first', () => {
   expect(
     named(
       { name: 'Paulo Souza', nickname: 'Paulinho', number: 9 },
@@ -34,8 +34,8 @@ test('namesakes go by number, then by surname, then by who was registered first'
     ),
   ).toEqual([
     'Paulinho #9',
-    'paulinho (Lima)',
-    'Paulinho (Reis)',
+    'paulinho (L.)',
+    'Paulinho (R.)',
     'Paulinho (4)',
     'Paulínho (5)',
   ]);
@@ -56,6 +56,8 @@ test('one word is the word that nobody else has', () => {
       'João Souza',
       'Ana Lima',
       'Ana',
+      'Guest 1',
+      'Guest 2',
       'Rui Costa #4',
       'Rui Costa #9',
     ),
@@ -65,6 +67,8 @@ test('one word is the word that nobody else has', () => {
     'Souza',
     'Lima',
     'Ana',
+    'Guest 1',
+    'Guest 2',
     'Rui #4',
     'Rui #9',
   ]);

@@ -61,12 +61,6 @@ export const AthleteTile = ({
   const note =
     choice.note ?? (isSuspended ? states.suspended : !present && states.absent);
   const isDimmed = isRefused || isSuspended || !present;
-  const label = [
-    `${athlete.number ?? ''} ${name}`.trim(),
-    note,
-    card && CARD_STATES[card],
-    isRefused && states.refused,
-  ];
 
   const room = isStacked
     ? width - TAKEN.stacked
@@ -84,6 +78,16 @@ export const AthleteTile = ({
     NAME_SIZE.least,
     NAME_SIZE.most,
   );
+  const numbered = (text: string): string =>
+    `${athlete.number ?? ''} ${text}`.trim();
+  const label = [
+    numbered(name),
+    // Voice control finds a key by what it shows.
+    !name.startsWith(shown) && numbered(shown),
+    note,
+    card && CARD_STATES[card],
+    isRefused && states.refused,
+  ];
 
   return (
     <Tappable
