@@ -50,8 +50,8 @@ export const suspensionTexts = {
   oneCardAway: 'One card away',
   nobody: 'Nobody is suspended.',
   toServe: (count: number): string => `${matches(count)} to serve`,
-  yellows: (count: number): string =>
-    count === 1 ? '1 yellow' : `${count} yellows`,
+  ofTeam: (team: string, names: readonly string[]): string =>
+    `${team}: ${names.join(', ')}`,
   beforeEvent: (name: string, left: number, isAbsent: boolean): Question => ({
     title: `${name} is suspended`,
     message: `They have ${matches(left)} to serve. With an event here they have played, so this match is not one of them${isAbsent ? ', and their absence is removed' : ''}.`,
