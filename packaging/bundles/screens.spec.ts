@@ -26,46 +26,54 @@ test('every screen opens, and each of its controls is in reach, with the keyboar
     `championships/${championship.id}`,
     `matches/${scheduled.id}`,
   ];
-  // A screen's link, then the buttons to tap there.
+  // A screen's link, then the buttons or tabs to tap there.
   const places = {
-    group: [inGroup],
+    championships: [inGroup],
+    teams: [inGroup, 'Teams'],
+    athletes: [inGroup, 'Athletes'],
+    'pasting a list': [inGroup, 'Athletes', 'Paste a list'],
+    members: [inGroup, 'Members'],
     'group editor': ['group-editor'],
     'team editor': [`${inGroup}/team`],
     'athlete editor': [`${inGroup}/athlete`],
     'championship editor': [`${inGroup}/championship`],
-    championship: [inChampionship],
+    table: [inChampionship, 'Table'],
+    matches: [inChampionship, 'Matches'],
+    'adding fixtures': [inChampionship, 'Matches', 'Add fixtures'],
+    rankings: [inChampionship, 'Rankings'],
+    adjustment: [`${inChampionship}/teams/${scheduled.homeTeamId}/adjustment`],
+    'teams of the day': [`${inChampionship}/teams`],
     'match editor': [`${inChampionship}/match`],
-    profile: [`athletes/${athletes[0].id}`],
-    report: [report],
+    'entering a result': [`${report}/result`],
+    attendance: [report, 'Attendance'],
+    'live table': [report, 'Table'],
     'match options': [report, 'Match options'],
+    awarding: [report, 'Match options', 'Award match'],
     'match length': [report, /^Match length/],
     'line-ups': [report, 'Goal', 'Add athlete'],
-    'finished report': [`matches/${finished.id}`],
     'editing a finished report': [`matches/${finished.id}`, 'Edit'],
+    profile: [`athletes/${athletes[0].id}`],
     subscription: ['subscription'],
     settings: ['settings'],
   };
-  const inspect = async name => {
+  const inspect = name => {
     picture(name);
     expect.soft(outOfReach(phone), name).toEqual([]);
+    phone.display.scrolled.clear();
   };
 
-  for (const [name, [path, ...buttons]] of Object.entries(places)) {
+  for (const [name, [path, ...taps]] of Object.entries(places)) {
     await open(phone, 'groups');
     await open(phone, path);
     expect(phone.names('heading'), name).not.toContain('Groups');
-    for (const button of buttons) {
-      await phone.tap(button);
+    for (const tap of taps) {
+      await phone.tap(tap, phone.all('tab', tap).length ? 'tab' : 'button');
     }
-    await inspect(name);
-    const [field] = phone.names('textbox');
+    inspect(name);
+    const field = phone.names('textbox').at(-1);
     if (field && !phone.keyboard.input) {
       await phone.focus(field);
-      await inspect(`${name} with the keyboard`);
-    }
-    for (const tab of phone.all('dialog').length ? [] : phone.names('tab')) {
-      await phone.tap(tab, 'tab');
-      await inspect(`${name} ${tab}`);
+      inspect(`${name} with the keyboard`);
     }
   }
 });

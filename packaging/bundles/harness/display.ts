@@ -51,7 +51,8 @@ export const nameOf = ({ node }: View): string =>
 /** What the glass shows: where each view is, and which one a finger would meet. */
 export class Display {
   views: View[] = [];
-  private readonly scrolled = new Map<number, Point>();
+  /** Each list's offset, by its tag. */
+  readonly scrolled = new Map<number, Point>();
 
   constructor(readonly model: Model) {}
 

@@ -2,7 +2,7 @@ import upperFirst from 'lodash-es/upperFirst.js';
 import { loadYoga, type Node, type Yoga } from 'yoga-layout/load';
 import { PIXEL_RATIO, type Model } from './models';
 import type { Frame, Props, ViewNode } from './protocol';
-import { isText, typeset } from './text';
+import { isSvg, isText, typeset } from './text';
 
 /** A view of the screen in front, laid out. `box` is in its parent. */
 export interface View {
@@ -81,7 +81,7 @@ function shownChildren(node: ViewNode): ViewNode[] {
   if (node.type === 'RNSScreenStack') {
     return node.children.slice(-1);
   }
-  return isText(node) || node.type === 'RNSVGSvgView' ? [] : node.children;
+  return isText(node) || isSvg(node) ? [] : node.children;
 }
 
 export function layOut(tree: ViewNode[], model: Model): View {

@@ -79,12 +79,15 @@ export class Phone extends Device {
   async focus(name: Name): Promise<void> {
     this.keyboard.wanted = this.reach('textbox', name).node.tag;
     await this.wait(PAUSE_MS);
+    if (this.keyboard.input !== this.reach('textbox', name)) {
+      throw new Error(`The textbox ${name} lost the focus.`);
+    }
   }
 
   /** Replaces an input's text, and leaves the keyboard up. */
   async type(name: Name, text: string): Promise<void> {
     await this.focus(name);
-    const input = this.reach('textbox', name);
+    const input = this.find('textbox', name);
     await this.tell(input, 'topChange', { text, eventCount: ++this.edits });
     await this.wait(PAUSE_MS);
   }

@@ -6,7 +6,7 @@ import { root } from '../../../scripts/run';
 import { clips, inPaintOrder, type Display } from './display';
 import type { View } from './layout';
 import type { Frame } from './protocol';
-import { isText, typeset } from './text';
+import { isSvg, isText, typeset } from './text';
 
 const ANCHORS: Record<string, [anchor: string, share: number]> = {
   center: ['middle', 0.5],
@@ -34,20 +34,20 @@ function drawText(view: View, frame: Frame, display: Display): string {
 
 /** An icon or any other SVG is drawn as its outline. */
 function draw(view: View, display: Display): string {
-  const { tag, type, props } = view.node;
+  const { tag, props } = view.node;
   const frame = display.frameOf(view);
   const { x, y, width, height } = frame;
   const { model } = display;
   const isOnScreen =
-    x < model.width && y < model.height && x + width > 0 && y + height > 0;
-  if (!isOnScreen || props.opacity === 0) {
+    x < model.width && y < model.height && x + width >= 0 && y + height >= 0;
+  if (!isOnScreen || props.opacity === 0 || props.display === 'none') {
     return '';
   }
   const rounding = Number(props.borderRadius ?? props.borderTopLeftRadius ?? 0);
   const shape = `x="${x}" y="${y}" width="${width}" height="${height}" rx="${Math.min(rounding, width / 2, height / 2)}"`;
-  const border =
-    props.borderWidth && (props.borderColor ?? props.borderTopColor);
-  const stroke = type === 'RNSVGSvgView' ? '#8888' : paint(border);
+  const border = props.borderTopWidth ?? props.borderWidth;
+  const line = border && (props.borderTopColor ?? props.borderColor);
+  const stroke = isSvg(view.node) ? '#8888' : paint(line);
   const inner = isText(view.node)
     ? drawText(view, frame, display)
     : inPaintOrder(view.children)

@@ -33,6 +33,9 @@ export const isInput = ({ type }: ViewNode): boolean => /TextInput/.test(type);
 export const isText = (node: ViewNode): boolean =>
   node.type === 'RCTText' || isInput(node);
 
+export const isSvg = ({ type }: ViewNode): boolean =>
+  type.startsWith('RNSVGSvgView');
+
 export function textOf(node: ViewNode): string {
   const { text, placeholder } = node.props as TextProps;
   const parts = node.children.map(textOf).filter(Boolean);

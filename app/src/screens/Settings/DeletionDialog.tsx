@@ -60,11 +60,12 @@ export const DeletionDialog = ({
       onRequestClose={() => isLoading || onClose()}
     >
       <Dialog.Title style={styles.title}>{texts.title}</Dialog.Title>
-      {keyboard === 0 && (
-        <Dialog.Description style={styles.message}>
-          {texts.message}
-        </Dialog.Description>
-      )}
+      {/* Hidden, not left out: the library would mount the field anew, and it would lose the focus. */}
+      <Dialog.Description
+        style={[styles.message, keyboard > 0 && styles.hidden]}
+      >
+        {texts.message}
+      </Dialog.Description>
       <Field label={texts.field} error={failure}>
         <Input
           label={texts.field}
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
     borderColor: colors.lineStrong,
     backgroundColor: colors.card,
   },
+  hidden: { display: 'none' },
   surface: { backgroundColor: colors.card },
   header: { margin: 0, marginBottom: 16 },
   title: {
