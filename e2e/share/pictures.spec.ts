@@ -2,7 +2,14 @@ import type { Locator, Page } from '@playwright/test';
 import { pictureForm, plainPicture } from '../../server/test/support/pictures';
 import { accountPage } from '../accounts/fixtures';
 import { reportPage } from '../editor/reportPage';
-import { edited, expect, signIn, test, waitForOfflineCopy } from '../support';
+import {
+  anAthlete,
+  edited,
+  expect,
+  signIn,
+  test,
+  waitForOfflineCopy,
+} from '../support';
 import { addSystemShare, decode, playedLeague, shownCard } from './sharePage';
 
 const MAGENTA = [255, 0, 255];
@@ -148,4 +155,32 @@ test('the phone drops its copy of a photo that is removed elsewhere, and all of 
 
   await accountPage(page).tap('Sign out');
   await expect.poll(() => copiesOn(page)).toEqual([]);
+});
+
+test("a player card's link ends with the athlete, and no trace of them stays on the phone", async ({
+  page,
+  owner,
+}) => {
+  const { group, teamA } = await playedLeague(owner);
+  const photoUrl = await upload(owner, group, plainPicture('red'));
+  const child = await owner.save(
+    'athletes',
+    anAthlete(teamA, { name: 'Joana Prado', teamId: null, photoUrl }),
+  );
+  const nextShared = await addSystemShare(page);
+  const app = accountPage(page);
+  const stored = async () =>
+    JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  await signIn(page, owner);
+  await page.goto(`/app/athletes/${child.id}`);
+  await app.tap('Share player card');
+  await app.tap('Share as a link');
+  const { link } = await nextShared();
+  expect((await fetch(link)).status).toBe(200);
+  expect(await stored()).toContain('Joana');
+
+  await owner.save('athletes', edited(child, { deleted: true }));
+  expect((await fetch(link)).status).toBe(404);
+  await page.goto('/app/groups');
+  await expect.poll(stored).not.toMatch(/Joana|data:image/);
 });

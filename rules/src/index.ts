@@ -31,6 +31,7 @@ export * from './records/accounts';
 export * from './records/merge';
 export * from './records/pictures';
 export * from './records/schemas';
+export * from './records/tombstone';
 export * from './records/types';
 export * from './records/wire';
 export * from './refusal';

@@ -145,15 +145,30 @@ test("photos follow the group owner's tier, and shared images need none", async 
 
   await owner.must('POST', '/me/tier', { tier: 'pro' });
   const helper = await joinAsCoorganizer(owner, group);
-  expect((await send(helper, 'photo')).status).toBe(201);
+  expect((await send(owner, 'photo')).status).toBe(201);
+  expect((await send(helper, 'photo')).status).toBe(403);
 });
 
-test('pictures go with their group or account, and not with a co-organizer', async () => {
+test("a co-organizer's shared images fill their own room, not the owner's", async () => {
+  const owner = await server.signUp();
+  const { group } = await createLeague(owner);
+  const helper = await joinAsCoorganizer(owner, group);
+  const fields = { groupId: group.id };
+  await changeStored(await upload(helper, await redPng(), fields), {
+    size: MEDIA_LIMITS.accountMegabytes * MEGABYTE,
+  });
+
+  const form = pictureForm(await redPng(), fields);
+  expect((await helper.post('/media', form)).status).toBe(413);
+  expect((await owner.post('/media', form)).status).toBe(201);
+});
+
+test("pictures go with their group or their uploader's account", async () => {
   const owner = await server.signUp();
   const { group } = await createLeague(owner);
   const helper = await joinAsCoorganizer(owner, group);
   const fields = { purpose: 'photo', groupId: group.id };
-  const crest = await upload(helper, await redPng(), fields);
+  const crest = await upload(owner, await redPng(), fields);
   const own = await upload(helper, await redPng());
 
   await helper.must('DELETE', '/account', { confirm: 'DELETE' });

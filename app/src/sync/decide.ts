@@ -97,12 +97,17 @@ export const hasLanded = (
     return true;
   }
   const { kind, record } = write;
-  if (!findStored(copy, kind, record)) {
+  const stored = findStored(copy, kind, record);
+  if (!stored) {
     return (
       KINDS[kind].replaces === 'fields' &&
       'deleted' in record &&
       record.deleted === true
     );
+  }
+  // A tombstone shows no edit, however often that is sent.
+  if (kind === 'athletes' && 'deleted' in stored && stored.deleted) {
+    return true;
   }
   const writer = writerOf(copy, write, user);
   return answerAtOnce(replayWrite(write, writer), factsOf(copy)).length === 0;

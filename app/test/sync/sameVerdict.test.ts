@@ -1,4 +1,4 @@
-import { keyOf, RECORD_KINDS } from '@league/rules';
+import { keyOf, RECORD_KINDS, tombstoneOf } from '@league/rules';
 import fc from 'fast-check';
 import { createLeague } from '../../../server/test/support/league';
 import { addCoorganizer } from '../../../server/test/support/members';
@@ -13,7 +13,14 @@ const server = standInForTests();
 const steps = fc.noBias(
   fc.array(
     fc.record({
-      kind: fc.constantFrom(...RECORD_KINDS, 'matches', 'matches', 'events'),
+      kind: fc.constantFrom(
+        ...RECORD_KINDS,
+        'teams',
+        'championships',
+        'matches',
+        'matches',
+        'events',
+      ),
       byOwner: fc.constantFrom(true, true, true, true, false),
       numbers: fc.array(fc.nat(999), { minLength: 12, maxLength: 12 }),
     }),
@@ -29,6 +36,29 @@ const inGroup = (records, group) =>
         .map(record => [`${kind} ${keyOf(kind, record)}`, record]),
     ),
   );
+
+/** Only the server keeps a deleted athlete's details, so only it can fill in one who comes back. */
+const asPulled = (decided, before, pulled) => {
+  const records = recordsIn(decided);
+  const athletes = records.athletes.map(athlete => {
+    if (athlete.deleted) {
+      return tombstoneOf(athlete);
+    }
+    if (!before.athletes.get(athlete.id)?.deleted) {
+      return athlete;
+    }
+    const whole = pulled.athletes.find(({ id }) => id === athlete.id);
+    const { deleted, archived, updatedAt } = athlete;
+    return {
+      ...whole,
+      name: expect.stringMatching(/./),
+      deleted,
+      archived,
+      updatedAt,
+    };
+  });
+  return { ...records, athletes };
+};
 
 test('a synced phone and the server give the same verdict and the same records for every kind', async () => {
   const verdicts = new Set();
@@ -62,8 +92,9 @@ test('a synced phone and the server give the same verdict and the same records f
             stamp(ledger, draft, { now: Date.now(), deviceId: group.id }),
         );
         expect([draft, reply.body.code]).toEqual([draft, decided.code]);
-        expect(inGroup(await account.pull(), group)).toEqual(
-          inGroup(recordsIn(decided.ledger ?? ledger), group),
+        const pulled = await account.pull();
+        expect(inGroup(pulled, group)).toEqual(
+          inGroup(asPulled(decided.ledger ?? ledger, ledger, pulled), group),
         );
         verdicts.add(decided.code ?? `${kind} accepted`);
       }

@@ -15,8 +15,11 @@ export const athletes: Kind<'athletes'> = {
     newPhoto(next.photoUrl, stored?.photoUrl, next),
   ],
   *revise({ next }) {
-    return next.deleted && (yield* ask(facts => facts.hasAppeared(next.id)))
+    if (!next.deleted) {
+      return next;
+    }
+    return (yield* ask(facts => facts.hasAppeared(next.id)))
       ? archiveInstead(next)
-      : next;
+      : { ...next, photoUrl: null };
   },
 };

@@ -50,6 +50,9 @@ export const teams: Kind<'teams'> = {
       !isActive(stored) && { kind: 'team', groupId: next.groupId },
     newPhoto(next.crestUrl, stored?.crestUrl, next),
   ],
+  *revise({ next }) {
+    return next.deleted ? { ...next, crestUrl: null } : next;
+  },
   *check({ next, stored }) {
     return next.deleted && stored && !stored.deleted
       ? yield* checkDeletion(next)

@@ -8,6 +8,7 @@ import { firstRelease } from './migrations/firstRelease';
 import { probes } from './migrations/probes';
 import { RECORD_TABLES } from './migrations/recordTables';
 import { revisions } from './migrations/revisions';
+import { withdrawnPictures } from './migrations/withdrawnPictures';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   '003-probes': { up: probes },
   '004-account-safety': { up: accountSafety },
   '005-commits': { up: commits },
+  '006-withdrawn-pictures': { up: withdrawnPictures },
 };
 
 export const openMigrated = async (dialect: Dialect): Promise<Database> => {

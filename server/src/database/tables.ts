@@ -71,6 +71,8 @@ export interface Tables extends Record<ChildKind, RecordRow> {
     inviteHash: string | null;
     deleted: Flag;
   };
+  /** A deleted athlete's body is a tombstone. The rest is withheld, in case they come back. */
+  athletes: Keyed & { withheld: string | null };
   matches: Keyed & { championshipId: string; shareToken: string; year: number };
   attendance: RecordRow & { matchId: string; athleteId: string };
   events: Keyed & { matchId: string; athleteId: string | null };
@@ -79,6 +81,9 @@ export interface Tables extends Record<ChildKind, RecordRow> {
     userId: string;
     groupId: string | null;
     purpose: 'photo' | 'share';
+    /** Whom a shared image names, joined by commas, and whether it has their photo. */
+    athleteIds: string;
+    showsPhoto: Flag;
     contentType: string;
     size: number;
     bytes: Buffer;

@@ -1,12 +1,14 @@
 import {
   KINDS,
   kickoffYear,
+  tombstoneOf,
   withDefaults,
   type Change,
   type ChildKind,
   type RecordKind,
   type StoredRecords,
 } from '@league/rules';
+import { sql } from 'kysely';
 import memoize from 'lodash-es/memoize.js';
 import pick from 'lodash-es/pick.js';
 import { precompile } from '../database/precompile';
@@ -25,7 +27,13 @@ const selectByKey = memoize((kind: RecordKind) =>
   precompile((database, key: Columns) =>
     database
       .selectFrom(kind)
-      .select('body')
+      .select(
+        sql
+          .raw<string>(
+            kind === 'athletes' ? 'coalesce(withheld, body)' : 'body',
+          )
+          .as('body'),
+      )
       .where(row => row.and(key)),
   ),
 );
@@ -62,12 +70,22 @@ export const listRecords = async <K extends ChildKind>(
       .execute(),
   );
 
-/** What a kind is found by, besides its key and its parent. */
-const lookupColumns = ({ kind, record }: Change): Columns => {
-  if (kind === 'matches') {
-    return { shareToken: record.shareToken, year: kickoffYear(record.kickoff) };
+/** A row's columns besides its key and its parent: what it is found by, and what phones pull. */
+const columnsOf = ({ kind, record }: Change): Columns => {
+  const body = JSON.stringify(record);
+  if (kind === 'athletes') {
+    return record.deleted
+      ? { body: JSON.stringify(tombstoneOf(record)), withheld: body }
+      : { body, withheld: null };
   }
-  return kind === 'events' ? { athleteId: record.athleteId } : {};
+  if (kind === 'matches') {
+    return {
+      body,
+      shareToken: record.shareToken,
+      year: kickoffYear(record.kickoff),
+    };
+  }
+  return kind === 'events' ? { body, athleteId: record.athleteId } : { body };
 };
 
 const upsert = memoize((kind: ChildKind) =>
@@ -94,10 +112,9 @@ export const storeRecord = async <K extends ChildKind>(
 ): Promise<void> => {
   const stored = await upsert(kind)(group.transaction, {
     ...(pick(record, keyColumns(kind)) as Columns),
-    ...lookupColumns({ kind, record } as Change),
+    ...columnsOf({ kind, record } as Change),
     groupId: group.id,
     revision: group.nextRevision(),
-    body: JSON.stringify(record),
   });
   if (stored.length === 0) {
     throw new Error('Another group took this id during the write.');

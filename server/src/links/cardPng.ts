@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { fingerprint } from '../access/secrets';
 import type { Database } from '../database/tables';
-import { findPicture, mediaName } from '../media/library';
+import { findPicture } from '../media/library';
 import { takeTurns } from '../media/turns';
 import { FONTS_DIR } from '../paths';
 
@@ -36,7 +36,7 @@ export type CardPngs = (shared: SharedMatch) => Promise<Buffer>;
 /** Result cards as PNG. A whole chat opening one link at once costs one drawing. */
 export const cardPngs = (database: Database): CardPngs => {
   const crestOf = async ({ crestUrl }: PublicTeam): Promise<string | null> => {
-    const crest = await findPicture(database, mediaName(crestUrl));
+    const crest = await findPicture(database, crestUrl);
     return crest
       ? `data:${crest.contentType};base64,${crest.bytes.toString('base64')}`
       : null;

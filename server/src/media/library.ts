@@ -1,4 +1,10 @@
-import { refuse } from '@league/rules';
+import {
+  pictureName,
+  pictureNameOf,
+  refuse,
+  type Athlete,
+  type Team,
+} from '@league/rules';
 import { randomToken } from '../access/secrets';
 import type { Database, Tables } from '../database/tables';
 import { ApiError } from '../http/errors';
@@ -11,39 +17,29 @@ type MediaRow = Tables['media'];
 
 const DAY = 24 * 60 * 60 * 1000;
 
-/** A picture is found by its name alone, so that it outlives a change of `PUBLIC_URL`. */
-export const mediaName = (url: string | null): string =>
-  url?.split('/media/')[1] ?? '';
-
 export const findPicture = async (
   database: Database,
-  name: string,
+  url: string | null,
 ): Promise<Pick<MediaRow, 'contentType' | 'bytes'> | undefined> =>
-  /^\w+\.\w+$/.test(name)
-    ? database
-        .selectFrom('media')
-        .select(['contentType', 'bytes'])
-        .where('name', '=', name)
-        .executeTakeFirst()
-    : undefined;
+  database
+    .selectFrom('media')
+    .select(['contentType', 'bytes'])
+    .where('name', '=', pictureName(url) ?? '')
+    .executeTakeFirst();
 
-const namesInUse = async (
+/** The crests and photos in the groups that the user owns. */
+export const namesInUse = async (
   database: Database,
   userId: string,
-): Promise<Set<string>> => {
-  const names = new Set<string>();
+): Promise<Set<string | undefined>> => {
+  const records: (Team | Athlete)[] = [];
   for (const { id } of await listOwnedGroups(database, userId)) {
-    const teams = await listRecords(database, 'teams', id);
-    const athletes = await listRecords(database, 'athletes', id);
-    for (const record of [...teams, ...athletes]) {
-      if (!record.deleted) {
-        names.add(
-          mediaName('crestUrl' in record ? record.crestUrl : record.photoUrl),
-        );
-      }
-    }
+    records.push(
+      ...(await listRecords(database, 'teams', id)),
+      ...(await listRecords(database, 'athletes', id)),
+    );
   }
-  return names;
+  return new Set(records.map(pictureNameOf));
 };
 
 /** Erases an account's old, unused pictures, and gives the size of the rest. */
@@ -69,11 +65,14 @@ const clearOut = async (
   return total;
 };
 
-/** Stores a picture and gives its unguessable name. Call it with the account locked. */
+/** Stores a picture and gives its unguessable name. It counts against its uploader's room. */
 export const keepPicture = async (
   transaction: Database,
   { format, bytes }: Picture,
-  holder: Pick<MediaRow, 'userId' | 'groupId' | 'purpose'>,
+  holder: Pick<
+    MediaRow,
+    'userId' | 'groupId' | 'purpose' | 'athleteIds' | 'showsPhoto'
+  >,
 ): Promise<string> => {
   const { accountMegabytes, unusedDays } = MEDIA_LIMITS;
   const used = await clearOut(transaction, holder.userId);
@@ -82,7 +81,7 @@ export const keepPicture = async (
       413,
       refuse(
         'storage_full',
-        `The account's ${accountMegabytes} MB for pictures are full. Shared images and removed photos make room ${unusedDays} days after their upload.`,
+        `The account's ${accountMegabytes} MB for pictures are full. Remove some photos. Shared images make room ${unusedDays} days after their upload.`,
       ),
     );
   }

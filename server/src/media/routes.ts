@@ -1,15 +1,53 @@
 import multipart from '@fastify/multipart';
+import { refuse } from '@league/rules';
 import type { FastifyInstance } from 'fastify';
 import { requireRole } from '../access/roles';
+import type { Database } from '../database/tables';
 import { inTransaction } from '../database/transaction';
 import { NOT_FOUND } from '../http/errorReplies';
 import { ApiError } from '../http/errors';
-import { changeGroup, lockAccount } from '../league/groupLock';
+import {
+  changeGroup,
+  lockAccount,
+  type LockedGroup,
+} from '../league/groupLock';
+import { listRecords } from '../league/records';
 import { enforceTier } from '../league/tiers';
 import { findPicture, keepPicture } from './library';
 import { reencode } from './reencode';
-import { FORM_LIMITS, readUpload } from './upload';
+import { FORM_LIMITS, readUpload, type Upload } from './upload';
 import { uploadQueue } from './uploadQueue';
+
+const checkInGroup = async (
+  group: LockedGroup,
+  userId: string,
+  { purpose, athleteIds }: Omit<Upload, 'file'>,
+): Promise<void> => {
+  const { transaction, id } = group;
+  const role = await requireRole(transaction, id, userId);
+  if (purpose === 'photo') {
+    if (role !== 'owner') {
+      throw new ApiError(
+        403,
+        refuse(
+          'owner_only',
+          "Only the group's owner can add crests and photos.",
+        ),
+      );
+    }
+    await enforceTier(group, [{ kind: 'photo', groupId: id }]);
+  }
+  // The sender's phone may not have heard of the deletion yet.
+  const athletes = athleteIds
+    ? await listRecords(transaction, 'athletes', id)
+    : [];
+  if (athletes.some(each => each.deleted && athleteIds.includes(each.id))) {
+    throw new ApiError(
+      422,
+      refuse('athlete_deleted', 'This image shows an athlete who was deleted.'),
+    );
+  }
+};
 
 export const mediaRoutes = async (app: FastifyInstance): Promise<void> => {
   const { database } = app;
@@ -18,26 +56,27 @@ export const mediaRoutes = async (app: FastifyInstance): Promise<void> => {
 
   app.post('/media', async (request, reply) => {
     const userId = request.user.id;
-    const { picture, purpose, groupId } = await queued(request, async () => {
+    const { picture, ...upload } = await queued(request, async () => {
       const { file, ...fields } = await readUpload(request);
       return { ...fields, picture: await reencode(file, fields.purpose) };
     });
+    const { groupId = null } = upload;
+    const keep = (transaction: Database): Promise<string> =>
+      keepPicture(transaction, picture, {
+        ...upload,
+        userId,
+        groupId,
+        showsPhoto: upload.showsPhoto ? 1 : 0,
+      });
 
-    // A group's pictures are its owner's: they stay when a co-organizer's account goes.
     const name = await (groupId
       ? changeGroup(database, groupId, async group => {
-          await requireRole(group.transaction, groupId, userId);
-          await enforceTier(
-            group,
-            purpose === 'photo' ? [{ kind: 'photo', groupId }] : [],
-          );
-          const holder = { userId: group.ownerId, groupId, purpose };
-          return keepPicture(group.transaction, picture, holder);
+          await checkInGroup(group, userId, upload);
+          return keep(group.transaction);
         })
       : inTransaction(database, async transaction => {
           await lockAccount(transaction, userId);
-          const holder = { userId, groupId: null, purpose };
-          return keepPicture(transaction, picture, holder);
+          return keep(transaction);
         }));
     return reply.code(201).send({ url: `${app.publicUrl()}/media/${name}` });
   });
@@ -46,13 +85,17 @@ export const mediaRoutes = async (app: FastifyInstance): Promise<void> => {
     '/media/:name',
     { config: { open: true } },
     async (request, reply) => {
-      const picture = await findPicture(database, request.params.name);
+      const picture = await findPicture(
+        database,
+        `/media/${request.params.name}`,
+      );
       if (!picture) {
         throw new ApiError(404, NOT_FOUND);
       }
+      // Never cached, so that a removal takes effect at once. The app keeps copies of its own.
       return reply
         .type(picture.contentType)
-        .header('cache-control', 'private, max-age=31536000, immutable')
+        .header('cache-control', 'no-store')
         .header('x-robots-tag', 'noindex')
         .send(picture.bytes);
     },

@@ -8,10 +8,12 @@ export const FORM_LIMITS = {
   fileSize: MEDIA_LIMITS.fileMegabytes * MEGABYTE,
   files: 1,
   fields: 10,
-  fieldSize: 200,
+  fieldSize: 64 * 1024,
 };
 
 const NO_FILE = 'Send one picture as the "file" part of a multipart form.';
+
+const NOT_IDS = 'athleteIds must be ids, separated by commas.';
 
 const uploadSchema = z
   .object({
@@ -23,11 +25,24 @@ const uploadSchema = z
       .string('groupId must be an id.')
       .regex(/^[A-Za-z0-9]+$/, 'groupId must be an id.')
       .optional(),
+    athleteIds: z
+      .string(NOT_IDS)
+      .regex(/^[A-Za-z0-9,]*$/, NOT_IDS)
+      .default(''),
+    showsPhoto: z
+      .stringbool('showsPhoto must be true or false.')
+      .default(false),
   })
   .refine(
     ({ purpose, groupId }) => purpose === 'share' || groupId,
     'A photo needs the groupId of its team or athlete.',
+  )
+  .refine(
+    ({ athleteIds, groupId }) => !athleteIds || groupId,
+    'athleteIds need the groupId of those athletes.',
   );
+
+export type Upload = z.output<typeof uploadSchema>;
 
 const readParts = async (request: FastifyRequest): Promise<unknown> => {
   // The sender hung up while waiting its turn: no part would ever come.
@@ -58,7 +73,5 @@ const explain = (error: FastifyError): never => {
 };
 
 /** The form's parts, in any order. The file's own name and stated type are ignored. */
-export const readUpload = async (
-  request: FastifyRequest,
-): Promise<z.output<typeof uploadSchema>> =>
+export const readUpload = async (request: FastifyRequest): Promise<Upload> =>
   readInput(uploadSchema, await readParts(request).catch(explain));

@@ -20,6 +20,7 @@ import {
 } from '../league/groupLock';
 import { createGroup, deleteGroup, storeGroup } from '../league/groups';
 import { findRecord, storeRecord } from '../league/records';
+import { storePictured } from '../media/release';
 
 /** A write as read from a request, or why it could not be read. */
 export type ReadWrite = Write | Refusal;
@@ -30,6 +31,9 @@ const resultOf = (decision: Change[] | Refusal): WriteResult =>
     : { ok: true };
 
 const storeChange = (group: LockedGroup, change: Change): Promise<void> => {
+  if (change.kind === 'teams' || change.kind === 'athletes') {
+    return storePictured(group, change);
+  }
   if (change.kind !== 'groups') {
     return storeRecord(group, change.kind, change.record);
   }

@@ -139,6 +139,17 @@ export const ROUTE_TABLE = [
     'POST /media',
     statuses(401, 404, 201, 201),
     w => ({
+      body: pictureForm(w.picture, {
+        groupId: w.group.id,
+        athleteIds: w.a1.id,
+        showsPhoto: 'true',
+      }),
+    }),
+  ],
+  [
+    'POST /media',
+    statuses(401, 404, 403, 201),
+    w => ({
       body: pictureForm(w.picture, { purpose: 'photo', groupId: w.group.id }),
     }),
   ],

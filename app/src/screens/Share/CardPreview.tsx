@@ -7,14 +7,14 @@ import { Notice } from '../../components/Feedback/Notice';
 import { Row } from '../../components/Layout/Row';
 import { Scroll } from '../../components/Layout/Scroll';
 import { AppText } from '../../components/Text/AppText';
+import type { CardContents } from '../../store/api/sharingApi';
 import { commonTexts } from '../../texts/common';
 import { shareTexts as texts } from '../../texts/share';
 import { CardPicture } from './CardPicture';
 import { useSharing, type ShareChoice } from './useSharing';
 
-interface CardPreviewProps {
+interface CardPreviewProps extends CardContents {
   card: Card;
-  groupId: string;
   /** Goes with the image. A card without one can be uploaded for a link of its own. */
   matchLink?: string;
   notice?: string;
@@ -22,11 +22,11 @@ interface CardPreviewProps {
 
 export const CardPreview = ({
   card,
-  groupId,
   matchLink,
   notice,
+  ...contents
 }: CardPreviewProps): ReactElement => {
-  const { view, link, underWay, share } = useSharing(card, groupId, matchLink);
+  const { view, link, underWay, share } = useSharing(card, contents, matchLink);
   const sends = (
     choice: ShareChoice,
   ): Partial<ComponentProps<typeof Button>> => ({

@@ -106,10 +106,11 @@ export const RankingPreview = ({
     return <Loading />;
   }
   const byId = keyBy(athletes, 'id');
+  const ranked = rankAthletes(category, totals, athletes);
   const card = drawRankingCard({
     category,
     scopeName,
-    rows: rankAthletes(category, totals, athletes).map(row => ({
+    rows: ranked.map(row => ({
       ...row,
       name: names.get(row.athleteId) ?? '',
       number: byId[row.athleteId]?.number,
@@ -119,7 +120,13 @@ export const RankingPreview = ({
     })),
     showsFooter: showsFooter(group),
   });
-  return <CardPreview card={card} groupId={group.id} />;
+  return (
+    <CardPreview
+      card={card}
+      groupId={group.id}
+      athleteIds={ranked.map(row => row.athleteId)}
+    />
+  );
 };
 
 export const PlayerPreview = ({
@@ -141,7 +148,14 @@ export const PlayerPreview = ({
     photo,
     showsFooter: showsFooter(group),
   });
-  return <CardPreview card={card} groupId={group.id} />;
+  return (
+    <CardPreview
+      card={card}
+      groupId={group.id}
+      athleteIds={[athleteId]}
+      showsPhoto={photo !== null}
+    />
+  );
 };
 
 export const ResultPreview = ({

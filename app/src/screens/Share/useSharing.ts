@@ -6,7 +6,10 @@ import { cardImage } from '../../device/cardImage';
 import { systemShare } from '../../device/systemShare';
 import type { LocalFile, ShareContent } from '../../device/types';
 import type { ServerError } from '../../store/api/serverApi';
-import { useUploadCardMutation } from '../../store/api/sharingApi';
+import {
+  useUploadCardMutation,
+  type CardContents,
+} from '../../store/api/sharingApi';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
 import { shareTexts as texts } from '../../texts/share';
@@ -34,7 +37,7 @@ const explain = (error: Partial<ServerError>): string =>
 
 export const useSharing = (
   card: Card,
-  groupId: string,
+  contents: CardContents,
   matchLink: string | undefined,
 ): Sharing => {
   const dispatch = useStoreDispatch();
@@ -51,7 +54,7 @@ export const useSharing = (
   const makeLink = async (): Promise<string> => {
     const { url } = await upload({
       image: await makeImage(),
-      groupId,
+      ...contents,
     }).unwrap();
     setUploaded({ svg, url });
     return url;

@@ -3,6 +3,13 @@ import { formPart } from '../../device/formPart';
 import type { LocalFile } from '../../device/types';
 import { serverApi } from './serverApi';
 
+/** Whose an image is, and whom it shows: its link ends when they or their photo are removed. */
+export interface CardContents {
+  groupId: string;
+  athleteIds?: readonly string[];
+  showsPhoto?: boolean;
+}
+
 const sharingApi = serverApi.injectEndpoints({
   endpoints: build => ({
     linkedMatch: build.query<SharedMatch, string>({
@@ -14,11 +21,13 @@ const sharingApi = serverApi.injectEndpoints({
     }),
     uploadCard: build.mutation<
       { url: string },
-      { image: LocalFile; groupId: string }
+      CardContents & { image: LocalFile }
     >({
-      query: ({ image, groupId }) => {
+      query: ({ image, groupId, athleteIds = [], showsPhoto = false }) => {
         const data = new FormData();
         data.append('groupId', groupId);
+        data.append('athleteIds', athleteIds.join());
+        data.append('showsPhoto', String(showsPhoto));
         data.append('file', formPart(image));
         return {
           url: '/media',
