@@ -12,6 +12,7 @@ import {
   type Write,
   type Writer,
 } from '@league/rules';
+import once from 'lodash-es/once.js';
 import { findMatch, ownerTier, type ById, type Ledger } from './ledger';
 
 const find = (ledger: Ledger, kind: RecordKind, key: object): unknown => {
@@ -48,6 +49,10 @@ export const loadedRows = ({ sheets }: Ledger, matchId: string): SheetRows => {
 export const factsOf = (ledger: Ledger): Facts => {
   const allMatches = (): StoredRecords['matches'][] =>
     [...ledger.matches.values()].flatMap(season => [...season.values()]);
+  // Read once for a whole season's fixtures, whose own tokens are fresh.
+  const byToken = once(
+    () => new Map(allMatches().map(match => [match.shareToken, match])),
+  );
   const ofGroup = <T extends { groupId: string }>(
     records: Iterable<T>,
     groupId: string,
@@ -65,16 +70,7 @@ export const factsOf = (ledger: Ledger): Facts => {
         groupId,
       ),
     matchesOf: id => [...(ledger.matches.get(id)?.values() ?? [])],
-    matchWithToken: token => {
-      for (const season of ledger.matches.values()) {
-        for (const match of season.values()) {
-          if (match.shareToken === token) {
-            return match;
-          }
-        }
-      }
-      return undefined;
-    },
+    matchWithToken: token => byToken().get(token),
     rowsOf: matchId => loadedRows(ledger, matchId),
     rowsInView: matchId => ledger.sheets.get(matchId) ?? NO_ROWS,
     hasAppeared: athleteId =>

@@ -244,7 +244,21 @@ export class Replica {
   async hold(matchId: string): Promise<void> {
     this.holds.set(matchId, (this.holds.get(matchId) ?? 0) + 1);
     if (!this.snapshot.ledger.sheets.has(matchId)) {
-      await this.inTurn(() => this.publishReplayed({}, []));
+      await this.inTurn(async () => {
+        if (this.snapshot.ledger.sheets.has(matchId)) {
+          return;
+        }
+        await this.loadNeededSheets();
+        // Whatever the queue changes is loaded already, so nothing needs replaying.
+        const { ledger } = this.snapshot;
+        const sheets = new Map(
+          [...this.copy.sheets].map(([id, rows]) => [
+            id,
+            ledger.sheets.get(id) ?? rows,
+          ]),
+        );
+        this.publish({ ledger: { ...ledger, sheets } }, []);
+      });
     }
   }
 

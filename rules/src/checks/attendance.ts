@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { readReport, sideOf } from '../match/report';
+import { eventsAround, readReport, sideOf } from '../match/report';
 import type { Attendance, MatchSheet } from '../records/types';
 import { refuse, type Refusal } from '../refusal';
 import { TEAM_NOT_IN_MATCH } from './event';
@@ -25,9 +25,10 @@ export const checkAttendance = (
       `A match can have at most ${LIMITS.athletesPerMatch} athletes.`,
     );
   }
-  const played = readReport(sheet.match, sheet.events).athletes.get(
-    mark.athleteId,
-  );
+  const played = readReport(
+    sheet.match,
+    eventsAround(sheet.events, mark),
+  ).athletes.get(mark.athleteId);
   if (!played) {
     return null;
   }

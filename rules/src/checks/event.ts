@@ -3,6 +3,7 @@ import { currentMarks, isDefaultMark } from '../match/lineUp';
 import { placeInPlay, type MatchTime } from '../match/minute';
 import {
   assistFault,
+  eventsAround,
   isCard,
   isStanding,
   needsAthlete,
@@ -165,7 +166,8 @@ export const checkEvent = (
       `A match can hold at most ${LIMITS.eventsPerMatch} events.`,
     );
   }
-  return isStanding(event) ? eventChecker(sheet, event.id)(event) : null;
+  const around = { ...sheet, events: eventsAround(sheet.events, event) };
+  return isStanding(event) ? eventChecker(around, event.id)(event) : null;
 };
 
 /** The assist that a correction of its goal would break, which is removed with it. */

@@ -66,6 +66,25 @@ export const scoringSide = (
 export const isCard = (type: EventType): boolean =>
   type === 'yellow' || type === 'red';
 
+export const isGoal = ({ type }: Pick<PublicEvent, 'type'>): boolean =>
+  type === 'goal' || type === 'own_goal';
+
+/** All that bears on what one athlete did: their own events, and the goals and assists around them. */
+export const eventsAround = <E extends PublicEvent>(
+  events: readonly E[],
+  {
+    athleteId,
+    relatedEventId,
+  }: Partial<Pick<PublicEvent, 'athleteId' | 'relatedEventId'>>,
+): E[] =>
+  events.filter(
+    event =>
+      (athleteId && event.athleteId === athleteId) ||
+      event.id === relatedEventId ||
+      event.type === 'goal' ||
+      event.type === 'assist',
+  );
+
 /** Neither removed nor held as a late twin. */
 export const isStanding = ({
   deleted,

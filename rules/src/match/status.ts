@@ -1,6 +1,6 @@
 import type { Match, MatchSheet, MatchStatus } from '../records/types';
 import { awardedScore } from './award';
-import { isStanding, readReport } from './report';
+import { isGoal, isStanding, readReport } from './report';
 
 export const hasEvents = ({ events }: Pick<MatchSheet, 'events'>): boolean =>
   events.some(event => isStanding(event) && event.type !== 'assist');
@@ -43,7 +43,7 @@ export const deriveMatch = (sheet: MatchSheet): Match => {
   const { homeGoals, awayGoals } =
     status === 'finished' && match.award
       ? awardedScore(match.award)
-      : readReport(match, sheet.events);
+      : readReport(match, sheet.events.filter(isGoal));
   return status === match.status &&
     homeGoals === match.homeGoals &&
     awayGoals === match.awayGoals

@@ -8,50 +8,91 @@ import {
   type SheetRows,
   type StoredRecords,
 } from '@league/rules';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/tables';
+import type { LockedGroup } from './groupLock';
 import { listOwnedGroups, wasDeleted } from './groups';
 import { listMemberships } from './memberships';
 import { findByKey, listRecords } from './records';
 import { findMatchByToken, hasAppeared, listMatches, loadRows } from './sheets';
 
-export interface StoredFacts extends Facts {
-  /** Tell it of each record that is stored while it is in use. */
+export const factsIn = (database: Database): Facts => ({
+  find: (kind, key) => findByKey(database, kind, key),
+  rowsOf: matchId => loadRows(database, matchId),
+  rowsInView: matchId => loadRows(database, matchId),
+  inGroup: (kind, groupId) => listRecords(database, kind, groupId),
+  matchesOf: id => listMatches(database, id),
+  matchWithToken: token => findMatchByToken(database, token),
+  hasAppeared: athleteId => hasAppeared(database, athleteId),
+  groupsOf: ownerId => listOwnedGroups(database, ownerId),
+  membersOf: groupId => listMemberships(database, groupId, 'owner'),
+  wasDeleted: groupId => wasDeleted(database, groupId),
+});
+
+/** What has been read of one group. */
+interface Memory {
+  records: Map<string, unknown>;
+  sheets: Map<string, SheetRows>;
+}
+
+const ROWS_REMEMBERED = 10_000;
+
+/** By the commit that it is true of: after a rollback or another process's write, nobody asks for it. */
+const memories = new LRUCache<string, Memory>({
+  maxSize: ROWS_REMEMBERED,
+  sizeCalculation: ({ records, sheets }) =>
+    [...sheets.values()].reduce(
+      (size, rows) => size + rows.events.length + rows.attendance.length,
+      1 + records.size + sheets.size,
+    ),
+});
+
+export interface GroupFacts extends Facts {
+  /** Tell it of each record that is stored. */
   learn(change: Change): void;
 }
 
-/** Reads a record or a match's rows once, so it must not outlive the lock on their group. */
-export const factsIn = (database: Database): StoredFacts => {
-  const records = new Map<string, unknown>();
-  const sheets = new Map<string, SheetRows>();
+/** Runs `work` on facts that read a record or a match's rows once, so a match is not parsed again for each event. */
+export const withGroupFacts = async <T>(
+  group: LockedGroup,
+  work: (facts: GroupFacts) => Promise<T>,
+): Promise<T> => {
+  const stored = factsIn(group.transaction);
+  const memory = memories.get(group.head()) ?? {
+    records: new Map(),
+    sheets: new Map(),
+  };
+  memories.delete(group.head());
+  const { records, sheets } = memory;
   const nameOf = (kind: RecordKind, key: object): string =>
     `${kind}.${keyOf(kind, key)}`;
   const rowsOf = async (matchId: string): Promise<SheetRows> => {
-    const rows = sheets.get(matchId) ?? (await loadRows(database, matchId));
+    const rows = sheets.get(matchId) ?? (await stored.rowsOf(matchId));
     sheets.set(matchId, rows);
     return rows;
   };
 
-  return {
-    async find<K extends RecordKind>(kind: K, key: object) {
-      const name = nameOf(kind, key);
-      if (!records.has(name)) {
-        records.set(name, await findByKey(database, kind, key));
-      }
-      return records.get(name) as StoredRecords[K] | undefined;
-    },
+  const result = await work({
+    ...stored,
     rowsOf,
     rowsInView: rowsOf,
-    inGroup: (kind, groupId) => listRecords(database, kind, groupId),
-    matchesOf: id => listMatches(database, id),
-    matchWithToken: token => findMatchByToken(database, token),
-    hasAppeared: athleteId => hasAppeared(database, athleteId),
-    groupsOf: ownerId => listOwnedGroups(database, ownerId),
-    membersOf: groupId => listMemberships(database, groupId, 'owner'),
-    wasDeleted: groupId => wasDeleted(database, groupId),
-
+    async find<K extends RecordKind>(kind: K, key: object) {
+      const name = nameOf(kind, key);
+      const record =
+        (records.get(name) as StoredRecords[K] | undefined) ??
+        (await stored.find(kind, key));
+      // Only this group's are under its lock.
+      if (record && 'groupId' in record && record.groupId === group.id) {
+        records.set(name, record);
+      }
+      return record;
+    },
     learn(change) {
       const { kind, record } = change;
-      records.set(nameOf(kind, record), record);
+      const name = nameOf(kind, record);
+      if (records.has(name)) {
+        records.set(name, record);
+      }
       const rows = isSheetRow(change) && sheets.get(change.record.matchId);
       if (rows) {
         sheets.set(
@@ -60,5 +101,7 @@ export const factsIn = (database: Database): StoredFacts => {
         );
       }
     },
-  };
+  });
+  memories.set(group.head(), memory);
+  return result;
 };

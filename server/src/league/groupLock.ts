@@ -18,6 +18,8 @@ export interface LockedGroup {
   tier: Tier;
   /** The revision for one changed row. Each row needs its own, or a page of a pull could skip it. */
   nextRevision(): number;
+  /** Names the group's state as of now, which no other state of any group shares. */
+  head(): string;
 }
 
 /** Locks a user and the groups they own until the transaction ends, and gives their tier. */
@@ -46,10 +48,10 @@ const lockOwner = precompile((database, args: { id: string }) =>
     .returning(['id', 'tier']),
 );
 
-const selectLastRevision = precompile((database, args: { id: string }) =>
+const selectHead = precompile((database, args: { id: string }) =>
   database
     .selectFrom('groups')
-    .select('lastRevision')
+    .select(['lastRevision', 'lastCommit'])
     .where('id', '=', args.id),
 );
 
@@ -80,23 +82,29 @@ export const changeGroup = <T>(
 ): Promise<T> =>
   inTransaction(database, async transaction => {
     const [owner] = await lockOwner(transaction, { id });
-    const [group] = await selectLastRevision(transaction, { id });
+    const [group] = await selectHead(transaction, { id });
     if (!owner || !group) {
       throw noAccess();
     }
     let { lastRevision } = group;
+    const salt = randomToken().slice(0, 8);
+    // Starting with the revision, a commit's id goes at the end of its index.
+    const commit = (): string | null =>
+      lastRevision === group.lastRevision
+        ? group.lastCommit
+        : lastRevision.toString(36) + salt;
     const result = await work({
       transaction,
       id,
       ownerId: owner.id,
       tier: owner.tier,
+      head: () => id + (commit() ?? salt),
       // Never the first of its millisecond, so `since` as a timestamp includes that millisecond.
       nextRevision: () =>
         (lastRevision = Math.max(lastRevision, revisionAt(Date.now())) + 1),
     });
-    if (lastRevision !== group.lastRevision) {
-      // Starting with the revision, it goes at the end of the index.
-      const lastCommit = lastRevision.toString(36) + randomToken().slice(0, 8);
+    const lastCommit = commit();
+    if (lastCommit && lastCommit !== group.lastCommit) {
       await updateHead(transaction, { id, lastRevision, lastCommit });
       await insertCommit(transaction, { groupId: id, id: lastCommit });
     }

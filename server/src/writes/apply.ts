@@ -3,44 +3,18 @@ import {
   decideWrite,
   groupIdOf,
   NO_ACCESS,
-  type Change,
-  type Refusal,
   type Write,
   type WriteResult,
 } from '@league/rules';
-import { findRole } from '../access/roles';
+import { SharedCommits } from '../database/sharedCommits';
 import type { Database } from '../database/tables';
 import { inTransaction } from '../database/transaction';
-import { ApiError, statusOf } from '../http/errors';
+import { ApiError } from '../http/errors';
 import { factsIn } from '../league/facts';
-import {
-  changeGroup,
-  lockAccount,
-  type LockedGroup,
-} from '../league/groupLock';
-import { createGroup, deleteGroup, storeGroup } from '../league/groups';
-import { findRecord, storeRecord } from '../league/records';
-import { storePictured } from '../media/release';
-
-/** A write as read from a request, or why it could not be read. */
-export type ReadWrite = Write | Refusal;
-
-const resultOf = (decision: Change[] | Refusal): WriteResult =>
-  'code' in decision
-    ? { ok: false, status: statusOf(decision), ...decision }
-    : { ok: true };
-
-const storeChange = (group: LockedGroup, change: Change): Promise<void> => {
-  if (change.kind === 'teams' || change.kind === 'athletes') {
-    return storePictured(group, change);
-  }
-  if (change.kind !== 'groups') {
-    return storeRecord(group, change.kind, change.record);
-  }
-  return change.record.deleted
-    ? deleteGroup(group.transaction, group.id)
-    : storeGroup(group, change.record);
-};
+import { lockAccount } from '../league/groupLock';
+import { createGroup } from '../league/groups';
+import { findRecord } from '../league/records';
+import { applyRuns, resultOf, type ReadWrite, type Run } from './runs';
 
 /** Null if the group turns out to exist, which is known for sure only under the lock. */
 const applyToNewGroup = (
@@ -72,53 +46,6 @@ const applyToNewGroup = (
     return resultOf(decision);
   });
 
-/** Applies the first write, and those straight after it that are for the same group, in one commit. */
-const applyRun = async (
-  database: Database,
-  userId: string,
-  first: ReadWrite,
-  rest: readonly ReadWrite[],
-): Promise<WriteResult[]> => {
-  if ('code' in first) {
-    return [resultOf(first)];
-  }
-  const groupId = await answer(groupIdOf(first), factsIn(database));
-  if (!groupId) {
-    return [resultOf(NO_ACCESS)];
-  }
-  const created =
-    first.kind === 'groups' &&
-    (await applyToNewGroup(database, userId, groupId, first));
-  if (created) {
-    return [created];
-  }
-  return changeGroup(database, groupId, async group => {
-    const { transaction, ownerId, tier } = group;
-    const facts = factsIn(transaction);
-    const role = await findRole(transaction, groupId, userId);
-    const writer = role && { userId, role, groupId, ownerId, tier };
-    const results: WriteResult[] = [];
-    for (const write of [first, ...rest]) {
-      if (
-        write !== first &&
-        // A write to the group itself may delete it, so it has a commit of its own.
-        ('code' in write ||
-          [first.kind, write.kind].includes('groups') ||
-          (await answer(groupIdOf(write), facts)) !== groupId)
-      ) {
-        break;
-      }
-      const decision = await answer(decideWrite(write, writer), facts);
-      for (const change of 'code' in decision ? [] : decision) {
-        await storeChange(group, change);
-        facts.learn(change);
-      }
-      results.push(resultOf(decision));
-    }
-    return results;
-  });
-};
-
 const refused = (error: unknown): WriteResult[] => {
   if (error instanceof ApiError) {
     return [{ ok: false, status: error.status, ...error.refusal }];
@@ -126,18 +53,50 @@ const refused = (error: unknown): WriteResult[] => {
   throw error;
 };
 
-/** Applies writes in order. A refused one changes nothing and does not stop the rest. */
-export const applyWrites = async (
-  database: Database,
+export type ApplyWrites = (
   userId: string,
   writes: readonly ReadWrite[],
-): Promise<WriteResult[]> => {
-  const results: WriteResult[] = [];
-  for (const [index, write] of writes.entries()) {
-    if (index === results.length) {
-      const run = applyRun(database, userId, write, writes.slice(index + 1));
-      results.push(...(await run.catch(refused)));
+) => Promise<WriteResult[]>;
+
+/** Applies writes in order. A refused one changes nothing and does not stop the rest. */
+export const writerTo = (database: Database): ApplyWrites => {
+  const commits = new SharedCommits(database, applyRuns);
+
+  /** The results of the first writes: at least one. */
+  const applySome: ApplyWrites = async (
+    userId,
+    [first = NO_ACCESS, ...rest],
+  ) => {
+    if ('code' in first) {
+      return [resultOf(first)];
     }
-  }
-  return results;
+    const groupId = await answer(groupIdOf(first), factsIn(database));
+    if (!groupId) {
+      return [resultOf(NO_ACCESS)];
+    }
+    if (first.kind !== 'groups') {
+      return commits.add(
+        { userId, groupId, writes: [first, ...rest] },
+        groupId,
+      );
+    }
+    // A write to the group itself may create or delete it, so it has a commit of its own.
+    const created = await applyToNewGroup(database, userId, groupId, first);
+    const run: Run = { userId, groupId, writes: [first] };
+    return created
+      ? [created]
+      : ((await applyRuns(database, [run])).get(run) ?? []);
+  };
+
+  return async (userId, writes) => {
+    const results: WriteResult[] = [];
+    while (results.length < writes.length) {
+      results.push(
+        ...(await applySome(userId, writes.slice(results.length)).catch(
+          refused,
+        )),
+      );
+    }
+    return results;
+  };
 };

@@ -10,7 +10,8 @@ import { z } from 'zod';
 import { ApiError, readInput } from '../http/errors';
 import { readSince } from '../sync/cursor';
 import { hasLostChanges } from '../sync/pull';
-import { applyWrites, type ReadWrite } from './apply';
+import { writerTo } from './apply';
+import type { ReadWrite } from './runs';
 
 const batchError = 'Send {"writes": [{"kind", "record"}, ...]}.';
 const batchSchema = z.object(
@@ -42,11 +43,11 @@ const readEntry = (input: unknown): ReadWrite => {
 };
 
 export const writeRoutes = async (app: FastifyInstance): Promise<void> => {
+  const applyWrites = writerTo(app.database);
+
   for (const kind of RECORD_KINDS) {
     app.post(`/${kind}`, async ({ user, body }, reply) => {
-      const [result] = await applyWrites(app.database, user.id, [
-        readWrite(kind, body),
-      ]);
+      const [result] = await applyWrites(user.id, [readWrite(kind, body)]);
       if (result?.ok === false) {
         const { status, code, message, limit } = result;
         return reply.code(status).send({ code, message, limit });
@@ -73,7 +74,7 @@ export const writeRoutes = async (app: FastifyInstance): Promise<void> => {
       throw new ApiError(409, PULL_FIRST);
     }
     return {
-      results: await applyWrites(app.database, user.id, writes.map(readEntry)),
+      results: await applyWrites(user.id, writes.map(readEntry)),
     };
   });
 };

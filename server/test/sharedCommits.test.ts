@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { SharedCommits } from '../src/database/sharedCommits';
+import { snapshotOfGroup } from './support/history';
+import { openLeague } from './support/league';
+import { anEvent, edited, newId } from './support/records';
+import { serverForTests } from './support/server';
+
+const server = serverForTests();
+
+const commitsOf = async ({ id }) =>
+  (
+    await server.database
+      .selectFrom('commits')
+      .select('id')
+      .where('groupId', '=', id)
+      .execute()
+  ).length;
+
+test('writes that arrive together share commits, and each is decided against those before it', async () => {
+  const { owner, group, match, a1, b1, result } = await openLeague(server);
+  const before = await commitsOf(group);
+  const events = Array.from({ length: 32 }, (_, index) =>
+    index % 2 ? anEvent(match, 'goal', a1) : anEvent(match, 'red', b1),
+  );
+  // Opens the connections first, so that the writes do arrive together.
+  await Promise.all(events.map(() => owner.get('/me')));
+  const replies = await Promise.all(
+    events.map(event => owner.post('/events', event)),
+  );
+  expect(replies.filter(({ status }) => status === 200)).toHaveLength(17);
+  expect(await result()).toBe('16-0 in_progress');
+  expect((await commitsOf(group)) - before).toBeLessThan(17);
+});
+
+test("one job's failure undoes only that job", async () => {
+  const commits = new SharedCommits(
+    server.database,
+    async (transaction, jobs) => {
+      for (const { idHash, fails } of jobs) {
+        await transaction
+          .insertInto('deletedGroups')
+          .values({ idHash })
+          .execute();
+        await (fails && sql`select * from nowhere`.execute(transaction));
+      }
+      return new Map(jobs.map(job => [job, 'done']));
+    },
+  );
+  const jobs = [false, true, false].map(fails => ({ idHash: newId(), fails }));
+  const outcomes = await Promise.allSettled(
+    jobs.map(job => commits.add(job, 'lock')),
+  );
+  expect(outcomes.map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+  const stored = await server.database
+    .selectFrom('deletedGroups')
+    .select('idHash')
+    .execute();
+  expect(
+    jobs.map(({ idHash }) => stored.some(row => row.idHash === idHash)),
+  ).toEqual([true, false, true]);
+});
+
+test('what was remembered of a match is not used once the group has been put back', async () => {
+  const { owner, group, a1, record, attempt } = await openLeague(server);
+  await owner.save('athletes', edited(a1, { number: 9 }));
+  const putBack = await snapshotOfGroup(server.database, group);
+  await record('red', a1);
+  expect((await attempt('red', a1)).status).toBe(422);
+  await putBack();
+  expect((await attempt('red', a1)).status).toBe(200);
+});
