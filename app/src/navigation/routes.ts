@@ -39,7 +39,7 @@ export type Routes = {
   /** `after` is the game whose Next began this one. */
   MatchReport: { matchId: string; after?: string; wasFixture?: boolean };
   DayTeams: { championshipId: string; day?: string };
-  ResultEntry: { matchId: string };
+  ResultEntry: { matchId: string; after?: string };
   SharePreview: { subject: ShareSubject };
   Subscription: { limit?: LimitName; groupId?: string } | undefined;
   Settings: undefined;

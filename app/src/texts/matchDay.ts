@@ -36,8 +36,7 @@ export const resultTexts = {
   save: 'Save result',
   skip: 'Skip',
   hint: 'Goals are saved as Unknown. Name the scorers later, in the match report.',
-  saved: (home: string, score: string, away: string): string =>
-    `Saved: ${home} ${score} ${away}`,
+  saved: 'Saved',
   alreadyRecorded:
     'This match is no longer unplayed. Open its report to change it.',
 };
@@ -49,7 +48,7 @@ export const lineUpTexts = {
   keepAllDay: (name: string, team: string): string =>
     `Keep ${name} in ${team} all day`,
   leftOut: (names: string): string =>
-    `Left out after an absence today: ${names}`,
+    `Left out after an absence today: ${names}. Put them back with Guests and sides.`,
   wasAbsent: (name: string): Question => ({
     title: `${name} is marked absent`,
     message:

@@ -58,13 +58,13 @@ export const PlaceRow = ({
           role={chipRole}
           aria-checked={chipRole === 'button' ? undefined : isOn}
           aria-label={label}
-          className={`m-0.5 min-h-[44px] min-w-[46px] items-center justify-center rounded-xl border-2 px-0.5 ${isOn ? 'border-ink' : 'border-lineStrong'}`}
+          className={`m-0.5 min-h-[44px] min-w-[46px] items-center justify-center rounded-xl px-0.5 ${isOn ? 'border-2 border-ink' : 'border border-keyLine'}`}
           style={isOn && { backgroundColor: color }}
           onPress={onPress}
         >
           <AppText
             weight="semibold"
-            className="text-[13px] text-muted"
+            className="text-[13px]"
             style={isOn && { color: readableTextOn(color) }}
           >
             {text}

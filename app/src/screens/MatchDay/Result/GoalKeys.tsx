@@ -54,7 +54,7 @@ export const GoalKeys = ({
           <Tappable
             role="radio"
             aria-checked={key === goals}
-            className={`min-h-[44px] items-center justify-center rounded-xl border ${key === goals ? 'border-amber bg-amber' : 'border-lineStrong bg-raised'}`}
+            className={`min-h-[44px] items-center justify-center rounded-xl border ${key === goals ? 'border-amber bg-amber' : 'border-keyLine bg-raised'}`}
             onPress={() => onChange(key)}
           >
             <AppText

@@ -9,27 +9,31 @@ import { useSaveAll } from '../../../components/Form/useSaveAll';
 import { Header } from '../../../components/Layout/Header';
 import { Row } from '../../../components/Layout/Row';
 import { Screen } from '../../../components/Layout/Screen';
+import { MatchRow } from '../../../components/Match/MatchRow';
 import { AppText } from '../../../components/Text/AppText';
 import { useAppNavigation, useGoBack } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
+import { useStoreSelector } from '../../../store/hooks';
 import {
   selectMatch,
   selectMatches,
   selectTeam,
 } from '../../../store/selectors';
 import { useMatchSheet } from '../../../store/sheetHooks';
-import { showToast } from '../../../store/slices/toast';
 import { resultTexts as texts } from '../../../texts/matchDay';
-import { scoreText } from '../../../texts/report';
 import { gaps } from '../../../theme';
 import { GoalKeys } from './GoalKeys';
 import { scoreWrites } from './scoreWrites';
 
-const ResultEntry = ({ match }: { match: Match }): ReactElement => {
+interface ResultEntryProps {
+  match: Match;
+  /** The result entered before, which opens its report to put a slip right. */
+  saved: Match | undefined;
+}
+
+const ResultEntry = ({ match, saved }: ResultEntryProps): ReactElement => {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
-  const dispatch = useStoreDispatch();
   const saveAll = useSaveAll(match.groupId);
   const sheet = useMatchSheet(match.id);
   const home = useStoreSelector(state => selectTeam(state, match.homeTeamId));
@@ -43,17 +47,16 @@ const ResultEntry = ({ match }: { match: Match }): ReactElement => {
     return <MissingScreen />;
   }
 
-  const goOn = (): void =>
-    next ? navigation.setParams({ matchId: next.id }) : goBack();
   const submit = (): void => {
     const goalsOf = (teamId: string): number => Number(typed[teamId]);
     if (!saveAll(scoreWrites(match, goalsOf))) {
       return;
     }
-    goOn();
-    const score = { homeGoals: goalsOf(home.id), awayGoals: goalsOf(away.id) };
-    const text = texts.saved(home.name, scoreText(score), away.name);
-    dispatch(showToast({ tone: 'success', text }));
+    if (next) {
+      navigation.setParams({ matchId: next.id, after: match.id });
+    } else {
+      goBack();
+    }
   };
 
   const isUnplayed = match.status === 'scheduled';
@@ -66,7 +69,11 @@ const ResultEntry = ({ match }: { match: Match }): ReactElement => {
       footer={
         <Row>
           {next && (
-            <Button variant="outline" label={texts.skip} onPress={goOn} />
+            <Button
+              variant="outline"
+              label={texts.skip}
+              onPress={() => navigation.setParams({ matchId: next.id })}
+            />
           )}
           <Button
             className="flex-1"
@@ -80,11 +87,12 @@ const ResultEntry = ({ match }: { match: Match }): ReactElement => {
       }
     >
       <View className="grow justify-end" style={gaps.medium}>
-        {isUnplayed ? (
-          <AppText className="text-[13px] text-muted">{texts.hint}</AppText>
+        {saved ? (
+          <MatchRow match={saved} caption={texts.saved} />
         ) : (
-          <Notice text={texts.alreadyRecorded} />
+          <AppText className="text-[13px] text-muted">{texts.hint}</AppText>
         )}
+        {!isUnplayed && <Notice text={texts.alreadyRecorded} />}
         {[home, away].map(team => (
           <GoalKeys
             key={team.id}
@@ -104,8 +112,11 @@ export const ResultEntryScreen = ({
   const match = useStoreSelector(state =>
     selectMatch(state, route.params.matchId),
   );
+  const saved = useStoreSelector(state =>
+    selectMatch(state, route.params.after),
+  );
   return match ? (
-    <ResultEntry key={match.id} match={match} />
+    <ResultEntry key={match.id} match={match} saved={saved} />
   ) : (
     <MissingScreen />
   );

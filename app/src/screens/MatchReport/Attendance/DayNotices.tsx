@@ -31,9 +31,9 @@ export const LeftOutNotice = ({
   ) : null;
 };
 
-/** For a championship that draws teams, on a day when it has been forgotten. */
+/** On a day without teams, where the last day had them or no athlete has a team of their own. */
 export const DrawReminder = ({
-  open: { match, sheet },
+  open: { match, sheet, athletes, day, championship },
 }: {
   open: OpenMatch;
 }): ReactElement | null => {
@@ -45,7 +45,13 @@ export const DrawReminder = ({
   const isDue = useStoreSelector(
     state => isInTime && selectDrawIsDue(state, championshipId, date),
   );
-  return isDue ? (
+  const isPickup =
+    match.status === 'scheduled' &&
+    championship.format === 'league' &&
+    day.places.size === 0 &&
+    athletes.size > 0 &&
+    [...athletes.values()].every(({ teamId }) => !teamId);
+  return isDue || isPickup ? (
     <Button
       variant="outline"
       className="min-h-[44px] py-0"

@@ -1,4 +1,4 @@
-import { kickoffDay, sideOf, teamOnDay, type Athlete } from '@league/rules';
+import { kickoffDay, sideOf, teamOnDay, type Place } from '@league/rules';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { useSave } from '../../../components/Form/useSave';
@@ -7,23 +7,21 @@ import type { OpenMatch } from '../model/useOpenMatch';
 
 interface KeepAllDayProps {
   open: OpenMatch;
-  athlete: Athlete;
-  /** Their side in this match. */
-  teamId: string;
+  /** Of whoever was just put in this match. */
+  place: Place | undefined;
 }
 
 /** Makes a late arrival, who has no team on a day that has teams, more than a guest for one game. */
 export const KeepAllDayButton = ({
-  open: { match, teams, day, nameOf },
-  athlete,
-  teamId,
+  open: { match, teams, athletes, day, nameOf },
+  place,
 }: KeepAllDayProps): ReactElement | null => {
   const save = useSave(match.groupId);
-  const side = sideOf(match, teamId);
-  return side && day.places.size > 0 && !teamOnDay(athlete, day) ? (
+  const athlete = place && athletes.get(place.athleteId);
+  const side = place && sideOf(match, place.teamId);
+  return athlete && side && day.places.size > 0 && !teamOnDay(athlete, day) ? (
     <Button
-      variant="link"
-      className="self-end"
+      variant="outline"
       label={texts.keepAllDay(nameOf(athlete.id), teams[side].name)}
       onPress={() =>
         save('dayTeams', {
@@ -32,7 +30,7 @@ export const KeepAllDayButton = ({
           places: [
             {
               athleteId: athlete.id,
-              teamId,
+              teamId: teams[side].id,
               out: false,
               backFrom: null,
               at: null,

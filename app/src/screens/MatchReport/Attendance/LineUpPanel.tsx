@@ -48,12 +48,17 @@ export const LineUpPanel = ({
   const confirm = useConfirm();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
+  const [placedId, setPlacedId] = useState('');
   const sides = SIDES.map(side => teams[side]);
   const lineUp = lineUpOf(open);
   const everyone = [...open.athletes.values()];
   const acceptsName = useNamesakeCheck(everyone, texts.namesake);
   const sought = foldName(typed);
-  // Those without a team come first, as the likely guests. Placing someone does not move their row.
+  // The likely guests come first: those without a team, or on a day with teams those who wait.
+  const rankOf = (teamId: string | null): number => {
+    const rank = [null, teams.home.id, teams.away.id].indexOf(teamId);
+    return rank < 0 && open.day.places.size === 0 ? Infinity : rank;
+  };
   const listed = sortBy(
     everyone.filter(
       ({ id, name, nickname, archived }) =>
@@ -61,10 +66,7 @@ export const LineUpPanel = ({
         (!sought ||
           ` ${foldName(`${name} ${nickname ?? ''}`)}`.includes(` ${sought}`)),
     ),
-    athlete =>
-      -[teams.away.id, teams.home.id, null].indexOf(
-        teamOnDay(athlete, open.day),
-      ),
+    athlete => rankOf(teamOnDay(athlete, open.day)),
   );
 
   const place = async (athlete: Athlete, team: PublicTeam): Promise<void> => {
@@ -87,6 +89,7 @@ export const LineUpPanel = ({
       deleted,
     };
     setProblem(apply(markAttendance(open, [mark], label))?.message);
+    setPlacedId(athlete.id);
   };
 
   const create = async (team: PublicTeam): Promise<void> => {
@@ -112,6 +115,7 @@ export const LineUpPanel = ({
     setProblem(refusal?.message);
     if (!refusal) {
       setTyped('');
+      setPlacedId(draft.id);
     }
   };
 
@@ -124,32 +128,23 @@ export const LineUpPanel = ({
     const entry = lineUp.get(athlete.id);
     const ownTeamId = teamOnDay(athlete, open.day);
     return (
-      <>
-        <PlaceRow
-          name={name}
-          detail={dotted(
-            Boolean(open.cardRecords.get(athlete.id)?.matchesLeft) &&
-              suspensionTexts.suspended,
-            (entry ? !entry.present : open.day.absences.has(athlete.id)) &&
-              texts.absent,
-            athlete.nickname && athlete.name,
-            groupTeams.find(({ id }) => id === ownTeamId)?.name,
-          )}
-          chipRole="checkbox"
-          chips={sides.map(team => ({
-            ...teamChip(team, texts.playsFor(name, team.name)),
-            isOn: entry?.teamId === team.id,
-            onPress: () => place(athlete, team),
-          }))}
-        />
-        {entry?.present && (
-          <KeepAllDayButton
-            open={open}
-            athlete={athlete}
-            teamId={entry.teamId}
-          />
+      <PlaceRow
+        name={name}
+        detail={dotted(
+          Boolean(open.cardRecords.get(athlete.id)?.matchesLeft) &&
+            suspensionTexts.suspended,
+          (entry ? !entry.present : open.day.absences.has(athlete.id)) &&
+            texts.absent,
+          athlete.nickname && athlete.name,
+          groupTeams.find(({ id }) => id === ownTeamId)?.name,
         )}
-      </>
+        chipRole="checkbox"
+        chips={sides.map(team => ({
+          ...teamChip(team, texts.playsFor(name, team.name)),
+          isOn: entry?.teamId === team.id,
+          onPress: () => place(athlete, team),
+        }))}
+      />
     );
   };
 
@@ -159,7 +154,12 @@ export const LineUpPanel = ({
       title={texts.lineUps}
       subtitle={lineUpTexts.onlyThisMatch}
       onClose={onDone}
-      footer={<Button label={texts.done} onPress={onDone} />}
+      footer={
+        <>
+          <KeepAllDayButton open={open} place={lineUp.get(placedId)} />
+          <Button label={texts.done} onPress={onDone} />
+        </>
+      }
     >
       <View className="mb-2">
         <Input

@@ -40,7 +40,7 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
   const matches = useStoreSelector(state =>
     selectDayMatches(state, championshipId, kickoffDay(last.kickoff)),
   );
-  const now = (): number => dispatch((_, __, { clock }) => clock.now());
+  const serverTime = dispatch((_, __, { clock }) => clock.now());
   const nameOf = (teamId: string): string =>
     teams.find(({ id }) => id === teamId)?.name ?? '';
 
@@ -59,7 +59,7 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
           homeTeamId: game.homeTeamId,
           awayTeamId: game.awayTeamId,
           shareToken: randomId(),
-          kickoff: nextKickoff(last.kickoff, now()),
+          kickoff: nextKickoff(last.kickoff, Date.now()),
           venue,
           length,
         };
@@ -87,7 +87,7 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
     matches,
   });
   return games.proposed.length > 0 &&
-    now() - Date.parse(last.statusAt) < OFFERED_FOR
+    serverTime - Date.parse(last.statusAt) < OFFERED_FOR
     ? {
         ...games,
         namesOf: game => [nameOf(game.homeTeamId), nameOf(game.awayTeamId)],

@@ -5,6 +5,7 @@ import { useConfirm } from '../../../components/Feedback/Confirm';
 import { Panel } from '../../../components/Layout/Panel';
 import { Scroll } from '../../../components/Layout/Scroll';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { resultTexts } from '../../../texts/matchDay';
 import { statusTexts as texts } from '../../../texts/report';
 import { gaps } from '../../../theme';
 import { AwardButton } from '../Award/AwardButton';
@@ -37,6 +38,10 @@ export const MatchMenu = ({
       matchId: match.id,
     });
   };
+  const enterResult = (): void => {
+    onClose();
+    navigation.navigate('ResultEntry', { matchId: match.id });
+  };
 
   return (
     <Panel title={texts.menu} onClose={onClose}>
@@ -46,6 +51,13 @@ export const MatchMenu = ({
           label={texts.editDetails}
           onPress={editDetails}
         />
+        {match.status === 'scheduled' && (
+          <Button
+            variant="outline"
+            label={resultTexts.title}
+            onPress={enterResult}
+          />
+        )}
         <SwapSidesButton open={open} goTo={goTo} />
         {clock.phase !== 'lastPeriod' && (
           <Button

@@ -1,0 +1,48 @@
+import { aDay } from '../../../server/test/support/records';
+import { selectWholeDay } from '../../src/store/selectors/dayTeams';
+import { standInForTests } from '../support/network';
+import { twoPhones } from './twoPhones';
+
+const server = standInForTests();
+const DAY = '2026-05-03';
+
+test.each([
+  ['in the order made', ['first', 'second']],
+  ['the other way round', ['second', 'first']],
+])(
+  'two offline phones’ changes to one day merge athlete by athlete, arriving %s',
+  async (_, order) => {
+    const world = await twoPhones(server);
+    const { championship, teamA, teamB, a1, a2, a3, owner } = world;
+    await world.bothOffline();
+    world[order[0]].save(
+      'dayTeams',
+      aDay(championship, [
+        [a1, teamB],
+        [a2, teamB],
+      ]),
+    );
+    world[order[1]].clockError += 10_000;
+    world[order[1]].save('dayTeams', aDay(championship, [[a2, teamA], [a3]]));
+    await world.bothOnline();
+
+    const { dayTeams } = await owner.pull();
+    expect(dayTeams).toHaveLength(1);
+    for (const places of [
+      dayTeams[0].places,
+      ...[world.first, world.second].map(phone => [
+        ...phone.select(selectWholeDay, championship.id, DAY).places.values(),
+      ]),
+    ]) {
+      expect(
+        Object.fromEntries(
+          places.map(place => [place.athleteId, place.teamId]),
+        ),
+      ).toEqual({
+        [a1.id]: teamB.id,
+        [a2.id]: teamA.id,
+        [a3.id]: null,
+      });
+    }
+  },
+);
