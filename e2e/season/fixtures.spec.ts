@@ -99,6 +99,8 @@ test('a single round-robin gets its missing pairings once, carrying on from the 
   await expect(setup.alert('from 1 to 90')).toBeVisible();
   await expectAccessible(page);
   await setup.fill({ 'Days between rounds': 14 });
+  await setup.tap('Close');
+  await setup.tap('Keep editing');
   await doubleTap(setup.button('Add 4 fixtures'));
 
   await setup.tap('Add fixtures');

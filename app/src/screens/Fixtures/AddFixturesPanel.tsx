@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
 import { useSaveAll } from '../../components/Form/useSaveAll';
+import { useUnsavedPanel } from '../../components/Form/useUnsavedPanel';
 import { ChoiceField } from '../../components/Input/Choices';
 import { NumberField } from '../../components/Input/TextField';
 import { Panel } from '../../components/Layout/Panel';
@@ -42,11 +43,12 @@ export const AddFixturesPanel = ({
   const saveAll = useSaveAll(groupId);
   const teams = useStoreSelector(state => selectChampionshipTeams(state, id));
   const matches = useStoreSelector(state => selectMatches(state, id));
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
     resolver: zodResolver(fixturesForm),
     defaultValues: fixturesValues(matches, useToday()),
   });
+  const close = useUnsavedPanel(formState.isDirty, onClose);
   const typed = useWatch({ control });
   const legs = typed.legs === 2 ? mostLegs(format) : 1;
   const rounds = useMemo(() => {
@@ -101,7 +103,7 @@ export const AddFixturesPanel = ({
           />
         </>
       }
-      onClose={onClose}
+      onClose={close}
     >
       <Scroll>
         {mostLegs(format) > 1 && (
