@@ -55,7 +55,7 @@ test('a link that starts the app opens its match, and Back leads to Groups', asy
   league: { finished },
   picture,
 }) => {
-  await phone.launch({ link: `${serverAddress}/m/${finished.shareToken}` });
+  await phone.launch(`${serverAddress}/m/${finished.shareToken}`);
   picture('match link');
   expect(phone.names('text')).toContain('Read-only');
   await phone.back();

@@ -19,13 +19,6 @@ import {
 
 const MOST_TURNS = 2000;
 
-export interface Launch {
-  /** The link that starts the app. */
-  link?: string;
-  /** For timing: see `Hermes.start`. */
-  optimized?: boolean;
-}
-
 /** All of a phone but its user. It carries calls, layout and time between the app and Node. */
 export class Device implements Surroundings {
   isOnline = true;
@@ -50,16 +43,16 @@ export class Device implements Surroundings {
     mkdirSync(folder, { recursive: true });
   }
 
-  /** Starts the app, killing it first if it runs. */
-  async launch({ link, optimized = false }: Launch = {}): Promise<void> {
+  /** Starts the app, by a link or its icon, killing it first if it runs. */
+  async launch(link: string | null = null): Promise<void> {
     this.kill();
     await prepareLayout();
-    this.hermes = await Hermes.start(optimized);
+    this.hermes = await Hermes.start();
     this.display = new Display(this.model);
     this.keyboard = new Keyboard(this.model);
     this.lastTold.clear();
     this.standIns = {
-      ...standInsFor(this, link ?? null),
+      ...standInsFor(this, link),
       Storage: { keep: (storage: Props) => (this.storage = storage) },
       Views: this.keyboard.commands,
     };

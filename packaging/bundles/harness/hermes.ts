@@ -30,17 +30,16 @@ export class Hermes {
   private readonly lines: AsyncIterator<string>;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
-  /** `optimized` compiles as a release build does, which takes some seconds. */
-  static async start(optimized: boolean): Promise<Hermes> {
-    const hermes = new Hermes(optimized ? ['-optimized-eval'] : []);
+  static async start(): Promise<Hermes> {
+    const hermes = new Hermes();
     await hermes.type(`void (0, eval)(${JSON.stringify(insideCode())})`);
     return hermes;
   }
 
-  private constructor(flags: string[]) {
+  private constructor() {
     const { program, args } = hermesProgram('hermes-engine-cli', 'hermes');
-    const always = ['-w', '-Xmicrotask-queue', '-prompt='];
-    this.child = spawn(program, [...args, ...always, ...flags]);
+    const flags = ['-w', '-Xmicrotask-queue', '-prompt='];
+    this.child = spawn(program, [...args, ...flags]);
     this.child.stderr.pipe(process.stderr);
     this.lines = createInterface(this.child.stdout)[Symbol.asyncIterator]();
   }

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { useKeyboardHeight } from '../../device/useKeyboardHeight';
 import { colors } from '../../theme';
 import { AppText } from '../Text/AppText';
 import { Tappable } from './Tappable';
@@ -9,15 +10,19 @@ interface AddButtonProps {
   onPress: () => void;
 }
 
-/** Floats over the bottom corner of a `List`, which leaves room for it. */
-export const AddButton = ({ label, onPress }: AddButtonProps): ReactElement => (
-  <Tappable
-    className="absolute bottom-4 right-0 min-h-[56px] flex-row items-center rounded-full border border-actionLine bg-action pl-4 pr-5"
-    onPress={onPress}
-  >
-    <Plus color={colors.ink} size={22} />
-    <AppText weight="semibold" className="ml-2">
-      {label}
-    </AppText>
-  </Tappable>
-);
+/** Floats over the bottom corner of a `List`, which leaves room for it. A keyboard leaves none. */
+export const AddButton = ({
+  label,
+  onPress,
+}: AddButtonProps): ReactElement | null =>
+  useKeyboardHeight() > 0 ? null : (
+    <Tappable
+      className="absolute bottom-4 right-0 min-h-[56px] flex-row items-center rounded-full border border-actionLine bg-action pl-4 pr-5"
+      onPress={onPress}
+    >
+      <Plus color={colors.ink} size={22} />
+      <AppText weight="semibold" className="ml-2">
+        {label}
+      </AppText>
+    </Tappable>
+  );

@@ -16,7 +16,7 @@ import type { ReactElement } from 'react';
 import { usePicture } from '../../components/Badge/usePicture';
 import { Loading } from '../../components/Feedback/Loading';
 import { tableWarnings } from '../../components/Standings/TableWarnings';
-import { serverAddress } from '../../device/serverAddress';
+import { linkAddress } from '../../device/serverAddress';
 import type { ShareSubject } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
 import {
@@ -172,7 +172,7 @@ export const ResultPreview = ({
     match.status === 'cancelled'
       ? { notice: texts.cancelled }
       : {
-          matchLink: `${serverAddress}/m/${match.shareToken}`,
+          matchLink: `${linkAddress()}/m/${match.shareToken}`,
           notice: [
             isToCheck(match) && checkTexts.beforeSharing,
             !isSynced && texts.notSynced,
