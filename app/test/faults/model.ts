@@ -76,12 +76,15 @@ export class MatchModel {
       : status === 'cancelled' && before === 'finished';
   }
 
-  /** The confirmed event that a late one repeats, unless another late one does. */
+  /** The confirmed event that a late one repeats, unless another from its phone does. */
   private originalOf(event) {
     const { id, type, athleteId, minute } = event;
     const { recorder } = this.events.get(id) ?? event;
-    const repeated = [...this.events.values()]
-      .filter(other => other.id !== id && !other.deleted)
+    const others = [...this.events.values()].filter(
+      other => other.id !== id && !other.deleted,
+    );
+    const repeated = others
+      .filter(other => other.recorder === recorder)
       .map(other => other.twinOf);
     const [original] = this.live()
       .filter(
@@ -94,7 +97,9 @@ export class MatchModel {
       )
       .map(other => other.id)
       .sort();
-    return type === 'assist' || repeated.includes(id) ? undefined : original;
+    return type === 'assist' || others.some(other => other.twinOf === id)
+      ? undefined
+      : original;
   }
 
   private receiveStatus(action) {

@@ -9,7 +9,7 @@ import {
 } from '../../src/store/selectors';
 import { holdTheClock, letTimePass } from '../support/clock';
 import { standInForTests } from '../support/network';
-import { resultOf } from '../support/phone';
+import { Phone, resultOf } from '../support/phone';
 import { everywhere, twoPhones } from './twoPhones';
 
 holdTheClock();
@@ -156,6 +156,20 @@ describe.each(['first', 'second'])(
     );
   },
 );
+
+test('one goal on three phones is one goal', async () => {
+  const { first, second, owner, match, a1, record, set, meet, results } =
+    await apart();
+  const third = await Phone.of(server, owner);
+  await third.open(match);
+  await third.goOffline();
+  [first, second, third].forEach(phone => record(phone, 'goal', a1, 30));
+  await set(first, 'finished');
+  await meet();
+  await third.goOnline();
+  await meet();
+  expect(await results()).toEqual(everywhere('1–0 finished'));
+});
 
 test('a goal that arrives while a finished match is cancelled marks it once it is restored', async () => {
   const { first, second, match, a1, record, set, meet, results, marked } =

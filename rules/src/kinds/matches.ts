@@ -1,3 +1,4 @@
+import difference from 'lodash-es/difference.js';
 import { receiveFinish } from '../match/confirmation';
 import { currentMarks, isDefaultMark } from '../match/lineUp';
 import { otherSide, type Sides } from '../match/report';
@@ -187,9 +188,9 @@ export const matches: Kind<'matches'> = {
         { ...sheet, match, events },
         write.lineUp,
       )),
-      ...events
-        .filter((event, index) => event !== sheet.events[index])
-        .map(record => ({ kind: 'events', record }) as const),
+      ...difference(events, sheet.events).map(
+        record => ({ kind: 'events', record }) as const,
+      ),
     ];
   },
 };

@@ -1,6 +1,7 @@
+import sortBy from 'lodash-es/sortBy.js';
 import type { Edit, Match, MatchEvent, MatchSheet } from '../records/types';
 import { isLater } from '../time';
-import { lookAlike } from './duplicates';
+import { lookAlike, recorderOf } from './duplicates';
 import { isCard, isStanding, readReport } from './report';
 
 // A finish confirms one report. What arrives that its finisher had not seen is late: a late twin
@@ -50,19 +51,21 @@ const passesUnnoticed = (match: Match, { updatedAt }: MatchEvent): boolean =>
   isConfirmed(match) &&
   (match.declaredStatus === 'cancelled' || !isLater(updatedAt, match.statusAt));
 
-/** Each confirmed event holds one twin at most, and is then never held itself. */
+/** A confirmed event holds one twin from each other recorder, and is then never held itself. */
 const findOriginal = (
   late: MatchEvent,
   events: readonly MatchEvent[],
 ): string | null => {
-  const taken = new Set(
-    heldEvents({ events })
-      .filter(({ id }) => id !== late.id)
-      .map(event => event.heldFor),
-  );
-  if (late.notDuplicate || late.type === 'assist' || taken.has(late.id)) {
+  const held = heldEvents({ events }).filter(({ id }) => id !== late.id);
+  const isOriginal = held.some(({ heldFor }) => heldFor === late.id);
+  if (late.notDuplicate || late.type === 'assist' || isOriginal) {
     return null;
   }
+  const taken = new Set(
+    held
+      .filter(event => recorderOf(event) === recorderOf(late))
+      .map(event => event.heldFor),
+  );
   const [original = null] = events
     .filter(
       event =>
@@ -113,7 +116,11 @@ export const receiveFinish = (
   confirmation: Confirmation = confirmationOf(sheet),
 ): { events: MatchEvent[]; needsCheck: boolean } => {
   const seen = new Set(confirmation.eventIds);
-  const events = sheet.events.map(event => {
+  // In the order entered, so that every side holds the same twins.
+  const events = sortBy(sheet.events, [
+    event => Date.parse(event.createdAt),
+    'id',
+  ]).map(event => {
     const late = event.heldFor !== null || !seen.has(event.id);
     return late === event.late || event.deleted ? event : { ...event, late };
   });

@@ -22,7 +22,7 @@ const minutesApart = (a: MatchEvent, b: MatchEvent): number => {
 };
 
 /** By phone where that is known: an event given back to a restored server gets a new author. */
-const recorderOf = (event: MatchEvent): string | null =>
+export const recorderOf = (event: MatchEvent): string | null =>
   event.deviceId ?? event.authorId;
 
 export const lookAlike = (a: MatchEvent, b: MatchEvent): boolean =>
