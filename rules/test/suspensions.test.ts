@@ -150,7 +150,7 @@ test('a last yellow and a straight red in one match bring both bans', () => {
 });
 
 test('with neither setting nobody is suspended', () => {
-  const rules = { id: 'season', redBanMatches: null, yellowsPerBan: null };
+  const rules = { ...RULES, redBanMatches: null, yellowsPerBan: null };
   const sheets = [1, 2, 3, 4].map(day =>
     game(day, 'AB', cards('yellow', 'red')),
   );
@@ -208,6 +208,12 @@ test("a guest's ban is served in their own team's matches", () => {
   expect(left([loan, game(2, 'BD'), game(3, 'AC', [], out())])).toBe(1);
 });
 
+test('a guest from outside the championship serves the ban with the side that they played for', () => {
+  expect(left([sentOff, game(2, 'AC'), game(3, 'AD')], { teamId: 'Z' })).toBe(
+    0,
+  );
+});
+
 test('for one match only those played before it count, whenever they were entered', () => {
   const [second, third, fourth] = [2, 3, 4].map(day =>
     game(day, 'AC', [], out()),
@@ -262,6 +268,7 @@ test("an athlete's season, entered in any order, agrees with a count kept by han
   );
   const settings = fc.record({
     id: fc.constant('season'),
+    teamIds: fc.constant(RULES.teamIds),
     redBanMatches: fc.constantFrom(null, 1, 3),
     yellowsPerBan: fc.constantFrom(null, 2, 3),
   });

@@ -67,6 +67,12 @@ export const bansEarned = (
   rules: BanRules,
 ): Ban[] => judge(report, before, rules).filter(ban => ban.matches > 0);
 
+/** A team that is not in the championship has no matches to serve a ban in. */
+const registeredIn = (
+  { teamIds }: Pick<Championship, 'teamIds'>,
+  { teamId }: Pick<Athlete, 'teamId'>,
+): string | undefined => teamIds.find(id => id === teamId);
+
 /**
  * Transfers have no date, so the line-ups tell when one happened: an athlete is with the team
  * that last listed them, until it fields a line-up without them and they are registered elsewhere.
@@ -74,7 +80,7 @@ export const bansEarned = (
 const teamAt = (
   sheet: MatchSheet,
   { athleteId, teamId }: CardRecord,
-  registeredTeamId: string | null | undefined,
+  registeredTeamId: string | undefined,
 ): { teamId: string; isInMatch: boolean } => {
   const marks = currentMarks(sheet);
   const own = marks.find(mark => mark.athleteId === athleteId);
@@ -102,7 +108,7 @@ export const playedBefore = (
 
 /** From the championship's finished matches among `sheets`, carrying on from the `earlier` ones' records. */
 export const readCardRecords = (
-  championship: BanRules & Pick<Championship, 'id'>,
+  championship: BanRules & Pick<Championship, 'id' | 'teamIds'>,
   sheets: Iterable<MatchSheet>,
   athletes: readonly Pick<Athlete, 'id' | 'teamId'>[],
   earlier: CardRecords = new Map(),
@@ -110,7 +116,9 @@ export const readCardRecords = (
   const records = new Map(
     [...earlier].map(([id, record]) => [id, { ...record }]),
   );
-  const registered = new Map(athletes.map(({ id, teamId }) => [id, teamId]));
+  const registered = new Map(
+    athletes.map(athlete => [athlete.id, registeredIn(championship, athlete)]),
+  );
   const counted = [...sheets]
     .filter(
       ({ match }) =>
@@ -168,10 +176,7 @@ export const readCardRecords = (
   return records;
 };
 
-/**
- * Who is suspended or one card away, by name. Each stands under their registered team, if that
- * is in the championship.
- */
+/** Who is suspended or one card away, by name, each under their registered team. */
 export const listCardRecords = (
   championship: BanRules & Pick<Championship, 'teamIds'>,
   records: CardRecords,
@@ -179,18 +184,17 @@ export const listCardRecords = (
 ): CardRecord[] =>
   sortByName(
     athletes.filter(({ id, archived }) => records.has(id) && !archived),
-  ).flatMap(({ id, teamId }) => {
-    const record = records.get(id);
-    if (
-      !record ||
-      !(
-        record.matchesLeft > 0 ||
-        record.yellows + 1 === championship.yellowsPerBan
-      )
-    ) {
-      return [];
-    }
-    return teamId && championship.teamIds.includes(teamId)
-      ? { ...record, teamId }
-      : record;
-  });
+  )
+    .flatMap(athlete => {
+      const record = records.get(athlete.id);
+      return record
+        ? {
+            ...record,
+            teamId: registeredIn(championship, athlete) ?? record.teamId,
+          }
+        : [];
+    })
+    .filter(
+      ({ matchesLeft, yellows }) =>
+        matchesLeft > 0 || yellows + 1 === championship.yellowsPerBan,
+    );
