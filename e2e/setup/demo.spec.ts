@@ -34,7 +34,7 @@ test('the demo has a match ready for a goal, and is seeded only once', async ({
     const page = await newPhone({ baseURL: url });
     const report = reportPage(page);
     await signIn(page, account);
-    await page.getByTestId('match-row').click();
+    await setupPage(page).row('In progress').click();
     const [home, away] = (await report.score.innerText()).split('–');
 
     await report.record('goal', null, { team: 'Bairro Alto' });
