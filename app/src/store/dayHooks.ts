@@ -23,11 +23,18 @@ const useDaySheets = (
   }, [dispatch, matchIds]);
 };
 
+/** As lists, since comparing maps in any order takes quadratic time. */
+const isSameDay = (a: MatchDay | undefined, b: MatchDay | undefined): boolean =>
+  isEqual(
+    a && [...a.places, ...a.absences],
+    b && [...b.places, ...b.absences],
+  );
+
 export const useWholeDay = (championshipId: string, day: string): MatchDay => {
   useDaySheets(championshipId, day);
   return useStoreSelector(
     state => selectWholeDay(state, championshipId, day),
-    isEqual,
+    isSameDay,
   );
 };
 
@@ -35,6 +42,6 @@ export const useMatchDay = (match: Match | undefined): MatchDay | undefined => {
   useDaySheets(match?.championshipId, kickoffDay(match?.kickoff ?? ''));
   return useStoreSelector(
     state => match && selectMatchDay(state, match),
-    isEqual,
+    isSameDay,
   );
 };
