@@ -48,6 +48,10 @@ describe('the next game', () => {
     });
   });
 
+  test('a winner that a redraw left without athletes does not stay on', () => {
+    expect(after(['AB 1-0'], { teams: 'BC' }).proposed).toEqual(['CB']);
+  });
+
   test('two teams play again, with nothing to ask after a draw', () => {
     expect(after(['BA 1-1'], { teams: 'AB' })).toEqual({
       proposed: ['BA'],

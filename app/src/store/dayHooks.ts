@@ -25,10 +25,7 @@ const useDaySheets = (
 
 /** As lists, since comparing maps in any order takes quadratic time. */
 const isSameDay = (a: MatchDay | undefined, b: MatchDay | undefined): boolean =>
-  isEqual(
-    a && [...a.places, ...a.absences],
-    b && [...b.places, ...b.absences],
-  );
+  isEqual(a && [...a.places, ...a.absences], b && [...b.places, ...b.absences]);
 
 export const useWholeDay = (championshipId: string, day: string): MatchDay => {
   useDaySheets(championshipId, day);

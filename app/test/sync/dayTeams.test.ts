@@ -1,3 +1,4 @@
+import { snapshotOfGroup } from '../../../server/test/support/history';
 import { aDay } from '../../../server/test/support/records';
 import { selectWholeDay } from '../../src/store/selectors/dayTeams';
 import { standInForTests } from '../support/network';
@@ -46,3 +47,27 @@ test.each([
     }
   },
 );
+
+test('a restored server gets each athlete’s latest place back, whichever phone is staler', async () => {
+  const { first, second, owner, group, championship, teamA, teamB, a1, a2 } =
+    await twoPhones(server);
+  const restore = await snapshotOfGroup(server.database, group);
+  first.save('dayTeams', aDay(championship, [[a2, teamA]]));
+  first.save('dayTeams', aDay(championship, [[a1, teamA]]));
+  await first.sync();
+  await second.sync();
+  await second.goOffline();
+  first.save('dayTeams', aDay(championship, [[a1, teamB]]));
+  await first.sync();
+  const { dayTeams } = await owner.pull();
+  expect(dayTeams[0].places).toMatchObject([
+    { teamId: teamA.id },
+    { teamId: teamB.id },
+  ]);
+
+  await restore();
+  await second.goOnline();
+  await first.sync();
+  await second.sync();
+  expect((await owner.pull()).dayTeams).toEqual(dayTeams);
+});

@@ -1,6 +1,5 @@
 import isEqual from 'lodash-es/isEqual.js';
 import { LIMITS } from '../limits';
-import { touched } from '../records/merge';
 import type { DayPlace } from '../records/types';
 import { refuse } from '../refusal';
 import { isLater } from '../time';
@@ -47,9 +46,12 @@ export const dayTeams: Kind<'dayTeams'> = {
         at: place.at && isLater(updatedAt, place.at) ? place.at : updatedAt,
       })),
     );
+    const latest = isLater(updatedAt, next.updatedAt)
+      ? updatedAt
+      : next.updatedAt;
     return isEqual(places, stored?.places)
       ? next
-      : { ...touched(next, updatedAt), places };
+      : { ...next, places, updatedAt: latest };
   },
   *check({ next }) {
     const championship = yield* ask(facts =>

@@ -48,10 +48,13 @@ const winnerStaysOn = (last: Match, queue: readonly string[]): Sides[] => {
   if (!challenger) {
     return [{ homeTeamId, awayTeamId }];
   }
-  return [
+  const staying = [
     ...(homeGoals >= awayGoals ? [homeTeamId] : []),
     ...(awayGoals >= homeGoals ? [awayTeamId] : []),
-  ].map(staying => ({ homeTeamId: staying, awayTeamId: challenger }));
+  ].filter(teamId => queue.includes(teamId));
+  return staying.length > 0
+    ? staying.map(teamId => ({ homeTeamId: teamId, awayTeamId: challenger }))
+    : everyPairing(queue).slice(0, 1);
 };
 
 /** What can follow a finished match on its own day. */

@@ -21,6 +21,9 @@ import type { OpenMatch } from '../model/useOpenMatch';
 /** An older result is opened to be read or corrected, not to play on. */
 const OFFERED_FOR = 3 * 60 * 60_000;
 
+/** Two longer names would not fit on a button. */
+const LONGEST_NAME = 16;
+
 export interface NextOffer extends NextGames {
   namesOf: (game: Sides) => [home: string, away: string];
   /** Starts the game and its clock, and opens its report in place of this one. */
@@ -41,8 +44,11 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
     selectDayMatches(state, championshipId, kickoffDay(last.kickoff)),
   );
   const serverTime = dispatch((_, __, { clock }) => clock.now());
-  const nameOf = (teamId: string): string =>
-    teams.find(({ id }) => id === teamId)?.name ?? '';
+  const nameOf = (teamId: string): string => {
+    const { name = '', shortName = '' } =
+      teams.find(({ id }) => id === teamId) ?? {};
+    return name.length > LONGEST_NAME ? shortName : name;
+  };
 
   const begin = (game: NextGame): void => {
     const fixture = 'id' in game ? game : undefined;
