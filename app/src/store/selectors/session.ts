@@ -1,6 +1,5 @@
 import { DATA_FORMAT, type User } from '@league/rules';
 import { createSelector } from '@reduxjs/toolkit';
-import type { KeptPhoto } from '../../device/types';
 import type { SyncFault } from '../../sync/faults';
 import { isWaiting, matchIdOf, type StuckWrite } from '../../sync/queue';
 import { billedGroup, type ReachedLimit } from '../../sync/verdicts';
@@ -114,14 +113,3 @@ export const selectIsMatchSynced: ByIdSelector<boolean> = (state, matchId) =>
   !state.replica.live.some(
     write => isWaiting(write) && matchIdOf(write) === matchId,
   );
-
-/** The photo picked for a team or athlete, while it waits to be uploaded. */
-export const selectQueuedPhoto: ByIdSelector<KeptPhoto | undefined> = (
-  state,
-  id,
-) =>
-  state.replica.live
-    .flatMap(({ kind, record }) =>
-      kind === 'photo' && record.id === id ? [record.photo] : [],
-    )
-    .pop();
