@@ -5,7 +5,7 @@ import {
   anEvent,
 } from '../../../server/test/support/records';
 import { readAthleteCareer } from '../../src/store/actions/sheets';
-import { selectAthletes, selectStandings } from '../../src/store/selectors';
+import { selectStandings } from '../../src/store/selectors';
 import { holdTheClock, letTimePass } from '../support/clock';
 import { standInForTests } from '../support/network';
 import { everywhere, twoPhones } from './twoPhones';
@@ -44,7 +44,7 @@ test.each([
 );
 
 test('a walkover credits no appearance, and taken back it follows the rosters again', async () => {
-  const { first, group, match, teamA, teamB, a1 } = await twoPhones(server);
+  const { first, match, teamA, teamB, a1 } = await twoPhones(server);
   await first.goOffline();
   award(first, match, 'home');
   expect((await first.dispatch(readAthleteCareer(a1.id))).years).toEqual([]);
@@ -52,10 +52,8 @@ test('a walkover credits no appearance, and taken back it follows the rosters ag
   takeBack(first, match);
   first.edit('athletes', a1, { teamId: teamB.id });
   const signing = first.save('athletes', anAthlete(teamA));
-  const lineUp = readLineUp(
-    first.sheet(match),
-    first.select(selectAthletes, group.id),
-  );
+  await first.setStatus(match, 'in_progress');
+  const lineUp = readLineUp(first.sheet(match), []);
   expect([a1, signing].map(({ id }) => lineUp.get(id).teamId)).toEqual([
     teamB.id,
     teamA.id,
