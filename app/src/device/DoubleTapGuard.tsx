@@ -14,18 +14,29 @@ export const allowSecondTap = (): void => {
   lastTap = null;
 };
 
+const isOnLastSpot = ({ pageX, pageY }: NativeTouchEvent): boolean =>
+  lastTap !== null &&
+  Math.abs(pageX - lastTap.pageX) < DOUBLE_TAP.reach &&
+  Math.abs(pageY - lastTap.pageY) < DOUBLE_TAP.reach;
+
 // By the touches' own times, which hold when a new screen keeps the second one waiting.
 const isSecondTap = ({ nativeEvent: tap }: GestureResponderEvent): boolean => {
   if (
     lastTap &&
     tap.timestamp - lastTap.timestamp < DOUBLE_TAP.ms &&
-    Math.abs(tap.pageX - lastTap.pageX) < DOUBLE_TAP.reach &&
-    Math.abs(tap.pageY - lastTap.pageY) < DOUBLE_TAP.reach
+    isOnLastSpot(tap)
   ) {
     return true;
   }
   lastTap = tap;
   return false;
+};
+
+// A swipe is no tap, so the next swipe may start where it did.
+const forgetSwipe = ({ nativeEvent }: GestureResponderEvent): void => {
+  if (!isOnLastSpot(nativeEvent)) {
+    allowSecondTap();
+  }
 };
 
 /** Takes the second half of a double tap before anything inside it can, modals included. */
@@ -34,7 +45,12 @@ export const DoubleTapGuard = ({
 }: {
   children: ReactNode;
 }): ReactElement => (
-  <View style={styles.fill} onStartShouldSetResponderCapture={isSecondTap}>
+  <View
+    style={styles.fill}
+    onStartShouldSetResponderCapture={isSecondTap}
+    onTouchMove={forgetSwipe}
+    onTouchCancel={allowSecondTap}
+  >
     {children}
   </View>
 );

@@ -31,3 +31,11 @@ test('a stepper gets both touches', () => {
   allowSecondTap();
   expect(taken([150, 100])).toEqual([false]);
 });
+
+test('a swipe does not hold up the next one', () => {
+  taken([0, 100]);
+  screen
+    .UNSAFE_getByType(View)
+    .props.onTouchMove({ nativeEvent: { pageX: 100, pageY: 600 } });
+  expect(taken([250, 100])).toEqual([false]);
+});
