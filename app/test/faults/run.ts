@@ -6,6 +6,7 @@ import {
   aTeam,
 } from '../../../server/test/support/records';
 import { snapshotOfGroup } from '../../../server/test/support/history';
+import { selectSessionPhase } from '../../src/store/selectors';
 import { letTimePass } from '../support/clock';
 import { DAY, Phone, settle } from '../support/phone';
 import { expectAtTheEnd, expectNothingHidden, must } from './checks';
@@ -26,7 +27,7 @@ export class Run {
   /** The models follow each write until a restore, which gives back writes that no user made. */
   isModelled = true;
   restores = 0;
-  /** Phones whose clock was changed, which stay offline until they catch up. */
+  /** Phones whose clock was changed, which stay offline until they catch up: a slow reply tells the time only roughly. */
   cutOff = new Set();
   private member;
   private matches;
@@ -127,7 +128,7 @@ export class Run {
 
   /** Answers the phone's requests until it has no more. */
   async catchUp(phone) {
-    if (this.cutOff.delete(phone)) {
+    if (this.cutOff.has(phone)) {
       phone.network.held.forEach(request => request.lose());
       await settle();
     }
@@ -139,6 +140,9 @@ export class Run {
       await (request.hasArrived || this.deliver(request));
       await request.answer();
       await settle();
+    }
+    if (!phone.isKilled && phone.select(selectSessionPhase) === 'active') {
+      this.cutOff.delete(phone);
     }
   }
 
