@@ -1,4 +1,8 @@
-import { addCoorganizer, invite } from '../../server/test/support/members';
+import {
+  addCoorganizer,
+  invite,
+  newEmail,
+} from '../../server/test/support/members';
 import { accountPage, test } from '../accounts/fixtures';
 import { createLeague, expect, signIn } from '../support';
 import { shoot } from './shoot';
@@ -25,6 +29,34 @@ test('signing in', async ({ page, owner, mailbox }) => {
   await shoot(page, 'reset-password');
 });
 
+test('confirming an address', async ({ page, mailbox, newPhone }) => {
+  const email = newEmail();
+  const signUp = async (app: ReturnType<typeof accountPage>): Promise<void> => {
+    await app.tap('New here? Create an account');
+    await app.fill({
+      'Your name': 'Olga',
+      'E-mail': email,
+      Password: 'long enough',
+    });
+    await app.tap('Create account');
+    await mailbox.nextFor(email);
+  };
+  const app = accountPage(page);
+  await page.goto('/');
+  await signUp(app);
+  await expect(app.heading('Confirm your e-mail')).toBeVisible();
+  await shoot(page, 'confirm-address');
+  await app.tap('Later');
+  await app.tap('Settings');
+  await shoot(page, 'settings-unconfirmed');
+
+  const phone = await newPhone();
+  await phone.goto('/');
+  await signUp(accountPage(phone));
+  await expect(accountPage(phone).field('Six-digit code')).toBeVisible();
+  await shoot(phone, 'sign-up-held');
+});
+
 test('tiers, photos and settings', async ({ page, server }) => {
   const owner = await server.signUp({ tier: 'free' });
   const { group } = await createLeague(owner);
@@ -47,6 +79,13 @@ test('tiers, photos and settings', async ({ page, server }) => {
   await app.fill({ 'Type DELETE to confirm': 'DELETE' });
   await app.button('Delete').click({ trial: true });
   await shoot(page, 'delete-account');
+  await page.route('**/account', route => route.abort(), { times: 1 });
+  await app.answer('Delete');
+  await expect(app.alert('may or may not')).toBeVisible();
+  await shoot(page, 'delete-unanswered');
+  await app.answer('Delete');
+  await expect(app.text('Your account was deleted.')).toBeVisible();
+  await shoot(page, 'account-deleted');
 });
 
 test('members', async ({ page, server, owner, newPhone }) => {

@@ -50,7 +50,7 @@ export const accountTexts = {
     intro: 'Enter your e-mail address and we will send it a six-digit code.',
     codeTitle: 'Enter the code',
     codeIntro: (email: string): string =>
-      `If ${email} has an account, a code is on its way to it. Should the code be refused, open the link in the same e-mail.`,
+      `If ${email} has a confirmed account, a code is on its way to it. If the code is refused, open the link that came with it.`,
     otherAddress: 'Use another address',
     passwordTitle: 'Choose a password',
     passwordIntro: 'Your other phones will ask you to sign in again.',

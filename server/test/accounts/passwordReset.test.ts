@@ -1,5 +1,12 @@
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { fingerprint } from '../../src/access/secrets';
+import firstRelease from '../fixtures/first-release.json';
 import { clientOf } from '../support/client';
 import { newEmail } from '../support/members';
+import { startServer } from '../support/server';
+import { storesForTests } from '../support/storage';
 import {
   movableClock,
   register,
@@ -10,6 +17,7 @@ import {
 } from './support';
 
 const server = serverWithMailbox({ MAIL_FROM: 'Club <club@example.org>' });
+const newStore = storesForTests();
 const clock = movableClock();
 
 const NEW_PASSWORD = 'a brand new password';
@@ -116,4 +124,26 @@ test("a reset lets the owner in while someone else's guesses keep sign-in slowed
   await times(5, () => signIn(server, email, 'a wrong guess'));
   await reset({ email, code: await askForCode(email), password: NEW_PASSWORD });
   expect((await signIn(server, email, NEW_PASSWORD)).status).toBe(200);
+});
+
+test('an account of the first release counts as confirmed, and keeps the code that it was sent', async () => {
+  const { DATA_DIR } = await newStore();
+  const file = join(DATA_DIR, 'league.sqlite');
+  copyFileSync(join(__dirname, '../fixtures/first-release.sqlite'), file);
+  const old = new Sqlite(file);
+  old
+    .prepare('insert or replace into resetCodes select id, ?, ?, 0 from users')
+    .run(fingerprint('123456'), Date.now() + 600_000);
+  old.close();
+
+  const upgraded = await startServer({ DATA_DIR, DATABASE_URL: '' });
+  const { user } = await upgraded.nobody
+    .must('POST', '/auth/reset', {
+      email: firstRelease.email,
+      code: '123456',
+      password: NEW_PASSWORD,
+    })
+    .finally(upgraded.stop);
+  expect(user.email).toBe(firstRelease.email);
+  expect(user).not.toHaveProperty('emailUnconfirmed');
 });

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/Button/Button';
+import { Notice } from '../../components/Feedback/Notice';
 import { TextField } from '../../components/Input/TextField';
 import { accountsApi } from '../../store/api/accounts';
 import { accountTexts } from '../../texts/account';
@@ -17,6 +18,8 @@ import {
 } from './fields';
 
 const texts = accountTexts.signUp;
+
+const NEEDS_CODE = 'email_unconfirmed';
 
 /** An empty code asks for a new one. */
 const signUpForm = registrationSchema.extend({
@@ -33,10 +36,11 @@ export const AccountSignUpScreen = (): ReactElement => {
     resolver: zodResolver(signUpForm),
     defaultValues: { displayName: '', email: '', password: '', code: '' },
   });
-  const [needsCode, setNeedsCode] = useState(false);
+  const [whyCode, setWhyCode] = useState<string>();
   const submit = handleSubmit(async registration => {
-    if ((await signUp(registration)).error?.code === 'email_unconfirmed') {
-      setNeedsCode(true);
+    const refusal = (await signUp(registration)).error;
+    if (refusal?.code === NEEDS_CODE) {
+      setWhyCode(refusal.message);
     }
   });
 
@@ -44,7 +48,7 @@ export const AccountSignUpScreen = (): ReactElement => {
     <AccountPage
       title={texts.title}
       intro={texts.intro}
-      refusal={error}
+      refusal={error?.code === NEEDS_CODE ? undefined : error}
       actions={<Button label={texts.title} busy={isLoading} onPress={submit} />}
     >
       <TextField
@@ -68,13 +72,17 @@ export const AccountSignUpScreen = (): ReactElement => {
         control={control}
         onSubmitEditing={submit}
       />
-      {needsCode && (
-        <TextField
-          {...CODE_FIELD}
-          control={control}
-          hint={texts.codeHint}
-          onSubmitEditing={submit}
-        />
+      {whyCode !== undefined && (
+        <>
+          <Notice role="alert" className="mb-4" text={whyCode} />
+          <TextField
+            {...CODE_FIELD}
+            control={control}
+            hint={texts.codeHint}
+            autoFocus
+            onSubmitEditing={submit}
+          />
+        </>
       )}
     </AccountPage>
   );

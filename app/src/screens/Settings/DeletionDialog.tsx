@@ -44,10 +44,8 @@ export const DeletionDialog = ({
       await dispatch(isDeleted ? forgetAccount() : syncNow());
     }
   };
-  const failure =
-    error && 'status' in error && UNANSWERED.includes(error.status)
-      ? texts.unanswered
-      : error?.message;
+  const isUnanswered =
+    error && 'status' in error && UNANSWERED.includes(error.status);
 
   // The library's own input and buttons are under 44 points and have no roles.
   return (
@@ -66,7 +64,10 @@ export const DeletionDialog = ({
       >
         {texts.message}
       </Dialog.Description>
-      <Field label={texts.field} error={failure}>
+      <Field
+        label={texts.field}
+        error={isUnanswered ? texts.unanswered : error?.message}
+      >
         <Input
           label={texts.field}
           value={typed}
@@ -80,7 +81,7 @@ export const DeletionDialog = ({
         <Button
           variant="outline"
           className="grow"
-          label={commonTexts.cancel}
+          label={isUnanswered ? commonTexts.close : commonTexts.cancel}
           disabled={isLoading}
           onPress={onClose}
         />
