@@ -8,7 +8,7 @@ module.exports = {
     '.': {
       entry: [
         'packaging/**/*.test.ts',
-        'packaging/bundles/{*.spec.ts,harness/inside/main.ts,release/metro.config.js}',
+        'packaging/bundles/{*.spec.ts,setUp.ts,harness/inside/main.ts,release/metro.config.js}',
         'e2e/**/*.{spec,shots}.ts',
         'e2e/sync/writeBrowser.ts',
         'bench/phone/counter.tsx',

@@ -16,7 +16,7 @@ const outOfReach = phone => {
     });
 };
 
-test('every screen opens, and each of its controls is in reach, with the keyboard up too', async ({
+test('the owner’s screens open, and each of their controls is in reach, with the keyboard up too', async ({
   phone,
   league: { group, championship, athletes, scheduled, finished },
   picture,

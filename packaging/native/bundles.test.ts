@@ -9,11 +9,7 @@ import { output, scratchFolder } from '../support';
 const LARGEST_BYTES = 5_500_000;
 const folder = scratchFolder();
 
-// The flags that each platform's own release build passes.
-describe.each([
-  ['android', ['-O', '-output-source-map']],
-  ['ios', ['-O']],
-])('the %s release bundle', (platform, hermesFlags) => {
+describe.each(['android', 'ios'])('the %s release bundle', platform => {
   const bundle = bundlePath(platform);
   let sources;
 
@@ -31,7 +27,8 @@ describe.each([
       ...hermesc.args,
       '-w',
       '-emit-binary',
-      ...hermesFlags,
+      // As both release builds do.
+      ...['-O', '-output-source-map'],
       '-out',
       bytecode,
       bundle,

@@ -215,6 +215,10 @@ describe('iOS', () => {
     expect(info.NSCameraUsageDescription).toMatch(/crest/);
   });
 
+  test('writes a source map, which keeps the debug tables out of the app', () => {
+    expect(read('app/ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+  });
+
   test('has an icon that the App Store accepts', async () => {
     const set = `${IOS}/Images.xcassets/AppIcon.appiconset`;
     const [{ filename }] = JSON.parse(read(set, 'Contents.json')).images;
