@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { createSession } from '../../../server/src/access/sessions';
 import { clientOf } from '../../../server/test/support/client';
 import { openAdapter } from '../../src/database/adapter';
-import { readSheet } from '../../src/store/actions/sheets';
+import { readSheets } from '../../src/store/actions/sheets';
 import {
   selectGroupMatches,
   selectGroups,
@@ -43,7 +43,9 @@ test.each(releases)(
       '1–0 finished',
       '2–0 finished',
     ]);
-    const { events, attendance } = await phone.dispatch(readSheet(synced.id));
+    const [{ events, attendance }] = await phone.dispatch(
+      readSheets([synced.id]),
+    );
     expect([events.length, attendance.length]).toEqual([2, 6]);
     expect(phone.select(selectStuckWrites)).toMatchObject([
       { refusal: { code: 'second_red' } },

@@ -3,7 +3,7 @@ import { addCoorganizer } from '../../../server/test/support/members';
 import { aMatch, anEvent, edited } from '../../../server/test/support/records';
 import { save } from '../../src/store/actions/save';
 import { forgetAccount } from '../../src/store/actions/session';
-import { readAthleteCareer, readSheet } from '../../src/store/actions/sheets';
+import { readAthleteCareer, readSheets } from '../../src/store/actions/sheets';
 import {
   selectGroups,
   selectMatches,
@@ -70,7 +70,7 @@ describe('a history of three pages', () => {
     expect(phone.network.log).toEqual(['GET /sync']);
     expect(phone.status).toMatchObject({ hasSynced: true, progress: null });
     for (const { id } of matches) {
-      const { match, events } = await phone.dispatch(readSheet(id));
+      const [{ match, events }] = await phone.dispatch(readSheets([id]));
       expect([match.homeGoals, events.length]).toEqual([2, 42]);
     }
   });

@@ -60,12 +60,6 @@ export const readSheets =
     return toSheets(getState(), matchIds, rows);
   };
 
-/** One reading of any match, open or not. */
-export const readSheet =
-  (matchId: string): StoreThunk<Promise<MatchSheet | undefined>> =>
-  async dispatch =>
-    (await dispatch(readSheets([matchId])))[0];
-
 export const readAthleteTotals =
   (
     groupId: string,
