@@ -1,40 +1,26 @@
 import {
-  DATA_FORMAT,
   writeTime,
   type SessionReply,
-  type SyncReply,
   type User,
   type WriteResult,
 } from '@league/rules';
 import type { AxiosInstance } from 'axios';
 import isEqual from 'lodash-es/isEqual.js';
 import type { LocalDatabase } from '../database/localDatabase';
-import type {
-  ClockReading,
-  PendingWrite,
-  QueuedWrite,
-  Timing,
-} from '../database/rows';
+import type { PendingWrite, QueuedWrite, Timing } from '../database/rows';
 import type { TimedWrite } from './decide';
+import { Exchange } from './exchange';
 import { faultOf, isUnanswered, type SyncFault } from './faults';
 import { bearer, toServerError } from './http';
 import type { Ledger } from './ledger';
 import { uploadPhotos, type PhotoFiles } from './photos';
-import { mustPullFirst, nextBatch, pushBatch, type Requester } from './push';
-import { isWaiting, writesOf, type StuckWrite } from './queue';
-import { readReply } from './readPage';
-import { groupsToRecover, joinPages, worthRetrying } from './recovery';
+import type { Requester } from './push';
+import { writesOf, type StuckWrite } from './queue';
 import { Replica, type Snapshot } from './replica';
-import { retime } from './retime';
 import { RetryLoop, type Schedule } from './retryLoop';
 import type { ServerClock } from './serverClock';
 import { timesSeenBy } from './stamp';
-import {
-  attemptWrites,
-  requeue,
-  underNewTier,
-  type ReachedLimit,
-} from './verdicts';
+import { attemptWrites, requeue, type ReachedLimit } from './verdicts';
 import { Watchdog } from './watchdog';
 
 export interface SyncParts {
@@ -75,10 +61,6 @@ export class AccountSync {
     uploads: null,
   };
   private readonly watchdog: Watchdog;
-  /** As this run last heard it, which a full phone cannot store. */
-  private serverFormat: number | undefined;
-  /** When the last pull that was answered was sent. */
-  private lastHeard: ClockReading | undefined;
 
   constructor(
     { token, user }: SessionReply,
@@ -99,8 +81,18 @@ export class AccountSync {
       onSilence: () => this.listener?.onReachable(false),
       onBack: () => this.syncNow(),
     });
+    const exchange = new Exchange({
+      replica: this.replica,
+      clock: parts.clock,
+      request: this.watchdog.request,
+      attempt: (writes, send) => this.attempt(writes, send),
+      onPulled: pulled => this.takeUser(pulled),
+    });
     this.records = new RetryLoop({
-      work: () => this.exchange(),
+      work: async () => {
+        await exchange.run();
+        this.uploads.nudge();
+      },
       report: error => this.report('records', error),
       rest: () => (this.watchers > 0 ? LIVE_POLL_MS : IDLE_POLL_MS),
       schedule: parts.schedule,
@@ -211,23 +203,12 @@ export class AccountSync {
     }
   };
 
-  private async exchange(): Promise<void> {
-    try {
-      // Pages and writes take turns, so a long first sync holds up no write.
-      do {
-        await this.push().catch(
-          error => mustPullFirst(error) || Promise.reject(error),
-        );
-      } while (await this.pull());
-    } catch (error) {
-      // A server with a full disk takes no writes, but has what others sent before.
-      for (let more = faultOf(error) === 'serverFull'; more;) {
-        await this.pull();
-        more = Boolean(this.replica.snapshot.bookmark?.progress);
-      }
-      throw error;
+  private takeUser(user: User): void {
+    this.listener?.onReachable(true);
+    if (!isEqual(user, this.user)) {
+      this.user = user;
+      this.listener?.onUser(user);
     }
-    this.uploads.nudge();
   }
 
   /** `error` is null after a run that went well. */
@@ -256,85 +237,6 @@ export class AccountSync {
           after: writeTime(0, timesSeenBy(this.replica.copy, write)),
         }
       : undefined;
-  }
-
-  /**
-   * A pull must come first: an older server would drop what it does not know, and a clock that
-   * was set since the last one may have put wrong times on the queue.
-   */
-  private canPush(): boolean {
-    const { serverFormat = 0, lastHeard, parts } = this;
-    return (
-      serverFormat >= DATA_FORMAT &&
-      lastHeard !== undefined &&
-      parts.clock.isSteadySince(lastHeard)
-    );
-  }
-
-  private async push(): Promise<void> {
-    const { replica } = this;
-    for (;;) {
-      const waiting = (await replica.storedWrites()).filter(
-        write => isWaiting(write) && write.kind !== 'photo',
-      );
-      if (waiting.length === 0 || !this.canPush()) {
-        return;
-      }
-      const changed = retime(waiting, this.parts.clock);
-      if (changed.length > 0) {
-        await replica.changeQueue({ changed });
-        continue;
-      }
-      const batch = nextBatch(waiting);
-      const cursor = replica.snapshot.bookmark?.cursor;
-      await this.attempt(batch, () =>
-        pushBatch(this.watchdog.request, batch, cursor),
-      );
-    }
-  }
-
-  private async fetchPage(since: string | undefined): Promise<SyncReply> {
-    const sent = this.parts.clock.read();
-    const { data } = await this.watchdog.request<SyncReply>({
-      url: '/sync',
-      params: { since, format: DATA_FORMAT },
-    });
-    const reply = readReply(data);
-    this.serverFormat = reply.format;
-    this.lastHeard = sent;
-    return reply;
-  }
-
-  /** Takes one page, and tells whether there is more to do at once. */
-  private async pull(): Promise<boolean> {
-    const { replica } = this;
-    const { live, bookmark } = replica.snapshot;
-    const accepted = live.filter(write => !isWaiting(write));
-    let reply = await this.fetchPage(bookmark?.cursor);
-    // What a server has lost shows only against all that it still has.
-    while (
-      reply.hasMore &&
-      groupsToRecover(reply, { copy: replica.copy, bookmark }).length > 0
-    ) {
-      reply = joinPages(reply, await this.fetchPage(reply.cursor));
-    }
-    await replica.takePage(reply, reply.hasMore ? [] : accepted);
-    this.listener?.onReachable(true);
-    if (!isEqual(reply.user, this.user)) {
-      this.user = reply.user;
-      this.listener?.onUser(reply.user);
-    }
-    await requeue(replica, [
-      ...underNewTier(replica, this.user),
-      ...worthRetrying(replica.snapshot.stuck, reply),
-    ]);
-    return (
-      reply.hasMore ||
-      (reply.format >= DATA_FORMAT &&
-        replica.snapshot.live.some(
-          write => isWaiting(write) && write.kind !== 'photo',
-        ))
-    );
   }
 
   async attempt(

@@ -1,7 +1,6 @@
 import {
   answerAtOnce,
   decideWrite,
-  KINDS,
   NO_ROWS,
   readWrite,
   replayWrite,
@@ -12,7 +11,7 @@ import {
 } from '@league/rules';
 import type { QueuedWrite } from '../database/rows';
 import { findMatch, LedgerDraft, type Ledger } from './ledger';
-import { factsOf, findStored, writerOf } from './localFacts';
+import { factsOf, writerOf } from './localFacts';
 import { fieldsNow, stamp, type DraftWrite, type Stamping } from './stamp';
 
 const putAll = (draft: LedgerDraft, changes: readonly Change[]): void => {
@@ -81,34 +80,4 @@ export const replay = (
     }
   }
   return ledger;
-};
-
-/** Whether the server's `copy` has all that an accepted write stores, or its group has ended. */
-export const hasLanded = (
-  write: QueuedWrite,
-  shown: Ledger,
-  copy: Ledger,
-  lostGroupIds: readonly string[],
-  user: User,
-): boolean => {
-  const groupId =
-    write.kind !== 'photo' && writerOf(shown, write, user)?.groupId;
-  if (!groupId || lostGroupIds.includes(groupId)) {
-    return true;
-  }
-  const { kind, record } = write;
-  const stored = findStored(copy, kind, record);
-  if (!stored) {
-    return (
-      KINDS[kind].replaces === 'fields' &&
-      'deleted' in record &&
-      record.deleted === true
-    );
-  }
-  // A tombstone shows no edit, however often that is sent.
-  if (kind === 'athletes' && 'deleted' in stored && stored.deleted) {
-    return true;
-  }
-  const writer = writerOf(copy, write, user);
-  return answerAtOnce(replayWrite(write, writer), factsOf(copy)).length === 0;
 };

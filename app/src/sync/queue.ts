@@ -129,11 +129,12 @@ export const WAITING = { state: 'waiting' } as const;
 
 export const changedQueue = (
   queue: readonly PendingWrite[],
-  { changed = [], removed = [] }: QueueChange,
+  { added = [], changed = [], removed = [] }: QueueChange,
 ): PendingWrite[] => {
   const versions = new Map(changed.map(write => [write.id, write]));
   const removedIds = new Set(removed.map(write => write.id));
-  return queue
+  return [...queue, ...added]
+    .sort((a, b) => a.position - b.position)
     .filter(write => !removedIds.has(write.id))
     .map(write => versions.get(write.id) ?? write);
 };

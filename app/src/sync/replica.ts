@@ -1,6 +1,4 @@
 import { NO_ROWS, type SyncReply, type User } from '@league/rules';
-import partition from 'lodash-es/partition.js';
-import sortBy from 'lodash-es/sortBy.js';
 import type { LocalDatabase, QueueChange } from '../database/localDatabase';
 import type {
   Bookmark,
@@ -8,27 +6,19 @@ import type {
   QueuedWrite,
   Timing,
 } from '../database/rows';
-import { hasLanded, replay } from './decide';
-import { namesToKeep } from './lastKnown';
+import { replay } from './decide';
+import { planIntake } from './intake';
 import {
   EMPTY_LEDGER,
   findMatch,
-  keeping,
   withLists,
   withSheets,
   type Ledger,
 } from './ledger';
-import {
-  changedQueue,
-  matchIdOf,
-  sortQueue,
-  WAITING,
-  type SortedQueue,
-} from './queue';
-import { bringsNothing, readPage, withPage } from './readPage';
-import { groupsToRecover, writesToGiveBack } from './recovery';
+import { changedQueue, sortQueue, WAITING, type SortedQueue } from './queue';
+import { bringsNothing, withPage } from './readPage';
 import type { ServerClock } from './serverClock';
-import type { DraftWrite } from './stamp';
+import { matchIdsOf, SheetKeeper, type Writes } from './sheetKeeper';
 
 export interface Snapshot extends SortedQueue {
   /** The server's copy with the live writes on top. */
@@ -46,16 +36,6 @@ export const EMPTY_SNAPSHOT: Snapshot = {
   historyVersion: 0,
 };
 
-type Writes = readonly (QueuedWrite | DraftWrite)[];
-
-const matchIdsOf = (writes: Writes): string[] =>
-  writes.flatMap(write => matchIdOf(write) ?? []);
-
-const leavingAthletes = (writes: Writes): string[] =>
-  writes.flatMap(({ kind, record }) =>
-    kind === 'athletes' && record.deleted ? (record.id ?? []) : [],
-  );
-
 /**
  * One user's data on this phone. The server's copy and the queue are kept apart, and what the
  * screens show is the one replayed over the other: a pull cannot hide a pending change, and a
@@ -67,8 +47,7 @@ export class Replica {
   copy = EMPTY_LEDGER;
   private queue: readonly PendingWrite[] = [];
   private lastPosition = 0;
-  /** How many screens hold each match open. */
-  private readonly holds = new Map<string, number>();
+  private readonly sheets: SheetKeeper;
   private lastTask: Promise<unknown> = Promise.resolve();
   private queueStored: Promise<unknown> = Promise.resolve();
 
@@ -77,7 +56,9 @@ export class Replica {
     private readonly parts: { randomId: () => string; clock: ServerClock },
     private readonly author: () => User,
     private readonly onChange: (snapshot: Snapshot) => void,
-  ) {}
+  ) {
+    this.sheets = new SheetKeeper(database);
+  }
 
   async load(): Promise<void> {
     const [records, queue, bookmark] = await Promise.all([
@@ -87,7 +68,7 @@ export class Replica {
     ]);
     this.copy = withLists(EMPTY_LEDGER, records);
     this.queue = queue;
-    this.lastPosition = queue[queue.length - 1]?.position ?? 0;
+    this.lastPosition = Math.max(queue[queue.length - 1]?.position ?? 0, 0);
     await this.publishReplayed({ bookmark });
   }
 
@@ -147,15 +128,12 @@ export class Replica {
       await this.store({ added, changed: present, removed }).catch(error =>
         removed.length > 0 ? Promise.reject(error) : undefined,
       );
-      const change = { changed: present, removed };
-      this.queue = sortBy(
-        [...changedQueue(this.queue, change), ...added],
-        'position',
-      );
+      const change = { added, changed: present, removed };
+      this.queue = changedQueue(this.queue, change);
 
       const { live, stuck } = this.snapshot;
       const countsAsBefore =
-        stuck.length + removed.length === 0 &&
+        stuck.length + added.length + removed.length === 0 &&
         present.every(
           ({ id, verdict, record }) =>
             verdict.state !== 'refused' && record === queued.get(id)?.record,
@@ -175,10 +153,7 @@ export class Replica {
     return this.snapshot.live.filter(write => write.position <= upTo);
   }
 
-  /**
-   * `accepted` writes leave the queue if the server's copy has them once this page is in. If it
-   * does not, the server was restored since it accepted them, and they are sent again.
-   */
+  /** `accepted` are the writes that the server's copy should hold once this page is in. */
   takePage(reply: SyncReply, accepted: readonly PendingWrite[]): Promise<void> {
     return this.inTurn(async () => {
       const { bookmark } = this.snapshot;
@@ -187,44 +162,15 @@ export class Replica {
       }
       await this.loadNeededSheets();
       const source = { database: this.database, copy: this.copy, bookmark };
-      const page = await readPage(
-        reply,
-        source,
-        groupsToRecover(reply, source),
-      );
-      const givenBack = await writesToGiveBack(page, source, reply.user);
-      const first =
-        (this.queue[0]?.position ?? this.lastPosition + 1) - givenBack.length;
-      const added = givenBack.map((write, index): PendingWrite => ({
-        ...this.pending(write),
-        position: first + index,
-        givenBack: true,
-      }));
-      const pulled = withPage(source.copy, page);
-      const [landed, lost] = partition(accepted, write =>
-        hasLanded(
-          write,
-          this.snapshot.ledger,
-          pulled,
-          page.lostGroupIds,
-          reply.user,
-        ),
-      );
-      const changed = lost.map(write => ({ ...write, verdict: WAITING }));
-      if (this.queue.length > landed.length) {
-        page.bookmark.lastKnown = Object.assign(
-          { ...bookmark?.lastKnown },
-          ...page.lostGroupIds.map(id =>
-            namesToKeep(this.queue, source.copy, id),
-          ),
-        );
-      }
-      await this.database.storePage(page, { added, changed, removed: landed });
+      const { page, pulled, change } = await planIntake(reply, accepted, {
+        ...source,
+        shown: this.snapshot.ledger,
+        queue: this.queue,
+        pending: write => this.pending(write),
+      });
+      await this.database.storePage(page, change);
 
-      this.queue = [
-        ...added,
-        ...changedQueue(this.queue, { changed, removed: landed }),
-      ];
+      this.queue = changedQueue(this.queue, change);
       // A tap may have added a sheet meanwhile.
       this.copy =
         this.copy === source.copy ? pulled : withPage(this.copy, page);
@@ -242,7 +188,7 @@ export class Replica {
 
   /** Keeps the match's sheet in the ledger until `release`. */
   async hold(matchId: string): Promise<void> {
-    this.holds.set(matchId, (this.holds.get(matchId) ?? 0) + 1);
+    this.sheets.hold(matchId);
     if (!this.snapshot.ledger.sheets.has(matchId)) {
       await this.inTurn(async () => {
         if (this.snapshot.ledger.sheets.has(matchId)) {
@@ -265,10 +211,10 @@ export class Replica {
   /** Runs `work` with the sheets that deciding the drafts reads: at once, if they are loaded. */
   async withSheetsOf<T>(drafts: Writes, work: () => T): Promise<T> {
     const { ledger } = this.snapshot;
-    const leaving = leavingAthletes(drafts);
+    const appearances = this.sheets.appearancesFor(drafts);
     const matchIds = [
       ...matchIdsOf(drafts).filter(id => findMatch(ledger, id)),
-      ...(leaving.length > 0 ? await this.appearancesOf(leaving) : []),
+      ...(appearances ? await appearances : []),
     ];
     const loading = matchIds.map(id => this.hold(id));
     try {
@@ -282,52 +228,15 @@ export class Replica {
   }
 
   release(matchId: string): void {
-    const others = (this.holds.get(matchId) ?? 0) - 1;
-    if (others > 0) {
-      this.holds.set(matchId, others);
-    } else {
-      this.holds.delete(matchId);
-    }
+    this.sheets.release(matchId);
   }
 
   async settled(): Promise<void> {
     await Promise.all([this.lastTask, this.queueStored]);
   }
 
-  /** One match for each of the athletes who has any, which is what keeps them from being deleted. */
-  private async appearancesOf(
-    athleteIds: readonly string[],
-  ): Promise<string[]> {
-    const sheets = await Promise.all(
-      athleteIds.map(id => this.database.readSheetsOf(id, 1)),
-    );
-    return sheets.flat().map(sheet => sheet.matchId);
-  }
-
-  /** Loads the sheets that the screens and the queue need, and drops the rest. */
-  private async loadNeededSheets(): Promise<void> {
-    const appearances = await this.appearancesOf(leavingAthletes(this.queue));
-    const needed = (): Set<string> =>
-      new Set([
-        ...this.holds.keys(),
-        ...matchIdsOf(this.queue),
-        ...appearances,
-      ]);
-    const missing = (): string[] =>
-      [...needed()].filter(id => !this.copy.sheets.has(id));
-    // A tap can queue more while the database is read.
-    for (let ids = missing(); ids.length > 0; ids = missing()) {
-      const stored = await this.database.readSheets(ids);
-      this.copy = withSheets(this.copy, [
-        ...ids.map(matchId => ({ matchId, ...NO_ROWS })),
-        ...stored,
-      ]);
-    }
-    const kept = needed();
-    this.copy = {
-      ...this.copy,
-      sheets: keeping(this.copy.sheets, (_, id) => kept.has(id)),
-    };
+  private loadNeededSheets(): Promise<void> {
+    return this.sheets.loadInto(this, () => this.queue);
   }
 
   private async publishReplayed(
