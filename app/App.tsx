@@ -3,9 +3,9 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Feedback/Confirm';
+import { CrashGuard } from './src/components/Feedback/CrashGuard';
 import { StoreGate } from './src/components/Sync/StoreGate';
 import { DoubleTapGuard } from './src/device/DoubleTapGuard';
-import { CrashGuard } from './src/shell/CrashGuard';
 import { Navigator } from './src/shell/Navigator';
 
 const App = (): ReactElement => (

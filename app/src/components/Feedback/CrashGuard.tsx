@@ -6,11 +6,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Button } from '../components/Button/Button';
-import { Halt } from '../components/Feedback/Halt';
-import { AppText } from '../components/Text/AppText';
-import { systemShare } from '../device/systemShare';
-import { platformTexts as texts } from '../texts/platform';
+import { Button } from '../Button/Button';
+import { Halt } from './Halt';
+import { AppText } from '../Text/AppText';
+import { systemShare } from '../../device/systemShare';
+import { platformTexts as texts } from '../../texts/platform';
 
 const DETAIL_LINES = 12;
 
@@ -37,7 +37,7 @@ const CrashScreen = ({
         label={isCopied ? texts.copied : texts.copyDetails}
         onPress={copy}
       />
-      <AppText selectable className="text-xs text-muted">
+      <AppText numberOfLines={4} className="text-xs text-muted">
         {details}
       </AppText>
     </Halt>
