@@ -35,10 +35,13 @@ export class Exchange {
   private serverFormat: number | undefined;
   /** When the last pull that was answered was sent. */
   private lastHeard: ClockReading | undefined;
+  /** The writes that a pull of this run should have brought. */
+  private readonly expected = new Set<string>();
 
   constructor(private readonly parts: ExchangeParts) {}
 
   async run(): Promise<void> {
+    this.expected.clear();
     try {
       // Pages and writes take turns, so a long first sync holds up no write.
       do {
@@ -120,14 +123,14 @@ export class Exchange {
       ...underNewTier(replica, reply.user),
       ...worthRetrying(replica.snapshot.stuck, reply),
     ]);
-    // One that did not land waits for the next run, so that no disagreement can make this spin.
-    const resent = new Set(accepted.map(write => write.id));
+    // A write that did not land goes again at once, but only once, so that no disagreement can make this spin.
+    const isSpinning = accepted.some(({ id }) => this.expected.has(id));
+    accepted.forEach(({ id }) => reply.hasMore || this.expected.add(id));
     return (
       reply.hasMore ||
       (reply.format >= DATA_FORMAT &&
-        replica.snapshot.live.some(
-          write => isToPush(write) && !resent.has(write.id),
-        ))
+        !isSpinning &&
+        replica.snapshot.live.some(isToPush))
     );
   }
 }
