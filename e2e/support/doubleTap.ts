@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import type { Locator, Page } from '@playwright/test';
 
 const GAP_MS = 120;

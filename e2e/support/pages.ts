@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 

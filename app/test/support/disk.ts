@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import logger from '@nozbe/watermelondb/utils/common/logger';
 import memoize from 'lodash-es/memoize.js';
 import { openAdapter } from '../../src/database/adapter';

@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import { AxiosError, getAdapter } from 'axios';
 import { openMigrated } from '../../../server/src/database/open';
 import { sqliteDialect } from '../../../server/src/database/sqlite';

@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import { readReport } from '@league/rules';
 import { createSession } from '../../../server/src/access/sessions';
 import { newId } from '../../../server/test/support/records';

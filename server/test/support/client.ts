@@ -1,9 +1,10 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import { LIMITS, RECORD_SCHEMAS } from '@league/rules';
 import { newId } from './records';
 
 /** Calls a running server over HTTP. Replies are `{status, headers, body}`. */
-export const clientOf = (url, token = undefined) => {
-  const send = async (method, path, body = undefined, headers = {}) => {
+export const clientOf = (url, token = '') => {
+  const send = async (method, path, body?: object, headers = {}) => {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
@@ -26,7 +27,7 @@ export const clientOf = (url, token = undefined) => {
   };
 
   /** The body of a reply that must be 2xx. */
-  const must = async (method, path, body = undefined) => {
+  const must = async (method, path, body?: object) => {
     const reply = await send(method, path, body);
     if (reply.status >= 300) {
       throw new Error(
@@ -41,8 +42,8 @@ export const clientOf = (url, token = undefined) => {
     send,
     must,
     get: (path, headers = {}) => send('GET', path, undefined, headers),
-    post: (path, body = undefined) => send('POST', path, body),
-    delete: (path, body = undefined) => send('DELETE', path, body),
+    post: (path, body?: object) => send('POST', path, body),
+    delete: (path, body?: object) => send('DELETE', path, body),
 
     /** Writes one record through its own route, and gives it back. */
     save: async (kind, record) => {

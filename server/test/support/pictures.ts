@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import sharp from 'sharp';
 
 export const plainPicture = (background, width = 60, height = 40) =>

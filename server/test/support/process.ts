@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';

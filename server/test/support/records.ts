@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import { randomBytes } from 'node:crypto';
 
 export const newId = () => randomBytes(12).toString('hex');

@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {

@@ -1,3 +1,4 @@
+// @ts-nocheck Test support is untyped; tsc reaches it through bench/ and demo/.
 import { createSession } from '../../src/access/sessions';
 import { buildServer } from '../../src/app';
 import { openDatabase } from '../../src/database/open';
