@@ -2,6 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { SqliteAdapter } from 'kysely';
 import type { Database } from './tables';
 
+const ENOUGH_JOBS = 64;
+
 interface Waiting<Job, Result> {
   job: Job;
   resolve: (result: Result) => void;
@@ -43,8 +45,11 @@ export class SharedCommits<Job, Result> {
     waiting: Waiting<Job, Result>[],
   ): Promise<void> {
     while (waiting.length > 0) {
-      // Lets in the requests that have arrived meanwhile.
-      await setImmediate();
+      // Lets in the requests that have arrived, for as long as they keep coming.
+      for (let count = 0; count < waiting.length && count < ENOUGH_JOBS;) {
+        count = waiting.length;
+        await setImmediate();
+      }
       waiting.unshift(...(await this.commit(waiting.splice(0))));
     }
     this.lanes.delete(lane);

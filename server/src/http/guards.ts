@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import { authenticate } from '../access/sessions';
 
 const isOpen = (request: FastifyRequest): boolean =>
@@ -10,7 +10,8 @@ const isOpen = (request: FastifyRequest): boolean =>
 export const addGuards = async (app: FastifyInstance): Promise<void> => {
   const { ACCOUNT_RATE_LIMIT, ADDRESS_RATE_LIMIT } = app.settings;
 
-  await app.register(helmet, {
+  // Made once: Fastify's plugin for it reads these options again for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         'img-src': ["'self'", 'data:', 'blob:'],
@@ -24,6 +25,10 @@ export const addGuards = async (app: FastifyInstance): Promise<void> => {
     // Chat apps show our images on their own pages.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, () => done()),
+  );
 
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {

@@ -2,12 +2,14 @@ import {
   isSheetRow,
   keyOf,
   mergeRows,
+  parentOf,
   type Change,
   type Facts,
   type RecordKind,
   type SheetRows,
   type StoredRecords,
 } from '@league/rules';
+import sumBy from 'lodash-es/sumBy.js';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/tables';
 import type { LockedGroup } from './groupLock';
@@ -33,6 +35,8 @@ export const factsIn = (database: Database): Facts => ({
 interface Memory {
   records: Map<string, unknown>;
   sheets: Map<string, SheetRows>;
+  /** Each by its kind and its parent's id, then by key. */
+  lists: Map<string, Map<string, unknown>>;
 }
 
 const ROWS_REMEMBERED = 10_000;
@@ -40,10 +44,13 @@ const ROWS_REMEMBERED = 10_000;
 /** By the commit that it is true of: after a rollback or another process's write, nobody asks for it. */
 const memories = new LRUCache<string, Memory>({
   maxSize: ROWS_REMEMBERED,
-  sizeCalculation: ({ records, sheets }) =>
-    [...sheets.values()].reduce(
-      (size, rows) => size + rows.events.length + rows.attendance.length,
-      1 + records.size + sheets.size,
+  sizeCalculation: ({ records, sheets, lists }) =>
+    1 +
+    records.size +
+    sumBy([...lists.values()], list => list.size) +
+    sumBy(
+      [...sheets.values()],
+      rows => 1 + rows.events.length + rows.attendance.length,
     ),
 });
 
@@ -61,15 +68,29 @@ export const withGroupFacts = async <T>(
   const memory = memories.get(group.head()) ?? {
     records: new Map(),
     sheets: new Map(),
+    lists: new Map(),
   };
   memories.delete(group.head());
-  const { records, sheets } = memory;
+  const { records, sheets, lists } = memory;
   const nameOf = (kind: RecordKind, key: object): string =>
     `${kind}.${keyOf(kind, key)}`;
   const rowsOf = async (matchId: string): Promise<SheetRows> => {
     const rows = sheets.get(matchId) ?? (await stored.rowsOf(matchId));
     sheets.set(matchId, rows);
     return rows;
+  };
+
+  const listOf = async <Row extends object>(
+    kind: RecordKind,
+    parentId: string,
+    read: () => Promise<readonly Row[]> | readonly Row[],
+  ): Promise<Row[]> => {
+    const name = `${kind} of ${parentId}`;
+    const list =
+      lists.get(name) ??
+      new Map((await read()).map(record => [keyOf(kind, record), record]));
+    lists.set(name, list);
+    return [...list.values()] as Row[];
   };
 
   const result = await work({
@@ -87,8 +108,16 @@ export const withGroupFacts = async <T>(
       }
       return record;
     },
+    inGroup: (kind, id) =>
+      id === group.id
+        ? listOf(kind, id, () => stored.inGroup(kind, id))
+        : stored.inGroup(kind, id),
+    matchesOf: id => listOf('matches', id, () => stored.matchesOf(id)),
     learn(change) {
       const { kind, record } = change;
+      for (const parentId of [group.id, parentOf(kind, record)?.id]) {
+        lists.get(`${kind} of ${parentId}`)?.set(keyOf(kind, record), record);
+      }
       const name = nameOf(kind, record);
       if (records.has(name)) {
         records.set(name, record);

@@ -8,12 +8,7 @@ import {
 } from '@league/rules';
 import type { Database } from '../database/tables';
 import { listMemberships } from '../league/memberships';
-import {
-  countChanges,
-  selectChanges,
-  selectReadableGroups,
-  type ReadableGroup,
-} from './changes';
+import { countChanges, selectChanges, selectReadableGroups } from './changes';
 import { writeCursor, type Position, type Since } from './cursor';
 import { NO_COMMIT, standingOf, type Standing } from './standing';
 
@@ -33,49 +28,20 @@ const printReply = (
   return `{${arrays.join()},${JSON.stringify(rest).slice(1)}`;
 };
 
-interface Start {
-  groups: ReadableGroup[];
-  /** Where each group that the cursor names stands. */
-  standings: Map<string, Standing>;
-}
-
-const readStart = async (
-  database: Database,
-  userId: string,
-  since: Since,
-): Promise<Start> => {
-  const groups = await selectReadableGroups(database, { userId });
-  const standings = new Map<string, Standing>();
-  for (const position of since.marks) {
-    standings.set(
-      position[0],
-      await standingOf(database, userId, position, groups),
-    );
-  }
-  return { groups, standings };
-};
-
-/** Whether the server has lost changes and has not yet told this cursor's phone. */
-export const hasLostChanges = async (
-  database: Database,
-  userId: string,
-  since: Since,
-): Promise<boolean> => {
-  const { standings } = await readStart(database, userId, since);
-  return since.marks.some(
-    ([id, , commit]) =>
-      standings.get(id) === 'rewound' ||
-      (standings.get(id) === 'unknown' && commit !== NO_COMMIT),
-  );
-};
-
 /** One page of what changed in the user's groups, as the JSON of a `SyncReply`. */
 export const pullPage = async (
   database: Database,
   user: User,
   since: Since,
 ): Promise<string> => {
-  const { groups, standings } = await readStart(database, user.id, since);
+  const groups = await selectReadableGroups(database, { userId: user.id });
+  const standings = new Map<string, Standing>();
+  for (const position of since.marks) {
+    standings.set(
+      position[0],
+      await standingOf(database, user.id, position, groups),
+    );
+  }
   const idsThatAre = (standing: Standing): string[] =>
     [...standings.keys()].filter(id => standings.get(id) === standing);
   const known = new Map(

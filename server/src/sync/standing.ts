@@ -1,8 +1,8 @@
 import { precompile } from '../database/precompile';
 import type { Database } from '../database/tables';
 import { wasDeleted } from '../league/groups';
-import type { ReadableGroup } from './changes';
-import type { Position } from './cursor';
+import { selectReadableGroups, type ReadableGroup } from './changes';
+import type { Position, Since } from './cursor';
 
 // Every commit to a group has a random id, and a cursor holds the last that its phone has seen.
 // A server that does not have it has lost changes, however it was put back and whatever its clock.
@@ -28,6 +28,14 @@ const selectCommit = precompile(
       .where(row => row.and(args)),
 );
 
+/** Whether the server still has the commit that a position names. */
+const hasCommit = async (
+  database: Database,
+  [groupId, , id]: Position,
+): Promise<boolean> =>
+  typeof id === 'string' &&
+  (await selectCommit(database, { groupId, id })).length > 0;
+
 const hasEnded = async (
   database: Database,
   groupId: string,
@@ -44,16 +52,38 @@ const hasEnded = async (
 export const standingOf = async (
   database: Database,
   userId: string,
-  [groupId, revision, id]: Position,
+  position: Position,
   readable: readonly ReadableGroup[],
 ): Promise<Standing> => {
+  const [groupId, revision, id] = position;
   const group = readable.find(each => each.id === groupId);
   if (!group) {
     return (await hasEnded(database, groupId, userId)) ? 'ended' : 'unknown';
   }
   const isKept =
     typeof id === 'string' && id !== group.lastCommit
-      ? (await selectCommit(database, { groupId, id })).length > 0
+      ? await hasCommit(database, position)
       : revision <= group.lastRevision;
   return isKept ? 'current' : 'rewound';
+};
+
+/** Whether the server has lost changes and has not yet told this cursor's phone. */
+export const hasLostChanges = async (
+  database: Database,
+  userId: string,
+  since: Since,
+): Promise<boolean> => {
+  for (const position of since.marks) {
+    if (!(await hasCommit(database, position))) {
+      const groups = await selectReadableGroups(database, { userId });
+      const standing = await standingOf(database, userId, position, groups);
+      if (
+        standing === 'rewound' ||
+        (standing === 'unknown' && position[2] !== NO_COMMIT)
+      ) {
+        return true;
+      }
+    }
+  }
+  return false;
 };

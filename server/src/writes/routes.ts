@@ -9,7 +9,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { ApiError, readInput } from '../http/errors';
 import { readSince } from '../sync/cursor';
-import { hasLostChanges } from '../sync/pull';
+import { hasLostChanges } from '../sync/standing';
 import { writerTo } from './apply';
 import type { ReadWrite } from './runs';
 
