@@ -1,6 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { connect } from 'node:net';
+import { join } from 'node:path';
 import { readSettings } from '../src/settings';
 import { clientOf, register } from './support/client';
 import { createLeague, refusal } from './support/league';
@@ -119,6 +122,25 @@ test('SIGTERM lets a write in flight finish, and the log holds no secret', async
     .pull()
     .finally(again.halt);
   expect(pulled.groups).toHaveLength(2);
+});
+
+test('a browser that goes away during a download is no error in the log', async () => {
+  const environment = await newStore();
+  const folder = environment.DATA_DIR;
+  await writeFile(join(folder, 'large.js'), randomBytes(30_000_000));
+  const log = [];
+  const running = await launch({ ...environment, WEB_DIR: folder }, line =>
+    log.push(line),
+  );
+  const download = request(`${running.url}/large.js`, {
+    headers: { 'accept-encoding': 'gzip' },
+  });
+  const [response] = await once(download.end(), 'response');
+  expect(response.headers['content-encoding']).toBe('gzip');
+  response.destroy();
+  await fetch(`${running.url}/health`);
+  await running.halt();
+  expect(log).toEqual([]);
 });
 
 test.each(['/health', '/', '/sync', '/nothing'])(
