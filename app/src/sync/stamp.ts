@@ -142,10 +142,13 @@ export const stamp = (
   }
   const match = kind === 'matches' && findMatch(ledger, record.id ?? '');
   if (match && record.status) {
-    const { homeTeamId = match.homeTeamId, awayTeamId = match.awayTeamId } =
-      record;
+    const {
+      homeTeamId = match.homeTeamId,
+      awayTeamId = match.awayTeamId,
+      award = match.award,
+    } = record;
     const edited = {
-      match: { ...match, homeTeamId, awayTeamId },
+      match: { ...match, homeTeamId, awayTeamId, award } as Match,
       ...loadedRows(ledger, match.id),
     };
     return {

@@ -1,8 +1,16 @@
-import { awardMatch, readLineUp, takeAwardBack } from '@league/rules';
+import {
+  awardMatch,
+  isReopened,
+  isToCheck,
+  readLineUp,
+  takeAwardBack,
+} from '@league/rules';
+import { snapshotOfGroup } from '../../../server/test/support/history';
 import {
   anAdjustment,
   anAthlete,
   anEvent,
+  aTeam,
 } from '../../../server/test/support/records';
 import { readAthleteCareer } from '../../src/store/actions/sheets';
 import { selectStandings } from '../../src/store/selectors';
@@ -40,8 +48,107 @@ test.each([
     takeBack(second, match);
     await bothOnline();
     expect(await results()).toEqual(everywhere(`${goals}–0 ${status}`));
+    expect(isReopened(first.sheet(match).match)).toBe(false);
   },
 );
+
+test('a reopened match is still reopened after an award is taken back', async () => {
+  const { first, match } = await twoPhones(server);
+  await first.setStatus(match, 'finished');
+  await first.setStatus(match, 'in_progress');
+  award(first, match, 'away');
+  takeBack(first, match);
+  expect(isReopened(first.sheet(match).match)).toBe(true);
+});
+
+const swap = (phone, match) =>
+  phone.edit('matches', match, {
+    homeTeamId: match.awayTeamId,
+    awayTeamId: match.homeTeamId,
+  });
+
+describe.each(['first', 'second'])('when the %s phone is back first', name => {
+  const reconnect = async scene => {
+    await scene[name].goOnline();
+    await scene[name].sync();
+    await scene.bothOnline();
+  };
+  const apart = async steps => {
+    const scene = await twoPhones(server);
+    await scene.bothOffline();
+    for (const step of steps) {
+      letTimePass();
+      await step(scene);
+    }
+    await reconnect(scene);
+    return scene;
+  };
+  const awards = ({ first, match }) => award(first, match, 'home');
+  const swaps = ({ second, match }) => swap(second, match);
+  const finishes = ({ second, match, b1 }) => {
+    second.save('events', anEvent(match, 'goal', b1));
+    return second.setStatus(match, 'finished');
+  };
+
+  test.each([
+    ['before', [awards, swaps]],
+    ['after', [swaps, awards]],
+  ])(
+    'an award made %s a swap that it had not seen stays with its team',
+    async (_, steps) => {
+      const { results } = await apart(steps);
+      expect(await results()).toEqual(everywhere('0–3 finished'));
+    },
+  );
+
+  test.each([
+    ['before', [awards, finishes]],
+    ['after', [finishes, awards]],
+  ])(
+    'an award made %s a finish that it had not seen asks for a check',
+    async (_, steps) => {
+      const { first, second, match, results, bothOnline } = await apart(steps);
+      expect(await results()).toEqual(everywhere('3–0 finished'));
+      expect(isToCheck(second.sheet(match).match)).toBe(true);
+
+      await second.setStatus(match, 'finished');
+      await bothOnline();
+      expect(isToCheck(first.sheet(match).match)).toBe(false);
+    },
+  );
+});
+
+test('an award is not applied to a match that other teams have played meanwhile', async () => {
+  const { first, second, group, championship, match, results, bothOnline } =
+    await twoPhones(server);
+  await first.goOffline();
+  award(first, match, 'home');
+  letTimePass();
+  const other = second.save('teams', aTeam(group));
+  second.edit('championships', championship, {
+    teamIds: [...championship.teamIds, other.id],
+  });
+  second.edit('matches', match, { awayTeamId: other.id });
+  await second.setStatus(match, 'finished');
+  await second.sync();
+  await bothOnline();
+  expect(await results()).toEqual(everywhere('0–0 finished'));
+  expect(first.status.attention).toBe(1);
+});
+
+test('an award and a swap since a backup come back for the same team', async () => {
+  const { first, group, match, results, bothOnline } = await twoPhones(server);
+  letTimePass();
+  const restore = await snapshotOfGroup(server.database, group);
+  award(first, match, 'home');
+  letTimePass();
+  swap(first, match);
+  await bothOnline();
+  await restore();
+  await bothOnline();
+  expect(await results()).toEqual(everywhere('0–3 finished'));
+  expect(isToCheck(first.sheet(match).match)).toBe(false);
+});
 
 test('a walkover credits no appearance, and taken back it follows the rosters again', async () => {
   const { first, match, teamA, teamB, a1 } = await twoPhones(server);

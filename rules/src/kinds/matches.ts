@@ -83,32 +83,53 @@ const withStatus = ({ write, stored, next }: MatchStep): Match => {
   };
 };
 
-/** An award stays with its team when home and away swap. */
-const withAwardKept = (match: Match, stored: Match | undefined): Match => {
-  const { award } = match;
-  return award &&
-    award.to !== 'neither' &&
-    award === stored?.award &&
-    match.homeTeamId === stored.awayTeamId &&
-    match.awayTeamId === stored.homeTeamId
-    ? { ...match, award: { ...award, to: otherSide(award.to) } }
-    : match;
-};
-
 const setsStatus = ({ stored, next }: MatchStep): boolean =>
   next.statusAt !== stored?.statusAt;
 
-/** Whether the write starts or finishes a match between other teams than are now to play it. */
-const isForOtherTeams = (step: MatchStep): boolean => {
-  const { write, next } = step;
+const setsAward = ({ stored, next }: MatchStep): boolean =>
+  next.award !== null && next.award !== stored?.award;
+
+/** Home and away as the writer had them. */
+const sidesShown = ({ write, next }: MatchStep): Sides => {
   const { homeTeamId = next.homeTeamId, awayTeamId = next.awayTeamId } =
     write.shown ?? write;
+  return { homeTeamId, awayTeamId };
+};
+
+/** An award stays with its team when home and away swap, also if its writer had not heard of the swap. */
+const withAwardKept = (step: MatchStep): Match => {
+  const { stored, next } = step;
+  const { award } = next;
+  const meant = setsAward(step) ? sidesShown(step) : stored;
+  return award &&
+    award.to !== 'neither' &&
+    next.homeTeamId === meant?.awayTeamId &&
+    next.awayTeamId === meant.homeTeamId
+    ? { ...next, award: { ...award, to: otherSide(award.to) } }
+    : next;
+};
+
+/** The award's own finish is forgotten with it, so that a match under way does not come back reopened. */
+const withAwardUndone = ({ stored, next }: MatchStep): Match =>
+  stored?.award?.statusBefore === 'in_progress' &&
+  !next.award &&
+  next.declaredStatus === 'in_progress'
+    ? { ...next, lineUpFixed: false }
+    : next;
+
+/** Whether the write starts, finishes or awards a match between other teams than are now to play it. */
+const isForOtherTeams = (step: MatchStep): boolean => {
+  const { next } = step;
+  const isPlayed = next.status === 'in_progress' || next.status === 'finished';
   return (
-    setsStatus(step) &&
-    (next.status === 'in_progress' || next.status === 'finished') &&
-    !hasSameTeams(next, { homeTeamId, awayTeamId })
+    (setsAward(step) || (setsStatus(step) && isPlayed)) &&
+    !hasSameTeams(next, sidesShown(step))
   );
 };
+
+/** An award that arrives after a later finish overrules a result that was confirmed without it. */
+const isLateAward = (step: MatchStep): boolean =>
+  step.write.status === 'finished' && setsAward(step) && !setsStatus(step);
 
 function* sheetOf(match: Match, isStored: boolean): Deciding<MatchSheet> {
   return {
@@ -138,7 +159,10 @@ export const matches: Kind<'matches'> = {
     !stored && { kind: 'match', groupId, championshipId },
   ],
   *revise(step) {
-    return withAwardKept(withStatus(step), step.stored);
+    return [withStatus, withAwardKept, withAwardUndone].reduce(
+      (next, revise) => revise({ ...step, next }),
+      step.next,
+    );
   },
   *check(step) {
     const { stored, next } = step;
@@ -180,7 +204,7 @@ export const matches: Kind<'matches'> = {
     const { events, needsCheck } =
       setsStatus(step) && next.declaredStatus === 'finished'
         ? receiveFinish(sheet, write.confirmed ?? undefined)
-        : { ...sheet, needsCheck: false };
+        : { ...sheet, needsCheck: isLateAward(step) };
     const match = needsCheck ? { ...next, needsCheck } : next;
     return [
       ...(yield* settleSheet(

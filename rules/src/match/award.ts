@@ -21,20 +21,24 @@ type AwardWrite = Pick<Match, 'id' | 'championshipId' | 'award'> &
 
 /** Awarding a match finishes it. */
 export const awardMatch = (
-  { id, championshipId, status }: Match,
+  { id, championshipId, status, lineUpFixed }: Match,
   award: Award,
 ): AwardWrite => ({
   id,
   championshipId,
-  award: { ...award, statusBefore: status },
+  award: {
+    ...award,
+    statusBefore: status === 'in_progress' && lineUpFixed ? 'reopened' : status,
+  },
   status: 'finished',
 });
 
 /** Gives the match back as it was recorded. An award that does not say how that was is judged by its events. */
 export const takeAwardBack = ({ match, events }: MatchSheet): AwardWrite => {
   const { id, championshipId, award } = match;
-  const status =
+  const before =
     award?.statusBefore ?? (events.some(isStanding) ? 'finished' : 'scheduled');
+  const status = before === 'reopened' ? 'in_progress' : before;
   return {
     id,
     championshipId,

@@ -21,10 +21,12 @@ export const heldEvents = ({
 }: Pick<MatchSheet, 'events'>): MatchEvent[] =>
   events.filter(event => event.heldFor && !event.deleted);
 
-/** The score and the cards, the same whichever team is at home. */
+/** The score, any award and the cards, the same whichever team is at home. */
 const outcomeOf = ({ match, events }: MatchSheet): string => {
   const { homeGoals, awayGoals, timeline } = readReport(match, events);
+  const to = match.award?.to;
   return [
+    ...(to ? [`awarded ${to === 'neither' ? to : match[`${to}TeamId`]}`] : []),
     `${match.homeTeamId} ${homeGoals}`,
     `${match.awayTeamId} ${awayGoals}`,
     ...timeline

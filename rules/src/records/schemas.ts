@@ -177,7 +177,10 @@ const awardSchema = z.object(
       max: LIMITS.awardedGoals.max,
     }).default(LIMITS.awardedGoals.usual),
     /** What taking the award back restores. */
-    statusBefore: oneOf('statusBefore', MATCH_STATUSES).optional(),
+    statusBefore: oneOf('statusBefore', [
+      ...MATCH_STATUSES,
+      'reopened',
+    ]).optional(),
   },
   'An award must be {to, goals}.',
 );

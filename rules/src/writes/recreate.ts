@@ -165,7 +165,9 @@ export const recreateSheet = (sheet: MatchSheet, lookup: Lookup): Write[] => {
     ...recreateFields({ kind: 'matches', record: match }, lookup, {
       status: isUnplayed ? 'cancelled' : 'scheduled',
       statusAt: DEFAULT_TIME,
-    }),
+    }).map(
+      write => ({ ...write, record: { ...write.record, shown } }) as Write,
+    ),
     ...ofEvents(event => event.deleted),
     ...currentMarks(sheet)
       .filter(mark => !isDefaultMark(mark))
