@@ -1,4 +1,4 @@
-import type { EventType, RecordKind } from '@league/rules';
+import type { EventType } from '@league/rules';
 import dayjs from 'dayjs';
 import chunk from 'lodash-es/chunk.js';
 import {
@@ -11,9 +11,7 @@ import {
   aTeam,
   edited,
 } from '../server/test/support/records';
-
-type Made = ReturnType<typeof edited>;
-type Batch = Partial<Record<RecordKind, Made[]>>;
+import { diceFrom, type Batch, type Made, type Roll } from './makeUp';
 
 const CLUBS = [
   ['Vila Nova', 'VIL', '#22C55E'],
@@ -39,20 +37,11 @@ const FIXTURES = [
   ...FIRST_LEG.map(pair => [...pair].reverse().join('')),
 ];
 
-/** The same league on every run. */
-const diceFrom = (seed: number): ((sides: number) => number) => {
-  let state = seed;
-  return sides => {
-    state = (state * 48271) % 2147483647;
-    return state % sides;
-  };
-};
-
 const playSide = (
   match: Made,
   squad: Made[],
   minutes: number,
-  roll: (sides: number) => number,
+  roll: Roll,
 ): Made[] => {
   const event = (type: EventType, shirt: number, fields = {}): Made =>
     anEvent(match, type, squad[shirt], {

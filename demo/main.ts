@@ -3,6 +3,7 @@ import { serve } from '../server/src/commands/serve';
 import { readSettings } from '../server/src/settings';
 import { clientOf } from '../server/test/support/client';
 import { madeUpLeague } from './league';
+import { madeUpPickup } from './pickup';
 
 const ACCOUNT = {
   email: 'demo@example.com',
@@ -10,13 +11,13 @@ const ACCOUNT = {
   displayName: 'Demo organizer',
 };
 
-/** The first run creates the account and its league; later runs find them as they were left. */
+/** The first run creates the account and its groups; later runs find them as they were left. */
 const seed = async (url: string): Promise<void> => {
   const { status, body } = await clientOf(url).post('/auth/signup', ACCOUNT);
   if (status < 300) {
     const organizer = clientOf(url, body.token);
     await organizer.must('POST', '/me/tier', { tier: 'pro' });
-    for (const batch of madeUpLeague()) {
+    for (const batch of [...madeUpLeague(), ...madeUpPickup()]) {
       await organizer.saveAll(batch);
     }
   } else if (body.code !== 'email_taken') {
@@ -40,7 +41,7 @@ const run = async (): Promise<void> => {
 Open ${url} and sign in:
   E-mail    ${ACCOUNT.email}
   Password  ${ACCOUNT.password}
-Tap the match in progress, then Goal. To start over, delete the data folder.`);
+Tap a match in progress, then Goal. To start over, delete the data folder.`);
 };
 
 run().catch(error => {

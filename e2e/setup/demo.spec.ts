@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { reportPage } from '../editor/reportPage';
+import { nightPage } from '../matchDay/nightPage';
 import { expect, signIn, test } from '../support';
 import { repository } from '../support/buildApp';
 import { setupPage } from './setupPage';
@@ -34,7 +35,10 @@ test('the demo has a match ready for a goal, and is seeded only once', async ({
     const page = await newPhone({ baseURL: url });
     const report = reportPage(page);
     await signIn(page, account);
-    await setupPage(page).row('In progress').click();
+    await setupPage(page)
+      .row(/City Cup/)
+      .filter({ hasText: 'In progress' })
+      .click();
     const [home, away] = (await report.score.innerText()).split('–');
 
     await report.record('goal', null, { team: 'Bairro Alto' });
@@ -46,5 +50,22 @@ test('the demo has a match ready for a goal, and is seeded only once', async ({
     const page = await newPhone({ baseURL: url });
     await signIn(page, account);
     await expect(setupPage(page).row('Sunday League')).toHaveCount(1);
+  });
+});
+
+test('the demo has a pickup night under way, which goes on with the day’s teams', async ({
+  newPhone,
+}) => {
+  await withDemo(async ({ url, ...account }) => {
+    const page = await newPhone({ baseURL: url });
+    const night = nightPage(page);
+    await signIn(page, account);
+    await night.setup.row('Winner Stays On').click();
+
+    await night.report.finish();
+    await night.next('Blue', 'Orange');
+
+    await page.getByRole('tab', { name: 'Attendance' }).click();
+    await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(10);
   });
 });
