@@ -39,6 +39,7 @@ export class Device implements Surroundings {
     readonly model: Model,
     readonly serverUrl: string,
     readonly folder: string,
+    private readonly bundle = bundlePath(model.platform),
   ) {
     mkdirSync(folder, { recursive: true });
   }
@@ -61,8 +62,7 @@ export class Device implements Surroundings {
       storage: this.storage,
       skippedMs: this.skippedMs,
     });
-    const bundle = readFileSync(bundlePath(this.model.platform), 'utf8');
-    await this.hermes.send('run', bundle);
+    await this.hermes.send('run', readFileSync(this.bundle, 'utf8'));
     await this.hermes.send('start', appName);
     await this.wait(1000);
   }

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { buildIfChanged } from '../../../scripts/build';
 import { root } from '../../../scripts/run';
 import type { Platform } from '../harness/models';
@@ -21,16 +21,20 @@ const folderOf = (platform: Platform): string => `.cache/bundles/${platform}`;
 export const bundlePath = (platform: Platform): string =>
   join(root, folderOf(platform), 'index.js');
 
-function runMetro(platform: Platform): void {
-  const bundle = bundlePath(platform);
+/** Bundles the app, or another `entry`, as for a release. */
+export function runMetro(
+  platform: Platform,
+  entry = 'index.js',
+  bundle = bundlePath(platform),
+): void {
   const workers = process.env.METRO_WORKERS;
-  mkdirSync(join(root, folderOf(platform)), { recursive: true });
+  mkdirSync(dirname(bundle), { recursive: true });
   execFileSync(
     process.execPath,
     [
       ...[join(root, 'node_modules/react-native/cli.js'), 'bundle'],
       ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
-      ...['--entry-file', 'index.js', '--bundle-output', bundle],
+      ...['--entry-file', entry, '--bundle-output', bundle],
       ...['--sourcemap-output', `${bundle}.map`],
       ...['--config', join(__dirname, 'metro.config.js')],
       ...(workers ? ['--max-workers', workers] : []),
