@@ -48,7 +48,10 @@ export class MatchModel {
     const reopened =
       status === 'finished' &&
       [...this.events.values(), ...this.marks.values()].some(
-        change => change.time > time && !change.twinOf,
+        change =>
+          change.time > time &&
+          !change.twinOf &&
+          !this.events.get(change.goalId)?.twinOf,
       );
     return `${home}–${goals.length - home} ${started || reopened ? 'in_progress' : status}`;
   }

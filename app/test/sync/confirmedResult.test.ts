@@ -121,11 +121,15 @@ describe.each(['first', 'second'])(
       },
     );
 
-    test('a twin entered just after a finish that its phone had not heard of is held too', async () => {
+    test('a twin entered just after a finish that its phone had not heard of is held too, with its assist', async () => {
       const scene = await apart();
       scene.record(scene.first, 'goal', scene.a1, 90);
       await scene.set(scene.first, 'finished');
-      scene.record(scene.second, 'goal', scene.a1, 90);
+      const twin = scene.record(scene.second, 'goal', scene.a1, 90);
+      scene.second.save(
+        'events',
+        anEvent(scene.match, 'assist', scene.a2, { relatedEventId: twin.id }),
+      );
       await scene.meet(scene[leader]);
       expect(await scene.results()).toEqual(everywhere('1–0 finished'));
       expect(await scene.marked()).toEqual(everywhere(true));

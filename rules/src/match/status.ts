@@ -1,9 +1,21 @@
-import type { Match, MatchSheet, MatchStatus } from '../records/types';
+import type {
+  Match,
+  MatchEvent,
+  MatchSheet,
+  MatchStatus,
+} from '../records/types';
 import { awardedScore } from './award';
 import { isGoal, isStanding, readReport } from './report';
 
 export const hasEvents = ({ events }: Pick<MatchSheet, 'events'>): boolean =>
   events.some(event => isStanding(event) && event.type !== 'assist');
+
+/** An assist waits with its goal. */
+const isHeld = (event: MatchEvent, { events }: MatchSheet): boolean =>
+  Boolean(
+    event.heldFor ||
+    events.find(({ id }) => id === event.relatedEventId)?.heldFor,
+  );
 
 /** The status to show: recording starts a match, and a change after the finish reopens it. */
 export const shownStatus = (sheet: MatchSheet): MatchStatus => {
@@ -16,7 +28,9 @@ export const shownStatus = (sheet: MatchSheet): MatchStatus => {
     const changedSince = ({ updatedAt }: { updatedAt: string }): boolean =>
       Date.parse(updatedAt) > finishedAt;
     if (
-      sheet.events.some(event => !event.heldFor && changedSince(event)) ||
+      sheet.events.some(
+        event => changedSince(event) && !isHeld(event, sheet),
+      ) ||
       sheet.attendance.some(changedSince)
     ) {
       return 'in_progress';
