@@ -5,12 +5,14 @@ import {
   RECORD_KINDS,
   recreate,
   recreateSheet,
+  referencesOf,
   type Change,
   type Lookup,
   type Role,
   type SheetRows,
   type Write,
 } from '@league/rules';
+import mapValues from 'lodash-es/mapValues.js';
 import type { ById, Ledger } from './ledger';
 import { findStored } from './localFacts';
 
@@ -22,6 +24,26 @@ interface Loss {
   /** What the server has now, likewise. */
   theirs: Ledger;
 }
+
+/** Naming a deleted team or athlete would bring it back, or be refused by a server that never had it. */
+const withoutDeleted = (
+  change: Change,
+  { teams, athletes }: Ledger,
+): Change => {
+  const deleted: unknown[] = referencesOf(change.kind, change.record)
+    .map(({ id }) => id)
+    .filter(id => (teams.get(id) ?? athletes.get(id))?.deleted);
+  const namesOne = (value: unknown): boolean =>
+    deleted.includes(value) ||
+    (value instanceof Object && Object.values(value).some(namesOne));
+  const record = mapValues(change.record, (value: unknown) => {
+    if (Array.isArray(value)) {
+      return value.filter(each => !namesOne(each));
+    }
+    return namesOne(value) ? null : value;
+  });
+  return { ...change, record } as Change;
+};
 
 /** The writes that give a server what it has lost of a group, as far as the user may write it. */
 export const giveBack = ({ groupId, role, mine, theirs }: Loss): Write[] => {
@@ -41,7 +63,7 @@ export const giveBack = ({ groupId, role, mine, theirs }: Loss): Write[] => {
       const rows: SheetRows = (isLive && mine.sheets.get(record.id)) || NO_ROWS;
       return recreateSheet({ match: record, ...rows }, lookup);
     }
-    const writes = recreate(change, lookup);
+    const writes = recreate(withoutDeleted(change, mine), lookup);
     if (mayWrite(role, kind, 'edit')) {
       return writes;
     }
@@ -62,10 +84,13 @@ export const giveBack = ({ groupId, role, mine, theirs }: Loss): Write[] => {
       .map(record => ({ kind, record }) as Change);
   })
     .filter(isWanted)
-    .flatMap(writesFor)
-    .flatMap(({ kind, record }) => {
-      // What is left of a deleted athlete cannot be written.
-      const write = readWrite(kind, record);
-      return 'code' in write ? [] : [write];
+    .flatMap(change => {
+      const writes = writesFor(change).map(({ kind, record }) =>
+        readWrite(kind, record),
+      );
+      // What is left of a deleted athlete cannot be created, and so cannot be edited either.
+      return !lookup(change.kind, change.record) && 'code' in (writes[0] ?? {})
+        ? []
+        : writes.filter((write): write is Write => !('code' in write));
     });
 };

@@ -2,9 +2,11 @@ import { snapshotOfGroup } from '../../../server/test/support/history';
 import { addCoorganizer } from '../../../server/test/support/members';
 import {
   aChampionship,
+  aDay,
   aGroup,
   aMark,
   aMatch,
+  anAdjustment,
   anAthlete,
   anEvent,
   aTeam,
@@ -183,6 +185,41 @@ test('someone whose account was lost finds their data by signing up with the sam
     { name: 'Fridays', ownerId: user.id },
   ]);
   expect(phone.status).toMatchObject(ALL_SENT);
+});
+
+test('what was deleted since the backup stays deleted, and holds back nothing that named it', async () => {
+  const { first, owner, group, championship, teamA, teamB, a1, b1, restore } =
+    await backedUp();
+  const bears = first.save('teams', aTeam(group));
+  const guest = first.save('athletes', anAthlete(teamA));
+  const bear = first.save('athletes', anAthlete(bears));
+  const cup = first.save('championships', aChampionship([teamA, teamB, bears]));
+  first.save('adjustments', anAdjustment(cup, bears));
+  first.save(
+    'dayTeams',
+    aDay(championship, [
+      [a1, teamB],
+      [b1, teamA],
+      [guest, teamA],
+    ]),
+  );
+  letTimePass();
+  first.edit('teams', bears, { deleted: true });
+  first.edit('athletes', guest, { deleted: true });
+  first.edit('athletes', b1, { deleted: true });
+  await first.sync();
+  await restore();
+
+  await first.sync();
+  expect(first.status).toMatchObject(ALL_SENT);
+  const { teams, athletes, championships, dayTeams } = await owner.pull();
+  const deleted = [...teams, ...athletes].filter(each => each.deleted);
+  expect(deleted.map(({ id }) => id)).toEqual([bears.id, b1.id]);
+  expect(athletes.map(({ id }) => id)).toContain(bear.id);
+  expect(championships.map(({ id }) => id)).toContain(cup.id);
+  expect(dayTeams).toMatchObject([
+    { places: [{ athleteId: a1.id, teamId: teamB.id }] },
+  ]);
 });
 
 describe('a co-organizer', () => {
