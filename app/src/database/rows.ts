@@ -86,6 +86,8 @@ export interface ClockReading {
   phoneTime: number;
   offset: number;
   heardAt: number;
+  /** The least time that has passed since `heardAt`. */
+  sinceHeard: number;
   ticks: number;
   /** Ticks compare only within one run of the app. */
   run: string;

@@ -22,11 +22,14 @@ export class ServerClock {
   private offset: number;
   /** A time that the server has told of. Whatever is done afterwards is later. */
   private heardAt: number;
+  /** When that was, or when the app started if it was before. */
+  private heardTicks: number;
   private readonly run: string;
 
   constructor(private readonly parts: ClockParts) {
     this.offset = Number(parts.settings.get(OFFSET_KEY));
     this.heardAt = Number(parts.settings.get(HEARD_KEY));
+    this.heardTicks = parts.ticks();
     this.run = parts.randomId();
   }
 
@@ -35,12 +38,14 @@ export class ServerClock {
   }
 
   read(): ClockReading {
-    const { offset, heardAt, run, parts } = this;
+    const { offset, heardAt, heardTicks, run, parts } = this;
+    const ticks = parts.ticks();
     return {
       phoneTime: parts.phoneTime(),
-      ticks: parts.ticks(),
+      ticks,
       offset,
       heardAt,
+      sinceHeard: Math.max(0, ticks - heardTicks),
       run,
     };
   }
@@ -61,7 +66,7 @@ export class ServerClock {
     if (!this.isSteadySince(sent)) {
       return;
     }
-    const { phoneTime, settings } = this.parts;
+    const { phoneTime, ticks, settings } = this.parts;
     const offset = clamp(
       this.offset,
       serverTime - phoneTime(),
@@ -71,8 +76,11 @@ export class ServerClock {
       this.offset = offset;
       settings.set(OFFSET_KEY, String(offset));
     }
-    if (Math.abs(serverTime - this.heardAt) > HEARD_EVERY_MS) {
-      this.heardAt = serverTime;
+    this.heardAt = serverTime;
+    this.heardTicks = ticks();
+    if (
+      Math.abs(serverTime - Number(settings.get(HEARD_KEY))) > HEARD_EVERY_MS
+    ) {
       settings.set(HEARD_KEY, String(serverTime));
     }
   }
@@ -80,18 +88,26 @@ export class ServerClock {
   /**
    * When a reading was really taken, once the offset is right again. If the clock was set meanwhile,
    * the reading came before that or after, and only one of the two usually falls in the time offline.
+   * If neither does, as when it was set and set back, only the ticks can tell.
    */
   trueTimeOf(reading: ClockReading): number {
-    const age =
-      reading.run === this.run ? this.parts.ticks() - reading.ticks : 0;
+    const now = this.read();
+    const isOfThisRun = reading.run === now.run;
+    const age = isOfThisRun ? now.ticks - reading.ticks : 0;
     const latest = Math.round(this.now() - age);
-    const possible = [reading.offset, this.offset]
+    const hasRunOn = now.phoneTime > reading.phoneTime;
+    const possible = [reading.offset, ...(hasRunOn ? [now.offset] : [])]
       .map(offset => reading.phoneTime + offset)
       .filter(
         time =>
           time >= reading.heardAt - CLOCK_TOLERANCE_MS &&
           time <= latest + CLOCK_TOLERANCE_MS,
       );
-    return possible.length > 0 ? Math.max(...possible) : latest;
+    if (possible.length > 0) {
+      return Math.max(...possible);
+    }
+    return isOfThisRun
+      ? latest
+      : Math.min(latest, Math.round(reading.heardAt + reading.sinceHeard));
   }
 }

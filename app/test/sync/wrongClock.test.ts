@@ -19,6 +19,7 @@ describe.each([
       await first.goOffline();
       const steps = {
         jump: () => (first.clockError += jump),
+        back: () => (first.clockError -= jump),
         edit: () => first.save('events', { ...goal, minute: 30 }),
         remove: async () => {
           second.save('events', { ...goal, deleted: true });
@@ -40,6 +41,8 @@ describe.each([
     test.each([
       ['jump edit remove', '0–0 finished'],
       ['edit jump remove', '0–0 finished'],
+      ['jump edit remove back', '0–0 finished'],
+      ['jump remove edit back', '1–0 in_progress'],
       ['jump remove edit', '1–0 in_progress'],
       ['remove edit jump', '1–0 in_progress'],
     ])('lets what was really done last win: %s', async (order, result) => {
