@@ -237,3 +237,10 @@ describe('a batch', () => {
     expect(await result()).toBe('0-0 scheduled');
   });
 });
+
+test('a status of null is no status, and leaves a finished match in the table', async () => {
+  const { owner, match, finish, result } = await openLeague(server);
+  await finish();
+  await owner.save('matches', edited(match, { status: null, venue: 'Park' }));
+  expect(await result()).toBe('0-0 finished');
+});

@@ -18,11 +18,15 @@ export const readWrite = (
   if (typeof input !== 'object' || input === null || Array.isArray(input)) {
     return invalid('Send the fields as a JSON object.');
   }
+  const unmerged: readonly string[] = KINDS[kind].unmerged ?? [];
   const record: Record<string, unknown> = {};
   for (const [field, schema] of Object.entries(fieldsOf(kind))) {
     const value: unknown = (input as Record<string, unknown>)[field];
+    // What merges by a rule of its own, such as a match's status, cannot be cleared.
+    const isLeftOut =
+      value === undefined || (value === null && unmerged.includes(field));
     if (
-      value !== undefined ||
+      !isLeftOut ||
       KINDS[kind].replaces === 'whole' ||
       NAMING_FIELDS[kind].includes(field)
     ) {
