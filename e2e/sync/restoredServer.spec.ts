@@ -2,6 +2,7 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { clientOf } from '../../server/test/support/client';
+import { addCoorganizer } from '../../server/test/support/members';
 import { runCommand } from '../../server/test/support/process';
 import { seedMatch, test as base } from '../editor/fixtures';
 import { reportPage } from '../editor/reportPage';
@@ -107,4 +108,34 @@ test('an account made since the backup is created again, and its league comes ba
     id: match.id,
     homeGoals: 1,
   });
+});
+
+test('a co-organizer whom the server has forgotten can leave the group, and be invited again', async ({
+  page,
+  server,
+  owner,
+  league: { group, match },
+  folder,
+}) => {
+  const member = await server.signUp();
+  await signIn(page, member);
+  const putBack = await WAYS['the restore command'](server, folder);
+  await addCoorganizer(owner, group, member);
+  const app = setupPage(page);
+  await page.goto(`/app/groups/${group.id}`);
+  await expect(app.heading(group.name)).toBeVisible();
+  await restoring(server, putBack);
+
+  await app.tab('Members');
+  await expect(page.getByText(/no longer has you in this group/)).toBeVisible();
+  await app.tap('Leave group');
+  await expect(app.dialog).toContainText('the last copy');
+  await app.answer('Leave anyway');
+  await expect(page.getByText('Create your first group')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Create your first group')).toBeVisible();
+
+  await addCoorganizer(owner, group, member);
+  await reportPage(page).open(match);
+  await expect(reportPage(page).scoreboard).toContainText('Vila Nova');
 });

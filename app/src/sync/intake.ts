@@ -8,7 +8,12 @@ import {
 } from '@league/rules';
 import partition from 'lodash-es/partition.js';
 import type { QueueChange } from '../database/localDatabase';
-import type { PendingWrite, PulledPage } from '../database/rows';
+import {
+  noRecords,
+  type Bookmark,
+  type PendingWrite,
+  type PulledPage,
+} from '../database/rows';
 import { namesToKeep } from './lastKnown';
 import type { Ledger } from './ledger';
 import { factsOf, findStored, writerOf } from './localFacts';
@@ -47,6 +52,27 @@ const isIn = (copy: Ledger, write: Write, user: User): boolean => {
   const writer = writerOf(copy, write, user);
   return answerAtOnce(replayWrite(write, writer), factsOf(copy)).length === 0;
 };
+
+/** The page that a server would send if it still knew that the user had been in the group. */
+export const pageOfLeaving = (
+  groupId: string,
+  {
+    copy,
+    queue,
+    bookmark,
+  }: Pick<Phone, 'copy' | 'queue'> & { bookmark: Bookmark },
+): PulledPage => ({
+  records: noRecords(),
+  sheets: [],
+  held: [],
+  releasedMatchIds: [],
+  lostGroupIds: [groupId],
+  replacedGroupIds: [],
+  bookmark: {
+    ...bookmark,
+    lastKnown: { ...bookmark.lastKnown, ...namesToKeep(queue, copy, groupId) },
+  },
+});
 
 /**
  * What one page does to the phone. An accepted write leaves the queue once the copy has it, or its

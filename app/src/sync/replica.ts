@@ -7,7 +7,7 @@ import type {
   Timing,
 } from '../database/rows';
 import { replay } from './decide';
-import { planIntake } from './intake';
+import { pageOfLeaving, planIntake } from './intake';
 import {
   EMPTY_LEDGER,
   findMatch,
@@ -183,6 +183,20 @@ export class Replica {
               ...matchIdsOf(accepted),
             ],
       );
+    });
+  }
+
+  /** Erases a group that the server no longer knows the user to be in, and so cannot end. */
+  leaveUnknownGroup(groupId: string): Promise<void> {
+    return this.inTurn(async () => {
+      const { copy, queue } = this;
+      const { bookmark } = this.snapshot;
+      if (bookmark?.unknownGroupIds?.includes(groupId)) {
+        const page = pageOfLeaving(groupId, { copy, queue, bookmark });
+        await this.database.storePage(page, {});
+        this.copy = withPage(this.copy, page);
+        await this.publishReplayed({ bookmark: page.bookmark });
+      }
     });
   }
 

@@ -58,6 +58,13 @@ export const memberTexts = {
     confirmLabel: 'Leave anyway',
     cancelLabel: 'Stay in the group',
   }),
+  leaveUnknown: {
+    title: 'Leave this group?',
+    message:
+      'It is removed from your phone, which may hold the last copy of what the server lost. To give that back, stay until you are invited again.',
+    confirmLabel: 'Leave anyway',
+    cancelLabel: 'Stay in the group',
+  },
   leaveLabel: 'Leave group',
 };
 

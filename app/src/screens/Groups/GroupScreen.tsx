@@ -9,7 +9,11 @@ import { Screen } from '../../components/Layout/Screen';
 import { Tabs } from '../../components/Layout/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
-import { selectGroup, selectMayWrite } from '../../store/selectors';
+import {
+  selectGroup,
+  selectIsUnknownGroup,
+  selectMayWrite,
+} from '../../store/selectors';
 import { groupTexts as texts } from '../../texts/setup';
 import { syncTexts } from '../../texts/sync';
 import { AthletesTab } from '../Athlete/AthletesTab';
@@ -26,8 +30,8 @@ export const GroupScreen = ({
   const { groupId } = route.params;
   const group = useStoreSelector(state => selectGroup(state, groupId));
   const [tab, setTab] = useState<keyof typeof texts.tabs>('championships');
-  const isUnknown = useStoreSelector(({ replica }) =>
-    replica.bookmark?.unknownGroupIds?.includes(groupId),
+  const isUnknown = useStoreSelector(state =>
+    selectIsUnknownGroup(state, groupId),
   );
   const mayEditGroup = useStoreSelector(state =>
     selectMayWrite(state, groupId, 'groups'),

@@ -7,10 +7,12 @@ import type { Question } from '../../texts/common';
 import { List } from '../../components/List/List';
 import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
+import { leaveUnknownGroup } from '../../store/actions/queue';
 import { syncNow } from '../../store/actions/session';
 import { membersApi } from '../../store/api/members';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import {
+  selectIsUnknownGroup,
   selectMemberships,
   selectUnsentInGroup,
   selectUser,
@@ -33,6 +35,9 @@ export const MembersTab = ({
   const user = useStoreSelector(selectUser);
   const members = useStoreSelector(state => selectMemberships(state, groupId));
   const unsent = useStoreSelector(state => selectUnsentInGroup(state, groupId));
+  const isUnknown = useStoreSelector(state =>
+    selectIsUnknownGroup(state, groupId),
+  );
   const [removeMember] = membersApi.useRemoveMemberMutation();
   const { invite, sent, dismiss } = useInviting(groupId, members);
   const own = members.find(member => member.userId === user?.id);
@@ -63,6 +68,15 @@ export const MembersTab = ({
     await dispatch(syncNow());
   };
 
+  const leave = async (): Promise<void> => {
+    if (own && !isUnknown) {
+      await end(own, unsent > 0 ? texts.leaveUnsent(unsent) : texts.leave);
+    } else if (await confirm({ ...texts.leaveUnknown, danger: true })) {
+      navigation.popTo('Groups');
+      await dispatch(leaveUnknownGroup(groupId));
+    }
+  };
+
   const resend = async (email: string): Promise<void> => {
     if (await confirm(texts.resend(email))) {
       complain((await invite(email)).refusal?.message);
@@ -84,7 +98,7 @@ export const MembersTab = ({
           />
         )}
         ListFooterComponent={
-          own && !mayEdit ? (
+          (own || isUnknown) && !mayEdit ? (
             <>
               <AppText className="mb-6 mt-1 text-[13px] text-muted">
                 {texts.readOnly}
@@ -93,9 +107,7 @@ export const MembersTab = ({
                 variant="danger"
                 icon={LogOut}
                 label={texts.leaveLabel}
-                onPress={() =>
-                  end(own, unsent > 0 ? texts.leaveUnsent(unsent) : texts.leave)
-                }
+                onPress={leave}
               />
             </>
           ) : null

@@ -67,6 +67,9 @@ export const reasonNow =
 export const discardWrite = (stuck: StuckWrite): StoreThunk<Promise<void>> =>
   changeQueue(account => account.discard(writesOf(stuck)));
 
+export const leaveUnknownGroup = (groupId: string): StoreThunk<Promise<void>> =>
+  changeQueue(({ replica }) => replica.leaveUnknownGroup(groupId));
+
 /** Drops the photo that still waits to be uploaded for this team or athlete, if there is one. */
 export const cancelPhoto = (id: string): StoreThunk<Promise<void>> =>
   changeQueue(async account => {

@@ -113,3 +113,9 @@ export const selectIsMatchSynced: ByIdSelector<boolean> = (state, matchId) =>
   !state.replica.live.some(
     write => isWaiting(write) && matchIdOf(write) === matchId,
   );
+
+/** Whether a restored server has lost the group, or that the user joined it. */
+export const selectIsUnknownGroup: ByIdSelector<boolean> = (
+  { replica: { bookmark } },
+  groupId,
+) => bookmark?.unknownGroupIds?.some(id => id === groupId) ?? false;
