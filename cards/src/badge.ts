@@ -37,7 +37,7 @@ export const lettersBadge = (
     { width: circle.r * 1.56, smallest: 16 },
   );
 
-/** A crest of any shape, whole, on the white that crests are drawn for. It fills the circle's square. */
+/** A crest of any shape, whole, on a grey that shows white and black alike. It fills the circle's square. */
 export const crestPlate = (
   crest: string,
   color: string,
@@ -53,7 +53,7 @@ export const crestPlate = (
     element('rect', {
       ...square(r - 3),
       rx: r * 0.3,
-      fill: colors.ink,
+      fill: colors.crestPlate,
       stroke: color,
       strokeWidth: 6,
     }) +

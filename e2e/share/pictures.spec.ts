@@ -74,6 +74,27 @@ test('a badge shows the ends of a wide crest and no letters behind it, and a por
   expect(photo.at(photo.width / 2, 8)).toEqual([...MAGENTA, 255]);
 });
 
+test('a white crest on a transparent ground can be seen as soon as it is picked', async ({
+  page,
+  owner,
+}) => {
+  const { group, teamA } = await playedLeague(owner);
+  const crest = plainPicture('white', 100, 100).ensureAlpha().extend({
+    left: 50,
+    right: 50,
+    top: 50,
+    bottom: 50,
+    background: '#00000000',
+  });
+  const app = accountPage(page);
+  await signIn(page, owner);
+  await page.goto(`/app/groups/${group.id}/team?teamId=${teamA.id}`);
+  await app.choosePhoto('Add crest', await crest.png().toBuffer());
+
+  const { count, width, height } = await painted(app.row('Change crest'));
+  expect(count([255, 255, 255]) / (width * height)).toBeCloseTo(0.2, 1);
+});
+
 test('a photo that waits for its upload is in the list and on the player card', async ({
   page,
   context,

@@ -3,9 +3,14 @@ import { View } from 'react-native';
 import Svg, { Image } from 'react-native-svg';
 import { colors } from '../../theme';
 
-/** A crest is whole, on white. A round photo loses its bottom or sides, never its head. */
+/** A crest is whole, on its plate. A round photo loses its bottom or sides, never its head. */
 const LOOKS = {
-  teams: { fit: 'xMidYMid meet', inset: 0.07, radius: 0.2, ground: colors.ink },
+  teams: {
+    fit: 'xMidYMid meet',
+    inset: 0.07,
+    radius: 0.2,
+    ground: colors.crestPlate,
+  },
   athletes: {
     fit: 'xMidYMin slice',
     inset: 0,
