@@ -146,6 +146,20 @@ test('the table and a ranking are shared as an image, or as a link once online',
   );
 });
 
+test('on a small phone the card makes room for its link', async ({
+  page,
+  owner,
+}) => {
+  const { championship } = await playedLeague(owner);
+  const app = setupPage(page);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, owner);
+  await page.goto(`/app/championships/${championship.id}`);
+  await app.tap('Share');
+  await app.tap('Share as a link');
+  await expect(page.getByText('/media/')).toBeInViewport({ ratio: 0.95 });
+});
+
 test('a profile adds up its years, and its card has the photo', async ({
   page,
   owner,

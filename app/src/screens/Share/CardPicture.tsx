@@ -38,8 +38,9 @@ export const CardPicture = ({ card, ref }: CardPictureProps): ReactElement => {
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       {scale > 0 && (
+        // Out of the flow, or its size would keep the room from shrinking.
         <View
-          className="items-center justify-center overflow-hidden rounded-2xl border border-lineStrong"
+          className="absolute items-center justify-center overflow-hidden rounded-2xl border border-lineStrong"
           style={{ width: size.width * scale, height: size.height * scale }}
         >
           <View style={{ transform: [{ scale }] }}>
