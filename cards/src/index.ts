@@ -16,6 +16,7 @@ export {
   figureText,
   kickoffText,
   pointsChangeText,
+  resultText,
   signed,
   TOTAL_NAMES,
 } from './texts';

@@ -73,6 +73,9 @@ export const dotted = (
   ...parts: (string | false | null | undefined)[]
 ): string => compact(parts).map(isolated).join(' · ');
 
+export const resultText = (home: string, score: string, away: string): string =>
+  `${isolated(home)} ${score} ${isolated(away)}`;
+
 export const signed = (value: number): string =>
   value > 0 ? `+${value}` : String(value).replace('-', '−');
 
@@ -92,7 +95,7 @@ export const pointsChangeText = (points: number): string =>
 export const adjustmentText = (
   teamName: string,
   { points, reason }: { points: number; reason: string },
-): string => `* ${teamName} ${pointsChangeText(points)}: ${reason}`;
+): string => `* ${isolated(teamName)} ${pointsChangeText(points)}: ${reason}`;
 
 export const awardText = (
   { to, goals }: Award,

@@ -4,7 +4,13 @@ import { AREA, divider, frame, heading, panel, type Card } from '../frame';
 import type { Markup } from '../svg';
 import { isolated } from '../text/direction';
 import { write, writeRuns, type Run } from '../text/write';
-import { awardText, cardTexts, dotted, kickoffText } from '../texts';
+import {
+  awardText,
+  cardTexts,
+  dotted,
+  kickoffText,
+  resultText,
+} from '../texts';
 import tokens from '../tokens.json';
 import { layOutCredits, type CreditLayout } from './creditLayout';
 import { creditLines, readCredits, type CreditSection } from './credits';
@@ -87,7 +93,7 @@ export const drawResultCard = (
   const y = TOP + (room - layout.height - height) * 0.4;
   const whenAndWhere = dotted(kickoffText(match.kickoff), match.venue);
   return {
-    title: `${isolated(homeTeam.name)} ${scoreText(shared)} ${isolated(awayTeam.name)}${match.award ? ` (${cardTexts.awarded})` : ''}`,
+    title: `${resultText(homeTeam.name, scoreText(shared), awayTeam.name)}${match.award ? ` (${cardTexts.awarded})` : ''}`,
     description: dotted(
       match.award
         ? awardText(match.award, { home: homeTeam, away: awayTeam })

@@ -1,3 +1,4 @@
+import { resultText } from '@league/cards';
 import {
   countedTwice,
   isToCheck,
@@ -8,6 +9,7 @@ import {
 } from '@league/rules';
 import type { ReactElement } from 'react';
 import { checkTexts } from '../../texts/checkResult';
+import { scoreText } from '../../texts/report';
 import { standingsTexts as texts } from '../../texts/table';
 import { AppText } from '../Text/AppText';
 
@@ -27,9 +29,12 @@ export const tableWarnings = (
     teams.find(team => team.id === id)?.name ?? '';
   const toCheck = matches
     .filter(isToCheck)
-    .map(
-      match =>
-        `${nameOf(match.homeTeamId)} ${match.homeGoals}–${match.awayGoals} ${nameOf(match.awayTeamId)}`,
+    .map(match =>
+      resultText(
+        nameOf(match.homeTeamId),
+        scoreText(match),
+        nameOf(match.awayTeamId),
+      ),
     );
   return [
     ...(toCheck.length > 0 ? [checkTexts.inTable(toCheck)] : []),

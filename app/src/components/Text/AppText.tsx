@@ -23,8 +23,14 @@ export const AppText = ({
 );
 
 const styles = StyleSheet.create({
-  // Android's padding would make each text taller than on iOS and in a browser.
-  base: { color: colors.ink, fontSize: 16, includeFontPadding: false },
+  base: {
+    color: colors.ink,
+    fontSize: 16,
+    // Android's padding would make each text taller than on iOS and in a browser.
+    includeFontPadding: false,
+    // Otherwise a text that starts with an Arabic name is laid out from the right.
+    writingDirection: 'ltr',
+  },
   regular: { fontFamily: fonts.regular },
   semibold: { fontFamily: fonts.semibold },
   bold: { fontFamily: fonts.bold },
