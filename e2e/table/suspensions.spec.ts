@@ -3,6 +3,7 @@ import { reportPage } from '../editor/reportPage';
 import { expectRanking } from '../setup/championshipPage';
 import { expectStored, setupPage } from '../setup/setupPage';
 import {
+  aDay,
   aMatch,
   anEvent,
   edited,
@@ -121,6 +122,52 @@ test('a suspended athlete may still play, and then has the ban yet to serve', as
   await expect(page.getByRole('checkbox', { name: /Suspended/ })).toHaveText([
     /Nando/,
   ]);
+});
+
+test("drawn into another team for the day, an athlete serves nothing in their old team's game", async ({
+  page,
+  owner,
+}) => {
+  const { championship, second, named, teams } = await afterASendingOff(owner, {
+    redBanMatches: 1,
+  });
+  await owner.save(
+    'dayTeams',
+    aDay(championship, [[named.Nando, teams[2]]], { day: '2026-05-10' }),
+  );
+  await owner.save('matches', edited(second, { status: 'finished' }));
+  expect(
+    await owner.must('GET', `/championships/${championship.id}/suspensions`),
+  ).toMatchObject({ rows: [{ athleteId: named.Nando.id, matchesLeft: 1 }] });
+  await signIn(page, owner);
+  await page.goto(`/app/championships/${championship.id}`);
+  await expect(setupPage(page).row('Nando')).toContainText('1 match to serve');
+});
+
+test('an event for a suspended athlete asks first, also while the season is still being read', async ({
+  page,
+  owner,
+}) => {
+  const { championship, second, teams } = await afterASendingOff(owner, {
+    redBanMatches: 1,
+  });
+  await owner.saveAll({
+    matches: Array.from({ length: 160 }, () =>
+      aMatch(championship, teams[2], teams[3], { status: 'finished' }),
+    ),
+  });
+  const report = reportPage(page);
+  await signIn(page, owner);
+  await report.open(second);
+  // The reading pauses between every few matches, and on a slow phone for long.
+  await page.addInitScript(() => {
+    const later = window.setTimeout;
+    window.setTimeout = ((run, ms, ...rest) =>
+      later(run, ms === 0 ? 150 : ms, ...rest)) as typeof later;
+  });
+  await report.open(second);
+  await report.record('foul', 'Nando');
+  await expect(setupPage(page).heading('Nando is suspended')).toBeVisible();
 });
 
 test('with suspensions off, a sending-off changes nothing in the next match', async ({

@@ -237,10 +237,48 @@ test('reading a season in parts gives what reading it whole does', () => {
     game(3, 'AD', [], out()),
   ];
   const start = readCardRecords(RULES, sheets.slice(0, 2), []);
-  expect(readCardRecords(RULES, sheets.slice(2), [], start)).toEqual(
+  expect(readCardRecords(RULES, sheets.slice(2), [], [], start)).toEqual(
     readCardRecords(RULES, sheets, []),
   );
   expect(start.get('A9')).toMatchObject({ yellows: 1, matchesLeft: 2 });
+});
+
+describe('on a day with teams of its own', () => {
+  const leftAfter = (sheet, place) =>
+    readCardRecords(
+      RULES,
+      [sentOff, sheet],
+      [athlete('A9')],
+      [
+        {
+          championshipId: RULES.id,
+          day: '2026-03-12',
+          places: [
+            {
+              athleteId: 'A9',
+              teamId: 'C',
+              out: false,
+              at: '2000-01-01T00:00:00Z',
+              ...place,
+            },
+          ],
+        },
+      ],
+    ).get('A9').matchesLeft;
+
+  test("a ban is served in the drawn team's games, and not in the former team's", () => {
+    expect(leftAfter(game(2, 'AB'), {})).toBe(2);
+    expect(leftAfter(game(2, 'CB'), {})).toBe(1);
+  });
+
+  test('a game finished before the athlete was drawn into its team serves nothing', () => {
+    expect(leftAfter(game(2, 'CB'), { at: '2099-01-01T00:00:00Z' })).toBe(2);
+  });
+
+  test('someone who is out, or drawn on another day, serves with their own team', () => {
+    expect(leftAfter(game(2, 'AB'), { out: true })).toBe(1);
+    expect(leftAfter(game(3, 'AB'), {})).toBe(1);
+  });
 });
 
 test('games with one kickoff time count in the order they were entered', () => {

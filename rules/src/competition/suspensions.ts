@@ -4,10 +4,12 @@ import { sortByName } from '../names';
 import type {
   Athlete,
   Championship,
+  DayPlace,
+  DayTeams,
   Match,
   MatchSheet,
 } from '../records/types';
-import { byKickoff, type Timed } from '../time';
+import { byKickoff, isLater, kickoffDay, type Timed } from '../time';
 import { readAppearances } from './appearances';
 
 export type BanRules = Pick<Championship, 'redBanMatches' | 'yellowsPerBan'>;
@@ -76,16 +78,24 @@ const registeredIn = (
 /**
  * Transfers have no date, so the line-ups tell when one happened: an athlete is with the team
  * that last listed them, until it fields a line-up without them and they are registered elsewhere.
+ * The day's teams overrule that for their day, in the games finished since the draw.
  */
 const teamAt = (
   sheet: MatchSheet,
   { athleteId, teamId }: CardRecord,
   registeredTeamId: string | undefined,
+  drawn: DayPlace | undefined,
 ): { teamId: string; isInMatch: boolean } => {
   const marks = currentMarks(sheet);
   const own = marks.find(mark => mark.athleteId === athleteId);
   if (own) {
     return { teamId: own.teamId, isInMatch: true };
+  }
+  if (drawn?.teamId && !drawn.out) {
+    const isInMatch =
+      sideOf(sheet.match, drawn.teamId) !== null &&
+      !isLater(drawn.at, sheet.match.statusAt);
+    return { teamId, isInMatch };
   }
   return registeredTeamId &&
     registeredTeamId !== teamId &&
@@ -111,6 +121,7 @@ export const readCardRecords = (
   championship: BanRules & Pick<Championship, 'id' | 'teamIds'>,
   sheets: Iterable<MatchSheet>,
   athletes: readonly Pick<Athlete, 'id' | 'teamId'>[],
+  dayTeams: readonly DayTeams[] = [],
   earlier: CardRecords = new Map(),
 ): CardRecords => {
   const records = new Map(
@@ -118,6 +129,11 @@ export const readCardRecords = (
   );
   const registered = new Map(
     athletes.map(athlete => [athlete.id, registeredIn(championship, athlete)]),
+  );
+  const draws = new Map(
+    dayTeams
+      .filter(({ championshipId }) => championshipId === championship.id)
+      .map(({ day, places }) => [day, places]),
   );
   const counted = [...sheets]
     .filter(
@@ -145,7 +161,14 @@ export const readCardRecords = (
 
     for (const record of banned) {
       if (!played.has(record.athleteId)) {
-        const team = teamAt(sheet, record, registered.get(record.athleteId));
+        const team = teamAt(
+          sheet,
+          record,
+          registered.get(record.athleteId),
+          draws
+            .get(kickoffDay(sheet.match.kickoff))
+            ?.find(place => place.athleteId === record.athleteId),
+        );
         record.teamId = team.teamId;
         record.matchesLeft -= Number(team.isInMatch);
         if (record.matchesLeft === 0) {

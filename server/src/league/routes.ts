@@ -105,7 +105,12 @@ export const competitionRoutes = async (
     const sheets = hasSuspensions(championship)
       ? await listSheets(database, groupId, { championshipId })
       : [];
-    const records = readCardRecords(championship, sheets, athletes);
+    const records = readCardRecords(
+      championship,
+      sheets,
+      athletes,
+      await listRecords(database, 'dayTeams', groupId),
+    );
     return { rows: listCardRecords(championship, records, athletes) };
   });
 

@@ -28,6 +28,10 @@ export const StepPanel = ({
 }: StepPanelProps): ReactElement | null => {
   const { open, apply, goTo } = props;
   const close = (): void => goTo(null);
+  // Opened sooner, a picker or the finish would miss who is suspended.
+  if (open.isReadingCards) {
+    return null;
+  }
   switch (step?.kind) {
     case 'athlete':
       return step.eventId && !entryOf(open, step.eventId) ? null : (

@@ -30,17 +30,25 @@ export const readChampionshipCards =
     const state = getState();
     const athletes = selectAthletes(state, championship.groupId);
     const matches = playedBefore(selectMatches(state, championship.id), until);
-    const from = [state.replica.historyVersion, matches.length, athletes];
+    const { historyVersion, ledger } = state.replica;
+    const from = [historyVersion, matches.length, athletes, ledger.dayTeams];
     const last = lastRead.get(championship);
     if (last && shallowEqual(last.from, from)) {
       return last.records;
     }
 
+    const dayTeams = [...ledger.dayTeams.values()];
     let records: CardRecords = new Map();
     for (const some of chunk(matches, MATCHES_AT_A_TIME)) {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       const sheets = await dispatch(readSheets(some.map(match => match.id)));
-      records = readCardRecords(championship, sheets, athletes, records);
+      records = readCardRecords(
+        championship,
+        sheets,
+        athletes,
+        dayTeams,
+        records,
+      );
     }
     lastRead.set(championship, { from, records });
     return records;

@@ -1,4 +1,5 @@
 import {
+  hasSuspensions,
   readReport,
   type Athlete,
   type CardRecords,
@@ -29,6 +30,8 @@ export interface OpenMatch extends ReportView<MatchEvent> {
   athletes: ReadonlyMap<string, Athlete>;
   /** From the championship's earlier matches. Empty where it has no suspensions. */
   cardRecords: CardRecords;
+  /** True for the moment that a long season's cards take to read. */
+  isReadingCards: boolean;
   day: MatchDay;
 }
 
@@ -53,7 +56,7 @@ export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
     selectAthletes(state, groupId),
   );
   const names = useStoreSelector(state => selectAthleteNames(state, groupId));
-  const cardRecords = useCardRecords(championship, sheet?.match) ?? NO_CARDS;
+  const cardRecords = useCardRecords(championship, sheet?.match);
 
   const setting = useMemo(() => {
     const athletes = new Map(
@@ -74,7 +77,8 @@ export const useOpenMatch = (matchId: string): OpenMatch | undefined => {
       day &&
       setting && {
         ...setting,
-        cardRecords,
+        cardRecords: cardRecords ?? NO_CARDS,
+        isReadingCards: !cardRecords && hasSuspensions(setting.championship),
         day,
         sheet,
         match: sheet.match,
