@@ -12,7 +12,7 @@ module.exports = {
         'e2e/**/*.{spec,shots}.ts',
         'e2e/sync/writeBrowser.ts',
         'bench/phone/counter.tsx',
-        'bench/server/tableRounds.ts',
+        'bench/server/{tableRounds.ts,leaguesort.d.ts}',
       ],
       ignoreDependencies: [
         '@babel/preset-(env|typescript)',
