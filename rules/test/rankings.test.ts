@@ -116,6 +116,28 @@ test('a mark beats the default, an event beats an absence, and taking off is no 
   ).toEqual([1, 0, 1, 0]);
 });
 
+test('two marks on one day of a championship are one absence', () => {
+  const missed = (kickoff, fields = {}) =>
+    finished([], {
+      kickoff,
+      attendance: [mark('A3', { present: false })],
+      ...fields,
+    });
+  const night = [
+    missed('2026-05-05T20:00:00-03:00'),
+    missed('2026-05-05T21:10:00-03:00'),
+  ];
+  expect(ranking('absences', night)).toEqual(['1 A3 1']);
+  expect(readCareer('A3', night).totals.absences).toBe(1);
+  expect(
+    ranking('absences', [
+      ...night,
+      missed('2026-05-05T10:00:00-03:00', { championshipId: 'cup' }),
+      missed('2026-05-06T20:00:00-03:00'),
+    ]),
+  ).toEqual(['1 A3 3']);
+});
+
 test('each category counts its own events, and unknown athletes none', () => {
   const goal = event('goal', 'A');
   const match = finished([

@@ -1,6 +1,6 @@
 import { readReport } from '../match/report';
 import type { Match, MatchSheet } from '../records/types';
-import { byKickoff, kickoffYear } from '../time';
+import { byKickoff, kickoffDay, kickoffYear } from '../time';
 import { readAppearances } from './appearances';
 
 export const RANKING_CATEGORIES = [
@@ -38,12 +38,13 @@ export interface RankedTotals extends AthleteTotals {
   teamId: string;
 }
 
-/** Each athlete's totals over the finished matches among `sheets`. */
+/** Each athlete's totals over the finished matches among `sheets`. A championship's day gives at most one absence. */
 export const totalsByAthlete = (
   sheets: Iterable<MatchSheet>,
 ): Map<string, RankedTotals> => {
   const all = new Map<string, RankedTotals>();
   const latest = new Map<string, { present: boolean; match: Match }>();
+  const missedDays = new Set<string>();
   for (const sheet of sheets) {
     const { match } = sheet;
     if (match.status !== 'finished') {
@@ -56,7 +57,13 @@ export const totalsByAthlete = (
     )) {
       const totals = all.get(athleteId) ?? { ...noTotals(), teamId };
       all.set(athleteId, totals);
-      totals[present ? 'played' : 'absences'] += 1;
+      if (present) {
+        totals.played += 1;
+      } else {
+        const day = `${athleteId} ${match.championshipId} ${kickoffDay(match.kickoff)}`;
+        totals.absences += Number(!missedDays.has(day));
+        missedDays.add(day);
+      }
 
       const last = latest.get(athleteId);
       if (
