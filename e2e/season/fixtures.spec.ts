@@ -34,6 +34,24 @@ const storedMatches = async (owner, count) => {
 const kickoffsOf = matches =>
   [...new Set(matches.map(match => match.kickoff))].sort();
 
+test('the toast that follows them keeps clear of New match', async ({
+  page,
+  owner,
+}) => {
+  await createSeason(owner);
+  const setup = await open(page, owner);
+  await setup.tab('Matches');
+  await setup.tap('Add fixtures');
+  await setup.tap('Add 28 fixtures');
+  const { y: top } = await setup.button('New match').boundingBox();
+  await expect
+    .poll(async () => {
+      const toast = await setup.alert('Added 28').boundingBox();
+      return toast.y + toast.height;
+    })
+    .toBeLessThan(top);
+});
+
 for (const connection of ['online', 'offline']) {
   test(`56 fixtures with a date and time of their own take 9 taps, ${connection}`, async ({
     page,

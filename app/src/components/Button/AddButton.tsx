@@ -2,8 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useKeyboardHeight } from '../../device/useKeyboardHeight';
 import { colors } from '../../theme';
+import { useLiftedToast } from '../Feedback/Toast';
 import { AppText } from '../Text/AppText';
 import { Tappable } from './Tappable';
+
+/** The button, with the gaps below and above it. */
+const HEIGHT = 76;
 
 interface AddButtonProps {
   label: string;
@@ -14,8 +18,10 @@ interface AddButtonProps {
 export const AddButton = ({
   label,
   onPress,
-}: AddButtonProps): ReactElement | null =>
-  useKeyboardHeight() > 0 ? null : (
+}: AddButtonProps): ReactElement | null => {
+  const isHidden = useKeyboardHeight() > 0;
+  useLiftedToast(isHidden ? 0 : HEIGHT);
+  return isHidden ? null : (
     <Tappable
       className="absolute bottom-4 right-0 min-h-[56px] flex-row items-center rounded-full border border-actionLine bg-action pl-4 pr-5"
       onPress={onPress}
@@ -26,3 +32,4 @@ export const AddButton = ({
       </AppText>
     </Tappable>
   );
+};

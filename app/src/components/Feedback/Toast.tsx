@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
+  createContext,
+  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
@@ -17,7 +20,23 @@ import { Notice } from './Notice';
 const SHORTEST_MS = 2000;
 const MS_PER_LETTER = 55;
 
-const ShownToast = ({ toast }: { toast: ToastMessage }): ReactElement => {
+const LiftContext = createContext<(height: number) => void>(() => {});
+
+/** For what floats over the foot of a screen's content: toasts show above that height. */
+export const useLiftedToast = (height: number): void => {
+  const setLift = useContext(LiftContext);
+  useEffect(() => {
+    setLift(height);
+    return () => setLift(0);
+  }, [setLift, height]);
+};
+
+interface ShownToastProps {
+  toast: ToastMessage;
+  lift: number;
+}
+
+const ShownToast = ({ toast, lift }: ShownToastProps): ReactElement => {
   const dispatch = useStoreDispatch();
   const content = useRef<View>(null);
   const [bottom, setBottom] = useState<number>();
@@ -43,7 +62,7 @@ const ShownToast = ({ toast }: { toast: ToastMessage }): ReactElement => {
     <View ref={content} style={styles.area} onLayout={measure}>
       {bottom !== undefined && (
         <OverScreen>
-          <View style={[styles.area, { height: bottom }]}>
+          <View style={[styles.area, { height: bottom - lift }]}>
             <Column>
               <Notice role="alert" className="mb-1 bg-raised" {...toast} />
             </Column>
@@ -55,12 +74,23 @@ const ShownToast = ({ toast }: { toast: ToastMessage }): ReactElement => {
 };
 
 /**
- * Shows at the foot of a screen's content, clear of its header and its keys, until it has been
+ * A screen's content. A toast shows at its foot, clear of its header and its keys, until it has been
  * read or the screen is left. Taps pass through it.
  */
-export const Toast = (): ReactElement | null => {
+export const ToastArea = ({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement => {
   const toast = useStoreSelector(selectToast);
-  return useIsFocused() && toast ? <ShownToast toast={toast} /> : null;
+  const isFocused = useIsFocused();
+  const [lift, setLift] = useState(0);
+  return (
+    <View className="flex-1">
+      <LiftContext value={setLift}>{children}</LiftContext>
+      {isFocused && toast ? <ShownToast toast={toast} lift={lift} /> : null}
+    </View>
+  );
 };
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../device/useKeyboardHeight';
 import { gaps } from '../../theme';
-import { Toast } from '../Feedback/Toast';
+import { ToastArea } from '../Feedback/Toast';
 import { SyncBanner } from '../Sync/SyncBanner';
 import { Column } from './Column';
 import { Glow } from './Glow';
@@ -42,10 +42,9 @@ export const Screen = ({
         <SyncBanner />
         <Column className="flex-1">
           {header}
-          <View className="flex-1">
+          <ToastArea>
             {scroll ? <Scroll>{children}</Scroll> : children}
-            <Toast />
-          </View>
+          </ToastArea>
           {footer ? (
             <View className="pb-3 pt-2" style={gaps.small}>
               {footer}
