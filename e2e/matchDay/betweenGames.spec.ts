@@ -90,6 +90,8 @@ test('the day’s next fixture comes first, and taken back it is a fixture again
   await signIn(page, owner);
   await report.open(first);
   await report.finish();
+  await expect(report.button('Other pairing')).toBeVisible();
+  await expect(report.button('Day’s teams')).toHaveCount(0);
   await night.next('Red', 'Green');
   await expect
     .poll(async () =>

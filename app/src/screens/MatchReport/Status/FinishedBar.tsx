@@ -39,7 +39,13 @@ export const FinishedBar = ({ open, pad }: FinishedBarProps): ReactElement => {
           onPress={share}
         />
       </View>
-      {next && !isEditing && <NextButtons last={open.match} offer={next} />}
+      {next && !isEditing && (
+        <NextButtons
+          last={open.match}
+          hasDayTeams={open.day.places.size > 0}
+          offer={next}
+        />
+      )}
     </>
   );
 };
