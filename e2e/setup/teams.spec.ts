@@ -44,6 +44,23 @@ test('a team’s short name follows its name until it is typed, and its colour c
   await expectStored(owner, 'teams', { shortName: 'PRA', color: '#000000' });
 });
 
+test('a team named after a colour wears it, until another is chosen', async ({
+  page,
+  owner,
+}) => {
+  await createLeague(owner);
+  const setup = await openTeams(page, owner);
+  await setup.tap('New team');
+  await setup.fill({ Name: 'The Blues' });
+  await expect(setup.radio('Blue')).toBeChecked();
+  await setup.fill({ Name: 'sky blue' });
+  await expect(setup.radio('Sky blue')).toBeChecked();
+  await setup.radio('Black').click();
+  await setup.fill({ Name: 'Red Lion' });
+  await setup.tap('Save');
+  await expectStored(owner, 'teams', { name: 'Red Lion', color: '#000000' });
+});
+
 test('a team with matches is offered the archive, and one without is deleted', async ({
   page,
   owner,

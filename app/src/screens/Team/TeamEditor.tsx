@@ -20,7 +20,12 @@ import { teamTexts as texts } from '../../texts/setup';
 import { PhotoField } from '../Photo/PhotoField';
 import { ColorField } from './ColorField';
 import { Roster } from './Roster';
-import { blankTeam, suggestShortName, teamForm } from './teamForm';
+import {
+  blankTeam,
+  suggestColor,
+  suggestShortName,
+  teamForm,
+} from './teamForm';
 
 interface TeamEditorProps {
   groupId: string;
@@ -80,6 +85,9 @@ export const TeamEditor = ({
   const followName = (name: string): void => {
     if (!team && !form.getFieldState('shortName').isDirty) {
       form.resetField('shortName', { defaultValue: suggestShortName(name) });
+    }
+    if (!team && !form.getFieldState('color').isDirty) {
+      form.resetField('color', { defaultValue: suggestColor(name, teams) });
     }
   };
 

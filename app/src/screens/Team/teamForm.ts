@@ -1,4 +1,4 @@
-import { teamSchema, type Team } from '@league/rules';
+import { foldName, teamSchema, type Team } from '@league/rules';
 import type { z } from 'zod';
 import { teamTexts } from '../../texts/setup';
 import { photoChange } from '../Photo/PhotoField';
@@ -13,18 +13,31 @@ export const teamForm = teamSchema
 
 export type TeamValues = z.input<typeof teamForm>;
 
-export const KIT_COLORS = Object.keys(teamTexts.colors);
+const KIT_COLORS = Object.keys(teamTexts.colors);
 
-/** A new team starts in a colour that no other team wears, while there is one. */
+/** The colour that "Blue" or "The Reds" names, or else one that no other team wears, while there is one. */
+export const suggestColor = (
+  name: string,
+  teams: readonly Pick<Team, 'color'>[],
+): string => {
+  const words = ` ${foldName(name).replace(/s\b/g, '')} `;
+  const named = Object.entries(teamTexts.colors)
+    .filter(([, label]) => words.includes(` ${foldName(label)} `))
+    .sort(([, a], [, b]) => b.length - a.length);
+  return (
+    named[0]?.[0] ??
+    KIT_COLORS.find(color => teams.every(team => team.color !== color)) ??
+    '#FFFFFF'
+  );
+};
+
 export const blankTeam = (
   teams: readonly Pick<Team, 'color'>[],
 ): TeamValues => ({
   name: '',
   shortName: '',
   photo: 'unchanged',
-  color:
-    KIT_COLORS.find(color => teams.every(team => team.color !== color)) ??
-    '#FFFFFF',
+  color: suggestColor('', teams),
 });
 
 /** "Praia" gives PRA, "Vila Nova" VIN and "Team 2" TE2. */
