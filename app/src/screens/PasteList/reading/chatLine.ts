@@ -1,6 +1,6 @@
 import { pasteTexts } from '../../../texts/pasteList';
 import type { Entry, ListRow } from './rows';
-import { readPosition } from './words';
+import { readPosition, saysOut } from './words';
 
 export interface ChatLine {
   source: string;
@@ -34,7 +34,7 @@ export const readChatLine = (source: string): ChatLine => {
       .replace(/^[●▪]/, '•')
       .replace(PICTURES, ' '),
   );
-  const plain = tidy(bare.replace(BULLET, '').replace(/[*_~]/g, ''));
+  const plain = tidy(bare.replace(BULLET, '').replace(/[*_~]|\B@/g, ''));
   const leading = PLACE.exec(plain)?.[1];
   return {
     source: tidy(source),
@@ -54,18 +54,20 @@ export const isDetail = (part: string): boolean =>
 /** A shirt number or a position beside the name is kept. Any other remark is dropped. */
 export const asAthlete = ({ source, text, leading }: ChatLine): ListRow => {
   const [named = '', ...afterComma] = withoutAsides(text).split(/\s*[,;|]\s*/);
-  if (MARKED_OUT.test(source) || !afterComma.every(isDetail)) {
+  const asides = [...text.matchAll(ASIDE)].flatMap(([, inside, after]) =>
+    (inside ?? after ?? '').split(/,|\s-\s/).map(tidy),
+  );
+  const isOut = MARKED_OUT.test(source) || asides.some(saysOut);
+  if (isOut || !afterComma.every(isDetail)) {
     const { markedOut, twoNames } = pasteTexts.causes;
-    const cause = MARKED_OUT.test(source) ? markedOut : twoNames;
+    const cause = isOut ? markedOut : twoNames;
     return { kind: 'problem', source, cause };
   }
   const numbered = named.replace(LAST_WORD_POSITION, '');
   const shirt = SHIRT.exec(numbered);
   const details = [
     ...afterComma,
-    ...[...text.matchAll(ASIDE)].flatMap(([, inside, after]) =>
-      (inside ?? after ?? '').split(/,|\s-\s/).map(tidy),
-    ),
+    ...asides,
     LAST_WORD_POSITION.exec(named)?.[1] ?? '',
   ];
   const entry: Entry = {

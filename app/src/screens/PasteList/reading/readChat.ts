@@ -2,7 +2,7 @@ import { pasteTexts } from '../../../texts/pasteList';
 import { asAthlete, isDetail, readChatLine, withoutAsides } from './chatLine';
 import { countsUp, type IsTeam, type ListRow, type Reading } from './rows';
 import { filled, LONGEST_LINE, SEPARATORS, splitCells } from './splitCells';
-import { soundsLikeHeading } from './words';
+import { saysOut, soundsLikeHeading } from './words';
 
 const MOST_WORDS = 7;
 
@@ -23,6 +23,12 @@ const namesAcross = (line: string): string[] => {
   return names;
 };
 
+/** "1. Ivo 2. Rui", as a list reads once its line breaks are lost. */
+const numberedAcross = (line: string): string[] =>
+  /(^|\s)1[.)]\D+\s2[.)]\D/.test(line.slice(0, LONGEST_LINE))
+    ? line.split(/[\s,;](?=\d+[.)]\D)/).map(item => item.replace(/[,;]$/, ''))
+    : [line];
+
 /** "Tonight: Kiko, Juca and Didi" becomes a heading and a line for each name. */
 const oneNameALine = (lines: readonly string[]): string[] => {
   const isAlone = filled(lines).length === 1;
@@ -32,13 +38,18 @@ const oneNameALine = (lines: readonly string[]): string[] => {
     isAlone ||
     lines.some(line => namesAcross(line).length > 2 && runsAcross(line));
   return lines.flatMap(line => {
-    if (!hasRuns || !runsAcross(line) || namesAcross(line).length < 2) {
+    const label = /^[^,;|\t]*?:(?!\d)/.exec(line)?.[0] ?? '';
+    const isRun = hasRuns && runsAcross(line) && namesAcross(line).length > 1;
+    if (!isRun && !saysOut(label)) {
       return line;
     }
-    const label = /^[^,;|\t]*?:(?!\d)/.exec(line)?.[0] ?? '';
     const names = namesAcross(line.slice(label.length));
     const last = names.pop()?.replace(/\.$/, '') ?? '';
-    return [...filled([label]), ...names, ...last.split(/(?:^| )(?:and|&) /)];
+    const all = filled([...names, ...last.split(/(?:^| )(?:and|&) /)]);
+    // "Out: Gil" speaks of its own line only.
+    return saysOut(label) && all.length > 0
+      ? all.map(name => `${name} (out)`)
+      : [...filled([label]), ...all];
   });
 };
 
@@ -56,6 +67,7 @@ export const readChat = (text: string, isTeam: IsTeam): Reading => {
   const pasted = text
     .trim()
     .split('\n')
+    .flatMap(numberedAcross)
     .map(line => line.trim());
   const lines = filled(oneNameALine(pasted)).map(line =>
     readChatLine(line.slice(0, LONGEST_LINE)),

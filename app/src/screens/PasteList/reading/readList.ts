@@ -2,6 +2,7 @@ import { pasteTexts } from '../../../texts/pasteList';
 import { readChat } from './readChat';
 import { readTable, TITLE_ROWS } from './readTable';
 import type { IsTeam, ListRow, Reading } from './rows';
+import { saysOut } from './words';
 
 const MOST_ROWS = 2000;
 const MOST_CHARACTERS = MOST_ROWS * 500;
@@ -12,13 +13,18 @@ const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 /** What a chat app puts before each message that is copied with others. */
 const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\][^:]{1,40}:/gm;
 
-/** A heading that names one of the group's teams puts the athletes below it in that team. */
-const underTeams = (rows: readonly ListRow[], isTeam: IsTeam): ListRow[] => {
+/** A heading puts the athletes below it in the team that it names, or says that they are out. */
+const underHeadings = (rows: readonly ListRow[], isTeam: IsTeam): ListRow[] => {
   let team = '';
-  return rows.map(row => {
+  let areOut = false;
+  return rows.map((row): ListRow => {
     if (row.kind === 'heading') {
       const names = [row.text, row.text.replace(/^team /i, '')];
       team = names.find(isTeam) ?? '';
+      areOut = !team && saysOut(row.text);
+    } else if (areOut) {
+      const cause = pasteTexts.causes.markedOut;
+      return { kind: 'problem', source: row.source, cause };
     }
     return row.kind === 'entry' && !row.entry.team
       ? { ...row, entry: { ...row.entry, team } }
@@ -50,5 +56,5 @@ export const readList = (pasted: string, isTeam: IsTeam): Reading => {
   }
   return reading.rows.filter(row => row.kind !== 'heading').length > MOST_ROWS
     ? TOO_LONG
-    : { ...reading, rows: underTeams(reading.rows, isTeam) };
+    : { ...reading, rows: underHeadings(reading.rows, isTeam) };
 };

@@ -68,6 +68,27 @@ const withNumbering = (rows: ListRow[], likelyShirts: boolean): Reading => {
   };
 };
 
+/** Merged cells copy with the team beside its squad's first row only. */
+const withTeamsCarriedDown = (rows: ListRow[]): ListRow[] => {
+  const teams = rows.flatMap(row =>
+    row.kind === 'entry' ? [row.entry.team] : [],
+  );
+  const named = teams.filter(Boolean);
+  const areMerged =
+    teams[0] &&
+    named.length > 1 &&
+    new Set(named).size === named.length &&
+    teams.every((team, at) => !team || teams[at + 1] === '');
+  let team: string | undefined;
+  return rows.map(row => {
+    if (!areMerged || row.kind !== 'entry') {
+      return row;
+    }
+    team = row.entry.team || team;
+    return { ...row, entry: { ...row.entry, team } };
+  });
+};
+
 const readUnderHeader = (
   rows: readonly string[][],
   isTeam: IsTeam,
@@ -108,7 +129,11 @@ const readUnderHeader = (
     ? [{ kind: 'heading', source: unread, text: '', note: texts.unreadColumns }]
     : [];
   return withNumbering(
-    [...unreadNote, ...rows.slice(0, at).map(asHeading), ...body.flatMap(read)],
+    [
+      ...unreadNote,
+      ...rows.slice(0, at).map(asHeading),
+      ...withTeamsCarriedDown(body.flatMap(read)),
+    ],
     true,
   );
 };

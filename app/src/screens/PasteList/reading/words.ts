@@ -50,12 +50,22 @@ export const readPosition = (text: string): Position | undefined => {
 const HEADING_WORDS = new Set([
   ...COLUMN_WORDS.name,
   ...words(
-    'keepers goalkeepers goalies outfield defenders midfielders forwards strikers subs substitutes reserves bench waiting waitlist confirmed maybe guests goleiros linha jogadores suplentes reservas',
+    'in playing keepers goalkeepers goalies outfield defenders midfielders forwards strikers subs substitutes reserves bench waiting waitlist confirmed maybe guests goleiros linha jogadores suplentes reservas',
   ),
 ]);
 
 const TITLE_WORD =
   /\b(lists?|lista|squads?|roster|line-?up|teams?|players|league|football|futsal|soccer|pelada|game|match|training|pitch|season|fc|united|u-?\d\d|tonight|today|tomorrow|(mon|tues|wednes|thurs|fri|satur|sun)day)\b/;
 
+const OUT_WORDS = words(
+  'out outs absent absences injured unavailable notavailable notcoming notplaying cantmakeit cannotmakeit cantplay cantcome droppedout dropouts apologies fora ausentes naovao bajas',
+);
+
+/** "Out (2)" and "Can't make it this week". */
+export const saysOut = (text: string): boolean =>
+  OUT_WORDS.includes(asWord(text).replace(/(tonight|today|thisweek|\d+)$/, ''));
+
 export const soundsLikeHeading = (text: string): boolean =>
-  HEADING_WORDS.has(asWord(text)) || TITLE_WORD.test(foldName(text));
+  HEADING_WORDS.has(asWord(text)) ||
+  saysOut(text) ||
+  TITLE_WORD.test(foldName(text));
