@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import uniqueId from 'lodash-es/uniqueId.js';
 import { listWrites } from '../../src/screens/PasteList/listWrites';
 import { planList } from '../../src/screens/PasteList/planList';
 
@@ -53,6 +54,8 @@ describe('a chat message', () => {
     'Tonight: Ivo, Tó Zé and Rui.',
     'Playing on Friday:\nIvo, Tó Zé, Rui',
     '1. Ivo, 2. Tó Zé, 3. Rui',
+    'Friday: 1. Ivo 2. Tó Zé 3) Rui',
+    '@Ivo\n@Tó Zé\n@Rui',
     '1.Ivo\r\n2)Tó Zé\r\n03 - Rui\r\n4.\r\n5 -',
     '1.\tIvo\r2.\tTó Zé\r3.\tRui',
     '1\tIvo\n2\tTó Zé\n3\tRui',
@@ -110,6 +113,19 @@ describe('a chat message', () => {
     expect(
       read('*REDS*\nIvo\nTeam Blues:\nRui\nWaiting list\nGil', { teams }),
     ).toEqual(['Ivo: Reds', 'Rui: Blues', 'Gil']);
+  });
+
+  test.each([
+    'In:\nIvo\nOut:\nGil\nMaybe:\nRui',
+    'IN\nIvo\nRui\n\nOUT (1)\nGil',
+    '1. Ivo\n2. Rui\n*Can’t make it this week* 😢\n1. Gil',
+    'Ivo\nRui\nOut: Gil',
+    'Ivo\nInjured: Gil\nRui',
+    '1. Ivo\n2. Gil (out)\n3. Rui - out of change',
+  ])('%j leaves out the one who is not coming', text => {
+    const rows = read(text);
+    expect(rows.filter(row => !row.includes('Gil'))).toEqual(['Ivo', 'Rui']);
+    expect(rows).toContainEqual(expect.stringMatching(/Gil.*Marked as out/));
   });
 
   test('what cannot be used says why', () => {
@@ -176,6 +192,16 @@ describe('spreadsheet cells', () => {
       'Ivo Paz: Reds',
       'Rui Luz: Blues',
     ]);
+  });
+
+  test('a team in a merged cell holds for its squad, and a lone gap stays a gap', () => {
+    expect(read('Team\tName\nReds\tIvo\n\tRui\nBlues\tGil\n\tEli')).toEqual([
+      'Ivo: Reds',
+      'Rui: Reds',
+      'Gil: Blues',
+      'Eli: Blues',
+    ]);
+    expect(read('Team\tName\nReds\tIvo\nReds\tRui\n\tGil')).toContain('Gil');
   });
 
   test('each unusable row has its cause, and the others stay', () => {
@@ -260,7 +286,12 @@ describe('athletes that the group has', () => {
       .array(row, { minLength: 1, maxLength: 6 })
       .map(rows => ['Name,Team,No,Born', ...rows].join('\n'));
     const pasteInto = (group, text) => {
-      const { writes } = listWrites(plan(text, group), 'group', group.teams);
+      const { writes } = listWrites(
+        plan(text, group),
+        'group',
+        group.teams,
+        () => ({ id: uniqueId() }),
+      );
       const added = kind =>
         writes.filter(write => write.kind === kind).map(write => write.record);
       return {

@@ -12,7 +12,7 @@ import { hasEvents, restoredStatus } from '../match/status';
 import { touched } from '../records/merge';
 import type { Championship, Match, MatchSheet } from '../records/types';
 import { refuse, type Refusal } from '../refusal';
-import { isLater } from '../time';
+import { DEFAULT_TIME, isLater } from '../time';
 import { ask, type Deciding } from '../writes/facts';
 import { CHAMPIONSHIP_DELETED } from './championships';
 import { OF_CHAMPIONSHIP, type Kind, type Step } from './kind';
@@ -65,7 +65,13 @@ const withStatus = ({ write, stored, next }: MatchStep): Match => {
   const statusAt = (!deleted && write.statusAt) || updatedAt;
   if (!stored) {
     const first = status ?? 'scheduled';
-    return { ...next, status: first, declaredStatus: first, statusAt };
+    return {
+      ...next,
+      status: first,
+      declaredStatus: first,
+      // A kick-off is timed just after this, and must not beat a finish on the phone that was first.
+      statusAt: write.ifMissing ? DEFAULT_TIME : statusAt,
+    };
   }
   if (!status || !isLater(statusAt, stored.statusAt)) {
     return next;

@@ -42,6 +42,9 @@ const version = {
   deleted: flag('deleted'),
 };
 
+/** For a record that another phone may create too: the first to arrive stands. It is not stored. */
+const ifMissing = flag('ifMissing').optional();
+
 const groupNameError = `Name must have ${LIMITS.groupName.min} to ${LIMITS.groupName.max} characters.`;
 
 export const groupSchema = z.object({
@@ -62,6 +65,7 @@ export const teamSchema = z.object({
   color: hexColor,
   crestUrl: optional(pictureUrl('The crest')),
   archived: flag('archived'),
+  ifMissing,
   ...version,
 });
 
@@ -76,6 +80,7 @@ export const athleteSchema = z.object({
   photoUrl: optional(pictureUrl('The photo')),
   teamId: optional(id('The team id')),
   archived: flag('archived'),
+  ifMissing,
   ...version,
 });
 
@@ -205,6 +210,7 @@ export const matchSchema = z.object({
   statusAt: optional(time('statusAt')),
   shareToken,
   confirmed: optional(confirmedSchema),
+  ifMissing,
   ...CONTEXT_FIELDS,
   ...version,
 });
@@ -268,7 +274,9 @@ const CONTEXT = Object.keys(CONTEXT_FIELDS);
 export const UNSTORED_FIELDS: {
   [K in keyof typeof RECORD_SCHEMAS]?: readonly string[];
 } = {
-  matches: [...CONTEXT, 'confirmed', 'deleted'],
+  teams: ['ifMissing'],
+  athletes: ['ifMissing'],
+  matches: [...CONTEXT, 'confirmed', 'deleted', 'ifMissing'],
   attendance: CONTEXT,
   events: CONTEXT,
 };

@@ -42,7 +42,7 @@ export type FieldTimes = Readonly<Record<string, string>> | null;
 
 type Stored<K extends RecordKind, Derived = unknown> = Omit<
   Written<K>,
-  'createdAt' | 'shown' | 'lineUp' | 'confirmed'
+  'createdAt' | 'shown' | 'lineUp' | 'confirmed' | 'ifMissing'
 > & { createdAt: string; editedAt?: FieldTimes } & Derived;
 
 type InGroup<K extends RecordKind> = Stored<K, { groupId: string }>;

@@ -111,6 +111,9 @@ function* readStep<K extends RecordKind>(
     // There is nothing to remove, as when a group's deletion is sent twice.
     return !stored && (record as Edit<'teams'>).deleted ? null : refusal;
   }
+  if (stored && 'ifMissing' in record && record.ifMissing) {
+    return null;
+  }
   const { revise, unmerged } = KINDS[kind];
   const merged = merge(kind, record, stored, writer.groupId);
   const step = { write: record, stored, next: merged, writer };

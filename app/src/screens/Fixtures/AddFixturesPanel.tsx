@@ -13,6 +13,7 @@ import { Scroll } from '../../components/Layout/Scroll';
 import { AppText } from '../../components/Text/AppText';
 import { randomId } from '../../device/randomId';
 import { useToday } from '../../device/useToday';
+import { commonIds } from '../../store/actions/commonIds';
 import type { DraftWrite } from '../../store/actions/save';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectChampionshipTeams, selectMatches } from '../../store/selectors';
@@ -58,13 +59,14 @@ export const AddFixturesPanel = ({
   const count = rounds.flat().length;
 
   const submit = handleSubmit(values => {
+    const commonId = dispatch(commonIds());
     const writes = roundDays(values, rounds.length).flatMap((day, round) => {
       const kickoff = joinKickoff(day, values.clock);
       return (rounds[round] ?? []).map((sides): DraftWrite => ({
         kind: 'matches',
         record: {
           ...sides,
-          id: randomId(),
+          ...commonId('matches', id, sides.homeTeamId, sides.awayTeamId),
           shareToken: randomId(),
           championshipId: id,
           kickoff,

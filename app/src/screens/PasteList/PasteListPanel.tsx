@@ -10,6 +10,7 @@ import { Panel } from '../../components/Layout/Panel';
 import { List } from '../../components/List/List';
 import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
+import { commonIds } from '../../store/actions/commonIds';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
 import { pasteTexts as texts } from '../../texts/pasteList';
@@ -55,7 +56,12 @@ export const PasteListPanel = ({
     problems.some(row => row.detail === context.noTeamRoom);
 
   const submit = (): void => {
-    const { writes, named } = listWrites(plan, groupId, context.teams);
+    const { writes, named } = listWrites(
+      plan,
+      groupId,
+      context.teams,
+      dispatch(commonIds()),
+    );
     if (!saveAll(writes)) {
       return;
     }

@@ -1,7 +1,8 @@
 import type { Team } from '@league/rules';
-import { randomId } from '../../device/randomId';
+import type { CommonId } from '../../store/actions/commonIds';
 import type { DraftWrite } from '../../store/actions/save';
-import { blankTeam, suggestShortName } from '../Team/teamForm';
+import { suggestColor, suggestShortName } from '../Team/teamForm';
+import { nameKey } from './nameKey';
 import type { ListPlan } from './planList';
 
 /** `teamId` is the team that the list put them under. */
@@ -15,17 +16,18 @@ export const listWrites = (
   { rows, newTeams }: ListPlan,
   groupId: string,
   teams: readonly Team[],
+  commonId: CommonId,
 ): { writes: DraftWrite[]; named: NamedAthlete[] } => {
   const writes: DraftWrite[] = [];
   const teamIds = new Map(teams.map(({ id }) => [id, id]));
   const kits: Pick<Team, 'color'>[] = [...teams];
   newTeams.forEach((name, key) => {
     const team = {
-      id: randomId(),
+      ...commonId('teams', groupId, key),
       groupId,
       name,
       shortName: suggestShortName(name) || ([...name][0] ?? ''),
-      color: blankTeam(kits).color,
+      color: suggestColor(name, kits),
     };
     kits.push(team);
     teamIds.set(key, team.id);
@@ -35,11 +37,18 @@ export const listWrites = (
   const named: NamedAthlete[] = [];
   for (const row of rows) {
     if ('listed' in row) {
-      const athleteId = 'athleteId' in row ? row.athleteId : randomId();
+      const { name, number } = row.listed;
       const teamId = teamIds.get(row.listed.teamId ?? '') ?? null;
-      named.push({ athleteId, teamId });
-      if (row.outcome === 'new') {
-        const record = { ...row.listed, id: athleteId, groupId, teamId };
+      if (row.outcome === 'found') {
+        named.push({ athleteId: row.athleteId, teamId });
+      } else {
+        const record = {
+          ...row.listed,
+          ...commonId('athletes', groupId, nameKey(name), teamId, number),
+          groupId,
+          teamId,
+        };
+        named.push({ athleteId: record.id, teamId });
         writes.push({ kind: 'athletes', record });
       }
     }

@@ -10,6 +10,7 @@ import {
 import { useSaveAll } from '../../../components/Form/useSaveAll';
 import { randomId } from '../../../device/randomId';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { commonIds } from '../../../store/actions/commonIds';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
 import {
   selectChampionshipTeams,
@@ -20,6 +21,9 @@ import type { OpenMatch } from '../model/useOpenMatch';
 
 /** An older result is opened to be read or corrected, not to play on. */
 const OFFERED_FOR = 3 * 60 * 60_000;
+
+/** Two phones that begin a pairing in one such span mean the same game. Later, it is a rematch. */
+const SAME_GAME_SPAN = 5 * 60_000;
 
 /** Two longer names would not fit on a button. */
 const LONGEST_NAME = 16;
@@ -43,7 +47,7 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
   const matches = useStoreSelector(state =>
     selectDayMatches(state, championshipId, kickoffDay(last.kickoff)),
   );
-  const serverTime = dispatch((_, __, { clock }) => clock.now());
+  const serverTime = (): number => dispatch((_, __, { clock }) => clock.now());
   const nameOf = (teamId: string): string => {
     const { name = '', shortName = '' } =
       teams.find(({ id }) => id === teamId) ?? {};
@@ -55,13 +59,20 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
     if (fixture?.status === 'in_progress') {
       return navigation.replace('MatchReport', { matchId: fixture.id });
     }
-    const id = fixture?.id ?? randomId();
     const details = fixture
       ? {
+          id: fixture.id,
           ...(!fixture.venue && venue && { venue }),
           ...(!fixture.length && length && { length }),
         }
       : {
+          ...dispatch(commonIds())(
+            'matches',
+            championshipId,
+            last.id,
+            ...[game.homeTeamId, game.awayTeamId].sort(),
+            Math.floor(serverTime() / SAME_GAME_SPAN),
+          ),
           homeTeamId: game.homeTeamId,
           awayTeamId: game.awayTeamId,
           shareToken: randomId(),
@@ -69,9 +80,10 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
           venue,
           length,
         };
+    const { id } = details;
     // Starting is a write of its own, which carries the line-up that this phone shows.
     const isSaved = saveAll([
-      { kind: 'matches', record: { id, championshipId, ...details } },
+      { kind: 'matches', record: { championshipId, ...details } },
       {
         kind: 'matches',
         record: { id, championshipId, status: 'in_progress' },
@@ -93,7 +105,7 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
     matches,
   });
   return games.proposed.length > 0 &&
-    serverTime - Date.parse(last.statusAt) < OFFERED_FOR
+    serverTime() - Date.parse(last.statusAt) < OFFERED_FOR
     ? {
         ...games,
         namesOf: game => [nameOf(game.homeTeamId), nameOf(game.awayTeamId)],
