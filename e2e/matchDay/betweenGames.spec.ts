@@ -106,6 +106,26 @@ test('the day’s next fixture comes first, and taken back it is a fixture again
   await expect(report.button('Kick off')).toBeVisible();
 });
 
+test('after a draw, the two buttons shorten a long name', async ({
+  page,
+  owner,
+  pickup,
+  night: { report },
+}) => {
+  await owner.save(
+    'teams',
+    edited(pickup.named.Red, { name: 'Red Lion Rovers' }),
+  );
+  const match = await pickup.game('Blue', 'Green', '00:00');
+  await signIn(page, owner);
+  await report.open(match);
+  await report.finish();
+  await expect(report.button(/^Next/)).toHaveText([
+    'Next: Blue v RED',
+    'Next: Green v RED',
+  ]);
+});
+
 test('Next joins the game that another phone began, and an old result offers none', async ({
   page,
   owner,

@@ -71,7 +71,7 @@ export const NextButtons = ({
             key={game.homeTeamId}
             className="flex-1 self-stretch px-3"
             icon={asksWhoStays ? undefined : Play}
-            label={texts.next(texts.pairing(...namesOf(game)))}
+            label={texts.next(texts.pairing(...namesOf(game, proposed.length)))}
             onPress={() => begin(game)}
           />
         ))}

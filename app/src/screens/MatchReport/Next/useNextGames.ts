@@ -25,11 +25,12 @@ const OFFERED_FOR = 3 * 60 * 60_000;
 /** Two phones that begin a pairing in one such span mean the same game. Later, it is a rematch. */
 const SAME_GAME_SPAN = 5 * 60_000;
 
-/** Two longer names would not fit on a button. */
+/** Two longer names would not fit on a button of full width. */
 const LONGEST_NAME = 16;
 
 export interface NextOffer extends NextGames {
-  namesOf: (game: Sides) => [home: string, away: string];
+  /** For one of `buttons` that stand side by side. */
+  namesOf: (game: Sides, buttons?: number) => [home: string, away: string];
   /** Starts the game and its clock, and opens its report in place of this one. */
   begin: (game: NextGame) => void;
 }
@@ -48,10 +49,10 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
     selectDayMatches(state, championshipId, kickoffDay(last.kickoff)),
   );
   const serverTime = (): number => dispatch((_, __, { clock }) => clock.now());
-  const nameOf = (teamId: string): string => {
+  const nameOf = (teamId: string, buttons: number): string => {
     const { name = '', shortName = '' } =
       teams.find(({ id }) => id === teamId) ?? {};
-    return name.length > LONGEST_NAME ? shortName : name;
+    return name.length > LONGEST_NAME / buttons ? shortName : name;
   };
 
   const begin = (game: NextGame): void => {
@@ -108,7 +109,10 @@ export const useNextGames = (open: OpenMatch): NextOffer | undefined => {
     serverTime() - Date.parse(last.statusAt) < OFFERED_FOR
     ? {
         ...games,
-        namesOf: game => [nameOf(game.homeTeamId), nameOf(game.awayTeamId)],
+        namesOf: (game, buttons = 1) => [
+          nameOf(game.homeTeamId, buttons),
+          nameOf(game.awayTeamId, buttons),
+        ],
         begin,
       }
     : undefined;
