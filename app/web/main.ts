@@ -2,7 +2,9 @@ import './styleOutput';
 import { AppRegistry } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';
+import { clickOnLift } from './clickOnLift';
 
+clickOnLift();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Loading } from '../../components/Feedback/Loading';
 import { MissingScreen } from '../../components/Feedback/MissingScreen';
 import { Header } from '../../components/Layout/Header';
@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../store/hooks';
 import { selectMatch } from '../../store/selectors';
 import { reportTexts } from '../../texts/report';
+import { afterPaint } from './model/afterPaint';
 import { useOpenMatch } from './model/useOpenMatch';
 import { Recorder } from './Recorder';
 
@@ -19,7 +20,8 @@ export const MatchReportScreen = ({
     state => selectMatch(state, matchId) !== undefined,
   );
   // A tap paints the score alone; the rest of the editor follows a frame later.
-  const settled = useDeferredValue(open);
+  const [settled, setSettled] = useState(open);
+  useEffect(() => afterPaint(() => setSettled(open)), [open]);
   if (open) {
     return (
       <Recorder

@@ -9,7 +9,7 @@ import {
 } from '@league/rules';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import maxBy from 'lodash-es/maxBy.js';
-import type { ById } from '../../sync/ledger';
+import type { ById, Ledger } from '../../sync/ledger';
 import { factsOf, findStored } from '../../sync/localFacts';
 import type { StoreState } from '../createStore';
 import { selectDayMatches } from './days';
@@ -52,7 +52,11 @@ export const selectDrawIsDue = (
   );
 };
 
-// The next two read the sheets that `useDaySheets` holds, and give a new object each time.
+const dayOf = weakMapMemoize((ledger: Ledger, match: Match) =>
+  answerAtOnce(askMatchDay(match), factsOf(ledger)),
+);
+
+// The next two read the sheets that `useDaySheets` holds, and give a new object after any change.
 
 /** The day after all its games so far. */
 export const selectWholeDay = (
@@ -69,4 +73,4 @@ export const selectWholeDay = (
 
 /** The day as it stands for one match. */
 export const selectMatchDay = (state: StoreState, match: Match): MatchDay =>
-  answerAtOnce(askMatchDay(match), factsOf(state.replica.ledger));
+  dayOf(state.replica.ledger, match);

@@ -10,6 +10,7 @@ import {
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts } from '../../../texts/report';
 import { keyColors } from '../../../theme/keyColors';
+import { sharedStyle } from '../../../theme/sharedStyle';
 import type { ReportView } from '../model/reportView';
 import type { SquadMember } from '../model/squads';
 import { AthleteTile, type AthleteChoice, type TileSize } from './AthleteTile';
@@ -83,12 +84,14 @@ export const AthleteGrid = ({
 }: AthleteGridProps): ReactElement => {
   const cell = [
     styles.cell,
-    { width: `${Math.floor(10_000 / columns) / 100}%` as const },
+    sharedStyle({ width: `${Math.floor(10_000 / columns) / 100}%` as const }),
   ];
-  const tint = keyColors(team.color);
+  const tint = sharedStyle(keyColors(team.color));
   // A key shows the shirt number by itself.
-  const nameOnKey = ({ athlete }: AthleteChoice): string =>
-    nameOf(athlete.id).replace(new RegExp(` #${athlete.number}$`), '');
+  const nameOnKey = ({ athlete }: AthleteChoice): string => {
+    const [name, tag] = [nameOf(athlete.id), ` #${athlete.number}`];
+    return name.endsWith(tag) ? name.slice(0, -tag.length) : name;
+  };
   const shorten = nameShortener(choices.map(nameOnKey), 'word');
   return (
     <View role="group" aria-label={team.name} style={[styles.grid, style]}>

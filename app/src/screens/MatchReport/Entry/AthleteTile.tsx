@@ -8,6 +8,7 @@ import { AppText } from '../../../components/Text/AppText';
 import { entryTexts } from '../../../texts/report';
 import { colors } from '../../../theme';
 import type { KeyColors } from '../../../theme/keyColors';
+import { sharedStyle } from '../../../theme/sharedStyle';
 import { EventIcon } from '../EventIcon';
 import type { SquadMember } from '../model/squads';
 
@@ -95,7 +96,7 @@ export const AthleteTile = ({
       style={[
         styles.tile,
         tint,
-        { minHeight: height },
+        sharedStyle({ minHeight: height }),
         isStacked ? styles.stacked : styles.inline,
         isDimmed && styles.dimmed,
         isCurrent && styles.current,
@@ -120,7 +121,7 @@ export const AthleteTile = ({
         numberOfLines={lines}
         style={[
           isStacked ? styles.nameBelow : styles.nameBeside,
-          { fontSize },
+          sharedStyle({ fontSize }),
           isDimmed && styles.muted,
         ]}
       >

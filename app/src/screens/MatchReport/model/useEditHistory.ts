@@ -1,9 +1,10 @@
 import type { Refusal } from '@league/rules';
-import { startTransition, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { vibrate } from '../../../device/vibrate';
 import { saveAll, type DraftWrite } from '../../../store/actions/save';
 import { useStoreDispatch } from '../../../store/hooks';
 import { showToast } from '../../../store/slices/toast';
+import { afterPaint } from './afterPaint';
 import type { Edit } from './edits';
 
 export type ApplyEdit = (edit: Edit) => Refusal | null;
@@ -36,7 +37,7 @@ export const useEditHistory = (): EditHistory => {
       apply: (edit: Edit): Refusal | null => {
         const refusal = write([...(edit.first ?? []), ...edit.writes]);
         if (!refusal) {
-          startTransition(() =>
+          afterPaint(() =>
             setHistory(history => ({
               done: [edit, ...history.done],
               undone: [],
@@ -73,6 +74,6 @@ export const useEditHistory = (): EditHistory => {
         setHistory({ done: [redoable, ...done], undone: olderUndone });
       }
     },
-    forget: () => setHistory(EMPTY),
+    forget: () => afterPaint(() => setHistory(EMPTY)),
   };
 };

@@ -6,7 +6,7 @@ import {
   writeMinute,
   type MatchEvent,
 } from '@league/rules';
-import { startTransition, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useConfirm } from '../../../components/Feedback/Confirm';
 import { randomId } from '../../../device/randomId';
 import { useStoreDispatch } from '../../../store/hooks';
@@ -15,6 +15,7 @@ import type { Question } from '../../../texts/common';
 import { lineUpTexts } from '../../../texts/matchDay';
 import { entryTexts } from '../../../texts/report';
 import { suspensionTexts } from '../../../texts/rulings';
+import { afterPaint } from './afterPaint';
 import { addEvent, correctEvent, type EventFields } from './edits';
 import { lineUpOf } from './squads';
 import type { StepProps } from './steps';
@@ -121,7 +122,7 @@ export const useRecordEvent = ({
         dispatch(showToast({ tone: 'info', text }));
       }
       hasRecorded.current = true;
-      startTransition(() => onRecorded(id));
+      afterPaint(() => onRecorded(id));
     };
 
     const question = doubtAbout(open, { ...fields, id });
