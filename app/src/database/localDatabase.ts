@@ -72,15 +72,19 @@ const sheetRow = (sheet: StoredSheet): BodyRow & { group_id: string } => ({
   }),
 });
 
-const readSheetRow = <T extends StoredSheet>({ body }: BodyRow): T => {
+const readSheetRow = <T extends StoredSheet>(
+  { body }: BodyRow,
+  marksOf?: string,
+): T => {
   const sheet: Record<keyof SheetRows, Packed> = JSON.parse(body);
   const rows: SheetRows = {
     events: unpack<object>(sheet.events).map(row =>
       withDefaults('events', row),
     ),
-    attendance: unpack<object>(sheet.attendance).map(row =>
-      withDefaults('attendance', row),
-    ),
+    attendance: unpack<object>(
+      sheet.attendance,
+      marksOf ? ['athleteId', marksOf] : undefined,
+    ).map(row => withDefaults('attendance', row)),
   };
   return { ...sheet, ...rows } as T;
 };
@@ -132,13 +136,17 @@ export class LocalDatabase {
     return this.readSheetsIn('sheets', withId(matchIds));
   }
 
-  /** The sheets in which the athlete has an event or a mark, or only `limit` of them. */
-  readSheetsOf(athleteId: string, limit?: number): Promise<StoredSheet[]> {
-    return this.readSheetsIn(
+  /** The sheets in which the athlete has an event or a mark, or only `limit` of them, without the others' marks. */
+  async readSheetsOf(
+    athleteId: string,
+    limit?: number,
+  ): Promise<StoredSheet[]> {
+    const rows = await this.tables.read<BodyRow>(
       'sheets',
       Q.where('athlete_ids', Q.includes(athleteId)),
       ...(limit ? [Q.take(limit)] : []),
     );
+    return rows.map(row => readSheetRow(row, athleteId));
   }
 
   readSheetsOfGroups(groupIds: readonly string[]): Promise<StoredSheet[]> {

@@ -20,11 +20,19 @@ export const pack = (records: readonly object[]): Packed => {
   return { fields, values: [...positions.keys()], grid };
 };
 
-export const unpack = <T>({ fields, values, grid }: Packed): T[] => {
+/** All records, or `only` those with that value in that field. */
+export const unpack = <T>(
+  { fields, values, grid }: Packed,
+  only?: [field: string, value: unknown],
+): T[] => {
+  const column = only ? fields.indexOf(only[0]) : 0;
   const records: T[] = [];
-  let cell = 0;
-  while (cell < grid.length) {
+  for (let start = 0; start < grid.length; start += fields.length) {
+    if (only && values[grid[start + column] as number] !== only[1]) {
+      continue;
+    }
     const record: Record<string, unknown> = {};
+    let cell = start;
     for (const field of fields) {
       record[field] = values[grid[cell++] as number];
     }

@@ -6,7 +6,7 @@ import {
 } from '@league/rules';
 import uniq from 'lodash-es/uniq.js';
 import Medal from 'lucide-react-native/icons/medal';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Loading } from '../../components/Feedback/Loading';
@@ -51,19 +51,21 @@ export const RankingsTab = ({
   const { id: championshipId, groupId } = championship;
   const athletes = useStoreSelector(state => selectAthletes(state, groupId));
   const matches = useShownSelector(state => selectGroupMatches(state, groupId));
-  const finished = matches.filter(match => match.status === 'finished');
-  const latest = finished
-    .filter(match => match.championshipId === championshipId)
-    .pop();
+  const { latest, playedYears } = useMemo(() => {
+    const finished = matches.filter(match => match.status === 'finished');
+    return {
+      latest: finished
+        .filter(match => match.championshipId === championshipId)
+        .pop(),
+      playedYears: uniq(finished.map(match => kickoffYear(match.kickoff))),
+    };
+  }, [championshipId, matches]);
   const seasonYear = latest ? kickoffYear(latest.kickoff) : championship.year;
 
   const [category, setCategory] = useState<RankingCategory>('scorers');
   const [isWholeYear, setWholeYear] = useState(false);
   const [year = seasonYear, setYear] = useState<number>();
-  const years = uniq([
-    year,
-    ...finished.map(match => kickoffYear(match.kickoff)),
-  ]).sort((a, b) => b - a);
+  const years = uniq([year, ...playedYears]).sort((a, b) => b - a);
 
   const scope = isWholeYear ? { year } : { championshipId };
   const totals = useAthleteTotals(groupId, scope);

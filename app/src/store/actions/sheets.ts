@@ -9,8 +9,10 @@ import {
   type RankingScope,
   type SheetRows,
 } from '@league/rules';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { StoredSheet } from '../../database/rows';
 import type { LocalDatabase } from '../../database/localDatabase';
+import type { Ledger } from '../../sync/ledger';
 import type { StoreState, StoreThunk } from '../createStore';
 import { selectGroupMatches, selectMatch } from '../selectors/matches';
 import { showStorageFault } from './session';
@@ -60,23 +62,42 @@ export const readSheets =
     return toSheets(getState(), matchIds, rows);
   };
 
-export const readAthleteTotals =
-  (
-    groupId: string,
-    scope: RankingScope,
-  ): StoreThunk<Promise<Map<string, RankedTotals>>> =>
+const answersFor = weakMapMemoize(
+  (_ledger: Ledger) => new Map<string, unknown>(),
+);
+
+/** Reads once while nothing changes, so that a list, its other tabs and its image share the work. */
+const remembered =
+  <T>(
+    question: unknown[],
+    read: StoreThunk<Promise<T>>,
+  ): StoreThunk<Promise<T>> =>
   async (dispatch, getState) => {
+    const answers = answersFor(getState().replica.ledger);
+    const key = JSON.stringify(question);
+    if (!answers.has(key)) {
+      answers.set(key, await dispatch(read));
+    }
+    return answers.get(key) as T;
+  };
+
+export const readAthleteTotals = (
+  groupId: string,
+  scope: RankingScope,
+): StoreThunk<Promise<Map<string, RankedTotals>>> =>
+  remembered(['totals', groupId, scope], async (dispatch, getState) => {
     const matchIds = selectGroupMatches(getState(), groupId)
       .filter(match => countsInScope(match, scope))
       .map(match => match.id);
     return totalsByAthlete(await dispatch(readSheets(matchIds)));
-  };
+  });
 
-export const readAthleteCareer =
-  (athleteId: string): StoreThunk<Promise<Career>> =>
-  async (dispatch, getState) => {
+export const readAthleteCareer = (
+  athleteId: string,
+): StoreThunk<Promise<Career>> =>
+  remembered(['career', athleteId], async (dispatch, getState) => {
     const rows = await dispatch(
       readRows(database => database.readSheetsOf(athleteId)),
     );
     return readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
-  };
+  });
