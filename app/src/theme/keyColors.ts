@@ -21,7 +21,7 @@ const visibleOnPanel = (color: string): string =>
     ? color
     : visibleOnPanel(mix(color, colors.ink, 0.1));
 
-export interface KeyColors {
+interface KeyColors {
   backgroundColor: string;
   borderColor: string;
 }

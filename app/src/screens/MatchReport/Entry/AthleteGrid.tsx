@@ -1,5 +1,6 @@
 import { nameShortener, type PublicTeam } from '@league/rules';
 import clamp from 'lodash-es/clamp.js';
+import times from 'lodash-es/times.js';
 import type { ReactElement } from 'react';
 import {
   StyleSheet,
@@ -82,11 +83,12 @@ export const AthleteGrid = ({
   style,
   onChoose,
 }: AthleteGridProps): ReactElement => {
-  const cell = [
-    styles.cell,
-    sharedStyle({ width: `${Math.floor(10_000 / columns) / 100}%` as const }),
-  ];
-  const tint = sharedStyle(keyColors(team.color));
+  // One more would not fit in a row, and those that do share it evenly.
+  const cell = sharedStyle({
+    flexGrow: 1,
+    flexBasis: `${Math.ceil(100 / (columns + 1))}%` as const,
+  });
+  const look = [cell, sharedStyle(keyColors(team.color))];
   // A key shows the shirt number by itself.
   const nameOnKey = ({ athlete }: AthleteChoice): string => {
     const [name, tag] = [nameOf(athlete.id), ` #${athlete.number}`];
@@ -98,18 +100,20 @@ export const AthleteGrid = ({
       {choices.map(choice => {
         const name = nameOnKey(choice);
         return (
-          <View key={choice.athlete.id} style={cell}>
-            <AthleteTile
-              choice={choice}
-              name={name}
-              shortName={shorten(name)}
-              size={tile}
-              tint={tint}
-              onPress={() => onChoose(choice)}
-            />
-          </View>
+          <AthleteTile
+            key={choice.athlete.id}
+            choice={choice}
+            name={name}
+            shortName={shorten(name)}
+            size={tile}
+            style={look}
+            onPress={() => onChoose(choice)}
+          />
         );
       })}
+      {times((columns - (choices.length % columns)) % columns, index => (
+        <View key={index} style={cell} />
+      ))}
       {choices.length === 0 && (
         <AppText className="px-1 py-3 text-sm text-muted">
           {entryTexts.emptySide}
@@ -120,6 +124,11 @@ export const AthleteGrid = ({
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
-  cell: { padding: GAP / 2 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    gap: GAP,
+    padding: GAP / 2,
+  },
 });

@@ -2,12 +2,11 @@ import { textWidth } from '@league/cards';
 import clamp from 'lodash-es/clamp.js';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Tappable } from '../../../components/Button/Tappable';
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts } from '../../../texts/report';
 import { colors } from '../../../theme';
-import type { KeyColors } from '../../../theme/keyColors';
 import { sharedStyle } from '../../../theme/sharedStyle';
 import { EventIcon } from '../EventIcon';
 import type { SquadMember } from '../model/squads';
@@ -41,7 +40,7 @@ interface AthleteTileProps {
   /** For a narrow tile, and where the name does not fit. */
   shortName: string;
   size: TileSize;
-  tint: KeyColors;
+  style: ViewProps['style'];
   onPress: () => void;
 }
 
@@ -54,7 +53,7 @@ export const AthleteTile = ({
   name,
   shortName,
   size: { width, height, isStacked },
-  tint,
+  style,
   onPress,
 }: AthleteTileProps): ReactElement => {
   const { athlete, card, present, isSuspended, isRefused, isCurrent } = choice;
@@ -95,7 +94,7 @@ export const AthleteTile = ({
       aria-label={label.filter(Boolean).join(', ')}
       style={[
         styles.tile,
-        tint,
+        style,
         sharedStyle({ minHeight: height }),
         isStacked ? styles.stacked : styles.inline,
         isDimmed && styles.dimmed,
@@ -147,7 +146,7 @@ export const AthleteTile = ({
 };
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', borderRadius: 12, borderWidth: 1 },
+  tile: { alignItems: 'center', borderRadius: 12, borderWidth: 1 },
   inline: { flexDirection: 'row', gap: 4, paddingHorizontal: 8 },
   stacked: { justifyContent: 'center' },
   dimmed: { borderStyle: 'dashed', backgroundColor: 'transparent' },

@@ -1,0 +1,36 @@
+import { afterDoubleTap, expect } from '../support';
+import { test } from './fixtures';
+
+test('a finger records one event for each tap', async ({ report }) => {
+  await report.button('Goal').tap();
+  await report.athlete('Nando').tap();
+  await report.button('No assist').tap();
+  await expect(report.score).toHaveText('1–0');
+  await expect(report.rows).toHaveCount(1);
+});
+
+test('a finger that slides off a key presses nothing', async ({
+  page,
+  report,
+}) => {
+  await report.button('Goal').tap();
+  await afterDoubleTap(page);
+  const { x, y } = await report.athlete('Nando').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: x + 10, y: y + 10 });
+  await touch('touchMove', { x: x + 10, y: y + 90 });
+  await touch('touchEnd');
+  await report.button('Close').tap();
+  await expect(report.panel).toBeHidden();
+  await expect(report.score).toHaveText('0–0');
+});
+
+test('a tap on a key takes the focus from the minute', async ({ report }) => {
+  await report.button('Goal').tap();
+  await report.minute.fill('12');
+  await report.panel.getByRole('button', { name: /later/i }).tap();
+  await expect(report.minute).toHaveValue('13');
+  await expect(report.minute).not.toBeFocused();
+});
