@@ -12,7 +12,6 @@ import {
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { StoredSheet } from '../../database/rows';
 import type { LocalDatabase } from '../../database/localDatabase';
-import type { Ledger } from '../../sync/ledger';
 import type { StoreState, StoreThunk } from '../createStore';
 import { selectGroupMatches, selectMatch } from '../selectors/matches';
 import { showStorageFault } from './session';
@@ -63,17 +62,22 @@ export const readSheets =
   };
 
 const answersFor = weakMapMemoize(
-  (_ledger: Ledger) => new Map<string, unknown>(),
+  (..._sources: unknown[]) => new Map<string, unknown>(),
 );
 
-/** Reads once while nothing changes, so that a list, its other tabs and its image share the work. */
+/** Reads once while no match changes, so that a list, its other tabs and its image share the work. */
 const remembered =
   <T>(
     question: unknown[],
     read: StoreThunk<Promise<T>>,
   ): StoreThunk<Promise<T>> =>
   async (dispatch, getState) => {
-    const answers = answersFor(getState().replica.ledger);
+    const { ledger, historyVersion } = getState().replica;
+    const answers = answersFor(
+      ledger.matches,
+      ledger.championships,
+      historyVersion,
+    );
     const key = JSON.stringify(question);
     if (!answers.has(key)) {
       answers.set(key, await dispatch(read));

@@ -43,6 +43,10 @@ import { useDay } from './useDay';
 
 const NO_CHANGES: Choices = new Map();
 
+/** A screen has room for about 14 lines of 6 chips. */
+const rowsInView = (chips: number): number =>
+  Math.ceil(14 / Math.ceil(chips / 6));
+
 interface DrawEditorProps {
   championship: Championship;
   date: string;
@@ -157,6 +161,7 @@ const DrawEditor = ({ championship, date }: DrawEditorProps): ReactElement => {
           <List
             data={listed}
             extraData={changes}
+            initialNumToRender={rowsInView(day.teams.length + 1)}
             renderItem={({ item: athlete }) => (
               <DrawRow
                 athlete={athlete}
