@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 import { pictureForm, plainPicture } from '../../server/test/support/pictures';
 import { accountPage } from '../accounts/fixtures';
 import { reportPage } from '../editor/reportPage';
@@ -125,6 +125,31 @@ test('a photo that waits for its upload is in the list and on the player card', 
   await app.tap('Back');
   await app.tap('Back');
   expect((await painted(app.row('A1'))).count(MAGENTA)).toBeGreaterThan(900);
+});
+
+test('a photo that is removed while it goes up does not stay on the server', async ({
+  page,
+  owner,
+}) => {
+  const { a1 } = await playedLeague(owner);
+  const app = accountPage(page);
+  await signIn(page, owner);
+  await page.goto(`/app/athletes/${a1.id}`);
+  const held = new Promise<Route>(hold => page.route('**/media', hold));
+  await app.tap('Edit athlete');
+  await app.choosePhoto('Add photo');
+  await expect(app.row('uploaded after you save')).toBeVisible();
+  await app.tap('Save');
+  const sending = await held;
+  await app.tap('Edit athlete');
+  await app.tap('Remove photo');
+  await app.tap('Save');
+  await expect(app.heading('Athlete profile')).toBeVisible();
+
+  const answered = page.waitForResponse('**/media');
+  await sending.continue();
+  const { url } = await (await answered).json();
+  await expect.poll(async () => (await fetch(url)).status).toBe(404);
 });
 
 test.describe(() => {

@@ -179,6 +179,24 @@ test("pictures go with their group or their uploader's account", async () => {
   expect((await download(crest)).status).toBe(404);
 });
 
+test('an upload is taken back only by its sender, and only while no record has it', async () => {
+  const owner = await server.signUp();
+  const { group, teamA } = await createLeague(owner);
+  const helper = await joinAsCoorganizer(owner, group);
+  const fields = { purpose: 'photo', groupId: group.id };
+  const crestUrl = await upload(owner, await redPng(), fields);
+  const unused = await upload(owner, await redPng(), fields);
+  await owner.save('teams', edited(teamA, { crestUrl }));
+  const takeBack = async (caller, url) => {
+    await caller.must('DELETE', new URL(url).pathname);
+    return (await download(url)).status;
+  };
+
+  expect(await takeBack(helper, unused)).toBe(200);
+  expect(await takeBack(owner, crestUrl)).toBe(200);
+  expect(await takeBack(owner, unused)).toBe(404);
+});
+
 test('a full account is refused until an unused picture grows old', async () => {
   const owner = await server.signUp();
   const { group, teamA } = await createLeague(owner);

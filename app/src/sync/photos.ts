@@ -1,4 +1,5 @@
 import {
+  pictureName,
   writeTime,
   type User,
   type Write,
@@ -98,6 +99,11 @@ export const uploadPhotos = async (
       const updatedAt = writeTime(clock.now(), [lastChange]);
       const writes = [{ kind, record: { ...record, updatedAt } }];
       await account.enqueue(writes, replay(ledger, writes, account.user));
+    } else {
+      // Removed on its way up. No record names it, so no later edit would erase it.
+      await account
+        .request({ method: 'DELETE', url: `/media/${pictureName(result.url)}` })
+        .catch(() => {});
     }
     await account.discard([queued]);
     return [];

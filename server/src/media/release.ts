@@ -20,8 +20,8 @@ const eraseSharedImages = async (
 };
 
 /** A record can name any address, so only the owner's own picture goes, and only if unused. */
-const erasePicture = async (
-  { transaction, ownerId }: LockedGroup,
+export const erasePicture = async (
+  { transaction, ownerId }: Pick<LockedGroup, 'transaction' | 'ownerId'>,
   name: string,
 ): Promise<void> => {
   if (!(await namesInUse(transaction, ownerId)).has(name)) {

@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { refuse } from '@league/rules';
+import { pictureName, refuse } from '@league/rules';
 import type { FastifyInstance } from 'fastify';
 import { requireRole } from '../access/roles';
 import type { Database } from '../database/tables';
@@ -15,6 +15,7 @@ import { listRecords } from '../league/records';
 import { enforceTier } from '../league/tiers';
 import { findPicture, keepPicture } from './library';
 import { reencode } from './reencode';
+import { erasePicture } from './release';
 import { FORM_LIMITS, readUpload, type Upload } from './upload';
 import { uploadQueue } from './uploadQueue';
 
@@ -80,6 +81,20 @@ export const mediaRoutes = async (app: FastifyInstance): Promise<void> => {
         }));
     return reply.code(201).send({ url: `${app.publicUrl()}/media/${name}` });
   });
+
+  app.delete<{ Params: { name: string } }>(
+    '/media/:name',
+    async ({ user, params }) => {
+      await inTransaction(database, async transaction => {
+        await lockAccount(transaction, user.id);
+        await erasePicture(
+          { transaction, ownerId: user.id },
+          pictureName(`/media/${params.name}`) ?? '',
+        );
+      });
+      return { ok: true };
+    },
+  );
 
   app.get<{ Params: { name: string } }>(
     '/media/:name',

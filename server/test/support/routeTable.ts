@@ -153,6 +153,7 @@ export const ROUTE_TABLE = [
       body: pictureForm(w.picture, { purpose: 'photo', groupId: w.group.id }),
     }),
   ],
+  ['DELETE /media/:name', SIGNED_IN, w => ({ params: [w.pictureName] })],
 
   [
     'GET /sync',
