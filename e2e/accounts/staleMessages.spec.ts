@@ -4,6 +4,7 @@ import {
   aMatch,
   edited,
 } from '../../server/test/support/records';
+import { expectStored } from '../setup/setupPage';
 import { createLeague, expect, signIn } from '../support';
 import { accountPage, test } from './fixtures';
 
@@ -91,7 +92,5 @@ test('a refused deletion stops blaming matches once they are cancelled', async (
   await expect(app.text('This championship has matches')).toHaveCount(0);
   await app.tap('Retry');
   await expect(app.button('Retry')).toHaveCount(0);
-  expect((await owner.pull()).championships).toContainEqual(
-    expect.objectContaining({ id: cup.id, deleted: true }),
-  );
+  await expectStored(owner, 'championships', { id: cup.id, deleted: true });
 });
