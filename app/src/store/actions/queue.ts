@@ -60,7 +60,14 @@ export const reasonNow =
         decideWrite(write, writerOf(ledger, write, account.user)),
         factsOf(ledger),
       );
-      return 'code' in decision ? decision.message : null;
+      if ('code' in decision) {
+        return decision.message;
+      }
+      // Held as a late twin, it would still count nowhere.
+      const isHeld =
+        write.kind === 'events' &&
+        decision.some(({ record }) => 'heldFor' in record && record.heldFor);
+      return isHeld ? refusal.message : null;
     });
   };
 
