@@ -28,7 +28,7 @@ module.exports = {
     },
     rules: { entry: [tests] },
     cards: { entry: [tests] },
-    server: { entry: ['src/main.ts', tests] },
+    server: { entry: ['src/main.ts', 'test/fixtures/writeServer.ts', tests] },
     app: {
       entry: [
         'web/{main.ts,sw.js}',
