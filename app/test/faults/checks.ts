@@ -103,6 +103,10 @@ const expectNoEventLost = (run, truth) => {
 const expectEditsMerged = (run, truth) => {
   const edits = run.actions.filter(({ fields }) => fields && !fields.deleted);
   const kept = accepted(run);
+  // A deleted team is in no table, whether or not a championship still lists it.
+  const gone = truth.teams.filter(team => team.deleted).map(team => team.id);
+  const shown = value =>
+    String([value].flat().filter(each => !gone.includes(each)));
   for (const ofField of Object.values(
     groupBy(edits, ({ id, fields }) => id + Object.keys(fields)),
   )) {
@@ -111,7 +115,7 @@ const expectEditsMerged = (run, truth) => {
       const record = truth[last.kind].find(({ id }) => id === last.id);
       const [[field, value]] = Object.entries(last.fields);
       must(
-        record.deleted || String(record[field]) === String(value),
+        record.deleted || shown(record[field]) === shown(value),
         `An edit was undone: ${said(last)} left ${record[field]}`,
       );
     }
