@@ -51,6 +51,7 @@ export const EventsTab = ({ open, apply, goTo }: StepProps): ReactElement => {
       view={open}
       flags={duplicates.length + Number(asksCheck)}
       recorderOf={recorderOf}
+      hasPad={!isCancelled && open.match.status !== 'finished'}
       onOpen={isCancelled ? undefined : openEvent}
     >
       {isCancelled && <Notice text={statusTexts.cancelled} className="mb-2" />}

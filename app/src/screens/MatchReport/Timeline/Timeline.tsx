@@ -20,6 +20,8 @@ interface TimelineProps<E extends PublicEvent> {
   flags?: number;
   /** Who entered an event, if it was not this phone. */
   recorderOf?: (event: E) => string | null;
+  /** Whether the keys that record are in view. */
+  hasPad?: boolean;
   /** Left out when the report is read-only. */
   onOpen?: (eventId: string) => void;
 }
@@ -30,6 +32,7 @@ export const Timeline = <E extends PublicEvent>({
   flags,
   recorderOf,
   onOpen,
+  hasPad,
 }: TimelineProps<E>): ReactElement => {
   const list = useRef<FlatList<TimelineLine>>(null);
   const lines = timelineLines(view, recorderOf);
@@ -72,7 +75,7 @@ export const Timeline = <E extends PublicEvent>({
       ListEmptyComponent={
         <View className="grow items-center justify-center py-2">
           <AppText weight="semibold">{texts.nothingYet}</AppText>
-          {onOpen && (
+          {hasPad && (
             <AppText className="mt-1 text-center text-sm text-muted">
               {texts.howToRecord}
             </AppText>
