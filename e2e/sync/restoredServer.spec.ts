@@ -3,11 +3,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { clientOf } from '../../server/test/support/client';
 import { addCoorganizer } from '../../server/test/support/members';
+import { pictureForm, plainPicture } from '../../server/test/support/pictures';
 import { runCommand } from '../../server/test/support/process';
 import { seedMatch, test as base } from '../editor/fixtures';
 import { reportPage } from '../editor/reportPage';
 import { expectStored, setupPage } from '../setup/setupPage';
-import { expect, signIn } from '../support';
+import { edited, expect, signIn } from '../support';
 
 const test = base.extend<{ folder: string }>({
   folder: async ({}, use) => {
@@ -138,4 +139,35 @@ test('a co-organizer whom the server has forgotten can leave the group, and be i
   await addCoorganizer(owner, group, member);
   await reportPage(page).open(match);
   await expect(reportPage(page).scoreboard).toContainText('Vila Nova');
+});
+
+test('a crest added since the backup is uploaded again from the phone', async ({
+  page,
+  server,
+  owner,
+  folder,
+}) => {
+  const { group, home } = await seedMatch(owner);
+  await signIn(page, owner);
+  const putBack = await WAYS['the restore command'](server, folder);
+  const form = pictureForm(await plainPicture('red').png().toBuffer(), {
+    purpose: 'photo',
+    groupId: group.id,
+  });
+  const { url } = await owner.must('POST', '/media', form);
+  await owner.save('teams', edited(home, { crestUrl: url }));
+  const copied = page.waitForResponse(url);
+  await page.reload();
+  await copied;
+  await restoring(server, putBack);
+  await page.reload();
+
+  const crestStatus = async () => {
+    const { crestUrl } = (await owner.pull()).teams.find(
+      ({ id }) => id === home.id,
+    );
+    return crestUrl && (await owner.get(new URL(crestUrl).pathname)).status;
+  };
+  await expect.poll(crestStatus).toBe(200);
+  await expect(page.getByText(/attention/)).toHaveCount(0);
 });

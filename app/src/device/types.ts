@@ -85,3 +85,10 @@ export interface StorageAccess {
   /** Asks again, and takes over from another tab. */
   claim(): void;
 }
+
+export interface PhotoFiles {
+  toFormPart: (photo: KeptPhoto) => unknown;
+  discard: (photo: KeptPhoto) => Promise<void>;
+  /** Keeps this phone's copy of a stored picture for an upload, if it has one. */
+  keepCopy: (name: string) => Promise<KeptPhoto | undefined>;
+}

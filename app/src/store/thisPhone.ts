@@ -1,7 +1,8 @@
 import { openAdapter } from '../database/adapter';
 import { connection } from '../device/connection';
 import { formPart } from '../device/formPart';
-import { discardPhoto, keptPhotoFile } from '../device/keptPhotos';
+import { discardPhoto, keepPhoto, keptPhotoFile } from '../device/keptPhotos';
+import { pictureCopies } from '../device/pictureCopies';
 import { randomId } from '../device/randomId';
 import { serverAddress } from '../device/serverAddress';
 import { settingsStore } from '../device/settingsStore';
@@ -25,5 +26,13 @@ export const thisPhone: PhoneParts = {
   photos: {
     toFormPart: photo => formPart(keptPhotoFile(photo)),
     discard: discardPhoto,
+    // A copy that cannot be read must not hold up the records.
+    keepCopy: name =>
+      pictureCopies
+        .find(name)
+        .then(uri =>
+          uri ? keepPhoto({ uri, name, type: 'image/png' }) : undefined,
+        )
+        .catch(() => undefined),
   },
 };

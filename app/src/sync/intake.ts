@@ -13,19 +13,26 @@ import {
   type Bookmark,
   type PendingWrite,
   type PulledPage,
+  type QueuedWrite,
 } from '../database/rows';
+import type { PhotoFiles } from '../device/types';
 import { namesToKeep } from './lastKnown';
 import type { Ledger } from './ledger';
 import { factsOf, findStored, writerOf } from './localFacts';
 import { WAITING } from './queue';
 import { readPage, withPage, type Source } from './readPage';
-import { groupsToRecover, writesToGiveBack } from './recovery';
+import {
+  groupsToRecover,
+  picturesToGiveBack,
+  writesToGiveBack,
+} from './recovery';
 
 interface Phone extends Source {
   /** The ledger on screen. */
   shown: Ledger;
   queue: readonly PendingWrite[];
-  pending: (write: Write) => PendingWrite;
+  pending: (write: QueuedWrite) => PendingWrite;
+  photos: PhotoFiles;
 }
 
 interface Intake {
@@ -102,7 +109,11 @@ export const planIntake = async (
       ...page.lostGroupIds.map(id => namesToKeep(queue, copy, id)),
     );
   }
-  const givenBack = await writesToGiveBack(page, phone, user);
+  const records = await writesToGiveBack(page, phone, user);
+  const givenBack = [
+    ...records,
+    ...(await picturesToGiveBack(records, phone, user, phone.photos)),
+  ];
   // Ahead of the phone's own writes, which build on them.
   const first = Math.min(queue[0]?.position ?? 0, 0) - givenBack.length;
   const added = givenBack.map((write, index) => ({

@@ -6,18 +6,13 @@ import {
   type WriteResult,
 } from '@league/rules';
 import type { PendingWrite, PhotoUpload } from '../database/rows';
-import type { KeptPhoto } from '../device/types';
+import type { PhotoFiles } from '../device/types';
 import { replay } from './decide';
 import { isPassing, toServerError, type ServerError } from './http';
 import type { Ledger } from './ledger';
 import type { Requester } from './push';
 import type { Replica } from './replica';
 import type { ServerClock } from './serverClock';
-
-export interface PhotoFiles {
-  toFormPart: (photo: KeptPhoto) => unknown;
-  discard: (photo: KeptPhoto) => Promise<void>;
-}
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 

@@ -1,11 +1,13 @@
 import {
   mapKinds,
   NO_ACCESS,
+  pictureName,
   type SyncReply,
   type User,
   type Write,
 } from '@league/rules';
-import type { PulledPage } from '../database/rows';
+import type { PulledPage, QueuedWrite } from '../database/rows';
+import type { PhotoFiles } from '../device/types';
 import { giveBack } from './giveBack';
 import { EMPTY_LEDGER, withLists, withSheets } from './ledger';
 import type { StuckWrite } from './queue';
@@ -67,6 +69,33 @@ export const writesToGiveBack = async (
       theirs,
     }),
   );
+};
+
+/** The pictures that given-back writes name were lost too, so their owner uploads this phone's copies. */
+export const picturesToGiveBack = async (
+  writes: readonly Write[],
+  source: Source,
+  user: User,
+  files: PhotoFiles,
+): Promise<QueuedWrite[]> => {
+  const uploads = new Map<string, QueuedWrite>();
+  for (const { kind, record } of writes) {
+    if (kind === 'teams' || kind === 'athletes') {
+      const { id = '', groupId = '' } = record;
+      const name = pictureName(
+        kind === 'teams' ? record.crestUrl : record.photoUrl,
+      );
+      const isDue = name && !uploads.has(id) && isOwned(groupId, source, user);
+      const photo = isDue && (await files.keepCopy(name));
+      if (photo) {
+        uploads.set(id, {
+          kind: 'photo',
+          record: { kind, id, groupId, photo },
+        });
+      }
+    }
+  }
+  return [...uploads.values()];
 };
 
 /** Giving back is in no perfect order, so a second or third round can succeed. */

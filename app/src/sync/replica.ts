@@ -6,6 +6,7 @@ import type {
   QueuedWrite,
   Timing,
 } from '../database/rows';
+import type { PhotoFiles } from '../device/types';
 import { replay } from './decide';
 import { pageOfLeaving, planIntake } from './intake';
 import {
@@ -53,7 +54,11 @@ export class Replica {
 
   constructor(
     readonly database: LocalDatabase,
-    private readonly parts: { randomId: () => string; clock: ServerClock },
+    private readonly parts: {
+      randomId: () => string;
+      clock: ServerClock;
+      photos: PhotoFiles;
+    },
     private readonly author: () => User,
     private readonly onChange: (snapshot: Snapshot) => void,
   ) {
@@ -167,6 +172,7 @@ export class Replica {
         shown: this.snapshot.ledger,
         queue: this.queue,
         pending: write => this.pending(write),
+        photos: this.parts.photos,
       });
       await this.database.storePage(page, change);
 

@@ -79,6 +79,7 @@ export class Phone {
       },
       randomId: newId,
       photos: {
+        keepCopy: async () => undefined,
         toFormPart: ({ location, type }) =>
           new File([Buffer.from(location, 'base64')], 'photo', { type }),
         discard: async photo => {
