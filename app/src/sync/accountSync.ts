@@ -10,7 +10,7 @@ import type { LocalDatabase } from '../database/localDatabase';
 import type { PendingWrite, QueuedWrite, Timing } from '../database/rows';
 import type { PhotoFiles } from '../device/types';
 import type { TimedWrite } from './decide';
-import { Exchange } from './exchange';
+import { Exchange, isToPush } from './exchange';
 import { faultOf, isUnanswered, type SyncFault } from './faults';
 import { bearer, toServerError } from './http';
 import type { Ledger } from './ledger';
@@ -205,7 +205,10 @@ export class AccountSync {
   };
 
   private takeUser(user: User): void {
-    this.listener?.onReachable(true);
+    // "Offline" goes only once the queue has, though a pull may come before the push.
+    if (!this.replica.snapshot.live.some(isToPush)) {
+      this.listener?.onReachable(true);
+    }
     if (!isEqual(user, this.user)) {
       this.user = user;
       this.listener?.onUser(user);

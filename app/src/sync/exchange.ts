@@ -26,7 +26,7 @@ interface ExchangeParts {
   onPulled: (user: User) => void;
 }
 
-const isToPush = (write: PendingWrite): boolean =>
+export const isToPush = (write: PendingWrite): boolean =>
   isWaiting(write) && write.kind !== 'photo';
 
 /** Sends the queue's records and pulls what is new, until there is nothing more of either. */
