@@ -1,6 +1,12 @@
 import { isReopened } from '@league/rules';
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, memo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  memo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import { StatusBadge } from '../../components/Badge/StatusBadge';
 import { Screen } from '../../components/Layout/Screen';
@@ -57,6 +63,12 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   };
 
   const isUnderWay = status === 'scheduled' || status === 'in_progress';
+  // Another phone can end the match while an assist is on offer here.
+  useEffect(() => {
+    if (!isUnderWay) {
+      goTo(current => (current?.kind === 'assistOffer' ? null : current));
+    }
+  }, [isUnderWay]);
 
   return (
     <Screen
