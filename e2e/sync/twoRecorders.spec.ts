@@ -108,3 +108,21 @@ test('a report is not published under a team that did not play, and goes in plac
   await expect(reportPage(page).scoreboard).toContainText(/Praia FC/);
   await expect(reportPage(page).scoreboard).toContainText('Finished');
 });
+
+test("another phone's finish withdraws the assist offer", async ({
+  owner,
+  league: { match },
+  report,
+  newPhone,
+}) => {
+  await report.record('goal', 'Nando');
+  const other = await offlinePhone(newPhone, owner, match);
+  await other.reconnect();
+  await expect(other.report.score).toHaveText('1–0');
+  await expect(report.offer).toBeVisible();
+
+  await other.report.finish();
+  await expect(report.scoreboard).toContainText('Finished');
+  await expect(report.offer).toBeHidden();
+  await expect(report.score).toHaveText('1–0');
+});
