@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addressSchema } from '@league/rules';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/Input/TextField';
 import { accountTexts } from '../../texts/account';
 import { AccountPage, type Answer } from './AccountPage';
 import { AS_YOU_TYPE, EMAIL_FIELD } from './fields';
+import { useRefusal } from './useRefusal';
 
 const texts = accountTexts.code;
 
@@ -27,17 +28,14 @@ export const AddressPage = ({
   onSend,
   onNext,
 }: AddressPageProps): ReactElement => {
-  const [refusal, setRefusal] = useState<Answer['error']>();
+  const { refusal, attempt } = useRefusal();
   const { control, handleSubmit, formState } = useForm({
     ...AS_YOU_TYPE,
     resolver: zodResolver(addressSchema),
     defaultValues: { email },
   });
   const send = handleSubmit(async address => {
-    setRefusal(undefined);
-    const { error } = await onSend(address);
-    setRefusal(error);
-    if (!error) {
+    if (await attempt(() => onSend(address))) {
       onNext(address.email);
     }
   });

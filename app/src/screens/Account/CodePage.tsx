@@ -8,6 +8,7 @@ import { TextField } from '../../components/Input/TextField';
 import { accountTexts } from '../../texts/account';
 import { AccountPage, type Answer } from './AccountPage';
 import { CODE_FIELD } from './fields';
+import { useRefusal } from './useRefusal';
 
 const texts = accountTexts.code;
 
@@ -28,7 +29,7 @@ export const CodePage = ({
   onResend,
   children,
 }: CodePageProps): ReactElement => {
-  const [refusal, setRefusal] = useState<Answer['error']>();
+  const { refusal, attempt } = useRefusal();
   const [resending, setResending] = useState<'underWay' | 'done'>();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(codeSchema),
@@ -36,15 +37,11 @@ export const CodePage = ({
   });
   const submit = handleSubmit(async ({ code }) => {
     setResending(undefined);
-    setRefusal(undefined);
-    setRefusal((await onCode(code)).error);
+    await attempt(() => onCode(code));
   });
   const resend = async (): Promise<void> => {
     setResending('underWay');
-    setRefusal(undefined);
-    const { error } = await onResend();
-    setRefusal(error);
-    setResending(error ? undefined : 'done');
+    setResending((await attempt(onResend)) ? 'done' : undefined);
   };
 
   return (

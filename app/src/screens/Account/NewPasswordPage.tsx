@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newPasswordSchema } from '@league/rules';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/Input/TextField';
 import { accountTexts } from '../../texts/account';
 import { AccountPage, type Answer } from './AccountPage';
 import { AS_YOU_TYPE, NEW_PASSWORD_FIELD } from './fields';
+import { useRefusal } from './useRefusal';
 
 const texts = accountTexts.reset;
 
@@ -20,15 +21,14 @@ export const NewPasswordPage = ({
   onSave,
   onRestart,
 }: NewPasswordPageProps): ReactElement => {
-  const [refusal, setRefusal] = useState<Answer['error']>();
+  const { refusal, attempt } = useRefusal();
   const { control, handleSubmit, formState } = useForm({
     ...AS_YOU_TYPE,
     resolver: zodResolver(newPasswordSchema),
     defaultValues: { password: '' },
   });
   const submit = handleSubmit(async ({ password }) => {
-    setRefusal(undefined);
-    setRefusal((await onSave(password)).error);
+    await attempt(() => onSave(password));
   });
   return (
     <AccountPage
