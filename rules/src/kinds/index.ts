@@ -42,8 +42,12 @@ const valueOf = (record: object, field: string): string =>
   (record as Record<string, string>)[field] ?? '';
 
 /** Unique within the kind. */
-export const keyOf = (kind: RecordKind, record: object): string =>
-  KINDS[kind].key.map(field => valueOf(record, field)).join('.');
+export const keyOf = (kind: RecordKind, record: object): string => {
+  const { key } = KINDS[kind];
+  return key.length === 1
+    ? valueOf(record, key[0]!)
+    : key.map(field => valueOf(record, field)).join('.');
+};
 
 export const parentOf = (
   kind: RecordKind,
@@ -56,11 +60,18 @@ export const parentOf = (
 export const referencesOf = <K extends RecordKind>(
   kind: K,
   record: object,
-): { kind: RecordKind; id: string }[] =>
-  Object.entries(KINDS[kind].references?.(record) ?? {}).flatMap(
-    ([referred, ids = []]) =>
-      ids.flatMap(id => (id ? [{ kind: referred as RecordKind, id }] : [])),
-  );
+): { kind: RecordKind; id: string }[] => {
+  const references = KINDS[kind].references?.(record) ?? {};
+  const found = [];
+  for (const referred of Object.keys(references) as RecordKind[]) {
+    for (const id of references[referred] ?? []) {
+      if (id) {
+        found.push({ kind: referred, id });
+      }
+    }
+  }
+  return found;
+};
 
 export const mayWrite = (
   role: Role | undefined,

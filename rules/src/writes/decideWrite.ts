@@ -47,10 +47,15 @@ const UNMERGED = mapKinds(kind => [
 const without = (
   record: object,
   fields: readonly string[] = [],
-): Record<string, unknown> =>
-  Object.fromEntries(
-    Object.entries(record).filter(([field]) => !fields.includes(field)),
-  );
+): Record<string, unknown> => {
+  const rest: Record<string, unknown> = {};
+  for (const field in record) {
+    if (!fields.includes(field)) {
+      rest[field] = record[field as keyof object];
+    }
+  }
+  return rest;
+};
 
 /** The fields of a record or a write that an edit can change. */
 export const editableFields = (
@@ -72,11 +77,12 @@ const merge = <K extends RecordKind>(
   if (stored && !isLater(updatedAt, stored.updatedAt)) {
     return stored;
   }
-  return withDefaults(kind, {
-    ...without(write, UNSTORED_FIELDS[kind]),
-    ...(kind !== 'groups' && { groupId }),
-    createdAt: stored?.createdAt ?? createdAt ?? updatedAt,
-  });
+  const record = without(write, UNSTORED_FIELDS[kind]);
+  if (kind !== 'groups') {
+    record.groupId = groupId;
+  }
+  record.createdAt = stored?.createdAt ?? createdAt ?? updatedAt;
+  return withDefaults(kind, record);
 };
 
 const checkPlace = (

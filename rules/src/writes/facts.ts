@@ -63,7 +63,8 @@ export const answer = async <T>(
 ): Promise<T> => {
   let step = deciding.next();
   while (!step.done) {
-    step = deciding.next(await step.value(facts));
+    const fact = step.value(facts);
+    step = deciding.next(fact instanceof Promise ? await fact : fact);
   }
   return step.value;
 };

@@ -10,6 +10,8 @@ export const NAMING_FIELDS = mapKinds((kind): string[] => {
   return [...key, ...(parent ? [parent.field] : []), 'updatedAt'];
 });
 
+const FIELDS = mapKinds(kind => Object.entries(fieldsOf(kind)));
+
 /** Reads a write as it was sent. A field that an edit leaves out stays out. */
 export const readWrite = (
   kind: RecordKind,
@@ -20,7 +22,7 @@ export const readWrite = (
   }
   const unmerged: readonly string[] = KINDS[kind].unmerged ?? [];
   const record: Record<string, unknown> = {};
-  for (const [field, schema] of Object.entries(fieldsOf(kind))) {
+  for (const [field, schema] of FIELDS[kind]) {
     const value: unknown = (input as Record<string, unknown>)[field];
     // What merges by a rule of its own, such as a match's status, cannot be cleared.
     const isLeftOut =
@@ -42,7 +44,7 @@ export const readWrite = (
 
 /** What creating a record cannot do without, and what to say when it is left out. */
 const REQUIRED = mapKinds(kind =>
-  Object.entries(fieldsOf(kind)).flatMap(([field, schema]) => {
+  FIELDS[kind].flatMap(([field, schema]) => {
     const message = schema.safeParse(undefined).error?.issues[0]?.message;
     return message ? [{ field, refusal: invalid(message) }] : [];
   }),
