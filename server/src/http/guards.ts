@@ -1,7 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import helmet from 'helmet';
 import { authenticate } from '../access/sessions';
+import { nextTurn } from './nextTurn';
+import { SECURITY_HEADERS } from './securityHeaders';
 
 const isOpen = (request: FastifyRequest): boolean =>
   request.is404 || request.routeOptions.config.open === true;
@@ -10,30 +11,12 @@ const isOpen = (request: FastifyRequest): boolean =>
 export const addGuards = async (app: FastifyInstance): Promise<void> => {
   const { ACCOUNT_RATE_LIMIT, ADDRESS_RATE_LIMIT } = app.settings;
 
-  // Made once: Fastify's plugin for it reads these options again for every request.
-  const secure = helmet({
-    contentSecurityPolicy: {
-      directives: {
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'connect-src': ["'self'", 'data:', 'blob:'],
-        'font-src': ["'self'", 'data:'],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        // It would break a server that is tried over plain http on a home network.
-        'upgrade-insecure-requests': null,
-      },
-    },
-    // Chat apps show our images on their own pages.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-  });
-
-  app.addHook('onRequest', (request, reply, done) =>
-    secure(request.raw, reply.raw, () => done()),
-  );
-
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
+    reply.headers(SECURITY_HEADERS);
     if (!isOpen(request)) {
       reply.header('cache-control', 'no-store');
+      await nextTurn();
       request.user = await authenticate(
         app.database,
         request.headers.authorization,
@@ -43,7 +26,7 @@ export const addGuards = async (app: FastifyInstance): Promise<void> => {
 
   await app.register(rateLimit, {
     timeWindow: 60_000,
-    keyGenerator: request => (isOpen(request) ? request.ip : request.user.id),
-    max: request => (isOpen(request) ? ADDRESS_RATE_LIMIT : ACCOUNT_RATE_LIMIT),
+    keyGenerator: request => request.user?.id ?? request.ip,
+    max: ({ user }) => (user ? ACCOUNT_RATE_LIMIT : ADDRESS_RATE_LIMIT),
   });
 };

@@ -41,8 +41,10 @@ const timestampSchema = z.union([
 
 /** Reads nothing, a timestamp or a cursor, from a phone that can read `format`. */
 export const readSince = (since: string, format: number): Since => {
-  // A plus that was not escaped in the address arrives as a space.
-  const timestamp = timestampSchema.safeParse(since.replace(' ', '+')).data;
+  // No cursor starts with a digit. A plus that was not escaped in the address arrives as a space.
+  const timestamp =
+    /^\d/.test(since) &&
+    timestampSchema.safeParse(since.replace(' ', '+')).data;
   if (!since || timestamp) {
     const time = timestamp ? Math.max(0, revisionAt(Date.parse(timestamp))) : 0;
     return { marks: [], remaining: 0, time, format };
