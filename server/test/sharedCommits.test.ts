@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import { SharedCommits } from '../src/database/sharedCommits';
+import { changeGroup } from '../src/league/groupLock';
+import { storeRecord } from '../src/league/records';
 import { snapshotOfGroup } from './support/history';
 import { openLeague } from './support/league';
+import { addCoorganizer } from './support/members';
 import { anEvent, edited, newId } from './support/records';
 import { serverForTests } from './support/server';
 
@@ -72,4 +75,37 @@ test('what was remembered of a match is not used once the group has been put bac
   expect((await attempt('red', a1)).status).toBe(422);
   await putBack();
   expect((await attempt('red', a1)).status).toBe(200);
+});
+
+test('each of the writes that arrive together is judged by its own session and role, as they are now', async () => {
+  const { owner, group, match, a1, result } = await openLeague(server);
+  const [removed, signedOut] = [await server.signUp(), await server.signUp()];
+  const removal = await addCoorganizer(owner, group, removed);
+  await addCoorganizer(owner, group, signedOut);
+  const scoreTogether = async () =>
+    (
+      await Promise.all(
+        [owner, removed, signedOut, server.nobody].map(client =>
+          client.post('/events', anEvent(match, 'goal', a1)),
+        ),
+      )
+    ).map(({ status }) => status);
+
+  expect(await scoreTogether()).toEqual([200, 200, 200, 401]);
+  await owner.must('DELETE', removal);
+  await signedOut.must('POST', '/auth/signout');
+  expect(await scoreTogether()).toEqual([200, 404, 401, 401]);
+  expect(await result()).toBe('4-0 in_progress');
+});
+
+test('a record whose id another group has just taken is not stored over it', async () => {
+  const [first, second] = [await openLeague(server), await openLeague(server)];
+  const { id } = await first.record('goal', first.a1);
+  const taken = await first.pulled('events', id);
+  await expect(
+    changeGroup(server.database, second.group.id, group =>
+      storeRecord(group, 'events', { ...taken, groupId: group.id, minute: 9 }),
+    ),
+  ).rejects.toThrow('Another group took this id');
+  expect(await first.pulled('events', id)).toEqual(taken);
 });

@@ -1,5 +1,6 @@
 import { clientOf, register } from './support/client';
 import { createLeague } from './support/league';
+import { addCoorganizer } from './support/members';
 import { launch } from './support/process';
 import { aGroup, anEvent, edited } from './support/records';
 import { isPostgres, storesForTests } from './support/storage';
@@ -107,6 +108,17 @@ import { isPostgres, storesForTests } from './support/storage';
       expect((await clients[1].pull()).events).toContainEqual(
         expect.objectContaining({ id: goal.id, minute: 6 }),
       );
+    });
+
+    test('a member who is removed on one is refused at once on the other', async () => {
+      const [owner] = await signUpOnBoth('premium');
+      const member = await register(processes[1].url);
+      const { group, match, a1 } = await createLeague(owner);
+      const removal = await addCoorganizer(owner, group, member);
+      const score = () => member.post('/events', anEvent(match, 'goal', a1));
+      expect((await score()).status).toBe(200);
+      await owner.must('DELETE', removal);
+      expect((await score()).status).toBe(404);
     });
 
     test('no tier limit is bypassed either', async () => {

@@ -52,6 +52,8 @@ export const sqliteDialect = (file: string): Dialect => {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
+  // Copying the log into the database takes two more syncs, so it waits for 32 MB in place of 4.
+  sqlite.pragma('wal_autocheckpoint = 8000');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
   const config = {

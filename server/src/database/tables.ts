@@ -7,6 +7,7 @@ import {
   type User,
 } from '@league/rules';
 import type { Kysely } from 'kysely';
+import memoize from 'lodash-es/memoize.js';
 import union from 'lodash-es/union.js';
 
 /** Neither database's boolean works on the other. */
@@ -95,7 +96,7 @@ export interface Tables extends Record<ChildKind, RecordRow> {
 export type Database = Kysely<Tables>;
 
 /** A record's key and its parent's id are columns, as its group's id always is. */
-export const keyColumns = (kind: RecordKind): string[] => {
+export const keyColumns = memoize((kind: RecordKind): readonly string[] => {
   const { key, parent } = KINDS[kind];
   return union(key, parent && parent.kind !== 'groups' ? [parent.field] : []);
-};
+});

@@ -6,11 +6,13 @@ import {
   type Change,
   type Facts,
   type RecordKind,
+  type Role,
   type SheetRows,
   type StoredRecords,
 } from '@league/rules';
 import sumBy from 'lodash-es/sumBy.js';
 import { LRUCache } from 'lru-cache';
+import { findRole } from '../access/roles';
 import type { Database } from '../database/tables';
 import type { LockedGroup } from './groupLock';
 import { listOwnedGroups, wasDeleted } from './groups';
@@ -33,6 +35,8 @@ export const factsIn = (database: Database): Facts => ({
 
 /** What has been read of one group. */
 interface Memory {
+  /** By user. Like every change to the group, one to its members makes a new commit. */
+  roles: Map<string, Role>;
   records: Map<string, unknown>;
   sheets: Map<string, SheetRows>;
   /** Each by its kind and its parent's id, then by key. */
@@ -55,6 +59,7 @@ const memories = new LRUCache<string, Memory>({
 });
 
 export interface GroupFacts extends Facts {
+  roleOf(userId: string): Promise<Role | undefined>;
   /** Tell it of each record that is stored. */
   learn(change: Change): void;
 }
@@ -66,18 +71,32 @@ export const withGroupFacts = async <T>(
 ): Promise<T> => {
   const stored = factsIn(group.transaction);
   const memory = memories.get(group.head()) ?? {
+    roles: new Map(),
     records: new Map(),
     sheets: new Map(),
     lists: new Map(),
   };
   memories.delete(group.head());
-  const { records, sheets, lists } = memory;
+  const { roles, records, sheets, lists } = memory;
   const nameOf = (kind: RecordKind, key: object): string =>
     `${kind}.${keyOf(kind, key)}`;
-  const rowsOf = async (matchId: string): Promise<SheetRows> => {
-    const rows = sheets.get(matchId) ?? (await stored.rowsOf(matchId));
+  const readRows = async (matchId: string): Promise<SheetRows> => {
+    const rows = await stored.rowsOf(matchId);
     sheets.set(matchId, rows);
     return rows;
+  };
+  const rowsOf: Facts['rowsOf'] = id => sheets.get(id) ?? readRows(id);
+
+  const readRecord = async <K extends RecordKind>(
+    kind: K,
+    key: object,
+  ): Promise<StoredRecords[K] | undefined> => {
+    const record = await stored.find(kind, key);
+    // Only this group's are under its lock.
+    if (record && 'groupId' in record && record.groupId === group.id) {
+      records.set(nameOf(kind, key), record);
+    }
+    return record;
   };
 
   const listOf = async <Row extends object>(
@@ -97,22 +116,23 @@ export const withGroupFacts = async <T>(
     ...stored,
     rowsOf,
     rowsInView: rowsOf,
-    async find<K extends RecordKind>(kind: K, key: object) {
-      const name = nameOf(kind, key);
-      const record =
-        (records.get(name) as StoredRecords[K] | undefined) ??
-        (await stored.find(kind, key));
-      // Only this group's are under its lock.
-      if (record && 'groupId' in record && record.groupId === group.id) {
-        records.set(name, record);
-      }
-      return record;
-    },
+    find: (kind, key) =>
+      (records.get(nameOf(kind, key)) as
+        StoredRecords[typeof kind] | undefined) ?? readRecord(kind, key),
     inGroup: (kind, id) =>
       id === group.id
         ? listOf(kind, id, () => stored.inGroup(kind, id))
         : stored.inGroup(kind, id),
     matchesOf: id => listOf('matches', id, () => stored.matchesOf(id)),
+    async roleOf(userId) {
+      const role =
+        roles.get(userId) ??
+        (await findRole(group.transaction, group.id, userId));
+      if (role) {
+        roles.set(userId, role);
+      }
+      return role;
+    },
     learn(change) {
       const { kind, record } = change;
       for (const parentId of [group.id, parentOf(kind, record)?.id]) {

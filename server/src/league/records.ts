@@ -1,21 +1,36 @@
 import {
   KINDS,
+  keyOf,
   kickoffYear,
+  parentOf,
   tombstoneOf,
   withDefaults,
   type Change,
   type ChildKind,
   type RecordKind,
   type StoredRecords,
+  type Write,
 } from '@league/rules';
 import { sql } from 'kysely';
 import memoize from 'lodash-es/memoize.js';
-import pick from 'lodash-es/pick.js';
-import { precompile } from '../database/precompile';
+import omit from 'lodash-es/omit.js';
+import { precompile, precompileStatement } from '../database/precompile';
 import { keyColumns, type Database } from '../database/tables';
 import type { LockedGroup } from './groupLock';
 
 type Columns = Record<string, string | number | null>;
+
+/** Adds those of a record's fields to `row`. */
+const withFields = (
+  row: Columns,
+  record: object,
+  fields: readonly string[],
+): Columns => {
+  for (const field of fields) {
+    row[field] = (record as Columns)[field] ?? null;
+  }
+  return row;
+};
 
 export const parseBodies = <K extends RecordKind>(
   kind: K,
@@ -45,7 +60,7 @@ export const findByKey = async <K extends RecordKind>(
 ): Promise<StoredRecords[K] | undefined> =>
   parseBodies(
     kind,
-    await selectByKey(kind)(database, pick(key as Columns, KINDS[kind].key)),
+    await selectByKey(kind)(database, withFields({}, key, KINDS[kind].key)),
   )[0];
 
 /** A record of any group, a deleted one too. */
@@ -54,6 +69,28 @@ export const findRecord = <K extends RecordKind>(
   kind: K,
   id: string,
 ): Promise<StoredRecords[K] | undefined> => findByKey(database, kind, { id });
+
+const selectGroupId = memoize((kind: ChildKind) =>
+  precompile((database, key: Columns) =>
+    database
+      .selectFrom(kind)
+      .select('groupId')
+      .where(row => row.and(key)),
+  ),
+);
+
+/** The group that a write is for, read without parsing its parent. */
+export const findGroupId = async (
+  database: Database,
+  { kind, record }: Write,
+): Promise<string | undefined> => {
+  const parent = parentOf(kind, record);
+  if (!parent || parent.kind === 'groups') {
+    return parent?.id ?? keyOf(kind, record);
+  }
+  return (await selectGroupId(parent.kind)(database, { id: parent.id }))[0]
+    ?.groupId;
+};
 
 /** All of one kind in a group, deleted ones too. */
 export const listRecords = async <K extends ChildKind>(
@@ -88,8 +125,9 @@ const columnsOf = ({ kind, record }: Change): Columns => {
   return kind === 'events' ? { body, athleteId: record.athleteId } : { body };
 };
 
+/** Setting a key, even to itself, would rewrite its indexes and visit every row that refers to it. */
 const upsert = memoize((kind: ChildKind) =>
-  precompile((database, row: Columns) =>
+  precompileStatement((database, row: Columns) =>
     database
       .withTables<Record<string, Columns>>()
       .insertInto<string>(kind)
@@ -97,10 +135,9 @@ const upsert = memoize((kind: ChildKind) =>
       .onConflict(conflict =>
         conflict
           .columns(KINDS[kind].key)
-          .doUpdateSet(row)
+          .doUpdateSet(omit(row, 'groupId', ...keyColumns(kind)))
           .whereRef(`${kind}.groupId`, '=', 'excluded.groupId'),
-      )
-      .returning('revision'),
+      ),
   ),
 );
 
@@ -110,13 +147,14 @@ export const storeRecord = async <K extends ChildKind>(
   kind: K,
   record: StoredRecords[K],
 ): Promise<void> => {
-  const stored = await upsert(kind)(group.transaction, {
-    ...(pick(record, keyColumns(kind)) as Columns),
-    ...columnsOf({ kind, record } as Change),
-    groupId: group.id,
-    revision: group.nextRevision(),
-  });
-  if (stored.length === 0) {
+  const row = columnsOf({ kind, record } as Change);
+  row.groupId = group.id;
+  row.revision = group.nextRevision();
+  const { numAffectedRows } = await upsert(kind)(
+    group.transaction,
+    withFields(row, record, keyColumns(kind)),
+  );
+  if (!numAffectedRows) {
     throw new Error('Another group took this id during the write.');
   }
 };

@@ -1,7 +1,6 @@
 import {
   answer,
   decideWrite,
-  groupIdOf,
   NO_ACCESS,
   type Write,
   type WriteResult,
@@ -13,7 +12,7 @@ import { ApiError } from '../http/errors';
 import { factsIn } from '../league/facts';
 import { lockAccount } from '../league/groupLock';
 import { createGroup } from '../league/groups';
-import { findRecord } from '../league/records';
+import { findGroupId, findRecord } from '../league/records';
 import { applyRuns, resultOf, type ReadWrite, type Run } from './runs';
 
 /** Null if the group turns out to exist, which is known for sure only under the lock. */
@@ -70,7 +69,7 @@ export const writerTo = (database: Database): ApplyWrites => {
     if ('code' in first) {
       return [resultOf(first)];
     }
-    const groupId = await answer(groupIdOf(first), factsIn(database));
+    const groupId = await findGroupId(database, first);
     if (!groupId) {
       return [resultOf(NO_ACCESS)];
     }

@@ -8,7 +8,6 @@ import {
   type WriteResult,
 } from '@league/rules';
 import groupBy from 'lodash-es/groupBy.js';
-import { findRole } from '../access/roles';
 import type { Database } from '../database/tables';
 import { statusOf } from '../http/errors';
 import { withGroupFacts, type GroupFacts } from '../league/facts';
@@ -54,8 +53,8 @@ const applyRun = async (
   { userId, groupId, writes }: Run,
   isOverdue: () => boolean,
 ): Promise<WriteResult[]> => {
-  const { transaction, ownerId, tier } = group;
-  const role = await findRole(transaction, groupId, userId);
+  const { ownerId, tier } = group;
+  const role = await facts.roleOf(userId);
   const writer = role && { userId, role, groupId, ownerId, tier };
   const results: WriteResult[] = [];
   for (const write of writes) {
