@@ -1,3 +1,5 @@
+// First, so that every schema is compiled to a plain function.
+import 'zod/compile';
 import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
 import { backup, restore } from './commands/backup';
