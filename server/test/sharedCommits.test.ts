@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { SharedCommits } from '../src/database/sharedCommits';
 import { changeGroup } from '../src/league/groupLock';
 import { storeRecord } from '../src/league/records';
+import { writeCursor } from '../src/sync/cursor';
 import { snapshotOfGroup } from './support/history';
 import { openLeague } from './support/league';
 import { addCoorganizer } from './support/members';
@@ -96,6 +97,37 @@ test('each of the writes that arrive together is judged by its own session and r
   await signedOut.must('POST', '/auth/signout');
   expect(await scoreTogether()).toEqual([200, 404, 401, 401]);
   expect(await result()).toBe('4-0 in_progress');
+});
+
+test('writes that arrive together each go to their own group, with their own cursor checked', async () => {
+  const [kept, rewound] = [await openLeague(server), await openLeague(server)];
+  const putBack = await snapshotOfGroup(server.database, rewound.group);
+  const { cursor: before } = await rewound.owner.pull();
+  await rewound.record('goal', rewound.a1);
+  const { cursor: lost } = await rewound.owner.pull();
+  await putBack();
+  const cases = [
+    [kept, (await kept.owner.pull()).cursor, 200],
+    [rewound, lost, 409],
+    [rewound, before, 200],
+    [kept, writeCursor({ marks: [['\0', 0, '\0']], remaining: 0 }), 400],
+  ];
+  const requests = Array(20).fill(cases).flat();
+  await Promise.all(requests.map(([{ owner }]) => owner.get('/me')));
+
+  const replies = await Promise.all(
+    requests.map(([{ owner, match, a1 }, cursor]) =>
+      owner.post('/writes', {
+        writes: [{ kind: 'events', record: anEvent(match, 'goal', a1) }],
+        cursor,
+      }),
+    ),
+  );
+  expect(replies.map(({ status }) => status)).toEqual(
+    requests.map(([, , status]) => status),
+  );
+  expect(await kept.result()).toBe('20-0 in_progress');
+  expect(await rewound.result()).toBe('20-0 in_progress');
 });
 
 test('a record whose id another group has just taken is not stored over it', async () => {

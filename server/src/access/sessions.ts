@@ -1,6 +1,6 @@
 import { refuse, type User } from '@league/rules';
-import { precompile } from '../database/precompile';
 import { isDiskFull } from '../database/room';
+import { sharedLookup } from '../database/sharedLookups';
 import type { Database, Tables } from '../database/tables';
 import { ApiError } from '../http/errors';
 import { fingerprint, randomToken } from './secrets';
@@ -76,12 +76,11 @@ export const markSessionsDeleted = async (
 export const sessionKey = (authorization = ''): string =>
   fingerprint(/^bearer +(\S+)$/i.exec(authorization)?.[1] ?? '');
 
-const selectSession = precompile((database, args: { tokenHash: string }) =>
+const findSession = sharedLookup(['tokenHash'], database =>
   database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([...USER_COLUMNS, 'expiresAt'])
-    .where('tokenHash', '=', args.tokenHash),
+    .select([...USER_COLUMNS, 'tokenHash', 'expiresAt']),
 );
 
 export const signedOut = (): ApiError =>
@@ -104,13 +103,13 @@ export const authenticate = async (
   database: Database,
   authorization: string | undefined,
 ): Promise<User> => {
-  const tokenHash = sessionKey(authorization);
-  const [session] = await selectSession(database, { tokenHash });
+  const key = sessionKey(authorization);
+  const session = await findSession(database, { tokenHash: key });
   const now = Date.now();
   if (!session || session.expiresAt <= now) {
-    throw await refusalOf(database, tokenHash);
+    throw await refusalOf(database, key);
   }
-  const { expiresAt, ...user } = session;
+  const { tokenHash, expiresAt, ...user } = session;
   if (expiresAt < now + SESSION_LIFE - DAY) {
     await database
       .updateTable('sessions')

@@ -15,6 +15,7 @@ import { sql } from 'kysely';
 import memoize from 'lodash-es/memoize.js';
 import omit from 'lodash-es/omit.js';
 import { precompile, precompileStatement } from '../database/precompile';
+import { sharedLookup } from '../database/sharedLookups';
 import { keyColumns, type Database } from '../database/tables';
 import type { LockedGroup } from './groupLock';
 
@@ -70,12 +71,9 @@ export const findRecord = <K extends RecordKind>(
   id: string,
 ): Promise<StoredRecords[K] | undefined> => findByKey(database, kind, { id });
 
-const selectGroupId = memoize((kind: ChildKind) =>
-  precompile((database, key: Columns) =>
-    database
-      .selectFrom(kind)
-      .select('groupId')
-      .where(row => row.and(key)),
+const findParent = memoize((kind: ChildKind) =>
+  sharedLookup(['id'], database =>
+    database.selectFrom(kind as 'matches').select(['id', 'groupId']),
   ),
 );
 
@@ -88,8 +86,7 @@ export const findGroupId = async (
   if (!parent || parent.kind === 'groups') {
     return parent?.id ?? keyOf(kind, record);
   }
-  return (await selectGroupId(parent.kind)(database, { id: parent.id }))[0]
-    ?.groupId;
+  return (await findParent(parent.kind)(database, parent))?.groupId;
 };
 
 /** All of one kind in a group, deleted ones too. */

@@ -5,13 +5,10 @@ import { ApiError } from '../http/errors';
 import { revisionAt } from '../league/groupLock';
 
 const count = z.int().nonnegative();
+const name = z.string().regex(/^[A-Za-z0-9]{0,40}$/);
 
 /** A group, the revision up to which the phone has all of it, and the last commit that it heard of. */
-const positionSchema = z.tuple([
-  z.string(),
-  count,
-  z.string().max(40).nullish(),
-]);
+const positionSchema = z.tuple([name, count, name.nullish()]);
 
 export type Position = z.output<typeof positionSchema>;
 

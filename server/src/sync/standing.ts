@@ -1,4 +1,4 @@
-import { precompile } from '../database/precompile';
+import { sharedLookup } from '../database/sharedLookups';
 import type { Database } from '../database/tables';
 import { wasDeleted } from '../league/groups';
 import { selectReadableGroups, type ReadableGroup } from './changes';
@@ -20,12 +20,8 @@ export type Standing =
   /** The server has lost the group, or that the user joined it. */
   | 'unknown';
 
-const selectCommit = precompile(
-  (database, args: { groupId: string; id: string }) =>
-    database
-      .selectFrom('commits')
-      .select('id')
-      .where(row => row.and(args)),
+const findCommit = sharedLookup(['groupId', 'id'], database =>
+  database.selectFrom('commits').select(['groupId', 'id']),
 );
 
 /** Whether the server still has the commit that a position names. */
@@ -34,7 +30,7 @@ const hasCommit = async (
   [groupId, , id]: Position,
 ): Promise<boolean> =>
   typeof id === 'string' &&
-  (await selectCommit(database, { groupId, id })).length > 0;
+  (await findCommit(database, { groupId, id })) !== undefined;
 
 const hasEnded = async (
   database: Database,
