@@ -126,10 +126,14 @@ export const competitionRoutes = async (
     ) {
       throw noAccess();
     }
+    // Marks are most of a sheet, and every other category counts events.
+    const sheets = await listSheets(database, groupId, scope, {
+      withMarks: ranking.category === 'absences',
+    });
     return {
       rows: rankAthletes(
         ranking.category,
-        totalsByAthlete(await listSheets(database, groupId, scope)),
+        totalsByAthlete(sheets),
         await listRecords(database, 'athletes', groupId),
       ),
     };

@@ -29,10 +29,13 @@ const listOf = (
 
 const listsOf = (
   matchId: Expression<string> | string,
-): AliasedRawBuilder<string, SheetKind>[] =>
-  (['events', 'attendance'] as const).map(kind =>
-    listOf(kind, matchId).as(kind),
-  );
+  withMarks = true,
+): AliasedRawBuilder<string, SheetKind>[] => [
+  listOf('events', matchId).as('events'),
+  (withMarks ? listOf('attendance', matchId) : sql.lit<string>('[]')).as(
+    'attendance',
+  ),
+];
 
 const toRows = (lists: Record<SheetKind, string>): SheetRows => {
   const parse = <K extends SheetKind>(kind: K): StoredRecords[K][] =>
@@ -110,11 +113,12 @@ export const listSheets = async (
   database: Database,
   groupId: string,
   scope: RankingScope,
+  { withMarks = true } = {},
 ): Promise<Iterable<MatchSheet>> => {
   const rows = await database
     .selectFrom('matches')
     .select('body')
-    .select(listsOf(sql.ref('matches.id')))
+    .select(listsOf(sql.ref('matches.id'), withMarks))
     .where(inScope(groupId, scope))
     .execute();
   return {
