@@ -54,6 +54,8 @@ export const sqliteDialect = (file: string): Dialect => {
   sqlite.pragma('synchronous = FULL');
   // Copying the log into the database takes two more syncs, so it waits for 32 MB in place of 4.
   sqlite.pragma('wal_autocheckpoint = 8000');
+  // 8 MB in place of 16: the system's own cache holds the same pages.
+  sqlite.pragma('cache_size = -8000');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
   const config = {

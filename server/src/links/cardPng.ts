@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { fingerprint } from '../access/secrets';
 import type { Database } from '../database/tables';
+import { discard } from '../media/garbage';
 import { findPicture } from '../media/library';
 import { takeTurns } from '../media/turns';
 import { FONTS_DIR } from '../paths';
@@ -28,7 +29,9 @@ const rasterize = async (svg: string): Promise<Buffer> => {
       .png({ palette })
       .toBuffer();
   const fullColor = await encode(false);
-  return fullColor.length < MOST_BYTES ? fullColor : encode(true);
+  const png = fullColor.length < MOST_BYTES ? fullColor : await encode(true);
+  discard(pixels);
+  return png;
 };
 
 export type CardPngs = (shared: SharedMatch) => Promise<Buffer>;

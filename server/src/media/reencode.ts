@@ -3,6 +3,7 @@ import { refuse } from '@league/rules';
 import sharp from 'sharp';
 import type { Tables } from '../database/tables';
 import { ApiError } from '../http/errors';
+import { discard } from './garbage';
 import { MEDIA_LIMITS } from './limits';
 import { takeTurns } from './turns';
 
@@ -47,7 +48,7 @@ const damaged = rejectAs(
 
 /** Upright, in sRGB, no larger than its use needs, and without its location or other metadata. */
 export const reencode = (upload: Buffer, purpose: Purpose): Promise<Picture> =>
-  inTurn(async () => {
+  inTurn(async (): Promise<Picture> => {
     if (upload.length === 0) {
       notAPicture();
     }
@@ -72,4 +73,4 @@ export const reencode = (upload: Buffer, purpose: Purpose): Promise<Picture> =>
       .toBuffer()
       .catch(damaged);
     return { format, bytes };
-  });
+  }).finally(() => discard(upload));
