@@ -66,6 +66,7 @@ const appProject = {
     '^\\./makeDispatcher$':
       '@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.js',
     '^axios$': require.resolve('axios'),
+    '^nativewind$': '<rootDir>/app/src/theme/classNames.tsx',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/app/test/support/nativeModules.ts'],

@@ -33,13 +33,19 @@ module.exports = {
       entry: [
         'web/{main.ts,sw.js}',
         'src/**/*.web.{ts,tsx}',
+        'src/theme/classNames.tsx',
         'test/fixtures/writePhone.ts',
         '*.config.{js,mjs}',
         tests,
       ],
       ignore: ['web/page.css', 'web/*.d.ts'],
       // Compiled code imports these, by way of Babel's helpers and Vite's alias.
-      ignoreDependencies: ['@babel/runtime', 'react-dom', 'react-native-web'],
+      ignoreDependencies: [
+        '@babel/runtime',
+        'lucide-react',
+        'react-dom',
+        'react-native-web',
+      ],
     },
   },
 };

@@ -14,6 +14,12 @@ function requireHttps(settingsFile) {
 }
 
 function resolveRequest(context, name, platform) {
+  if (name === 'nativewind') {
+    return {
+      type: 'sourceFile',
+      filePath: path.join(__dirname, 'src/theme/classNames.tsx'),
+    };
+  }
   // Metro drops no unused code, and zod re-exports its messages in every language.
   if (
     name.startsWith('../locales/index.') &&

@@ -5,7 +5,7 @@ const root = __dirname.replaceAll('\\', '/');
 module.exports = {
   content: [
     `${root}/App.tsx`,
-    `${root}/src/{components,navigation,screens,theme}/**/*.{ts,tsx}`,
+    `${root}/src/{components,navigation,screens}/**/*.{ts,tsx}`,
   ],
   // Each weight is a family of its own: given a fontWeight, Android falls back to the system font.
   corePlugins: { fontWeight: false },

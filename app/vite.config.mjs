@@ -10,7 +10,11 @@ export default defineConfig(({ mode }) => ({
   plugins: [nativewind(), offlineCopy()],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
-    alias: { 'react-native': 'react-native-web' },
+    alias: {
+      'react-native': 'react-native-web',
+      'lucide-react-native': 'lucide-react',
+      nativewind: path.join(import.meta.dirname, 'src/theme/classNames.tsx'),
+    },
     extensions: [
       ...extensions.map(extension => `.web${extension}`),
       ...extensions,

@@ -1,4 +1,3 @@
-import './styleOutput';
 import { AppRegistry } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';

@@ -27,7 +27,6 @@ export const TextField = <Values extends FieldValues, Parsed>({
   return (
     <Field label={label} hint={hint} error={error?.message} style={style}>
       <Input
-        // First, since NativeWind hands a null `ref` to whatever has a class name.
         {...props}
         ref={field.ref}
         label={label}
