@@ -2,8 +2,7 @@ import type { Athlete } from '@league/rules';
 import type { ReactElement } from 'react';
 import { colors } from '../../theme';
 import { Disc } from './Disc';
-import { Picture } from './Picture';
-import { usePicture } from './usePicture';
+import { PictureOr } from './PictureOr';
 
 interface AthleteAvatarProps {
   athlete: Pick<Athlete, 'id' | 'name' | 'number' | 'photoUrl'>;
@@ -14,11 +13,8 @@ interface AthleteAvatarProps {
 export const AthleteAvatar = ({
   athlete,
   size = 40,
-}: AthleteAvatarProps): ReactElement => {
-  const photo = usePicture(athlete.id, athlete.photoUrl);
-  return photo ? (
-    <Picture kind="athletes" uri={photo} size={size} />
-  ) : (
+}: AthleteAvatarProps): ReactElement => (
+  <PictureOr kind="athletes" id={athlete.id} url={athlete.photoUrl} size={size}>
     <Disc
       color={colors.raised}
       letters={String(
@@ -26,5 +22,5 @@ export const AthleteAvatar = ({
       ).toUpperCase()}
       size={size}
     />
-  );
-};
+  </PictureOr>
+);

@@ -19,7 +19,7 @@ const LOOKS = {
   },
 };
 
-interface PictureProps {
+export interface PictureProps {
   kind: keyof typeof LOOKS;
   uri: string;
   size: number;

@@ -1,8 +1,7 @@
 import type { PublicTeam } from '@league/rules';
 import type { ReactElement } from 'react';
 import { Disc } from './Disc';
-import { Picture } from './Picture';
-import { usePicture } from './usePicture';
+import { PictureOr } from './PictureOr';
 
 interface TeamBadgeProps {
   team: Omit<PublicTeam, 'name'>;
@@ -13,11 +12,8 @@ interface TeamBadgeProps {
 export const TeamBadge = ({
   team,
   size = 40,
-}: TeamBadgeProps): ReactElement => {
-  const crest = usePicture(team.id, team.crestUrl);
-  return crest ? (
-    <Picture kind="teams" uri={crest} size={size} />
-  ) : (
+}: TeamBadgeProps): ReactElement => (
+  <PictureOr kind="teams" id={team.id} url={team.crestUrl} size={size}>
     <Disc color={team.color} letters={team.shortName} size={size} />
-  );
-};
+  </PictureOr>
+);

@@ -1,13 +1,23 @@
 import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { useRowsInView, type RowFit } from './rowsInView';
+
+const USUAL_ROWS: RowFit = { rowHeight: 62, taken: 120 };
+
+interface ListProps<T> extends FlatListProps<T> {
+  ref?: Ref<FlatList<T>>;
+  /** Decides how many rows the first frame draws. */
+  fit?: RowFit;
+}
 
 /** A virtualized list whose last row can scroll clear of an `AddButton`. */
-export const List = <T,>(
-  props: FlatListProps<T> & { ref?: Ref<FlatList<T>> },
-): ReactElement => (
+export const List = <T,>({
+  fit = USUAL_ROWS,
+  ...props
+}: ListProps<T>): ReactElement => (
   <FlatList
     tabIndex={0}
-    initialNumToRender={14}
+    initialNumToRender={useRowsInView(fit)}
     windowSize={7}
     keyboardShouldPersistTaps="handled"
     showsVerticalScrollIndicator={false}

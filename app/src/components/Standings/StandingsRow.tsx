@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { standingsTexts as texts } from '../../texts/table';
 import { colors } from '../../theme';
+import { sharedStyle } from '../../theme/sharedStyle';
 import { Tappable } from '../Button/Tappable';
 import { AppText, type AppTextProps } from '../Text/AppText';
 import {
@@ -55,7 +56,7 @@ export const StandingsHeads = ({ widths }: TableLayout): ReactElement => (
         key={figure}
         role="columnheader"
         aria-label={texts.columns[figure][1]}
-        style={[styles.head, { width: widths[figure] }]}
+        style={[styles.head, sharedStyle({ width: widths[figure] })]}
       >
         {texts.columns[figure][0]}
       </Cell>
@@ -111,7 +112,7 @@ export const StandingsRow = ({
           weight={figure === 'points' ? 'bold' : 'regular'}
           style={[
             figure === 'points' && styles.points,
-            { width: widths[figure] },
+            sharedStyle({ width: widths[figure] }),
           ]}
         >
           {figureText(row, figure)}
@@ -128,7 +129,7 @@ export const StandingsRow = ({
   );
 };
 
-// Plain styles: a table has hundreds of cells, and each class name costs a wrapper component.
+// Plain styles: a table has hundreds of cells, and a class name wraps each in a component.
 const styles = StyleSheet.create({
   heads: { flexDirection: 'row', paddingVertical: 6, paddingRight: MARK_WIDTH },
   head: { color: colors.muted, fontSize: 12 },

@@ -9,10 +9,13 @@ import keyBy from 'lodash-es/keyBy.js';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { standingsTexts as texts } from '../../texts/table';
+import { useSightFirst } from '../List/rowsInView';
 import { AppText } from '../Text/AppText';
 import { SectionTitle } from '../Text/Heading';
 import { StandingsHeads, StandingsRow, type Row } from './StandingsRow';
 import { useTableLayout } from './useTableLayout';
+
+const ROWS = { rowHeight: 52, taken: 170 };
 
 const Notes = ({ lines }: { lines: readonly string[] }): ReactElement[] =>
   lines.map((line, index) => (
@@ -47,6 +50,7 @@ export const StandingsTable = memo(
     const adjustmentsOf = (row: Row): typeof adjustments =>
       adjustments.filter(({ teamId }) => teamId === row.teamId);
     const layout = useTableLayout(rows, rows.map(nameOf));
+    const drawn = useSightFirst(rows, ROWS);
     const footnotes = rows.flatMap(row =>
       adjustmentsOf(row).map(each => adjustmentText(nameOf(row), each)),
     );
@@ -61,7 +65,7 @@ export const StandingsTable = memo(
       <View>
         <View role="table" aria-label={texts.label} className="mb-1">
           <StandingsHeads {...layout} />
-          {rows.map(row => (
+          {drawn.map(row => (
             <StandingsRow
               key={row.teamId}
               row={row}

@@ -8,12 +8,15 @@ import { Button } from '../../components/Button/Button';
 import { CheckboxRow } from '../../components/Input/CheckboxRow';
 import { Field } from '../../components/Input/Field';
 import { Row } from '../../components/Layout/Row';
+import { useSightFirst } from '../../components/List/rowsInView';
 import { commonTexts } from '../../texts/common';
 import { championshipTexts as texts, teamTexts } from '../../texts/setup';
 import type {
   ChampionshipValues,
   ParsedChampionship,
 } from './championshipForm';
+
+const ROWS = { rowHeight: 48, taken: 560 };
 
 interface TeamChecklistProps {
   control: Control<ChampionshipValues, unknown, ParsedChampionship>;
@@ -31,6 +34,7 @@ export const TeamChecklist = ({
     fieldState,
   } = useController({ control, name: 'teamIds' });
   const hasAll = teams.every(team => chosen.includes(team.id));
+  const drawn = useSightFirst(teams, ROWS);
 
   // A team created from this form is meant to take part.
   const known = useRef(teams);
@@ -54,7 +58,7 @@ export const TeamChecklist = ({
         error={fieldState.error?.message}
         className="mb-0"
       />
-      {teams.map(team => (
+      {drawn.map(team => (
         <CheckboxRow
           key={team.id}
           label={team.name}

@@ -3,6 +3,7 @@ import sortBy from 'lodash-es/sortBy.js';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
+import { useSightFirst } from '../../components/List/rowsInView';
 import { AppText } from '../../components/Text/AppText';
 import { SectionTitle } from '../../components/Text/Heading';
 import { useOpenNew } from '../../navigation/useOpenNew';
@@ -10,6 +11,8 @@ import { useStoreSelector } from '../../store/hooks';
 import { selectAthletes, selectMayWrite } from '../../store/selectors';
 import { teamTexts as texts } from '../../texts/setup';
 import { AthleteRow } from '../Athlete/AthleteRow';
+
+const ROWS = { rowHeight: 70, taken: 600 };
 
 export const Roster = ({ team }: { team: Team }): ReactElement => {
   const mayEdit = useStoreSelector(state =>
@@ -23,13 +26,14 @@ export const Roster = ({ team }: { team: Team }): ReactElement => {
     athletes.filter(({ teamId, archived }) => teamId === team.id && !archived),
     athlete => athlete.number,
   );
+  const drawn = useSightFirst(roster, ROWS);
   return (
     <>
       <SectionTitle>{texts.roster}</SectionTitle>
       {roster.length === 0 && (
         <AppText className="text-sm text-muted">{texts.emptyRoster}</AppText>
       )}
-      {roster.map(athlete => (
+      {drawn.map(athlete => (
         <AthleteRow key={athlete.id} athlete={athlete} canEdit={mayEdit} />
       ))}
       <Button

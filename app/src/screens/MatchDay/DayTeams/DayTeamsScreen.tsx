@@ -15,6 +15,7 @@ import { Header } from '../../../components/Layout/Header';
 import { Row } from '../../../components/Layout/Row';
 import { Screen } from '../../../components/Layout/Screen';
 import { List } from '../../../components/List/List';
+import type { RowFit } from '../../../components/List/rowsInView';
 import { useToday } from '../../../device/useToday';
 import { useAppNavigation, useGoBack } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -43,9 +44,11 @@ import { useDay } from './useDay';
 
 const NO_CHANGES: Choices = new Map();
 
-/** A screen has room for about 14 lines of 6 chips. */
-const rowsInView = (chips: number): number =>
-  Math.ceil(14 / Math.ceil(chips / 6));
+/** About 6 chips make a line, in a row and in the teams' sizes above the rows. */
+const fitOf = (chips: number): RowFit => {
+  const lines = Math.ceil(chips / 6);
+  return { rowHeight: 48 * lines, taken: 190 + 30 * lines };
+};
 
 interface DrawEditorProps {
   championship: Championship;
@@ -161,7 +164,7 @@ const DrawEditor = ({ championship, date }: DrawEditorProps): ReactElement => {
           <List
             data={listed}
             extraData={changes}
-            initialNumToRender={rowsInView(day.teams.length + 1)}
+            fit={fitOf(day.teams.length + 1)}
             renderItem={({ item: athlete }) => (
               <DrawRow
                 athlete={athlete}
