@@ -84,7 +84,7 @@ export const visitEditorStates = async (
   await report.button('Remove one').click();
   await report.tab('Attendance');
   await page.getByRole('checkbox', { name: 'Rafa' }).click();
-  await at('attendance', page.getByText('absent', { exact: true }));
+  await at('attendance', page.getByRole('checkbox', { name: 'Rafa absent' }));
   await report.tab('Table');
   await at('table', page.getByRole('table'));
   await report.tab('Events');

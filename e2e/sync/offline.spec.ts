@@ -83,6 +83,7 @@ test('a goal that the browser cannot store is taken back, with a message', async
     page.getByText(/could not be saved on this phone/),
   ).toBeVisible();
   await expect(report.score).toHaveText('0–0');
+  await expect(report.undo).toBeDisabled();
   await page.reload();
   await expect(report.score).toHaveText('0–0');
   expect((await owner.pull()).events).toEqual([]);

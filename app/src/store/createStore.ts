@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { serverApi } from './api/serverApi';
+import { holdable, type Holdable } from './holdScreens';
 import { createServices, type PhoneParts, type Services } from './services';
 import { replicaReducer } from './slices/replica';
 import { session } from './slices/session';
@@ -29,17 +30,19 @@ export type StoreThunk<R = void> = ThunkAction<
 >;
 export type LeagueStore = Omit<Store<StoreState>, 'dispatch'> & {
   dispatch: StoreDispatch;
-};
+} & Holdable;
 
 export const createStore = (parts: PhoneParts): LeagueStore =>
-  configureStore({
-    reducer,
-    middleware: defaults =>
-      defaults({
-        thunk: { extraArgument: createServices(parts) },
-        // Both would walk every match on every action, and the ledger is made of Maps.
-        immutableCheck: false,
-        serializableCheck: false,
-      }).concat(serverApi.middleware),
-    devTools: false,
-  });
+  holdable(
+    configureStore({
+      reducer,
+      middleware: defaults =>
+        defaults({
+          thunk: { extraArgument: createServices(parts) },
+          // Both would walk every match on every action, and the ledger is made of Maps.
+          immutableCheck: false,
+          serializableCheck: false,
+        }).concat(serverApi.middleware),
+      devTools: false,
+    }),
+  );

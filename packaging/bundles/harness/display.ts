@@ -33,6 +33,17 @@ export const within = (view: View): View[] => [
   view,
   ...view.children.flatMap(within),
 ];
+
+/** Hidden from the eye, the finger and the screen reader. */
+const isPutAway = ({ node: { props } }: View): boolean =>
+  props.opacity === 0 &&
+  props.pointerEvents === 'none' &&
+  (props.accessibilityElementsHidden === true ||
+    props.importantForAccessibility === 'no-hide-descendants');
+
+export const shownWithin = (view: View): View[] =>
+  isPutAway(view) ? [] : [view, ...view.children.flatMap(shownWithin)];
+
 const around = ({ parent }: View): View[] =>
   parent ? [parent, ...around(parent)] : [];
 

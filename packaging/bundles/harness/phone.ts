@@ -1,5 +1,5 @@
 import { Device } from './device';
-import { nameOf, roleOf, within } from './display';
+import { nameOf, roleOf, shownWithin } from './display';
 import type { View } from './layout';
 import { networkState } from './standIns';
 
@@ -19,7 +19,7 @@ export class Phone extends Device {
   all(role: string, name: Name = /^/): View[] {
     return this.display.windows
       .slice(-1)
-      .flatMap(within)
+      .flatMap(shownWithin)
       .filter(view => roleOf(view) === role && matches(name, nameOf(view)));
   }
 

@@ -1,128 +1,58 @@
 import { useFocusEffect } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import {
   useCallback,
   useLayoutEffect,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, StyleSheet } from 'react-native';
 import { takeBackKey } from '../../device/backKey';
-import { useKeyboardHeight } from '../../device/useKeyboardHeight';
-import { commonTexts } from '../../texts/common';
-import { gaps } from '../../theme';
-import { IconButton } from '../Button/IconButton';
-import { AppText } from '../Text/AppText';
-import { Heading } from '../Text/Heading';
-import { Column } from './Column';
+import { PanelFrame, type PanelProps } from './PanelFrame';
 import { OverScreen } from './PanelHost';
-import { useDragDown } from './useDragDown';
+import { Standby } from './Standby';
 
-interface PanelProps {
-  title: string;
-  subtitle?: string;
-  /** Beside the title, before the close button. */
-  accessory?: ReactNode;
-  footer?: ReactNode;
-  /** False leaves the screen behind undimmed. */
-  dim?: boolean;
-  /** How much of the window stays uncovered, while the keyboard is down. */
-  clearTop?: number;
-  /** Takes all the height it may, so that its rows stay put as a list in it shrinks. */
-  fills?: boolean;
-  onClose: () => void;
-  /** Put whatever can be long in a `Scroll` or `List`. */
-  children?: ReactNode;
-}
+/** An open panel takes the back key and puts the keyboard away. */
+const usePanelKeys = (isOpen: boolean, onClose: () => void): void => {
+  useFocusEffect(
+    useCallback(
+      () => (isOpen ? takeBackKey(onClose) : undefined),
+      [isOpen, onClose],
+    ),
+  );
+  // On closing too, since a hidden field keeps the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), [isOpen]);
+};
 
-/** A bottom panel, open for as long as it is rendered anywhere in a screen. Its title drags it shut. */
-export const Panel = ({
-  title,
-  subtitle,
-  accessory,
-  footer,
-  dim = true,
-  clearTop,
-  fills,
-  onClose,
-  children,
-}: PanelProps): ReactElement => {
-  const insets = useSafeAreaInsets();
-  const { gesture, offset } = useDragDown(onClose);
-  const keyboard = useKeyboardHeight();
-  useFocusEffect(useCallback(() => takeBackKey(onClose), [onClose]));
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+/** A bottom panel, open for as long as it is rendered anywhere in a screen. */
+export const Panel = (props: PanelProps): ReactElement => {
+  usePanelKeys(true, props.onClose);
   return (
     <OverScreen>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        className={`absolute bottom-0 left-0 right-0 top-0 ${dim ? 'bg-inkDark/60' : ''}`}
-        onAccessibilityEscape={onClose}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          className={fills ? '' : 'shrink grow'}
-          style={
-            keyboard
-              ? { minHeight: insets.top }
-              : { minHeight: insets.top + 24, flexBasis: clearTop }
-          }
-          onPress={onClose}
-        />
-        <Animated.View
-          style={[
-            styles.sliding,
-            fills && styles.filling,
-            { transform: [{ translateY: offset }] },
-          ]}
-        >
-          <Column
-            className="shrink grow rounded-t-3xl border border-b-0 border-lineStrong bg-card"
-            style={{ paddingBottom: (keyboard || insets.bottom) + 12 }}
-          >
-            <GestureDetector gesture={gesture}>
-              <View
-                collapsable={false}
-                className="flex-row items-center justify-center pb-2 pt-4"
-                style={gaps.small}
-              >
-                <View className="absolute top-1.5 h-1 w-10 rounded-full bg-keyLine" />
-                <View className="flex-1">
-                  <Heading className="text-lg">{title}</Heading>
-                  {subtitle ? (
-                    <AppText className="text-[13px] text-muted">
-                      {subtitle}
-                    </AppText>
-                  ) : null}
-                </View>
-                {accessory}
-                <IconButton
-                  bare
-                  icon={X}
-                  label={commonTexts.close}
-                  onPress={onClose}
-                />
-              </View>
-            </GestureDetector>
-            {children}
-            {footer ? (
-              <View className="pt-2" style={gaps.small}>
-                {footer}
-              </View>
-            ) : null}
-          </Column>
-        </Animated.View>
-      </View>
+      <PanelFrame {...props} />
     </OverScreen>
   );
 };
 
-const styles = StyleSheet.create({
-  sliding: { minHeight: 180, flexShrink: 1000 },
-  filling: { flex: 1 },
-});
+interface StandbyPanelProps extends Pick<PanelProps, 'onClose'> {
+  isOpen: boolean;
+  /** What draws a `PanelFrame`. */
+  children: ReactNode;
+}
+
+/** For a panel that must open at once. It goes beside its `Screen`, after it. */
+export const StandbyPanel = ({
+  isOpen,
+  onClose,
+  children,
+}: StandbyPanelProps): ReactElement => {
+  usePanelKeys(isOpen, onClose);
+  return (
+    <Standby
+      isShown={isOpen}
+      accessibilityViewIsModal={isOpen}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </Standby>
+  );
+};

@@ -8,21 +8,20 @@ import {
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
-import { StatusBadge } from '../../components/Badge/StatusBadge';
 import { Screen } from '../../components/Layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
 import { statusTexts } from '../../texts/report';
-import { ClockControl } from './Clock/ClockControl';
 import { useMatchClock } from './Clock/useMatchClock';
+import { StandbyPicker } from './Entry/StandbyPicker';
 import type { Step } from './model/steps';
 import { useEditHistory } from './model/useEditHistory';
 import type { OpenMatch } from './model/useOpenMatch';
 import { ReportBody } from './ReportBody';
 import { ReportHeader } from './ReportHeader';
 import type { ReportTab } from './ReportTabs';
-import { Scoreboard } from './Scoreboard/Scoreboard';
+import { ReportScoreboard } from './Scoreboard/ReportScoreboard';
 import { ReportFooter } from './Status/ReportFooter';
 import { useSetStatus } from './Status/useSetStatus';
 import { useShareResult } from './Status/useShareResult';
@@ -51,7 +50,6 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
     setTab(next);
     goTo(null);
   }, []);
-  const setClock = useCallback(() => goTo({ kind: 'clock' }), []);
   const openMenu = useCallback(() => goTo({ kind: 'menu' }), []);
   const finish = async (): Promise<void> => {
     goTo(null);
@@ -70,53 +68,66 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
     }
   }, [isUnderWay]);
 
+  // Not before the room is measured, which decides the size of every key.
+  const expectsEvents = isUnderWay && bodyHeight > 0;
+
   return (
-    <Screen
-      ignoresKeyboard
-      header={
-        <ReportHeader
-          subtitle={open.championship.name}
-          onShare={isUnderWay ? share : undefined}
-          onMenu={openMenu}
-        />
-      }
-      footer={
-        <ReportFooter
+    <>
+      <Screen
+        ignoresKeyboard
+        header={
+          <ReportHeader
+            subtitle={open.championship.name}
+            onShare={isUnderWay ? share : undefined}
+            onMenu={openMenu}
+          />
+        }
+        footer={
+          <ReportFooter
+            open={open}
+            goTo={goTo}
+            history={history}
+            clock={clock}
+            hasPad={tab !== 'attendance'}
+          />
+        }
+      >
+        <ReportScoreboard
           open={open}
+          clock={isUnderWay ? clock : null}
           goTo={goTo}
-          history={history}
-          clock={clock}
-          hasPad={tab !== 'attendance'}
         />
-      }
-    >
-      <Scoreboard
-        view={open}
-        liveMatchId={matchId}
-        status={<StatusBadge match={match} />}
-        clock={isUnderWay && <ClockControl clock={clock} onSet={setClock} />}
-      />
-      <View className="flex-1" {...bodyProps}>
-        <ReportBody
+        <View className="flex-1" {...bodyProps}>
+          <ReportBody
+            open={open}
+            apply={history.apply}
+            goTo={goTo}
+            tab={tab}
+            onTab={chooseTab}
+            offer={step?.kind === 'assistOffer' ? step : null}
+            isOfferExpected={expectsEvents}
+            width={stage.width}
+            height={bodyHeight}
+          />
+        </View>
+        <StepPanel
           open={open}
           apply={history.apply}
           goTo={goTo}
-          tab={tab}
-          onTab={chooseTab}
-          offeredGoalId={step?.kind === 'assistOffer' ? step.goalId : undefined}
-          width={stage.width}
-          height={bodyHeight}
+          step={step}
+          stage={stage}
+          clock={clock}
+          onFinish={finish}
         />
-      </View>
-      <StepPanel
+      </Screen>
+      <StandbyPicker
         open={open}
         apply={history.apply}
         goTo={goTo}
         step={step}
         stage={stage}
-        clock={clock}
-        onFinish={finish}
+        isExpected={expectsEvents}
       />
-    </Screen>
+    </>
   );
 });

@@ -1,10 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Standby } from '../../components/Layout/Standby';
 import { AttendanceTab } from './Attendance/AttendanceTab';
 import { AssistOffer } from './Entry/AssistOffer';
 import type { Room } from './Entry/AthleteGrid';
 import { LiveTable } from './LiveTable';
-import { entryOf, type StepProps } from './model/steps';
+import { SIDES } from './model/reportView';
+import { entryOf, type Step, type StepProps } from './model/steps';
 import { ReportTabs, type ReportTab } from './ReportTabs';
 import { EventsTab } from './Timeline/EventsTab';
 import { useIsShort } from './useIsShort';
@@ -14,8 +16,9 @@ const TABS_HEIGHT = 56;
 interface ReportBodyProps extends StepProps, Room {
   tab: ReportTab;
   onTab: (tab: ReportTab) => void;
-  /** The goal whose assist is on offer. */
-  offeredGoalId: string | undefined;
+  offer: Extract<Step, { kind: 'assistOffer' }> | null;
+  /** Whether to keep both sides' offers built between goals. */
+  isOfferExpected: boolean;
 }
 
 /** All between the scoreboard and the pad. */
@@ -23,18 +26,19 @@ export const ReportBody = memo(
   ({
     tab,
     onTab,
-    offeredGoalId,
+    offer,
+    isOfferExpected,
     width,
     height,
     ...props
   }: ReportBodyProps): ReactElement => {
     const { open } = props;
-    const goal = entryOf(open, offeredGoalId);
+    const goal = entryOf(open, offer?.goalId);
     const offered = goal?.type === 'goal' && !goal.assist ? goal : undefined;
-    const showsTabs = !(useIsShort() && offered);
+    const isShort = useIsShort();
     return (
       <>
-        {showsTabs && <ReportTabs value={tab} onChange={onTab} />}
+        {!(isShort && offered) && <ReportTabs value={tab} onChange={onTab} />}
         <View className="flex-1 overflow-hidden">
           {tab === 'events' && <EventsTab {...props} />}
           {tab === 'attendance' &&
@@ -45,14 +49,25 @@ export const ReportBody = memo(
             ))}
           {tab === 'table' && <LiveTable open={open} />}
         </View>
-        {offered && (
-          <AssistOffer
-            key={offered.event.id}
-            {...props}
-            goal={offered}
-            room={{ width, height: height - (showsTabs ? TABS_HEIGHT : 0) }}
-          />
-        )}
+        {SIDES.map(side => {
+          const isShown = offered?.side === side;
+          return (
+            <Standby key={side} isShown={isShown} className="shrink">
+              {(isShown || isOfferExpected) && (
+                <AssistOffer
+                  {...props}
+                  side={side}
+                  goal={isShown ? offered : undefined}
+                  step={isShown ? offer : null}
+                  room={{
+                    width,
+                    height: height - (isShort ? 0 : TABS_HEIGHT),
+                  }}
+                />
+              )}
+            </Standby>
+          );
+        })}
       </>
     );
   },

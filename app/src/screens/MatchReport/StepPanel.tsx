@@ -5,7 +5,6 @@ import { ClockPanel } from './Clock/ClockPanel';
 import { LengthPanel } from './Clock/LengthPanel';
 import type { MatchClock } from './Clock/useMatchClock';
 import { AssistPanel } from './Entry/AssistPanel';
-import { AthletePicker } from './Entry/AthletePicker';
 import { EventPanel } from './Entry/EventPanel';
 import { GoalPicker } from './Entry/GoalPicker';
 import { entryOf, type Step, type StepProps } from './model/steps';
@@ -28,15 +27,11 @@ export const StepPanel = ({
 }: StepPanelProps): ReactElement | null => {
   const { open, apply, goTo } = props;
   const close = (): void => goTo(null);
-  // Opened sooner, a picker or the finish would miss who is suspended.
+  // Opened sooner, a panel would miss who is suspended.
   if (open.isReadingCards) {
     return null;
   }
   switch (step?.kind) {
-    case 'athlete':
-      return step.eventId && !entryOf(open, step.eventId) ? null : (
-        <AthletePicker {...props} step={step} />
-      );
     case 'goal':
       return <GoalPicker {...props} />;
     case 'assist': {
@@ -46,7 +41,12 @@ export const StepPanel = ({
     case 'event': {
       const entry = entryOf(open, step.eventId);
       return entry ? (
-        <EventPanel key={entry.event.updatedAt} {...props} entry={entry} />
+        <EventPanel
+          key={entry.event.updatedAt}
+          {...props}
+          entry={entry}
+          step={step}
+        />
       ) : null;
     }
     case 'lineUps':

@@ -1,5 +1,5 @@
 import isEqual from 'lodash-es/isEqual.js';
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../device/useKeyboardHeight';
@@ -36,14 +36,11 @@ export const useStage = (): MeasuredBody => {
       }),
     [],
   );
+  const { top, width } = body;
+  const height =
+    screen.height - (keyboard ? insets.top + keyboard : top + insets.bottom);
   return {
-    stage: {
-      top: body.top,
-      width: body.width,
-      height:
-        screen.height -
-        (keyboard ? insets.top + keyboard : body.top + insets.bottom),
-    },
+    stage: useMemo(() => ({ top, width, height }), [top, width, height]),
     bodyHeight: body.height,
     ref,
     onLayout,

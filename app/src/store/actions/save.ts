@@ -15,14 +15,24 @@ import { showToast } from '../slices/toast';
 
 export type { Draft, DraftWrite } from '../../sync/stamp';
 
+interface Storing {
+  /** Called when the phone could not store the writes, which the screen then no longer shows. */
+  onTakenBack?: () => void;
+}
+
 /** Paints `ledger` now, and stores the writes straight after. */
 export const enqueue =
-  (writes: readonly QueuedWrite[], ledger: Ledger): StoreThunk<Promise<void>> =>
+  (
+    writes: readonly QueuedWrite[],
+    ledger: Ledger,
+    { onTakenBack }: Storing = {},
+  ): StoreThunk<Promise<void>> =>
   async (dispatch, _getState, { account }) => {
     try {
       await account?.enqueue(writes, ledger);
     } catch {
       dispatch(showToast({ tone: 'error', text: syncTexts.notSaved }));
+      onTakenBack?.();
     }
   };
 
@@ -44,7 +54,7 @@ const decide =
 export const saveAll =
   (
     drafts: readonly DraftWrite[],
-    options?: SaveOptions,
+    options?: SaveOptions & Storing,
   ): StoreThunk<Refusal | null> =>
   dispatch => {
     const decided = dispatch(decide(drafts, options));
@@ -52,7 +62,7 @@ export const saveAll =
       return decided;
     }
     if (decided.writes.length > 0) {
-      dispatch(enqueue(decided.writes, decided.ledger));
+      dispatch(enqueue(decided.writes, decided.ledger, options));
     }
     return null;
   };

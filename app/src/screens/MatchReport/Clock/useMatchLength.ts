@@ -1,9 +1,8 @@
 import { previousLength, type Match, type MatchLength } from '@league/rules';
 import isEqual from 'lodash-es/isEqual.js';
 import { useCallback, useState } from 'react';
-import { useStore } from 'react-redux';
 import { save } from '../../../store/actions/save';
-import { useStoreDispatch, type StoreState } from '../../../store/hooks';
+import { useLeagueStore, useStoreDispatch } from '../../../store/hooks';
 import { selectMatches } from '../../../store/selectors';
 import { showToast } from '../../../store/slices/toast';
 
@@ -14,7 +13,7 @@ export const useMatchLength = (
 ): [MatchLength | null, (length: MatchLength | null) => void] => {
   const { id, championshipId, length: stored = null } = match;
   const dispatch = useStoreDispatch();
-  const store = useStore<StoreState>();
+  const store = useLeagueStore();
   // Read once: the championship's matches change with every goal.
   const [offered, setOffered] = useState(() =>
     hasClock

@@ -1,20 +1,24 @@
 import {
   eventChecker,
   type MatchEvent,
+  type Side,
   type TimelineEntry,
 } from '@league/rules';
 import type { ReactElement } from 'react';
-import { Scroll } from '../../../components/Layout/Scroll';
 import { entryTexts } from '../../../texts/report';
 import type { EventFields } from '../model/edits';
 import { inPickingOrder, squadsOf } from '../model/squads';
-import type { StepProps } from '../model/steps';
+import type { Step, StepProps } from '../model/steps';
 import { useRecordEvent } from '../model/useRecordEvent';
 import { AthleteGrid, useGridLayout, type Room } from './AthleteGrid';
+import { KeysScroll } from './KeysScroll';
 import { Problem } from './Problem';
 
 export interface AssistChoicesProps extends StepProps {
-  goal: TimelineEntry<MatchEvent>;
+  side: Side;
+  /** Neither is set while the keys wait out of sight for this side's next goal. */
+  goal: TimelineEntry<MatchEvent> | undefined;
+  step: Step | null;
   room: Room;
 }
 
@@ -32,43 +36,44 @@ export const AssistChoices = ({
   open,
   apply,
   goTo,
+  side,
   goal,
+  step,
   room,
 }: AssistChoicesProps): ReactElement => {
-  const { problem, record } = useRecordEvent({ open, apply });
-  const squad = inPickingOrder(squadsOf(open)[goal.side]);
+  const { problem, record } = useRecordEvent({ open, apply }, step);
+  const squad = inPickingOrder(squadsOf(open)[side]);
   const layout = useGridLayout([squad], room, 2);
-  const check = eventChecker(open.sheet, goal.assist?.id);
+  const check = eventChecker(open.sheet, goal?.assist?.id);
   return (
     <>
       <Problem text={problem} />
-      <Scroll
-        tabIndex={undefined}
-        showsVerticalScrollIndicator
-        contentContainerStyle={undefined}
-      >
+      <KeysScroll step={step}>
         <AthleteGrid
           {...layout}
-          team={open.teams[goal.side]}
+          team={open.teams[side]}
           nameOf={open.nameOf}
           choices={squad.map(member => ({
             ...member,
-            isRefused: check(assistFor(goal.event, member.athlete.id)) !== null,
-            isCurrent: member.athlete.id === goal.assist?.athleteId,
+            isRefused: Boolean(
+              goal && check(assistFor(goal.event, member.athlete.id)),
+            ),
+            isCurrent: member.athlete.id === goal?.assist?.athleteId,
             note:
-              member.athlete.id === goal.event.athleteId
+              member.athlete.id === goal?.event.athleteId
                 ? entryTexts.states.scorer
                 : undefined,
           }))}
-          onChoose={({ athlete }) =>
+          onChoose={athleteId =>
+            goal &&
             record(
-              assistFor(goal.event, athlete.id),
+              assistFor(goal.event, athleteId),
               goal.assist ?? undefined,
               () => goTo(null),
             )
           }
         />
-      </Scroll>
+      </KeysScroll>
     </>
   );
 };

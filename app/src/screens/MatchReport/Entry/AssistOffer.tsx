@@ -24,7 +24,7 @@ export const AssistOffer = ({
       <View className="flex-1">
         <Heading>{texts.offer}</Heading>
         <AppText numberOfLines={1} className="text-xs text-muted">
-          {describeEvent(goal.event, props.open)}
+          {goal && describeEvent(goal.event, props.open)}
         </AppText>
       </View>
       <Button

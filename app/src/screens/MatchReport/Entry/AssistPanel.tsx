@@ -53,7 +53,9 @@ export const AssistPanel = ({
     >
       <AssistChoices
         {...props}
+        side={goal.side}
         goal={goal}
+        step={step}
         room={{ width: stage.width, height: stage.height - FRAME_HEIGHT }}
       />
     </Panel>

@@ -8,6 +8,7 @@ import {
   View,
   type ViewProps,
 } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { AppText } from '../../../components/Text/AppText';
 import { entryTexts } from '../../../texts/report';
 import { keyColors } from '../../../theme/keyColors';
@@ -24,7 +25,7 @@ const WIDEST_STACKED_TILE = 120;
 
 export interface GridLayout {
   columns: number;
-  tile: TileSize;
+  tile: TileSize & { height: number };
 }
 
 export interface Room {
@@ -71,7 +72,7 @@ interface AthleteGridProps
     Pick<ViewProps, 'style' | 'className'> {
   team: PublicTeam;
   choices: readonly AthleteChoice[];
-  onChoose: (choice: AthleteChoice) => void;
+  onChoose: (athleteId: string) => void;
 }
 
 export const AthleteGrid = ({
@@ -84,11 +85,16 @@ export const AthleteGrid = ({
   onChoose,
 }: AthleteGridProps): ReactElement => {
   // One more would not fit in a row, and those that do share it evenly.
-  const cell = sharedStyle({
+  const cell = {
     flexGrow: 1,
     flexBasis: `${Math.ceil(100 / (columns + 1))}%` as const,
+  };
+  const look = sharedStyle({
+    ...cell,
+    ...keyColors(team.color),
+    minHeight: tile.height,
   });
-  const look = [cell, sharedStyle(keyColors(team.color))];
+  const choose = useLatestCallback(onChoose);
   // A key shows the shirt number by itself.
   const nameOnKey = ({ athlete }: AthleteChoice): string => {
     const [name, tag] = [nameOf(athlete.id), ` #${athlete.number}`];
@@ -102,17 +108,18 @@ export const AthleteGrid = ({
         return (
           <AthleteTile
             key={choice.athlete.id}
-            choice={choice}
+            {...choice}
             name={name}
             shortName={shorten(name)}
-            size={tile}
+            width={tile.width}
+            isStacked={tile.isStacked}
             style={look}
-            onPress={() => onChoose(choice)}
+            onChoose={choose}
           />
         );
       })}
       {times((columns - (choices.length % columns)) % columns, index => (
-        <View key={index} style={cell} />
+        <View key={index} style={sharedStyle(cell)} />
       ))}
       {choices.length === 0 && (
         <AppText className="px-1 py-3 text-sm text-muted">

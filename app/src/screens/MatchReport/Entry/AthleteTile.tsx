@@ -1,7 +1,7 @@
 import { textWidth } from '@league/cards';
 import clamp from 'lodash-es/clamp.js';
 import Ban from 'lucide-react-native/icons/ban';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Tappable } from '../../../components/Button/Tappable';
 import { AppText } from '../../../components/Text/AppText';
@@ -29,121 +29,122 @@ export interface AthleteChoice extends SquadMember {
 export interface TileSize {
   /** At the usual text size. */
   width: number;
-  height: number;
   /** Number over name, for a narrow tile. */
   isStacked: boolean;
 }
 
-interface AthleteTileProps {
-  choice: AthleteChoice;
+interface AthleteTileProps extends AthleteChoice, TileSize {
   name: string;
   /** For a narrow tile, and where the name does not fit. */
   shortName: string;
-  size: TileSize;
   style: ViewProps['style'];
-  onPress: () => void;
+  onChoose: (athleteId: string) => void;
 }
 
 const largestSize = (text: string, width: number): number =>
   Math.floor(width / textWidth(text, { face: 'semibold', size: 1 }));
 
-/** Styled without classes: fifty of these are drawn between one tap and the next. */
-export const AthleteTile = ({
-  choice,
-  name,
-  shortName,
-  size: { width, height, isStacked },
-  style,
-  onPress,
-}: AthleteTileProps): ReactElement => {
-  const { athlete, card, present, isSuspended, isRefused, isCurrent } = choice;
-  const hasNumber = athlete.number !== null;
-  const note =
-    choice.note ?? (isSuspended ? states.suspended : !present && states.absent);
-  const isDimmed = isRefused || isSuspended || !present;
+/** Takes plain values, so that of fifty keys only those that change are drawn again. */
+export const AthleteTile = memo(
+  ({
+    name,
+    shortName,
+    width,
+    isStacked,
+    style,
+    onChoose,
+    ...choice
+  }: AthleteTileProps): ReactElement => {
+    const { athlete, card, present, isSuspended, isRefused, isCurrent } =
+      choice;
+    const hasNumber = athlete.number !== null;
+    const note =
+      choice.note ??
+      (isSuspended ? states.suspended : !present && states.absent);
+    const isDimmed = isRefused || isSuspended || !present;
 
-  const room = isStacked
-    ? width - TAKEN.stacked
-    : width -
-      TAKEN.inline -
-      (hasNumber ? TAKEN.number : 0) -
-      (card ? TAKEN.card : 0) -
-      (note ? textWidth(note, NOTE_FONT) + 4 : 0);
-  const shown =
-    isStacked || largestSize(name, room) < NAME_SIZE.most ? shortName : name;
-  const lines = isStacked && hasNumber ? 1 : 2;
-  const widestLine = lines === 1 ? [shown] : shown.split(' ');
-  const fontSize = clamp(
-    Math.min(...widestLine.map(text => largestSize(text, room))),
-    NAME_SIZE.least,
-    NAME_SIZE.most,
-  );
-  const numbered = (text: string): string =>
-    `${athlete.number ?? ''} ${text}`.trim();
-  const label = [
-    numbered(name),
-    // Voice control finds a key by what it shows.
-    !name.startsWith(shown) && numbered(shown),
-    note,
-    card && CARD_STATES[card],
-    isRefused && states.refused,
-  ];
+    const room = isStacked
+      ? width - TAKEN.stacked
+      : width -
+        TAKEN.inline -
+        (hasNumber ? TAKEN.number : 0) -
+        (card ? TAKEN.card : 0) -
+        (note ? textWidth(note, NOTE_FONT) + 4 : 0);
+    const shown =
+      isStacked || largestSize(name, room) < NAME_SIZE.most ? shortName : name;
+    const lines = isStacked && hasNumber ? 1 : 2;
+    const widestLine = lines === 1 ? [shown] : shown.split(' ');
+    const fontSize = clamp(
+      Math.min(...widestLine.map(text => largestSize(text, room))),
+      NAME_SIZE.least,
+      NAME_SIZE.most,
+    );
+    const numbered = (text: string): string =>
+      `${athlete.number ?? ''} ${text}`.trim();
+    const label = [
+      numbered(name),
+      // Voice control finds a key by what it shows.
+      !name.startsWith(shown) && numbered(shown),
+      note,
+      card && CARD_STATES[card],
+      isRefused && states.refused,
+    ];
 
-  return (
-    <Tappable
-      aria-label={label.filter(Boolean).join(', ')}
-      style={[
-        styles.tile,
-        style,
-        sharedStyle({ minHeight: height }),
-        isStacked ? styles.stacked : styles.inline,
-        isDimmed && styles.dimmed,
-        isCurrent && styles.current,
-      ]}
-      onPress={onPress}
-    >
-      {hasNumber && (
+    return (
+      <Tappable
+        aria-label={label.filter(Boolean).join(', ')}
+        style={[
+          styles.tile,
+          style,
+          isStacked ? styles.stacked : styles.inline,
+          isDimmed && styles.dimmed,
+          isCurrent && styles.current,
+        ]}
+        onPress={() => onChoose(athlete.id)}
+      >
+        {hasNumber && (
+          <AppText
+            tabular
+            weight="bold"
+            style={[
+              styles.number,
+              !isStacked && styles.leading,
+              isDimmed && styles.muted,
+            ]}
+          >
+            {athlete.number}
+          </AppText>
+        )}
         <AppText
-          tabular
-          weight="bold"
+          weight="semibold"
+          numberOfLines={lines}
           style={[
-            styles.number,
-            !isStacked && styles.leading,
+            isStacked ? styles.nameBelow : styles.nameBeside,
+            sharedStyle({ fontSize }),
             isDimmed && styles.muted,
           ]}
         >
-          {athlete.number}
+          {shown}
         </AppText>
-      )}
-      <AppText
-        weight="semibold"
-        numberOfLines={lines}
-        style={[
-          isStacked ? styles.nameBelow : styles.nameBeside,
-          sharedStyle({ fontSize }),
-          isDimmed && styles.muted,
-        ]}
-      >
-        {shown}
-      </AppText>
-      {note && !isStacked ? (
-        <AppText style={[styles.note, isSuspended && styles.suspended]}>
-          {note}
-        </AppText>
-      ) : null}
-      {isSuspended && isStacked && (
-        <View style={styles.otherCorner}>
-          <Ban color={colors.danger} size={14} strokeWidth={3} />
-        </View>
-      )}
-      {card && (
-        <View style={isStacked && styles.corner}>
-          <EventIcon type={card} size={isStacked ? 15 : 18} />
-        </View>
-      )}
-    </Tappable>
-  );
-};
+        {note && !isStacked ? (
+          <AppText style={[styles.note, isSuspended && styles.suspended]}>
+            {note}
+          </AppText>
+        ) : null}
+        {isSuspended && isStacked && (
+          <View style={styles.otherCorner}>
+            <Ban color={colors.danger} size={14} strokeWidth={3} />
+          </View>
+        )}
+        {card && (
+          <View style={isStacked && styles.corner}>
+            <EventIcon type={card} size={isStacked ? 15 : 18} />
+          </View>
+        )}
+      </Tappable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', borderRadius: 12, borderWidth: 1 },

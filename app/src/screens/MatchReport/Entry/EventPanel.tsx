@@ -35,6 +35,7 @@ const TYPES = (
 
 interface EventPanelProps extends StepProps {
   entry: TimelineEntry<MatchEvent>;
+  step: Step;
   stage: Stage;
 }
 
@@ -44,12 +45,13 @@ export const EventPanel = ({
   apply,
   goTo,
   entry,
+  step,
   stage,
 }: EventPanelProps): ReactElement => {
   const { event, assist } = entry;
   const [type, setType] = useState(entry.type);
   const [minute, setMinute] = useState(writeMinute(event));
-  const { problem, setProblem, record } = useRecordEvent({ open, apply });
+  const { problem, setProblem, record } = useRecordEvent({ open, apply }, step);
 
   const saveThen = (next: Step | null): void => {
     const read = readMinute(minute);

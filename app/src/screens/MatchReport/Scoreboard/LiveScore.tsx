@@ -1,8 +1,14 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { Score } from '@league/rules';
+import {
+  useEffect,
+  useRef,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/Text/AppText';
 import { announce } from '../../../device/announce';
-import { useStoreSelector } from '../../../store/hooks';
+import { useLeagueStore } from '../../../store/hooks';
 import { selectMatch } from '../../../store/selectors';
 import { reportTexts, scoreText } from '../../../texts/report';
 import type { ReportView } from '../model/reportView';
@@ -23,12 +29,15 @@ export const LiveScore = ({
   matchId,
   fontSize,
 }: LiveScoreProps): ReactElement => {
-  const score = useStoreSelector(state => selectMatch(state, matchId)) ?? match;
-  const spoken = reportTexts.spokenScore(
-    teams.home.name,
-    teams.away.name,
-    score,
-  );
+  const store = useLeagueStore();
+  const score =
+    useSyncExternalStore(store.subscribeAtOnce, () =>
+      selectMatch(store.getState(), matchId),
+    ) ?? match;
+  const inWords = (goals: Score): string =>
+    reportTexts.spokenScore(teams.home.name, teams.away.name, goals);
+  // Said once the score is painted.
+  const spoken = inWords(match);
   const lastSpoken = useRef(spoken);
   useEffect(() => {
     if (lastSpoken.current !== spoken) {
@@ -51,7 +60,7 @@ export const LiveScore = ({
         testID="score"
         role="heading"
         aria-level={2}
-        aria-label={spoken}
+        aria-label={inWords(score)}
         weight="bold"
         allowFontScaling={false}
         style={[styles.score, box, { fontSize, lineHeight: height }]}

@@ -12,6 +12,8 @@ import { TeamTotals } from './TeamTotals';
 import { timelineLines, type TimelineLine } from './timelineLines';
 import { TimelineRow } from './TimelineRow';
 
+const ROWS = { rowHeight: 48, taken: 460 };
+
 interface TimelineProps<E extends PublicEvent> {
   view: ReportView<E>;
   /** Above the events. */
@@ -51,6 +53,7 @@ export const Timeline = <E extends PublicEvent>({
       role="group"
       aria-label={reportTexts.tabs.events}
       data={lines}
+      fit={ROWS}
       keyExtractor={line => line.eventId + line.type}
       renderItem={({ item }) => <TimelineRow {...item} onOpen={onOpen} />}
       contentContainerStyle={styles.content}

@@ -7,6 +7,7 @@ import {
   type Place,
   type Side,
 } from '@league/rules';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import sortBy from 'lodash-es/sortBy.js';
 import type { OpenMatch } from './useOpenMatch';
 
@@ -19,8 +20,10 @@ export interface SquadMember {
   card: 'yellow' | 'red' | null;
 }
 
-const defaultsOf = ({ sheet, athletes, day }: OpenMatch): Place[] =>
-  defaultPlaces(sheet, [...athletes.values()], day);
+const defaultsOf = weakMapMemoize(
+  ({ sheet, athletes, day }: OpenMatch): Place[] =>
+    defaultPlaces(sheet, [...athletes.values()], day),
+);
 
 export const lineUpOf = (open: OpenMatch): Map<string, LineUpEntry> =>
   readLineUp(open.sheet, defaultsOf(open), open.report);

@@ -2,7 +2,7 @@ import type { Refusal } from '@league/rules';
 import { useMemo, useState } from 'react';
 import { vibrate } from '../../../device/vibrate';
 import { saveAll, type DraftWrite } from '../../../store/actions/save';
-import { useStoreDispatch } from '../../../store/hooks';
+import { useLeagueStore } from '../../../store/hooks';
 import { showToast } from '../../../store/slices/toast';
 import { afterPaint } from './afterPaint';
 import type { Edit } from './edits';
@@ -22,19 +22,23 @@ const EMPTY: { done: Edit[]; undone: Edit[] } = { done: [], undone: [] };
 
 /** Saves edits and remembers them, newest first, while the report is open. */
 export const useEditHistory = (): EditHistory => {
-  const dispatch = useStoreDispatch();
+  const store = useLeagueStore();
   const [{ done, undone }, setHistory] = useState(EMPTY);
 
-  const { apply, replay } = useMemo(() => {
+  const actions = useMemo(() => {
+    const forget = (): void => afterPaint(() => setHistory(EMPTY));
     const write = (writes: DraftWrite[]): Refusal | null => {
-      const refusal = dispatch(saveAll(writes));
+      const refusal = store.dispatch(saveAll(writes, { onTakenBack: forget }));
       if (!refusal) {
         vibrate();
       }
       return refusal;
     };
     return {
+      forget,
       apply: (edit: Edit): Refusal | null => {
+        // A tap paints the score alone; the rest of the editor follows a frame later.
+        afterPaint(store.holdScreens());
         const refusal = write([...(edit.first ?? []), ...edit.writes]);
         if (!refusal) {
           afterPaint(() =>
@@ -50,30 +54,33 @@ export const useEditHistory = (): EditHistory => {
       replay: (writes: DraftWrite[]): void => {
         const refusal = write(writes);
         if (refusal) {
-          dispatch(showToast({ tone: 'error', text: refusal.message }));
+          store.dispatch(showToast({ tone: 'error', text: refusal.message }));
         }
       },
     };
-  }, [dispatch]);
+  }, [store]);
 
-  const [undoable, ...olderDone] = done;
-  const [redoable, ...olderUndone] = undone;
-  return {
-    apply,
-    undoable,
-    redoable,
-    undo: () => {
-      if (undoable) {
-        replay(undoable.inverse);
-        setHistory({ done: olderDone, undone: [undoable, ...undone] });
-      }
-    },
-    redo: () => {
-      if (redoable) {
-        replay(redoable.writes);
-        setHistory({ done: [redoable, ...done], undone: olderUndone });
-      }
-    },
-    forget: () => afterPaint(() => setHistory(EMPTY)),
-  };
+  return useMemo(() => {
+    const { apply, forget, replay } = actions;
+    const [undoable, ...olderDone] = done;
+    const [redoable, ...olderUndone] = undone;
+    return {
+      apply,
+      forget,
+      undoable,
+      redoable,
+      undo: () => {
+        if (undoable) {
+          replay(undoable.inverse);
+          setHistory({ done: olderDone, undone: [undoable, ...undone] });
+        }
+      },
+      redo: () => {
+        if (redoable) {
+          replay(redoable.writes);
+          setHistory({ done: [redoable, ...done], undone: olderUndone });
+        }
+      },
+    };
+  }, [actions, done, undone]);
 };

@@ -6,7 +6,7 @@ import {
   writeMinute,
   type MatchEvent,
 } from '@league/rules';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useConfirm } from '../../../components/Feedback/Confirm';
 import { randomId } from '../../../device/randomId';
 import { useStoreDispatch } from '../../../store/hooks';
@@ -18,8 +18,9 @@ import { suspensionTexts } from '../../../texts/rulings';
 import { afterPaint } from './afterPaint';
 import { addEvent, correctEvent, type EventFields } from './edits';
 import { lineUpOf } from './squads';
-import type { StepProps } from './steps';
+import type { Step, StepProps } from './steps';
 import type { OpenMatch } from './useOpenMatch';
+import { useStepState } from './useStepState';
 
 interface Recording {
   /** Why the last choice was not recorded. */
@@ -89,18 +90,21 @@ const doubtAbout = (
   return red && entryTexts.afterRed(open.nameOf(athleteId), red, event);
 };
 
-export const useRecordEvent = ({
-  open,
-  apply,
-}: Omit<StepProps, 'goTo'>): Recording => {
+export const useRecordEvent = (
+  { open, apply }: Omit<StepProps, 'goTo'>,
+  step: Step | null,
+): Recording => {
   const dispatch = useStoreDispatch();
   const confirm = useConfirm();
   // The keys stay on screen for a frame after the score changes.
-  const hasRecorded = useRef(false);
-  const [problem, setProblem] = useState<string>();
+  const recordedIn = useRef<Step | null>(undefined);
+  const [problem, setProblem] = useStepState<string | undefined>(
+    step,
+    undefined,
+  );
 
   const record: Recording['record'] = (fields, stored, onRecorded) => {
-    if (hasRecorded.current) {
+    if (recordedIn.current === step) {
       return;
     }
     // Saving nothing must not reopen a finished match.
@@ -121,7 +125,7 @@ export const useRecordEvent = ({
       if (text) {
         dispatch(showToast({ tone: 'info', text }));
       }
-      hasRecorded.current = true;
+      recordedIn.current = step;
       afterPaint(() => onRecorded(id));
     };
 

@@ -1,0 +1,31 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { UNSEEN } from '../../device/unseen';
+
+/**
+ * Keeps its children built out of sight, so that a tap has only to show them. While hidden they
+ * are drawn and brought up to date in the background, which any tap interrupts.
+ */
+export const Standby = ({
+  isShown,
+  style,
+  children,
+  ...props
+}: ViewProps & { isShown: boolean }): ReactElement => {
+  const waiting = useDeferredValue(children, null);
+  return (
+    <View
+      {...props}
+      // Or a phone would flatten it away when shown, and move its children each time.
+      collapsable={false}
+      aria-hidden={!isShown}
+      style={[style, !isShown && styles.hidden]}
+    >
+      {isShown ? children : waiting}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  hidden: { ...UNSEEN, position: 'absolute', left: 0, right: 0, bottom: 0 },
+});
