@@ -47,3 +47,10 @@ svg {
   user-select: none;
   touch-action: manipulation;
 }
+
+.svg-drawing,
+.svg-drawing > svg {
+  display: block;
+  width: 100%;
+  height: 100%;
+}

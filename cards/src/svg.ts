@@ -1,5 +1,6 @@
 import escape from 'lodash-es/escape.js';
 import kebabCase from 'lodash-es/kebabCase.js';
+import memoize from 'lodash-es/memoize.js';
 
 /** Finished markup. Users' text gets in only through `element` and `characters`. */
 export type Markup = string;
@@ -9,10 +10,11 @@ const attributeText = (value: string | number): string =>
     ? String(Math.round(value * 100) / 100)
     : escape(value);
 
-const attributeName = (name: string): string =>
+const attributeName = memoize((name: string): string =>
   /^(viewBox|preserveAspectRatio|[a-z0-9]+)$/.test(name)
     ? name
-    : kebabCase(name);
+    : kebabCase(name),
+);
 
 export const element = (
   name: string,

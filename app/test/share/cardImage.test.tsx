@@ -3,7 +3,7 @@ import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
@@ -20,9 +20,6 @@ afterEach(() => jest.restoreAllMocks());
 
 const show = (card, view = createRef()) => {
   render(<CardPicture card={card} ref={view} />);
-  fireEvent(screen.getByRole('img'), 'layout', {
-    nativeEvent: { layout: { width: 280, height: 300 } },
-  });
   return view;
 };
 

@@ -1,5 +1,10 @@
 // Stand-ins for the compiled half of the libraries that every test of the app loads.
 
+require('react-native').View.prototype.getBoundingClientRect = () => ({
+  width: 280,
+  height: 300,
+});
+
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );

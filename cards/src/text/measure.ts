@@ -10,6 +10,8 @@ export interface Font {
 
 const FIRST_LISTED = ' '.charCodeAt(0);
 
+const NARROW_SCRIPTS = /[α-ωа-я\u05D0-\u05EA\u0621-\u064A]/;
+
 /** Signs that the cards use, and a listed letter that is at least as wide. */
 const STAND_INS: Record<string, string> = {
   '·': ':',
@@ -25,8 +27,10 @@ const letterWidth = (letter: string, face: Font['face']): number => {
     return 0;
   }
   const code = (STAND_INS[letter] ?? letter).charCodeAt(0);
-  const isNarrowScript = /[α-ωа-я\u05D0-\u05EA\u0621-\u064A]/.test(letter);
-  return letterWidths[face][code - FIRST_LISTED] ?? (isNarrowScript ? 72 : 104);
+  return (
+    letterWidths[face][code - FIRST_LISTED] ??
+    (NARROW_SCRIPTS.test(letter) ? 72 : 104)
+  );
 };
 
 /** From the fonts' own advance widths, because no engine can be asked while drawing. */
@@ -40,17 +44,20 @@ export const textWidth = (text: string, { face, size }: Font): number =>
 
 /** The text, cut with an ellipsis if it is wider than `width`. */
 export const clip = (text: string, font: Font, width: number): string => {
+  if (textWidth(text, font) <= width) {
+    return text;
+  }
   let used = 0;
   let kept = '';
   const room = width - textWidth('…', font);
   for (const letter of text) {
     used += textWidth(letter, font);
-    if (used > width) {
-      return `${kept.trimEnd()}…`;
+    if (used > room) {
+      break;
     }
-    kept += used <= room ? letter : '';
+    kept += letter;
   }
-  return text;
+  return `${kept.trimEnd()}…`;
 };
 
 /** Fills lines of `width` with pieces in order. A piece is never split. */
@@ -109,6 +116,9 @@ export const fitText = (
   font: Font,
   room: Room,
 ): { lines: string[]; size: number } => {
+  if (text && textWidth(text, font) <= room.width) {
+    return { lines: [text], size: font.size };
+  }
   if (font.size > room.smallest && !fitsWhole(text, font, room)) {
     return fitText(text, { ...font, size: font.size - 1 }, room);
   }

@@ -1,20 +1,14 @@
 import { dotted, type Card } from '@league/cards';
-import unescape from 'lodash-es/unescape.js';
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
-import { parse, SvgAst, type XmlAST } from 'react-native-svg';
 import { cardLayoutSize } from '../../device/cardLayoutSize';
-
-/** react-native-svg's parser leaves `&amp;` and its like as they are. */
-const withPlainText = (node: XmlAST): XmlAST => ({
-  ...node,
-  children: node.children.map(child =>
-    typeof child === 'string' ? unescape(child) : withPlainText(child),
-  ),
-});
-
-/** In points it would round the size down. */
-const FILL = { width: '100%', height: '100%' };
+import { SvgDrawing } from '../../device/SvgDrawing';
 
 interface CardPictureProps {
   card: Card;
@@ -24,12 +18,19 @@ interface CardPictureProps {
 
 /** Laid out at the image's real size, for capturing, and then scaled to the room that it has. */
 export const CardPicture = ({ card, ref }: CardPictureProps): ReactElement => {
-  const drawing = useMemo(() => parse(card.svg, withPlainText), [card.svg]);
   const [room, setRoom] = useState({ width: 0, height: 0 });
+  const frame = useRef<View>(null);
+  // Before the first paint, which `onLayout` would miss.
+  useLayoutEffect(() => {
+    const { width = 0, height = 0 } =
+      frame.current?.getBoundingClientRect() ?? {};
+    setRoom({ width, height });
+  }, []);
   const size = cardLayoutSize();
   const scale = Math.min(room.width / size.width, room.height / size.height);
   return (
     <View
+      ref={frame}
       accessible
       role="img"
       aria-label={dotted(card.title, card.description)}
@@ -50,7 +51,7 @@ export const CardPicture = ({ card, ref }: CardPictureProps): ReactElement => {
               className="bg-screen"
               style={size}
             >
-              <SvgAst ast={drawing} override={FILL} />
+              <SvgDrawing svg={card.svg} />
             </View>
           </View>
         </View>
