@@ -1,5 +1,6 @@
 import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { byKickoff } from '@league/rules';
 import { createSession } from '../../../server/src/access/sessions';
 import { clientOf } from '../../../server/test/support/client';
 import { openAdapter } from '../../src/database/adapter';
@@ -38,7 +39,8 @@ test.each(releases)(
 
     const [synced, unsent] = phone
       .select(selectGroups)
-      .flatMap(group => phone.select(selectGroupMatches, group.id));
+      .flatMap(group => phone.select(selectGroupMatches, group.id))
+      .sort(byKickoff);
     expect([synced, unsent].map(resultOf)).toEqual([
       '1–0 finished',
       '2–0 finished',

@@ -2,6 +2,7 @@ import {
   kickoffYear,
   rankAthletes,
   type Championship,
+  type Match,
   type RankingCategory,
 } from '@league/rules';
 import uniq from 'lodash-es/uniq.js';
@@ -15,7 +16,11 @@ import { useSidePadding } from '../../components/Layout/Column';
 import { List } from '../../components/List/List';
 import { useShownSelector } from '../../navigation/useShownSelector';
 import { useStoreSelector } from '../../store/hooks';
-import { selectAthletes, selectGroupMatches } from '../../store/selectors';
+import {
+  selectAthletes,
+  selectGroupMatches,
+  selectMatches,
+} from '../../store/selectors';
 import { useAthleteTotals } from '../../store/sheetHooks';
 import { CATEGORY_NAMES, rankingTexts as texts } from '../../texts/setup';
 import { gaps } from '../../theme';
@@ -43,6 +48,8 @@ const Sideways = (props: ScrollViewProps): ReactElement => {
   );
 };
 
+const isFinished = ({ status }: Match): boolean => status === 'finished';
+
 export const RankingsTab = ({
   championship,
 }: {
@@ -51,15 +58,14 @@ export const RankingsTab = ({
   const { id: championshipId, groupId } = championship;
   const athletes = useStoreSelector(state => selectAthletes(state, groupId));
   const matches = useShownSelector(state => selectGroupMatches(state, groupId));
-  const { latest, playedYears } = useMemo(() => {
-    const finished = matches.filter(match => match.status === 'finished');
-    return {
-      latest: finished
-        .filter(match => match.championshipId === championshipId)
-        .pop(),
-      playedYears: uniq(finished.map(match => kickoffYear(match.kickoff))),
-    };
-  }, [championshipId, matches]);
+  const playedYears = useMemo(
+    () =>
+      uniq(matches.filter(isFinished).map(match => kickoffYear(match.kickoff))),
+    [matches],
+  );
+  const latest = useShownSelector(state =>
+    selectMatches(state, championshipId).filter(isFinished).pop(),
+  );
   const seasonYear = latest ? kickoffYear(latest.kickoff) : championship.year;
 
   const [category, setCategory] = useState<RankingCategory>('scorers');

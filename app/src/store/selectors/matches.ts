@@ -37,7 +37,7 @@ const toCheck = weakMapMemoize((season: Season): Match[] =>
 );
 
 const merged = weakMapMemoize((...seasons: Season[]): Match[] =>
-  seasons.flatMap(season => inOrder(season)).sort(byKickoff),
+  seasons.flatMap(season => [...season.values()]),
 );
 
 export const sameList = weakMapMemoize(
@@ -56,7 +56,7 @@ export const allSeasons = (state: StoreState): Season[] =>
 export const selectMatches: ByIdSelector<Match[]> = (state, championshipId) =>
   inOrder(seasonOf(state, championshipId));
 
-/** Grows with the years and changes with every goal: read it in an action, not in a screen. */
+/** In no order. It grows with the years and changes with every goal. */
 export const selectGroupMatches: ByIdSelector<Match[]> = (state, groupId) =>
   merged(
     ...selectChampionships(state, groupId).map(({ id }) => seasonOf(state, id)),
