@@ -1,4 +1,4 @@
-import { anEvent, expect } from '../support';
+import { anEvent, edited, expect } from '../support';
 import { CROWDED, seedMatch, test } from './fixtures';
 
 test('the keys that wait out of sight take no focus and have no name', async ({
@@ -95,4 +95,41 @@ test('a picker that was scrolled opens at its top again', async ({
 
   await report.chooseType('foul');
   await expect(report.athlete('Caio')).toBeInViewport();
+});
+
+test('a press that ends after its keys have gone records nothing', async ({
+  page,
+  report,
+}) => {
+  await report.chooseType('foul');
+  const fouler = await report.athlete('Tico').elementHandle();
+  await page.keyboard.press('Escape');
+  await expect(report.panel).toBeHidden();
+  await fouler.dispatchEvent('click');
+
+  await report.record('save', 'Gato');
+  await report.expectTimeline([/^Save · Gato/]);
+});
+
+test('a message from the last event does not lie over the picker', async ({
+  page,
+  report,
+}) => {
+  await report.record('yellow', 'Beto');
+  await report.record('yellow', 'Beto');
+  await expect(page.getByRole('alert')).toContainText('a red card was added');
+  await report.chooseType('goal');
+  await expect(report.panel).toBeVisible();
+  expect(await page.getByRole('alert').count()).toBe(0);
+});
+
+test('the picker closes when another phone cancels the match', async ({
+  owner,
+  league,
+  report,
+}) => {
+  await report.chooseType('goal');
+  await owner.save('matches', edited(league.match, { status: 'cancelled' }));
+  await expect(report.scoreboard).toContainText('Cancelled');
+  await expect(report.panel).toBeHidden();
 });

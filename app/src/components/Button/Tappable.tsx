@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { allowSecondTap } from '../../device/DoubleTapGuard';
+import { InReach } from './inReach';
 
 export type TappableProps = Omit<PressableProps, 'style' | 'children'> &
   Pick<ViewProps, 'style' | 'children' | 'className'> & {
@@ -19,21 +20,27 @@ export const Tappable = ({
   repeats,
   onPress,
   ...props
-}: TappableProps): ReactElement => (
-  <Pressable
-    role="button"
-    {...props}
-    onPress={event => {
-      if (repeats) {
-        allowSecondTap();
-      }
-      onPress?.(event);
-    }}
-    style={({ pressed }) => [
-      style,
-      (pressed || props.disabled) && styles.dimmed,
-    ]}
-  />
-);
+}: TappableProps): ReactElement => {
+  const inReach = useContext(InReach);
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      onPress={event => {
+        if (repeats) {
+          allowSecondTap();
+        }
+        // A finger can lift, or Enter go down, after the key was hidden.
+        if (inReach.current) {
+          onPress?.(event);
+        }
+      }}
+      style={({ pressed }) => [
+        style,
+        (pressed || props.disabled) && styles.dimmed,
+      ]}
+    />
+  );
+};
 
 const styles = StyleSheet.create({ dimmed: { opacity: 0.6 } });

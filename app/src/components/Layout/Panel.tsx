@@ -7,6 +7,9 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { takeBackKey } from '../../device/backKey';
+import { useLeagueStore } from '../../store/hooks';
+import { selectToast } from '../../store/selectors';
+import { dismissToast } from '../../store/slices/toast';
 import { PanelFrame, type PanelProps } from './PanelFrame';
 import { OverScreen } from './PanelHost';
 import { Standby } from './Standby';
@@ -46,6 +49,14 @@ export const StandbyPanel = ({
   children,
 }: StandbyPanelProps): ReactElement => {
   usePanelKeys(isOpen, onClose);
+  // Other panels open over a toast. This one lies under it, which only an error is worth.
+  const store = useLeagueStore();
+  useLayoutEffect(() => {
+    const toast = selectToast(store.getState());
+    if (isOpen && toast && toast.tone !== 'error') {
+      store.dispatch(dismissToast());
+    }
+  }, [isOpen, store]);
   return (
     <Standby
       isShown={isOpen}

@@ -1,6 +1,12 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { UNSEEN } from '../../device/unseen';
+import { InReach } from '../Button/inReach';
 
 /**
  * Keeps its children built out of sight, so that a tap has only to show them. While hidden they
@@ -13,6 +19,10 @@ export const Standby = ({
   ...props
 }: ViewProps & { isShown: boolean }): ReactElement => {
   const waiting = useDeferredValue(children, null);
+  const inReach = useRef(isShown);
+  useLayoutEffect(() => {
+    inReach.current = isShown;
+  }, [isShown]);
   return (
     <View
       {...props}
@@ -21,7 +31,7 @@ export const Standby = ({
       aria-hidden={!isShown}
       style={[style, !isShown && styles.hidden]}
     >
-      {isShown ? children : waiting}
+      <InReach value={inReach}>{isShown ? children : waiting}</InReach>
     </View>
   );
 };

@@ -61,12 +61,15 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   };
 
   const isUnderWay = status === 'scheduled' || status === 'in_progress';
-  // Another phone can end the match while an assist is on offer here.
+  // Another phone can end the match under an open step. Editing reopens a finished one.
   useEffect(() => {
-    if (!isUnderWay) {
-      goTo(current => (current?.kind === 'assistOffer' ? null : current));
-    }
-  }, [isUnderWay]);
+    goTo(current =>
+      status === 'cancelled' ||
+      (status === 'finished' && current?.kind === 'assistOffer')
+        ? null
+        : current,
+    );
+  }, [status]);
 
   // Not before the room is measured, which decides the size of every key.
   const expectsEvents = isUnderWay && bodyHeight > 0;
