@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../theme';
+import { sharedStyle } from '../../theme/sharedStyle';
 
 interface IconTileProps {
   icon: LucideIcon;
@@ -14,7 +15,7 @@ export const IconTile = ({
 }: IconTileProps): ReactElement => (
   <View
     className="items-center justify-center border border-lineStrong bg-raised"
-    style={{ width: size, height: size, borderRadius: size * 0.3 }}
+    style={sharedStyle({ width: size, height: size, borderRadius: size * 0.3 })}
   >
     <Icon color={colors.gold} size={size / 2} strokeWidth={1.75} />
   </View>

@@ -18,7 +18,7 @@ export const List = <T,>({
   <FlatList
     tabIndex={0}
     initialNumToRender={useRowsInView(fit)}
-    windowSize={7}
+    windowSize={5}
     keyboardShouldPersistTaps="handled"
     showsVerticalScrollIndicator={false}
     contentContainerStyle={styles.content}
