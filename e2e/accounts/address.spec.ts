@@ -1,5 +1,5 @@
 import { newEmail } from '../../server/test/support/members';
-import { expect, signIn } from '../support';
+import { expect, signIn, reloadAt } from '../support';
 import { accountPage, test } from './fixtures';
 
 const password = 'long enough';
@@ -21,7 +21,7 @@ test('a mistyped address is shown, can wait, and is corrected from Settings', as
   const app = await signUp(page, mistyped);
   await expect(app.text(`sent to ${mistyped}`)).toBeVisible();
   await app.tap('Later');
-  await page.reload();
+  await reloadAt(page, 'groups');
   await app.tap('Settings');
   await app.row('Confirm your e-mail').click();
   await app.tap('Correct the address');

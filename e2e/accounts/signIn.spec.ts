@@ -2,7 +2,7 @@ import { clientOf } from '../../server/test/support/client';
 import { newEmail } from '../../server/test/support/members';
 import { reportPage } from '../editor/reportPage';
 import { expectStored } from '../setup/setupPage';
-import { createLeague, expect, signIn } from '../support';
+import { createLeague, expect, signIn, reloadAt } from '../support';
 import { accountPage, test } from './fixtures';
 
 test('a newcomer signs up, confirms, stays signed in after a restart, and signs out', async ({
@@ -32,7 +32,7 @@ test('a newcomer signs up, confirms, stays signed in after a restart, and signs 
   await app.tap('Continue');
   await expect(app.heading('Create your first group')).toBeVisible();
 
-  await page.reload();
+  await reloadAt(page, 'groups');
   await app.tap('Settings');
   await expect(app.text(email)).toBeVisible();
   await expect(app.row('Confirm your e-mail')).toHaveCount(0);
@@ -118,7 +118,7 @@ test('a code is still good after Back, and after a restart', async ({
   await expect(app.field('Six-digit code')).toBeVisible();
   await app.tap('Back');
   await expect(app.heading('Reset password')).toBeVisible();
-  await page.reload();
+  await reloadAt(page, 'password-reset');
   await app.tap('I already have a code');
   await app.fill({ 'Six-digit code': code });
   await app.tap('Continue');

@@ -32,3 +32,9 @@ export const expectAccessible = async (page: Page) => {
     ),
   ).toEqual([]);
 };
+
+/** For a reload after going back, which changes the browser's address a moment after the screen. */
+export const reloadAt = async (page: Page, path: string) => {
+  await expect(page).toHaveURL(({ pathname }) => pathname === `/app/${path}`);
+  await page.reload();
+};

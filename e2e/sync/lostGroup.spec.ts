@@ -1,7 +1,7 @@
 import { addCoorganizer } from '../../server/test/support/members';
 import { test as base } from '../editor/fixtures';
 import { reportPage } from '../editor/reportPage';
-import { expect, expectAccessible, signIn } from '../support';
+import { expect, expectAccessible, signIn, reloadAt } from '../support';
 import { attentionBanner } from './banner';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -53,7 +53,7 @@ test('a report stranded by a lost group can still be read out, also after a rest
     page.getByRole('heading', { name: 'Groups', exact: true }),
   ).toBeVisible();
   await page.unroute('**/writes');
-  await page.reload();
+  await reloadAt(page, 'groups');
   await expect(page.getByText('Create your first group')).toBeVisible();
   await page.reload();
 

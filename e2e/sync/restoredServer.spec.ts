@@ -8,7 +8,7 @@ import { runCommand } from '../../server/test/support/process';
 import { seedMatch, test as base } from '../editor/fixtures';
 import { reportPage } from '../editor/reportPage';
 import { expectStored, setupPage } from '../setup/setupPage';
-import { edited, expect, signIn } from '../support';
+import { edited, expect, signIn, reloadAt } from '../support';
 
 const test = base.extend<{ folder: string }>({
   folder: async ({}, use) => {
@@ -133,7 +133,7 @@ test('a co-organizer whom the server has forgotten can leave the group, and be i
   await expect(app.dialog).toContainText('the last copy');
   await app.answer('Leave anyway');
   await expect(page.getByText('Create your first group')).toBeVisible();
-  await page.reload();
+  await reloadAt(page, 'groups');
   await expect(page.getByText('Create your first group')).toBeVisible();
 
   await addCoorganizer(owner, group, member);
