@@ -21,17 +21,25 @@ import type {
 } from '../records/types';
 import { NO_ACCESS, refuse, type Refusal } from '../refusal';
 import { isLater } from '../time';
-import { ask, type Deciding } from './facts';
+import { ask, type ChildKind, type Deciding } from './facts';
 import { checkComplete, NAMING_FIELDS } from './readWrite';
 
-/** The group that a write is for. Undefined if its parent is not to be found. */
-export function* groupIdOf({
+/** The id of a write's group, where the write names it, or else the parent that knows it. */
+export const groupOrParentOf = ({
   kind,
   record,
-}: Write): Deciding<string | undefined> {
+}: Write): string | { kind: ChildKind; id: string } => {
   const parent = parentOf(kind, record);
-  if (!parent || parent.kind === 'groups') {
-    return parent?.id ?? keyOf(kind, record);
+  return !parent || parent.kind === 'groups'
+    ? (parent?.id ?? keyOf(kind, record))
+    : { kind: parent.kind, id: parent.id };
+};
+
+/** The group that a write is for. Undefined if its parent is not to be found. */
+export function* groupIdOf(write: Write): Deciding<string | undefined> {
+  const parent = groupOrParentOf(write);
+  if (typeof parent === 'string') {
+    return parent;
   }
   const found = yield* ask(facts => facts.find(parent.kind, parent));
   return found && 'groupId' in found ? found.groupId : undefined;

@@ -1,8 +1,7 @@
 import {
+  groupOrParentOf,
   KINDS,
-  keyOf,
   kickoffYear,
-  parentOf,
   tombstoneOf,
   withDefaults,
   type Change,
@@ -80,13 +79,12 @@ const findParent = memoize((kind: ChildKind) =>
 /** The group that a write is for, read without parsing its parent. */
 export const findGroupId = async (
   database: Database,
-  { kind, record }: Write,
+  write: Write,
 ): Promise<string | undefined> => {
-  const parent = parentOf(kind, record);
-  if (!parent || parent.kind === 'groups') {
-    return parent?.id ?? keyOf(kind, record);
-  }
-  return (await findParent(parent.kind)(database, parent))?.groupId;
+  const parent = groupOrParentOf(write);
+  return typeof parent === 'string'
+    ? parent
+    : (await findParent(parent.kind)(database, parent))?.groupId;
 };
 
 /** All of one kind in a group, deleted ones too. */
