@@ -62,3 +62,21 @@ test('two quick taps on neighbouring controls both count', async ({
     await expect(box).not.toBeChecked();
   }
 });
+
+test('a second tap that comes before the first is painted does not count', async ({
+  report,
+}) => {
+  await report.record('goal', 'Nando');
+  await report.record('goal', 'Tico');
+  await expect(report.undo).toHaveAccessibleName('Undo: Goal · Tico');
+  await report.undo.evaluate(async key => {
+    for (const clientX of [100, 104]) {
+      const tap = { bubbles: true, cancelable: true, detail: 1, clientX };
+      key.dispatchEvent(new MouseEvent('click', tap));
+      // React renders here, and the browser does not paint.
+      await null;
+    }
+  });
+  await expect(report.undo).toHaveAccessibleName('Undo: Goal · Nando');
+  await expect(report.score).toHaveText('1–0');
+});

@@ -38,15 +38,7 @@ const expectOneTapEach = async (
   only = /./,
 ) => {
   await page.addInitScript(() =>
-    document.addEventListener(
-      'click',
-      ({ target }) => {
-        (window as any).taps += Number(
-          (target as Element).id !== 'double-tap-shield',
-        );
-      },
-      true,
-    ),
+    document.addEventListener('click', () => ((window as any).taps += 1), true),
   );
   await reach();
   const { names } = await reachable(page);

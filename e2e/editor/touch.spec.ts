@@ -9,7 +9,7 @@ test('a finger records one event for each tap', async ({ report }) => {
   await expect(report.rows).toHaveCount(1);
 });
 
-test('a finger that slides off a key presses nothing', async ({
+test('a key dims under a finger, and one that slides off presses nothing', async ({
   page,
   report,
 }) => {
@@ -20,6 +20,11 @@ test('a finger that slides off a key presses nothing', async ({
   const touch = (type, ...touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', { x: x + 10, y: y + 10 });
+  expect(
+    await report
+      .athlete('Nando')
+      .evaluate(key => getComputedStyle(key).opacity),
+  ).toBe('0.6');
   await touch('touchMove', { x: x + 10, y: y + 90 });
   await touch('touchEnd');
   await report.button('Close').tap();

@@ -5,14 +5,17 @@ const GAP_MS = 120;
 
 /** Resolves once a tap on the spot of the last one would count again. */
 export const afterDoubleTap = (page: Page) =>
-  page.evaluate(() =>
-    Promise.allSettled(
+  page.evaluate(async () => {
+    // The spot is covered once the tap is painted.
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => setTimeout(resolve));
+    await Promise.allSettled(
       document
         .getElementById('double-tap-shield')
         ?.getAnimations()
         .map(cover => cover.finished) ?? [],
-    ).then(() => {}),
-  );
+    );
+  });
 
 /** Two touches on one spot, whatever is there by the second. `x` is a share of the width. */
 export const doubleTap = async (target: Locator, { x = 0.5 } = {}) => {

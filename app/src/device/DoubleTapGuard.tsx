@@ -5,7 +5,7 @@ import {
   type GestureResponderEvent,
   type NativeTouchEvent,
 } from 'react-native';
-import { DOUBLE_TAP } from './doubleTap';
+import { DOUBLE_TAP, isSameSpot } from './doubleTap';
 
 let lastTap: NativeTouchEvent | null = null;
 
@@ -14,17 +14,12 @@ export const allowSecondTap = (): void => {
   lastTap = null;
 };
 
-const isOnLastSpot = ({ pageX, pageY }: NativeTouchEvent): boolean =>
-  lastTap !== null &&
-  Math.abs(pageX - lastTap.pageX) < DOUBLE_TAP.reach &&
-  Math.abs(pageY - lastTap.pageY) < DOUBLE_TAP.reach;
-
 // By the touches' own times, which hold when a new screen keeps the second one waiting.
 const isSecondTap = ({ nativeEvent: tap }: GestureResponderEvent): boolean => {
   if (
     lastTap &&
     tap.timestamp - lastTap.timestamp < DOUBLE_TAP.ms &&
-    isOnLastSpot(tap)
+    isSameSpot(lastTap, tap)
   ) {
     return true;
   }
@@ -34,7 +29,7 @@ const isSecondTap = ({ nativeEvent: tap }: GestureResponderEvent): boolean => {
 
 // A swipe is no tap, so the next swipe may start where it did.
 const forgetSwipe = ({ nativeEvent }: GestureResponderEvent): void => {
-  if (!isOnLastSpot(nativeEvent)) {
+  if (!isSameSpot(lastTap, nativeEvent)) {
     allowSecondTap();
   }
 };

@@ -1,30 +1,42 @@
 import { useEffect, type ReactNode } from 'react';
-import { DOUBLE_TAP } from './doubleTap';
+import { afterPaint } from './afterPaint';
+import { DOUBLE_TAP, isSameSpot, type Spot } from './doubleTap';
 
 // A browser's click passes by the responder system, so the spot is covered instead.
 const shield = document.createElement('div');
 shield.id = 'double-tap-shield';
 shield.style.width = shield.style.height = `${DOUBLE_TAP.reach * 2}px`;
-// A field that the first tap focused stays focused.
-shield.onmousedown = event => event.preventDefault();
 
+/** The last tap, during its own frame, which covering it would slow. */
+let uncovered: Spot | null = null;
 let cover: Animation | undefined;
 
-export const allowSecondTap = (): void => shield.remove();
+export const allowSecondTap = (): void => {
+  uncovered = null;
+  shield.remove();
+};
 
-const coverSpot = ({ target, detail, x, y }: MouseEvent): void => {
-  const isByKeyboard = detail === 0;
-  const isInText = (target as Element).matches('input, textarea');
-  if (isByKeyboard || isInText || target === shield) {
-    return;
-  }
-  shield.style.left = `${x - DOUBLE_TAP.reach}px`;
-  shield.style.top = `${y - DOUBLE_TAP.reach}px`;
+const coverSpot = ({ pageX, pageY }: Spot): void => {
+  uncovered = null;
+  shield.style.left = `${pageX - DOUBLE_TAP.reach}px`;
+  shield.style.top = `${pageY - DOUBLE_TAP.reach}px`;
   document.body.append(shield);
-  // An animation counts from the next frame, so a slow screen cannot use up the time.
   cover?.cancel();
   cover = shield.animate(null, DOUBLE_TAP.ms);
-  cover.onfinish = allowSecondTap;
+  cover.onfinish = () => shield.remove();
+};
+
+const guard = (tap: MouseEvent): void => {
+  const isByKeyboard = tap.detail === 0;
+  const isInText = (tap.target as Element).matches('input, textarea');
+  if (tap.target === shield || isSameSpot(uncovered, tap)) {
+    // Nor may it move the focus.
+    tap.preventDefault();
+    tap.stopImmediatePropagation();
+  } else if (tap.type === 'click' && !isByKeyboard && !isInText) {
+    uncovered = tap;
+    afterPaint(() => uncovered === tap && coverSpot(tap));
+  }
 };
 
 export const DoubleTapGuard = ({
@@ -33,8 +45,11 @@ export const DoubleTapGuard = ({
   children: ReactNode;
 }): ReactNode => {
   useEffect(() => {
-    document.addEventListener('click', coverSpot, true);
-    return () => document.removeEventListener('click', coverSpot, true);
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
+    addEventListener('mousedown', guard, options);
+    addEventListener('click', guard, options);
+    return () => listening.abort();
   }, []);
   return children;
 };

@@ -6,6 +6,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { allowSecondTap } from '../../device/DoubleTapGuard';
+import { PRESS_TIMING } from '../../device/pressTiming';
 import { InReach } from './inReach';
 
 export type TappableProps = Omit<PressableProps, 'style' | 'children'> &
@@ -25,6 +26,7 @@ export const Tappable = ({
   return (
     <Pressable
       role="button"
+      {...PRESS_TIMING}
       {...props}
       onPress={event => {
         if (repeats) {

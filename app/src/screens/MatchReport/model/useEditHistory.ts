@@ -1,10 +1,10 @@
 import type { Refusal } from '@league/rules';
 import { useMemo, useState } from 'react';
+import { afterPaint } from '../../../device/afterPaint';
 import { vibrate } from '../../../device/vibrate';
 import { saveAll, type DraftWrite } from '../../../store/actions/save';
 import { useLeagueStore } from '../../../store/hooks';
 import { showToast } from '../../../store/slices/toast';
-import { afterPaint } from './afterPaint';
 import type { Edit } from './edits';
 
 export type ApplyEdit = (edit: Edit) => Refusal | null;

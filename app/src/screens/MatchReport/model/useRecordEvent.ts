@@ -8,6 +8,7 @@ import {
 } from '@league/rules';
 import { useRef } from 'react';
 import { useConfirm } from '../../../components/Feedback/Confirm';
+import { afterPaint } from '../../../device/afterPaint';
 import { randomId } from '../../../device/randomId';
 import { useStoreDispatch } from '../../../store/hooks';
 import { showToast } from '../../../store/slices/toast';
@@ -15,7 +16,6 @@ import type { Question } from '../../../texts/common';
 import { lineUpTexts } from '../../../texts/matchDay';
 import { entryTexts } from '../../../texts/report';
 import { suspensionTexts } from '../../../texts/rulings';
-import { afterPaint } from './afterPaint';
 import { addEvent, correctEvent, type EventFields } from './edits';
 import { lineUpOf } from './squads';
 import type { Step, StepProps } from './steps';
