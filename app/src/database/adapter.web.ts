@@ -81,19 +81,14 @@ class DurableLokiAdapter extends LokiJSAdapter {
       this.clearJournal(rows);
       callback(this.failure ? { error: this.failure } : { value: undefined });
     };
-    super.batch(operations, result => {
-      if ('error' in result) {
-        saved(result.error);
-      } else {
-        // The journal holds a new write meanwhile, so the tap can paint first.
-        setTimeout(() =>
-          this.unsafeExecute(
-            { loki: loki => loki.saveDatabase(saved) },
-            () => {},
-          ),
-        );
-      }
-    });
+    const save = (): void =>
+      this.unsafeExecute({ loki: loki => loki.saveDatabase(saved) }, () => {});
+    // The journal holds a new write meanwhile, so the tap can paint first.
+    setTimeout(() =>
+      super.batch(operations, result =>
+        'error' in result ? saved(result.error) : save(),
+      ),
+    );
   }
 
   private clearJournal(rows: readonly RawRecord[]): void {
