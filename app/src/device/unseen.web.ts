@@ -1,4 +1,7 @@
 import type { ViewStyle } from 'react-native';
 
-/** Keeps the layout, and unlike opacity also turns the Tab key away. */
-export const UNSEEN = { visibility: 'hidden' } as ViewStyle;
+/** Neither is inherited, so the views inside keep their style and layout. The second turns the Tab key away. */
+export const UNSEEN = {
+  transform: 'translateY(-200vh)',
+  contentVisibility: 'hidden',
+} as ViewStyle;
