@@ -1,18 +1,17 @@
 import { dotted, kickoffText } from '@league/cards';
 import type { PublicEvent } from '@league/rules';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type FlatList } from 'react-native';
-import { List } from '../../../components/List/List';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Scroll } from '../../../components/Layout/Scroll';
 import { AppText } from '../../../components/Text/AppText';
 import { reportTexts, timelineTexts as texts } from '../../../texts/report';
 import { AwardNotice } from '../Award/AwardNotice';
 import type { ReportView } from '../model/reportView';
 import { useIsShort } from '../useIsShort';
 import { TeamTotals } from './TeamTotals';
-import { timelineLines, type TimelineLine } from './timelineLines';
+import { timelineLines } from './timelineLines';
 import { TimelineRow } from './TimelineRow';
-
-const ROWS = { rowHeight: 48, taken: 460 };
+import { useReachedLines } from './useReachedLines';
 
 interface TimelineProps<E extends PublicEvent> {
   view: ReportView<E>;
@@ -36,46 +35,32 @@ export const Timeline = <E extends PublicEvent>({
   onOpen,
   hasPad,
 }: TimelineProps<E>): ReactElement => {
-  const list = useRef<FlatList<TimelineLine>>(null);
-  const lines = timelineLines(view, recorderOf);
+  const scroll = useRef<ScrollView>(null);
+  const [lines, scrolling] = useReachedLines(timelineLines(view, recorderOf));
   const newest = lines[0]?.eventId;
   // Where height is scarce, the latest events come first.
   const totals = <TeamTotals view={view} />;
   const isShort = useIsShort();
   // What is new appears at the top, which may be scrolled out of view.
   useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    () => scroll.current?.scrollTo({ y: 0, animated: false }),
     [flags, newest],
   );
   return (
-    <List
-      ref={list}
+    <Scroll
+      ref={scroll}
       role="group"
       aria-label={reportTexts.tabs.events}
-      data={lines}
-      fit={ROWS}
-      keyExtractor={line => line.eventId + line.type}
-      renderItem={({ item }) => <TimelineRow {...item} onOpen={onOpen} />}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          <AwardNotice view={view} />
-          {children}
-          {!isShort && totals}
-        </>
-      }
-      ListFooterComponent={
-        <>
-          {isShort && <View className="pt-2">{totals}</View>}
-          <AppText className="py-2 text-center text-xs text-muted">
-            {dotted(
-              texts.kickoff(kickoffText(view.match.kickoff)),
-              view.match.venue,
-            )}
-          </AppText>
-        </>
-      }
-      ListEmptyComponent={
+      {...scrolling}
+    >
+      <AwardNotice view={view} />
+      {children}
+      {!isShort && totals}
+      {lines.map(line => (
+        <TimelineRow key={line.eventId + line.type} {...line} onOpen={onOpen} />
+      ))}
+      {lines.length === 0 && (
         <View className="grow items-center justify-center py-2">
           <AppText weight="semibold">{texts.nothingYet}</AppText>
           {hasPad && (
@@ -84,8 +69,15 @@ export const Timeline = <E extends PublicEvent>({
             </AppText>
           )}
         </View>
-      }
-    />
+      )}
+      {isShort && <View className="pt-2">{totals}</View>}
+      <AppText className="py-2 text-center text-xs text-muted">
+        {dotted(
+          texts.kickoff(kickoffText(view.match.kickoff)),
+          view.match.venue,
+        )}
+      </AppText>
+    </Scroll>
   );
 };
 
