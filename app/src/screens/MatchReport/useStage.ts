@@ -9,7 +9,12 @@ export interface Stage {
   top: number;
   width: number;
   height: number;
+  /** False in a low window, as on a phone's side. */
+  fitsOffer: boolean;
 }
+
+/** The assist offer's title and one row of keys. */
+const LOWEST_OFFER = 110;
 
 interface MeasuredBody {
   stage: Stage;
@@ -39,8 +44,12 @@ export const useStage = (): MeasuredBody => {
   const { top, width } = body;
   const height =
     screen.height - (keyboard ? insets.top + keyboard : top + insets.bottom);
+  const fitsOffer = body.height >= LOWEST_OFFER;
   return {
-    stage: useMemo(() => ({ top, width, height }), [top, width, height]),
+    stage: useMemo(
+      () => ({ top, width, height, fitsOffer }),
+      [top, width, height, fitsOffer],
+    ),
     bodyHeight: body.height,
     ref,
     onLayout,
