@@ -1,4 +1,4 @@
-import { anEvent, edited, expect } from '../support';
+import { afterDoubleTap, anEvent, edited, expect } from '../support';
 import { CROWDED, seedMatch, test } from './fixtures';
 
 test('the keys that wait out of sight take no focus and have no name', async ({
@@ -132,4 +132,33 @@ test('the picker closes when another phone cancels the match', async ({
   await owner.save('matches', edited(league.match, { status: 'cancelled' }));
   await expect(report.scoreboard).toContainText('Cancelled');
   await expect(report.panel).toBeHidden();
+});
+
+test('no key of the offer moves when the first goal takes the kick-off bar away', async ({
+  page,
+  owner,
+  report,
+}) => {
+  await owner.post('/me/tier', { tier: 'pro' });
+  const { match } = await seedMatch(owner, CROWDED);
+  await report.open(match);
+  await report.chooseType('goal');
+  const places = await page.evaluateHandle(() => {
+    const seen = new Set();
+    const look = () => {
+      const key = document.querySelector(
+        ':not([aria-hidden=true]) > [aria-label="Assist?"] [aria-label="3 Caio"]',
+      );
+      if (key) {
+        seen.add(JSON.stringify(key.getBoundingClientRect()));
+      }
+      requestAnimationFrame(look);
+    };
+    look();
+    return seen;
+  });
+  await report.athlete('Nando').click();
+  await expect(report.offer).toBeVisible();
+  await afterDoubleTap(page);
+  expect(await places.evaluate(seen => [...seen])).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Standby } from '../../components/Layout/Standby';
 import { AttendanceTab } from './Attendance/AttendanceTab';
@@ -36,6 +36,11 @@ export const ReportBody = memo(
     const goal = entryOf(open, offer?.goalId);
     const offered = goal?.type === 'goal' && !goal.assist ? goal : undefined;
     const isShort = useIsShort();
+    // No key may move while it is offered, though the first goal takes the kick-off bar away.
+    const [offerHeight, setOfferHeight] = useState(height);
+    if (!offered && offerHeight !== height) {
+      setOfferHeight(height);
+    }
     return (
       <>
         {!(isShort && offered) && <ReportTabs value={tab} onChange={onTab} />}
@@ -61,7 +66,7 @@ export const ReportBody = memo(
                   step={isShown ? offer : null}
                   room={{
                     width,
-                    height: height - (isShort ? 0 : TABS_HEIGHT),
+                    height: offerHeight - (isShort ? 0 : TABS_HEIGHT),
                   }}
                 />
               )}
