@@ -3,7 +3,7 @@ export { CARD_SIZE, type Card } from './frame';
 export { drawPlayerCard } from './playerCard';
 export { drawRankingCard } from './rankingCard';
 export { creditLines, readCredits } from './result/credits';
-export { drawResultCard } from './result/resultCard';
+export { drawResultCard, resultTitleParts } from './result/resultCard';
 export type { Crests } from './result/scoreboard';
 export { drawTableCard } from './tableCard';
 export { fitsWhole, textWidth } from './text/measure';

@@ -2,7 +2,13 @@ import { join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import fc from 'fast-check';
 import unescape from 'lodash-es/unescape.js';
-import { contrast, drawResultCard, readableTextOn, tokens } from '../src';
+import {
+  contrast,
+  drawResultCard,
+  readableTextOn,
+  resultText,
+  tokens,
+} from '../src';
 import { textWidth } from '../src/text/measure';
 import { write } from '../src/text/write';
 import {
@@ -181,7 +187,7 @@ test('a name made only of emoji gives way to what else tells who it is', () => {
   expect(counts('🦁')).toEqual(counts('Leo'));
 });
 
-test.each(['محمد', 'محمد صلاح', 'דוד'])(
+test.each(['محمد', 'محمد صلاح', 'דוד', '\u202Bمحمد'])(
   'the minutes stay together after the right-to-left name %s',
   name => {
     const plays = [9, 71].map(minute => ['away', 'goal', name, minute]);
@@ -205,6 +211,10 @@ test.each(['محمد', 'محمد صلاح', 'דוד'])(
     );
   },
 );
+
+test('a stray right-to-left mark in a name does not reach the score', () => {
+  expect(resultText('Rovers\u200F', '2–1', 'B')).toContain('\u200E 2–1 B');
+});
 
 test('any name gives an image that the engine can read', () => {
   const names = fc.string({ unit: 'binary', minLength: 1, maxLength: 80 });

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { reportPage } from '../editor/reportPage';
 import {
   anEvent,
@@ -28,6 +29,104 @@ test('the page shows the card and names as typed, without JavaScript', async ({
   );
   await expect(page.getByRole('img')).toHaveJSProperty('naturalWidth', 1080);
   await expect(page.getByRole('row').last()).toHaveText('A1 ×2GoalsB1');
+});
+
+/** A text's letters as they are painted from the left, where its first letter sets the direction, as in a chat. */
+const painted = (page: Page, text: string) =>
+  page.evaluate(letters => {
+    const line = document.body.appendChild(document.createElement('pre'));
+    line.dir = 'auto';
+    const node = line.appendChild(new Text(letters));
+    return letters
+      .split('')
+      .map((letter, at) => {
+        const range = new Range();
+        range.setStart(node, at);
+        range.setEnd(node, at + 1);
+        return { letter, left: range.getBoundingClientRect().left };
+      })
+      .sort((a, b) => a.left - b.left)
+      .map(({ letter }) => letter)
+      .join('')
+      .replace(/\p{Cf}/gu, '');
+  }, text);
+
+test.describe('a right-to-left name moves no figure on the page or in its preview', () => {
+  const NAMES = ['المصري', 'الزمالك', 'محمد'];
+  const [home, away, scorer] = NAMES.map(name => [...name].reverse().join(''));
+
+  // Copied text brings invisible direction controls along, often without their closing one.
+  for (const [title, control] of Object.entries({
+    'as typed': '',
+    'pasted with an embedding': '\u202B',
+    'pasted with an isolate': '\u2067',
+  })) {
+    test(title, async ({ page, owner }) => {
+      const { played, teamA, teamB, a1 } = await playedLeague(owner);
+      const [renamedA, renamedB, renamedScorer] = [teamA, teamB, a1].map(
+        (record, at) => edited(record, { name: control + NAMES[at] }),
+      );
+      await owner.saveAll({
+        teams: [renamedA, renamedB],
+        athletes: [renamedScorer],
+      });
+      await page.goto(`/m/${played.shareToken}`);
+      const tag = name =>
+        page.locator(`meta[property="og:${name}"]`).getAttribute('content');
+
+      for (const result of [
+        await page.title(),
+        await tag('title'),
+        await tag('image:alt'),
+      ]) {
+        expect.soft(await painted(page, result)).toBe(`${home} 2–1 ${away}`);
+      }
+      expect
+        .soft(await painted(page, await tag('description')))
+        .toContain(` · ${home}: ${scorer} ×2 · ${away}: B1`);
+      const credit = await page.getByRole('listitem').first().textContent();
+      expect(await painted(page, credit)).toBe(`${scorer} ×2`);
+    });
+  }
+
+  test('the heading has the score between two whole names, also when they wrap', async ({
+    page,
+    owner,
+  }) => {
+    const { played, teamA, teamB } = await playedLeague(owner);
+    for (const names of [
+      ['\u202Bالمصري', 'Rovers'],
+      ['نادي شباب الأهلي الرياضي الثقافي', 'نادي اتحاد الزمالك الرياضي'],
+    ]) {
+      await owner.saveAll({
+        teams: [teamA, teamB].map((team, at) =>
+          edited(team, { name: names[at] }),
+        ),
+      });
+      await page.goto(`/m/${played.shareToken}`);
+      const boxes = await page.getByRole('heading').evaluate(
+        (heading, parts) =>
+          parts.map(part => {
+            const texts = document.createTreeWalker(
+              heading,
+              NodeFilter.SHOW_TEXT,
+            );
+            while (!texts.nextNode().textContent.includes(part)) {}
+            const start = texts.currentNode.textContent.indexOf(part);
+            const range = new Range();
+            range.setStart(texts.currentNode, start);
+            range.setEnd(texts.currentNode, start + part.length);
+            return range.getBoundingClientRect().toJSON();
+          }),
+        [names[0].replace('\u202B', ''), '2', '1', names[1]],
+      );
+      const followsOn = boxes.slice(1).map((box, at) => {
+        const { right, bottom } = boxes[at];
+        return box.left >= right || box.top >= bottom - 1;
+      });
+      expect.soft(followsOn, names[0]).toEqual([true, true, true]);
+    }
+  });
 });
 
 test('signed out, a link shows the result card, and the report after signing in', async ({

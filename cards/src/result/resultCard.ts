@@ -4,13 +4,7 @@ import { AREA, divider, frame, heading, panel, type Card } from '../frame';
 import type { Markup } from '../svg';
 import { isolated } from '../text/direction';
 import { write, writeRuns, type Run } from '../text/write';
-import {
-  awardText,
-  cardTexts,
-  dotted,
-  kickoffText,
-  resultText,
-} from '../texts';
+import { awardText, cardTexts, dotted, kickoffText } from '../texts';
 import tokens from '../tokens.json';
 import { layOutCredits, type CreditLayout } from './creditLayout';
 import { creditLines, readCredits, type CreditSection } from './credits';
@@ -76,6 +70,14 @@ const scorersText = (
         ),
     );
 
+/** The title in the parts between which a line may break. */
+export const resultTitleParts = (shared: SharedMatch): string[] => [
+  isolated(shared.homeTeam.name),
+  scoreText(shared),
+  isolated(shared.awayTeam.name),
+  ...(shared.match.award ? [`(${cardTexts.awarded})`] : []),
+];
+
 /** The scoreboard takes whatever height the names below it leave. */
 export const drawResultCard = (
   shared: SharedMatch,
@@ -93,7 +95,7 @@ export const drawResultCard = (
   const y = TOP + (room - layout.height - height) * 0.4;
   const whenAndWhere = dotted(kickoffText(match.kickoff), match.venue);
   return {
-    title: `${resultText(homeTeam.name, scoreText(shared), awayTeam.name)}${match.award ? ` (${cardTexts.awarded})` : ''}`,
+    title: resultTitleParts(shared).join(' '),
     description: dotted(
       match.award
         ? awardText(match.award, { home: homeTeam, away: awayTeam })

@@ -3,6 +3,7 @@ import {
   creditLines,
   drawResultCard,
   readCredits,
+  resultTitleParts,
 } from '@league/cards';
 import type { SharedMatch } from '@league/rules';
 import { cardVersion } from './cardPng';
@@ -15,6 +16,10 @@ export const UNAVAILABLE_PAGE: Page = {
   body: markup`<h1>${UNAVAILABLE}</h1>
 <p>The match was cancelled or removed, or has not synced from the organizer's phone yet. Try again later, or ask for a new link.</p>`,
 };
+
+/** Each name wraps as a whole: the pieces of two right-to-left names would mix around the score. */
+const heading = (shared: SharedMatch): Html =>
+  markup`<h1>${resultTitleParts(shared).map(part => markup`<span>${part}</span> `)}</h1>`;
 
 const list = (lines: string[]): Html =>
   markup`<ul>${lines.map(line => markup`<li>${line}</li>`)}</ul>`;
@@ -47,7 +52,7 @@ export const matchPage = (shared: SharedMatch, publicUrl: string): Page => {
       'image:height': height,
       'image:alt': title,
     },
-    body: markup`<h1>${title}</h1>
+    body: markup`${heading(shared)}
 <img src="${image}" width="${width}" height="${height}" alt="${description}">
 ${appLinks(path)}
 ${creditsTable(shared)}`,

@@ -32,6 +32,7 @@ const STYLE = markup`
 body{margin:0;background:${colors.screen};color:${colors.ink};font:16px/1.5 Inter,system-ui,sans-serif;overflow-wrap:anywhere}
 main{max-width:520px;margin:auto;padding:24px 20px 40px;text-align:center}
 h1{margin:8px 0;font-size:22px;line-height:1.3}
+h1 span{display:inline-block}
 p{margin:8px 0;color:${colors.muted}}
 img{display:block;width:100%;height:auto;margin:16px 0;border:1px solid ${colors.line};border-radius:20px}
 a{display:block;margin-top:8px;padding:12px;border-radius:26px;color:${colors.amber};font-weight:600;text-decoration:none}
