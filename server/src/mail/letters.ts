@@ -55,6 +55,6 @@ export const inviteLetter = (
   text: [
     `${ownerName} invites you to record the matches of ${groupName} in League Manager, as a co-organizer.`,
     `Open this link to join:\n${link}`,
-    'The link works once, for whoever opens it first, so keep it to yourself.',
+    'The link works once, for whoever accepts it first, so keep it to yourself.',
   ].join('\n\n'),
 });
