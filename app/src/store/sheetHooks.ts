@@ -9,13 +9,9 @@ import {
   type Timed,
 } from '@league/rules';
 import { useEffect, useMemo, useState } from 'react';
-import { readChampionshipCards } from './actions/cardRecords';
+import { readAthleteTotals, readChampionshipCards } from './actions/history';
 import { showStorageFault } from './actions/session';
-import {
-  openSheet,
-  readAthleteCareer,
-  readAthleteTotals,
-} from './actions/sheets';
+import { openSheet, readAthleteCareer } from './actions/sheets';
 import { useStoreDispatch, useStoreSelector, type StoreThunk } from './hooks';
 import { selectSheet } from './selectors/matches';
 

@@ -94,6 +94,7 @@ export class LedgerDraft {
       const { matchId } = entry.record;
       const rows = ledger.sheets.get(matchId) ?? NO_ROWS;
       this.putRows(matchId, mergeRows(rows, { [entry.kind]: [entry.record] }));
+      this.renew(matchId);
     } else {
       const { kind, record } = entry;
       const key = kind === 'memberships' ? record.id : keyOf(kind, record);
@@ -106,6 +107,14 @@ export class LedgerDraft {
   putRows(matchId: string, { events, attendance }: SheetRows): void {
     const { ledger } = this;
     ledger.sheets = this.with(ledger.sheets, matchId, { events, attendance });
+  }
+
+  /** For a change to its sheet: what was read of a finished match is remembered by its identity. */
+  renew(matchId: string): void {
+    const match = findMatch(this.ledger, matchId);
+    if (match?.status === 'finished') {
+      this.put({ kind: 'matches', record: { ...match } });
+    }
   }
 
   private with<T>(map: ById<T> | undefined, key: string, value: T): ById<T> {

@@ -19,9 +19,9 @@ import {
 } from '../database/rows';
 import {
   findMatch,
+  LedgerDraft,
   withLists,
   withoutGroups,
-  withSheets,
   type Ledger,
 } from './ledger';
 
@@ -188,14 +188,18 @@ export const readPage = async (
 };
 
 /** The copy with the page in it. Sheets that are not loaded stay so. */
-export const withPage = (copy: Ledger, page: PulledPage): Ledger =>
-  withSheets(
-    withLists(
-      withoutGroups(copy, [...page.lostGroupIds, ...page.replacedGroupIds]),
-      page.records,
-    ),
-    page.sheets.filter(sheet => copy.sheets.has(sheet.matchId)),
+export const withPage = (copy: Ledger, page: PulledPage): Ledger => {
+  const draft = new LedgerDraft(
+    withoutGroups(copy, [...page.lostGroupIds, ...page.replacedGroupIds]),
   );
+  for (const sheet of page.sheets) {
+    draft.renew(sheet.matchId);
+    if (copy.sheets.has(sheet.matchId)) {
+      draft.putRows(sheet.matchId, sheet);
+    }
+  }
+  return withLists(draft.ledger, page.records);
+};
 
 /** A poll that brings nothing is not written to the disk. */
 export const bringsNothing = (

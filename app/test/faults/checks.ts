@@ -6,7 +6,7 @@ import {
 } from '@league/rules';
 import groupBy from 'lodash-es/groupBy.js';
 import keyBy from 'lodash-es/keyBy.js';
-import { readAthleteTotals } from '../../src/store/actions/sheets';
+import { readAthleteTotals } from '../../src/store/actions/history';
 import {
   selectAthletes,
   selectStandings,

@@ -9,7 +9,7 @@ import {
   aTeam,
 } from '../../../server/test/support/records';
 import { signOut } from '../../src/store/actions/session';
-import { readAthleteTotals } from '../../src/store/actions/sheets';
+import { readAthleteTotals } from '../../src/store/actions/history';
 import {
   selectAthlete,
   selectGroups,

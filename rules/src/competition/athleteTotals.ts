@@ -1,5 +1,5 @@
 import { readReport } from '../match/report';
-import type { Match, MatchSheet } from '../records/types';
+import type { MatchSheet } from '../records/types';
 import { byKickoff, kickoffDay, kickoffYear } from '../time';
 import { readAppearances } from './appearances';
 
@@ -38,18 +38,22 @@ export interface RankedTotals extends AthleteTotals {
   teamId: string;
 }
 
-/** Each athlete's totals over the finished matches among `sheets`. A championship's day gives at most one absence. */
+/**
+ * Each athlete's totals over the finished matches among `sheets`, carrying on from those of
+ * `earlier` days. A championship's day gives at most one absence.
+ */
 export const totalsByAthlete = (
   sheets: Iterable<MatchSheet>,
+  earlier: ReadonlyMap<string, RankedTotals> = new Map(),
 ): Map<string, RankedTotals> => {
   const all = new Map<string, RankedTotals>();
-  const latest = new Map<string, { present: boolean; match: Match }>();
+  earlier.forEach((totals, id) => all.set(id, { ...totals }));
   const missedDays = new Set<string>();
-  for (const sheet of sheets) {
+  const counted = [...sheets]
+    .filter(({ match }) => match.status === 'finished')
+    .sort((a, b) => byKickoff(a.match, b.match));
+  for (const sheet of counted) {
     const { match } = sheet;
-    if (match.status !== 'finished') {
-      continue;
-    }
     const report = readReport(match, sheet.events);
     for (const { athleteId, teamId, present } of readAppearances(
       sheet,
@@ -64,14 +68,7 @@ export const totalsByAthlete = (
         totals.absences += Number(!missedDays.has(day));
         missedDays.add(day);
       }
-
-      const last = latest.get(athleteId);
-      if (
-        !last ||
-        (Number(present) - Number(last.present) ||
-          byKickoff(match, last.match)) > 0
-      ) {
-        latest.set(athleteId, { present, match });
+      if (present || totals.played === 0) {
         totals.teamId = teamId;
       }
 

@@ -3,6 +3,7 @@ import { readReport, sideOf, type MatchReport } from '../match/report';
 import { sortByName } from '../names';
 import type {
   Athlete,
+  Attendance,
   Championship,
   DayPlace,
   DayTeams,
@@ -81,27 +82,29 @@ const registeredIn = (
  * The day's teams overrule that for their day, in the games finished since the draw.
  */
 const teamAt = (
-  sheet: MatchSheet,
+  match: Match,
+  marks: ReadonlyMap<string, Attendance>,
   { athleteId, teamId }: CardRecord,
   registeredTeamId: string | undefined,
   drawn: DayPlace | undefined,
 ): { teamId: string; isInMatch: boolean } => {
-  const marks = currentMarks(sheet);
-  const own = marks.find(mark => mark.athleteId === athleteId);
+  const own = marks.get(athleteId);
   if (own) {
     return { teamId: own.teamId, isInMatch: true };
   }
   if (drawn?.teamId && !drawn.out) {
     const isInMatch =
-      sideOf(sheet.match, drawn.teamId) !== null &&
-      !isLater(drawn.at, sheet.match.statusAt);
+      sideOf(match, drawn.teamId) !== null &&
+      !isLater(drawn.at, match.statusAt);
     return { teamId, isInMatch };
   }
-  return registeredTeamId &&
+  const isInMatch = sideOf(match, teamId) !== null;
+  return isInMatch &&
+    registeredTeamId &&
     registeredTeamId !== teamId &&
-    marks.some(mark => mark.teamId === teamId)
+    [...marks.values()].some(mark => mark.teamId === teamId)
     ? { teamId: registeredTeamId, isInMatch: false }
-    : { teamId, isInMatch: sideOf(sheet.match, teamId) !== null };
+    : { teamId, isInMatch };
 };
 
 /** In kickoff order, the finished matches whose cards bear on the match `until`, or else all. */
@@ -159,10 +162,14 @@ export const readCardRecords = (
       }
     }
 
+    const marks = new Map(
+      currentMarks(sheet).map(mark => [mark.athleteId, mark]),
+    );
     for (const record of banned) {
       if (!played.has(record.athleteId)) {
         const team = teamAt(
-          sheet,
+          sheet.match,
+          marks,
           record,
           registered.get(record.athleteId),
           draws

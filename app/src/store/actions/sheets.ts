@@ -1,19 +1,15 @@
 import {
-  countsInScope,
   NO_ROWS,
   readCareer,
-  totalsByAthlete,
   type Career,
   type MatchSheet,
-  type RankedTotals,
-  type RankingScope,
   type SheetRows,
 } from '@league/rules';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { StoredSheet } from '../../database/rows';
 import type { LocalDatabase } from '../../database/localDatabase';
 import type { StoreState, StoreThunk } from '../createStore';
-import { selectGroupMatches, selectMatch } from '../selectors/matches';
+import { selectMatch } from '../selectors/matches';
 import { showStorageFault } from './session';
 
 /** Loads a match's sheet and keeps it live, until the returned function is called. */
@@ -61,47 +57,27 @@ export const readSheets =
     return toSheets(getState(), matchIds, rows);
   };
 
-const answersFor = weakMapMemoize(
-  (..._sources: unknown[]) => new Map<string, unknown>(),
+const careersFor = weakMapMemoize(
+  (..._sources: unknown[]) => new Map<string, Career>(),
 );
 
-/** Reads once while no match changes, so that a list, its other tabs and its image share the work. */
-const remembered =
-  <T>(
-    question: unknown[],
-    read: StoreThunk<Promise<T>>,
-  ): StoreThunk<Promise<T>> =>
+/** Reads once while no match changes, so that a profile and its image share the work. */
+export const readAthleteCareer =
+  (athleteId: string): StoreThunk<Promise<Career>> =>
   async (dispatch, getState) => {
     const { ledger, historyVersion } = getState().replica;
-    const answers = answersFor(
+    const careers = careersFor(
       ledger.matches,
       ledger.championships,
       historyVersion,
     );
-    const key = JSON.stringify(question);
-    if (!answers.has(key)) {
-      answers.set(key, await dispatch(read));
+    let career = careers.get(athleteId);
+    if (!career) {
+      const rows = await dispatch(
+        readRows(database => database.readSheetsOf(athleteId)),
+      );
+      career = readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
+      careers.set(athleteId, career);
     }
-    return answers.get(key) as T;
+    return career;
   };
-
-export const readAthleteTotals = (
-  groupId: string,
-  scope: RankingScope,
-): StoreThunk<Promise<Map<string, RankedTotals>>> =>
-  remembered(['totals', groupId, scope], async (dispatch, getState) => {
-    const matchIds = selectGroupMatches(getState(), groupId)
-      .filter(match => countsInScope(match, scope))
-      .map(match => match.id);
-    return totalsByAthlete(await dispatch(readSheets(matchIds)));
-  });
-
-export const readAthleteCareer = (
-  athleteId: string,
-): StoreThunk<Promise<Career>> =>
-  remembered(['career', athleteId], async (dispatch, getState) => {
-    const rows = await dispatch(
-      readRows(database => database.readSheetsOf(athleteId)),
-    );
-    return readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
-  });
