@@ -48,6 +48,8 @@ export class Replica {
   copy = EMPTY_LEDGER;
   private queue: readonly PendingWrite[] = [];
   private lastPosition = 0;
+  /** Starts each queued write's id: one draw for a paste of thousands. */
+  private readonly runId: string;
   private readonly sheets: SheetKeeper;
   private lastTask: Promise<unknown> = Promise.resolve();
   private queueStored: Promise<unknown> = Promise.resolve();
@@ -62,6 +64,7 @@ export class Replica {
     private readonly author: () => User,
     private readonly onChange: (snapshot: Snapshot) => void,
   ) {
+    this.runId = parts.randomId();
     this.sheets = new SheetKeeper(database);
   }
 
@@ -79,14 +82,13 @@ export class Replica {
 
   /** The write as the queue's next. */
   pending(write: QueuedWrite, timing?: Timing): PendingWrite {
-    const { randomId, clock } = this.parts;
     this.lastPosition += 1;
     return {
       ...({ kind: write.kind, record: write.record } as QueuedWrite),
-      id: randomId(),
+      id: this.runId + this.lastPosition,
       position: this.lastPosition,
       attempts: 0,
-      createdAt: clock.now(),
+      createdAt: this.parts.clock.now(),
       verdict: WAITING,
       timing,
     };

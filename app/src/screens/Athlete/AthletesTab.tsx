@@ -29,15 +29,18 @@ export const AthletesTab = ({
   const [isPasting, setPasting] = useState(false);
   const gate = useTierGate();
 
+  const isSearching = search !== '';
   const entries = useMemo(() => {
     const teamNames = new Map(teams.map(team => [team.id, team.name]));
     return archivedLast(athletes).map(athlete => {
       const { id, name, nickname, number, teamId } = athlete;
       const teamName = teamNames.get(teamId ?? '');
-      const words = foldName([name, nickname, number, teamName].join(' '));
+      const words = isSearching
+        ? foldName([name, nickname, number, teamName].join(' '))
+        : '';
       return { id, athlete, teamName, words };
     });
-  }, [athletes, teams]);
+  }, [athletes, isSearching, teams]);
   const sought = foldName(search).split(' ');
 
   return (

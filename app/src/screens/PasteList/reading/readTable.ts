@@ -119,8 +119,9 @@ const readUnderHeader = (
       return { kind: 'problem', source: sourceOf(cells), cause };
     }
     // Squads under each other, each below its team's name.
-    const isAbove = isTeam(sourceOf(cells)) || isHeader(body[index + 1]);
-    return (isAbove && !isWide(cells)) || ownCells.some(isTotal)
+    const isAbove =
+      !isWide(cells) && (isTeam(sourceOf(cells)) || isHeader(body[index + 1]));
+    return isAbove || ownCells.some(isTotal)
       ? asHeading(cells)
       : asEntry(cells, columns);
   };
