@@ -1,6 +1,7 @@
 import {
   isSheetRow,
   keyOf,
+  kickoffYear,
   mergeRows,
   NO_ROWS,
   type Match,
@@ -16,13 +17,15 @@ import { noRecords, type RecordLists, type Records } from '../database/rows';
 export type ById<T> = ReadonlyMap<string, T>;
 type FlatKind = Exclude<keyof Records, 'matches'>;
 
+/** One championship's matches of one year. */
+export type Shelf = ById<Match>;
+
 /**
- * A user's groups, each kind by its key, never changed in place. Matches are filed by
- * championship and only some sheets are loaded, so that a change to one match copies nothing
- * that grows with the years.
+ * A user's groups, each kind by its key, never changed in place. Matches are filed on shelves and
+ * only some sheets are loaded, so that a change to one match copies nothing that grows with the years.
  */
 export type Ledger = { [K in FlatKind]: ById<Records[K]> } & {
-  matches: ById<ById<Match>>;
+  matches: ById<Shelf>;
   sheets: ById<SheetRows>;
 };
 
@@ -36,12 +39,37 @@ export const keeping = <T>(
   keep: (value: T, key: string) => boolean,
 ): ById<T> => new Map([...map].filter(([key, value]) => keep(value, key)));
 
+const shelfKey = (championshipId: string, day: string): string =>
+  `${championshipId}.${kickoffYear(day)}`;
+
+const NO_MATCHES: Shelf = new Map();
+
+/** The one that has the championship's matches of that day. */
+export const shelfFor = (
+  { matches }: Ledger,
+  championshipId: string,
+  day: string,
+): Shelf => matches.get(shelfKey(championshipId, day)) ?? NO_MATCHES;
+
+/** From the earliest year. */
+export const shelvesOf = (
+  { matches }: Ledger,
+  championshipId: string,
+): Shelf[] =>
+  [...matches.keys()]
+    .filter(key => key.startsWith(`${championshipId}.`))
+    .sort()
+    .map(key => matches.get(key) ?? NO_MATCHES);
+
+export const matchesOn = (shelves: Iterable<Shelf>): Match[] =>
+  [...shelves].flatMap(shelf => [...shelf.values()]);
+
 export const findMatch = (
   { matches }: Pick<Ledger, 'matches'>,
   matchId: string,
 ): Match | undefined => {
-  for (const ofChampionship of matches.values()) {
-    const match = ofChampionship.get(matchId);
+  for (const shelf of matches.values()) {
+    const match = shelf.get(matchId);
     if (match) {
       return match;
     }
@@ -83,13 +111,7 @@ export class LedgerDraft {
   put(entry: Entry): void {
     const { ledger } = this;
     if (entry.kind === 'matches') {
-      const { id, championshipId } = entry.record;
-      const season = this.with(
-        ledger.matches.get(championshipId),
-        id,
-        entry.record,
-      );
-      ledger.matches = this.with(ledger.matches, championshipId, season);
+      this.putMatch(entry.record);
     } else if (entry.kind !== 'memberships' && isSheetRow(entry)) {
       const { matchId } = entry.record;
       const rows = ledger.sheets.get(matchId) ?? NO_ROWS;
@@ -113,8 +135,23 @@ export class LedgerDraft {
   renew(matchId: string): void {
     const match = findMatch(this.ledger, matchId);
     if (match?.status === 'finished') {
-      this.put({ kind: 'matches', record: { ...match } });
+      this.putMatch({ ...match });
     }
+  }
+
+  private putMatch(match: Match): void {
+    const { ledger } = this;
+    const { id, championshipId, kickoff } = match;
+    const key = shelfKey(championshipId, kickoff);
+    const before = findMatch(ledger, id);
+    const oldKey = before && shelfKey(before.championshipId, before.kickoff);
+    if (oldKey && oldKey !== key) {
+      const rest = new Map(ledger.matches.get(oldKey));
+      rest.delete(id);
+      ledger.matches = this.with(ledger.matches, oldKey, rest);
+    }
+    const shelf = this.with(ledger.matches.get(key), id, match);
+    ledger.matches = this.with(ledger.matches, key, shelf);
   }
 
   private with<T>(map: ById<T> | undefined, key: string, value: T): ById<T> {
@@ -157,7 +194,7 @@ export const withoutGroups = (
     ...(mapValues(flat, (records: ById<Records[FlatKind]>) =>
       keeping(records, stays),
     ) as typeof flat),
-    matches: keeping(matches, season => [...season.values()].every(stays)),
+    matches: keeping(matches, shelf => [...shelf.values()].every(stays)),
     sheets: new Map(
       [...sheets].map(([matchId, { events, attendance }]) => [
         matchId,

@@ -13,7 +13,15 @@ import {
   type Writer,
 } from '@league/rules';
 import once from 'lodash-es/once.js';
-import { findMatch, ownerTier, type ById, type Ledger } from './ledger';
+import {
+  findMatch,
+  matchesOn,
+  ownerTier,
+  shelfFor,
+  shelvesOf,
+  type ById,
+  type Ledger,
+} from './ledger';
 
 const find = (ledger: Ledger, kind: RecordKind, key: object): unknown => {
   if (kind === 'matches') {
@@ -48,7 +56,7 @@ export const loadedRows = ({ sheets }: Ledger, matchId: string): SheetRows => {
 /** What the rules ask, answered from the ledger as it is at that moment. */
 export const factsOf = (ledger: Ledger): Facts => {
   const allMatches = (): StoredRecords['matches'][] =>
-    [...ledger.matches.values()].flatMap(season => [...season.values()]);
+    matchesOn(ledger.matches.values());
   // Read once for a whole season's fixtures, whose own tokens are fresh.
   const byToken = once(
     () => new Map(allMatches().map(match => [match.shareToken, match])),
@@ -69,7 +77,8 @@ export const factsOf = (ledger: Ledger): Facts => {
         >,
         groupId,
       ),
-    matchesOf: id => [...(ledger.matches.get(id)?.values() ?? [])],
+    matchesOf: (id, day) =>
+      matchesOn(day ? [shelfFor(ledger, id, day)] : shelvesOf(ledger, id)),
     matchWithToken: token => byToken().get(token),
     rowsOf: matchId => loadedRows(ledger, matchId),
     rowsInView: matchId => ledger.sheets.get(matchId) ?? NO_ROWS,

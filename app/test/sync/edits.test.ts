@@ -10,7 +10,9 @@ import {
 import { loadAndSave, save, saveAll } from '../../src/store/actions/save';
 import {
   selectAthlete,
+  selectDayMatches,
   selectMatch,
+  selectMatches,
   selectStandings,
   selectTeam,
 } from '../../src/store/selectors';
@@ -210,4 +212,23 @@ test('an athlete with history in a match that is not open is archived on the pho
   await phone.dispatch(loadAndSave([{ kind: 'athletes', record }]));
   await phone.start();
   expect(phone.select(selectAthlete, a1.id)).toMatchObject({ archived: true });
+});
+
+test('a match that is moved to another year is listed once, in its new place, on both phones', async () => {
+  const { first, second, championship, teamA, teamB, match, bothOnline } =
+    await twoPhones(server);
+  const other = first.save('matches', aMatch(championship, teamB, teamA));
+  const listedOn = phone =>
+    [
+      phone.select(selectMatches, championship.id),
+      phone.select(selectDayMatches, championship.id, '2025-12-28'),
+      phone.select(selectDayMatches, championship.id, '2026-05-03'),
+    ].map(matches => matches.map(({ id }) => id));
+  await bothOnline();
+
+  first.edit('matches', other, { kickoff: '2025-12-28T10:00:00-03:00' });
+  const moved = [[other.id, match.id], [other.id], [match.id]];
+  expect(listedOn(first)).toEqual(moved);
+  await bothOnline();
+  expect([first, second].map(listedOn)).toEqual([moved, moved]);
 });

@@ -107,17 +107,15 @@ const teamAt = (
     : { teamId, isInMatch };
 };
 
-/** In kickoff order, the finished matches whose cards bear on the match `until`, or else all. */
+/** In the order given, the finished matches whose cards bear on the match `until`, or else all. */
 export const playedBefore = (
   matches: readonly Match[],
   until?: Timed,
 ): Match[] =>
-  matches
-    .filter(
-      match =>
-        match.status === 'finished' && (!until || byKickoff(match, until) < 0),
-    )
-    .sort(byKickoff);
+  matches.filter(
+    match =>
+      match.status === 'finished' && (!until || byKickoff(match, until) < 0),
+  );
 
 /** From the championship's finished matches among `sheets`, carrying on from the `earlier` ones' records. */
 export const readCardRecords = (

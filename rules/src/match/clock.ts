@@ -1,6 +1,6 @@
+import findLast from 'lodash-es/findLast.js';
 import { LIMITS } from '../limits';
 import type { Match } from '../records/types';
-import { byKickoff } from '../time';
 import { NO_TIME, type MatchTime } from './minute';
 
 export const MINUTE_MS = 60_000;
@@ -103,14 +103,12 @@ export const clockAt = (
   phase: addedTime && minute === length?.minutes ? 'firstHalf' : undefined,
 });
 
-type Timed = Pick<Match, 'id' | 'kickoff' | 'createdAt' | 'length'>;
-
-/** The length of the latest earlier match that has one, among a championship's `matches`. */
+/** The length of the latest earlier match that has one. `matches` are a championship's, by kickoff. */
 export const previousLength = (
-  match: Timed,
-  matches: readonly Timed[],
+  match: Pick<Match, 'kickoff'>,
+  matches: readonly Pick<Match, 'kickoff' | 'length'>[],
 ): MatchLength | null =>
-  matches
-    .filter(other => other.length && other.kickoff <= match.kickoff)
-    .sort(byKickoff)
-    .pop()?.length ?? null;
+  findLast(
+    matches,
+    ({ kickoff, length }) => Boolean(length) && kickoff <= match.kickoff,
+  )?.length ?? null;

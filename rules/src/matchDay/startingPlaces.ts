@@ -63,7 +63,8 @@ export function* askMatchDay(match: Match): Deciding<MatchDay> {
   const teams = yield* ask(facts =>
     facts.find('dayTeams', { championshipId, day }),
   );
-  const earlier = (yield* ask(facts => facts.matchesOf(championshipId))).filter(
+  const matches = yield* ask(facts => facts.matchesOf(championshipId, day));
+  const earlier = matches.filter(
     other =>
       kickoffDay(other.kickoff) === day &&
       byKickoff(other, match) < 0 &&

@@ -26,7 +26,8 @@ export interface Facts {
     kind: K,
     groupId: string,
   ): Answer<readonly StoredRecords[K][]>;
-  matchesOf(championshipId: string): Answer<readonly Match[]>;
+  /** Given a `day`, it may leave out those of other days. */
+  matchesOf(championshipId: string, day?: string): Answer<readonly Match[]>;
   matchWithToken(shareToken: string): Answer<Match | undefined>;
   rowsOf(matchId: string): Answer<SheetRows>;
   /** Of another match than the one written to. A phone has them only while a screen holds them. */

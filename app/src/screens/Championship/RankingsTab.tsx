@@ -5,6 +5,7 @@ import {
   type Match,
   type RankingCategory,
 } from '@league/rules';
+import findLast from 'lodash-es/findLast.js';
 import uniq from 'lodash-es/uniq.js';
 import Medal from 'lucide-react-native/icons/medal';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -64,7 +65,7 @@ export const RankingsTab = ({
     [matches],
   );
   const latest = useShownSelector(state =>
-    selectMatches(state, championshipId).filter(isFinished).pop(),
+    findLast(selectMatches(state, championshipId), isFinished),
   );
   const seasonYear = latest ? kickoffYear(latest.kickoff) : championship.year;
 

@@ -31,15 +31,17 @@ export const readAthleteTotals =
     groupId: string,
     scope: RankingScope,
   ): StoreThunk<Promise<ReadonlyMap<string, RankedTotals>>> =>
-  (dispatch, getState) =>
-    dispatch(
-      foldSheets(
-        selectGroupMatches(getState(), groupId)
-          .filter(match => countsInScope(match, scope))
-          .sort(byKickoff),
-        { first: NO_TOTALS, add: totalsByAthlete },
-      ),
+  (dispatch, getState) => {
+    const matches =
+      'year' in scope
+        ? selectGroupMatches(getState(), groupId)
+            .filter(match => countsInScope(match, scope))
+            .sort(byKickoff)
+        : playedBefore(selectMatches(getState(), scope.championshipId));
+    return dispatch(
+      foldSheets(matches, { first: NO_TOTALS, add: totalsByAthlete }),
     );
+  };
 
 /** As they stand now, or before the match `until`. */
 export const readChampionshipCards =

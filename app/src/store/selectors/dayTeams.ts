@@ -9,6 +9,7 @@ import {
 } from '@league/rules';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import maxBy from 'lodash-es/maxBy.js';
+import takeRightWhile from 'lodash-es/takeRightWhile.js';
 import type { ById, Ledger } from '../../sync/ledger';
 import { factsOf, findStored } from '../../sync/localFacts';
 import type { StoreState } from '../createStore';
@@ -43,11 +44,12 @@ export const selectDrawIsDue = (
   return (
     last !== undefined &&
     !findStored(state.replica.ledger, 'dayTeams', { championshipId, day }) &&
-    !selectMatches(state, championshipId).some(
+    !takeRightWhile(
+      selectMatches(state, championshipId),
+      ({ kickoff }) => last.day < kickoffDay(kickoff),
+    ).some(
       ({ status, kickoff }) =>
-        status === 'finished' &&
-        last.day < kickoffDay(kickoff) &&
-        kickoffDay(kickoff) < day,
+        status === 'finished' && kickoffDay(kickoff) < day,
     )
   );
 };

@@ -6,8 +6,9 @@ import {
   type StandingRow,
 } from '@league/rules';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shelfFor, type Shelf } from '../../sync/ledger';
 import type { StoreState } from '../createStore';
-import { allSeasons, sameList, seasonOf, type Season } from './matches';
+import { selectPicked } from './matches';
 import { selectChampionship, selectChampionshipTeams, type Id } from './setUp';
 
 type ByDaySelector<T> = (
@@ -16,14 +17,21 @@ type ByDaySelector<T> = (
   day: string,
 ) => T;
 
-const onDay = weakMapMemoize((season: Season, day: string): Match[] =>
-  [...season.values()]
+const onDay = weakMapMemoize((shelf: Shelf, day: string): Match[] =>
+  [...shelf.values()]
     .filter(match => kickoffDay(match.kickoff) === day)
     .sort(byKickoff),
 );
 
 export const selectDayMatches: ByDaySelector<Match[]> = (state, id, day) =>
-  onDay(seasonOf(state, id), day);
+  onDay(
+    shelfFor(
+      state.replica.ledger,
+      selectChampionship(state, id)?.id ?? '',
+      day,
+    ),
+    day,
+  );
 
 /** Only that day's matches, among the teams that have one. */
 export const selectDayStandings: ByDaySelector<StandingRow[]> = createSelector(
@@ -46,11 +54,8 @@ export const selectDayStandings: ByDaySelector<StandingRow[]> = createSelector(
 
 /** Each championship's first match of that day that has not started. */
 export const selectNextMatches = (state: StoreState, day: string): Match[] =>
-  sameList(
-    ...allSeasons(state)
-      .flatMap(
-        season =>
-          onDay(season, day).find(match => match.status === 'scheduled') ?? [],
-      )
-      .sort(byKickoff),
+  selectPicked(
+    state,
+    shelf =>
+      onDay(shelf, day).find(match => match.status === 'scheduled') ?? [],
   );

@@ -7,7 +7,7 @@ import {
   type StandingRow,
 } from '@league/rules';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { findMatch, type ById } from '../../sync/ledger';
+import { findMatch, matchesOn, shelvesOf, type Shelf } from '../../sync/ledger';
 import type { StoreState } from '../createStore';
 import { selectAdjustments } from './adjustments';
 import {
@@ -17,49 +17,50 @@ import {
   type ByIdSelector,
 } from './setUp';
 
-// Work on a championship's matches is remembered by their map, which only a change to one of them
-// replaces. So a goal costs nothing for the other seasons.
+// Work on matches is remembered by their shelf, which only a change to one of them replaces. So a
+// goal costs nothing for other championships and years.
 
-export type Season = ById<Match>;
-
-const NO_MATCHES: Season = new Map();
-
-const inOrder = weakMapMemoize((season: Season): Match[] =>
-  [...season.values()].sort(byKickoff),
+const inOrder = weakMapMemoize((shelf: Shelf): Match[] =>
+  [...shelf.values()].sort(byKickoff),
 );
 
-const inProgress = weakMapMemoize((season: Season): Match[] =>
-  [...season.values()].filter(match => match.status === 'in_progress'),
+const inProgress = weakMapMemoize((shelf: Shelf): Match[] =>
+  [...shelf.values()].filter(match => match.status === 'in_progress'),
 );
 
-const toCheck = weakMapMemoize((season: Season): Match[] =>
-  [...season.values()].filter(isToCheck),
+const toCheck = weakMapMemoize((shelf: Shelf): Match[] =>
+  [...shelf.values()].filter(isToCheck),
 );
 
-const merged = weakMapMemoize((...seasons: Season[]): Match[] =>
-  seasons.flatMap(season => [...season.values()]),
+const withToken = weakMapMemoize((shelf: Shelf, token: unknown): Match[] =>
+  [...shelf.values()].filter(match => match.shareToken === token),
 );
 
-export const sameList = weakMapMemoize(
-  (...matches: Match[]): Match[] => matches,
+const merged = weakMapMemoize((...shelves: Shelf[]): Match[] =>
+  matchesOn(shelves),
 );
 
-export const seasonOf: ByIdSelector<Season> = (state, championshipId) =>
-  (selectChampionship(state, championshipId) &&
-    state.replica.ledger.matches.get(championshipId ?? '')) ??
-  NO_MATCHES;
+const mergedInOrder = weakMapMemoize((...shelves: Shelf[]): Match[] =>
+  shelves.flatMap(shelf => inOrder(shelf)),
+);
 
-export const allSeasons = (state: StoreState): Season[] =>
-  [...state.replica.ledger.matches.keys()].map(id => seasonOf(state, id));
+const sameList = weakMapMemoize((...matches: Match[]): Match[] => matches);
+
+const selectShelves: ByIdSelector<Shelf[]> = (state, id) =>
+  id && selectChampionship(state, id)
+    ? shelvesOf(state.replica.ledger, id)
+    : [];
 
 /** A championship's matches by kickoff, cancelled ones included. */
 export const selectMatches: ByIdSelector<Match[]> = (state, championshipId) =>
-  inOrder(seasonOf(state, championshipId));
+  mergedInOrder(...selectShelves(state, championshipId));
 
 /** In no order. It grows with the years and changes with every goal. */
 export const selectGroupMatches: ByIdSelector<Match[]> = (state, groupId) =>
   merged(
-    ...selectChampionships(state, groupId).map(({ id }) => seasonOf(state, id)),
+    ...selectChampionships(state, groupId).flatMap(({ id }) =>
+      selectShelves(state, id),
+    ),
   );
 
 export const selectMatch: ByIdSelector<Match | undefined> = (state, id) => {
@@ -67,36 +68,39 @@ export const selectMatch: ByIdSelector<Match | undefined> = (state, id) => {
   return selectChampionship(state, match?.championshipId) && match;
 };
 
-const withToken = weakMapMemoize(
-  (season: Season, token: unknown): Match | undefined =>
-    [...season.values()].find(match => match.shareToken === token),
-);
+/** What `pick` takes from each shelf, by kickoff. */
+export const selectPicked = (
+  state: StoreState,
+  pick: (shelf: Shelf) => Match | Match[],
+): Match[] =>
+  sameList(
+    ...[...state.replica.ledger.matches.values()]
+      .flatMap(shelf => pick(shelf))
+      .filter(match => selectChampionship(state, match.championshipId))
+      .sort(byKickoff),
+  );
 
 export const selectMatchByToken: ByIdSelector<Match | undefined> = (
   state,
   token,
-) =>
-  allSeasons(state)
-    .map(season => withToken(season, token))
-    .find(match => match);
+) => selectPicked(state, shelf => withToken(shelf, token))[0];
 
-const inAllSeasons =
-  (pick: (season: Season) => Match[]) =>
-  (state: StoreState): Match[] =>
-    sameList(
-      ...allSeasons(state)
-        .flatMap(season => pick(season))
-        .sort(byKickoff),
-    );
+export const selectMatchesInProgress = (state: StoreState): Match[] =>
+  selectPicked(state, inProgress);
 
-export const selectMatchesInProgress = inAllSeasons(inProgress);
-export const selectMatchesToCheck = inAllSeasons(toCheck);
+export const selectMatchesToCheck = (state: StoreState): Match[] =>
+  selectPicked(state, toCheck);
 
 export const selectStandings: ByIdSelector<StandingRow[]> = createSelector(
-  [selectChampionship, selectChampionshipTeams, seasonOf, selectAdjustments],
-  (championship, teams, season, adjustments) =>
+  [
+    selectChampionship,
+    selectChampionshipTeams,
+    selectMatches,
+    selectAdjustments,
+  ],
+  (championship, teams, matches, adjustments) =>
     championship
-      ? computeStandings(teams, [...season.values()], championship, adjustments)
+      ? computeStandings(teams, matches, championship, adjustments)
       : [],
 );
 
