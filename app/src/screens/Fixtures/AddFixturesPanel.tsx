@@ -13,6 +13,7 @@ import { Scroll } from '../../components/Layout/Scroll';
 import { AppText } from '../../components/Text/AppText';
 import { randomId } from '../../device/randomId';
 import { useToday } from '../../device/useToday';
+import { afterPaint } from '../../device/afterPaint';
 import { commonIds } from '../../store/actions/commonIds';
 import type { DraftWrite } from '../../store/actions/save';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
@@ -58,7 +59,9 @@ export const AddFixturesPanel = ({
   }, [teams, matches, legs]);
   const count = rounds.flat().length;
 
-  const submit = handleSubmit(values => {
+  const submit = handleSubmit(async values => {
+    // A whole season takes a moment, which the button shows first.
+    await new Promise<void>(afterPaint);
     const commonId = dispatch(commonIds());
     const writes = roundDays(values, rounds.length).flatMap((day, round) => {
       const kickoff = joinKickoff(day, values.clock);
@@ -100,6 +103,7 @@ export const AddFixturesPanel = ({
           </AppText>
           <Button
             label={texts.add(count)}
+            busy={formState.isSubmitting}
             disabled={count === 0 || count > MOST_FIXTURES}
             onPress={() => submit()}
           />

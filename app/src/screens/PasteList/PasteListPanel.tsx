@@ -10,6 +10,7 @@ import { Panel } from '../../components/Layout/Panel';
 import { List } from '../../components/List/List';
 import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
+import { afterPaint } from '../../device/afterPaint';
 import { commonIds } from '../../store/actions/commonIds';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
@@ -40,6 +41,7 @@ export const PasteListPanel = ({
   const context = useListContext(groupId);
   const [text, setText] = useState('');
   const [numbering, setNumbering] = useState<Numbering>();
+  const [isAdding, setAdding] = useState(false);
   const plan = useMemo(
     () => planList(text, context, numbering),
     [text, context, numbering],
@@ -55,7 +57,8 @@ export const PasteListPanel = ({
     context.mayAddTeams &&
     problems.some(row => row.detail === context.noTeamRoom);
 
-  const submit = (): void => {
+  const add = (): void => {
+    setAdding(false);
     const { writes, named } = listWrites(
       plan,
       groupId,
@@ -72,6 +75,11 @@ export const PasteListPanel = ({
       dispatch(showToast({ tone: 'success', text: done }));
     }
     onClose();
+  };
+  // A long list takes a moment, which the button shows first.
+  const submit = (): void => {
+    setAdding(true);
+    afterPaint(add);
   };
 
   const summary = dotted(
@@ -123,6 +131,7 @@ export const PasteListPanel = ({
       footer={
         <Button
           label={texts.add(count)}
+          busy={isAdding}
           disabled={count === 0}
           onPress={submit}
         />
