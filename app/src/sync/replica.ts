@@ -1,4 +1,4 @@
-import { NO_ROWS, type SyncReply, type User } from '@league/rules';
+import type { SyncReply, User } from '@league/rules';
 import type { LocalDatabase, QueueChange } from '../database/localDatabase';
 import type {
   Bookmark,
@@ -9,13 +9,7 @@ import type {
 import type { PhotoFiles } from '../device/types';
 import { replay } from './decide';
 import { pageOfLeaving, planIntake } from './intake';
-import {
-  EMPTY_LEDGER,
-  findMatch,
-  withLists,
-  withSheets,
-  type Ledger,
-} from './ledger';
+import { EMPTY_LEDGER, findMatch, withLists, type Ledger } from './ledger';
 import { changedQueue, sortQueue, WAITING, type SortedQueue } from './queue';
 import { bringsNothing, withPage } from './readPage';
 import type { ServerClock } from './serverClock';
@@ -46,11 +40,11 @@ export class Replica {
   snapshot = EMPTY_SNAPSHOT;
   /** What the server had at the last pull. */
   copy = EMPTY_LEDGER;
+  readonly sheets: SheetKeeper;
   private queue: readonly PendingWrite[] = [];
   private lastPosition = 0;
   /** Starts each queued write's id: one draw for a paste of thousands. */
   private readonly runId: string;
-  private readonly sheets: SheetKeeper;
   private lastTask: Promise<unknown> = Promise.resolve();
   private queueStored: Promise<unknown> = Promise.resolve();
 
@@ -65,7 +59,11 @@ export class Replica {
     private readonly onChange: (snapshot: Snapshot) => void,
   ) {
     this.runId = parts.randomId();
-    this.sheets = new SheetKeeper(database);
+    this.sheets = new SheetKeeper(this, {
+      queue: () => this.queue,
+      inTurn: task => this.inTurn(task),
+      show: ledger => this.publish({ ledger }, []),
+    });
   }
 
   async load(): Promise<void> {
@@ -98,13 +96,7 @@ export class Replica {
   async add(writes: readonly PendingWrite[], ledger: Ledger): Promise<void> {
     const stored = this.store({ added: writes });
     const matchIds = matchIdsOf(writes);
-    // A new match has no sheet to load.
-    this.copy = withSheets(
-      this.copy,
-      matchIds
-        .filter(id => !findMatch(this.snapshot.ledger, id))
-        .map(matchId => ({ matchId, ...NO_ROWS })),
-    );
+    this.sheets.startNew(matchIds);
     this.queue = [...this.queue, ...writes];
     this.publish(
       { ledger, live: [...this.snapshot.live, ...writes] },
@@ -167,7 +159,7 @@ export class Replica {
       if (accepted.length === 0 && bringsNothing(reply, bookmark)) {
         return;
       }
-      await this.loadNeededSheets();
+      await this.sheets.loadNeeded();
       const source = { database: this.database, copy: this.copy, bookmark };
       const { page, pulled, change } = await planIntake(reply, accepted, {
         ...source,
@@ -208,64 +200,19 @@ export class Replica {
     });
   }
 
-  /** Keeps the match's sheet in the ledger until `release`. */
-  async hold(matchId: string): Promise<void> {
-    this.sheets.hold(matchId);
-    if (!this.snapshot.ledger.sheets.has(matchId)) {
-      await this.inTurn(async () => {
-        if (this.snapshot.ledger.sheets.has(matchId)) {
-          return;
-        }
-        await this.loadNeededSheets();
-        // Whatever the queue changes is loaded already, so nothing needs replaying.
-        const { ledger } = this.snapshot;
-        const sheets = new Map(
-          [...this.copy.sheets].map(([id, rows]) => [
-            id,
-            ledger.sheets.get(id) ?? rows,
-          ]),
-        );
-        this.publish({ ledger: { ...ledger, sheets } }, []);
-      });
-    }
-  }
-
-  /** Runs `work` with the sheets that deciding the drafts reads: at once, if they are loaded. */
-  async withSheetsOf<T>(drafts: Writes, work: () => T): Promise<T> {
-    const { ledger } = this.snapshot;
-    const appearances = this.sheets.appearancesFor(drafts);
-    const matchIds = [
-      ...matchIdsOf(drafts).filter(id => findMatch(ledger, id)),
-      ...(appearances ? await appearances : []),
-    ];
-    const loading = matchIds.map(id => this.hold(id));
-    try {
-      if (matchIds.some(id => !this.snapshot.ledger.sheets.has(id))) {
-        await Promise.all(loading);
-      }
-      return work();
-    } finally {
-      matchIds.forEach(id => this.release(id));
-    }
-  }
-
-  release(matchId: string): void {
-    this.sheets.release(matchId);
+  withSheetsOf<T>(drafts: Writes, work: () => T): Promise<T> {
+    return this.sheets.withSheetsOf(drafts, work);
   }
 
   async settled(): Promise<void> {
     await Promise.all([this.lastTask, this.queueStored]);
   }
 
-  private loadNeededSheets(): Promise<void> {
-    return this.sheets.loadInto(this, () => this.queue);
-  }
-
   private async publishReplayed(
     change: Partial<Snapshot> = {},
     matchIds?: readonly string[],
   ): Promise<void> {
-    await this.loadNeededSheets();
+    await this.sheets.loadNeeded();
     const sorted = sortQueue(this.queue, this.copy);
     const ledger = replay(this.copy, sorted.live, this.author());
     this.publish({ ...change, ...sorted, ledger }, matchIds);

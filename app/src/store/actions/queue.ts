@@ -54,7 +54,7 @@ export const reasonNow =
     ) {
       return refusal.message;
     }
-    return account.replica.withSheetsOf([write], () => {
+    return account.replica.sheets.withSheetsOf([write], () => {
       const { ledger } = account.replica.snapshot;
       const decision = answerAtOnce(
         decideWrite(write, writerOf(ledger, write, account.user)),

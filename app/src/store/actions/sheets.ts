@@ -16,11 +16,13 @@ import { showStorageFault } from './session';
 export const openSheet =
   (matchId: string): StoreThunk<() => void> =>
   (dispatch, _getState, { account }) => {
-    account?.replica.hold(matchId).catch(() => dispatch(showStorageFault()));
+    account?.replica.sheets
+      .hold(matchId)
+      .catch(() => dispatch(showStorageFault()));
     const stopWatching = account?.watch();
     return () => {
       stopWatching?.();
-      account?.replica.release(matchId);
+      account?.replica.sheets.release(matchId);
     };
   };
 
