@@ -5,6 +5,7 @@ import { createLeague } from '../../../server/test/support/league';
 import {
   aMark,
   aMatch,
+  anAthlete,
   anEvent,
   edited,
 } from '../../../server/test/support/records';
@@ -38,6 +39,8 @@ const afterManyNights = async () => {
   const fouls = matches.map(match => anEvent(match, 'foul', a1));
   const unsent = matches.map(match => anEvent(match, 'save', a2));
   await owner.saveAll({
+    // Long line-ups, so that the games take several steps to read.
+    athletes: times(40, () => anAthlete(teamA)),
     championships: [edited(championship, { redBanMatches: 2 })],
     matches,
     events: fouls,

@@ -1,3 +1,4 @@
+import groupBy from 'lodash-es/groupBy.js';
 import { readReport } from '../match/report';
 import type { MatchSheet } from '../records/types';
 import { byKickoff, kickoffDay, kickoffYear } from '../time';
@@ -38,21 +39,17 @@ export interface RankedTotals extends AthleteTotals {
   teamId: string;
 }
 
-/**
- * Each athlete's totals over the finished matches among `sheets`, carrying on from those of
- * `earlier` days. A championship's day gives at most one absence.
- */
-export const totalsByAthlete = (
-  sheets: Iterable<MatchSheet>,
-  earlier: ReadonlyMap<string, RankedTotals> = new Map(),
+/** Only `teamId` depends on the order of `sheets`. */
+const addUp = (
+  sheets: readonly MatchSheet[],
+  earlier?: ReadonlyMap<string, RankedTotals>,
 ): Map<string, RankedTotals> => {
   const all = new Map<string, RankedTotals>();
-  earlier.forEach((totals, id) => all.set(id, { ...totals }));
+  earlier?.forEach((totals, id) => all.set(id, { ...totals }));
   const missedDays = new Set<string>();
-  const counted = [...sheets]
-    .filter(({ match }) => match.status === 'finished')
-    .sort((a, b) => byKickoff(a.match, b.match));
-  for (const sheet of counted) {
+  for (const sheet of sheets.filter(
+    ({ match }) => match.status === 'finished',
+  )) {
     const { match } = sheet;
     const report = readReport(match, sheet.events);
     for (const { athleteId, teamId, present } of readAppearances(
@@ -89,6 +86,19 @@ export const totalsByAthlete = (
   return all;
 };
 
+/**
+ * Each athlete's totals over the finished matches among `sheets`, carrying on from those of
+ * `earlier` days. A championship's day gives at most one absence.
+ */
+export const totalsByAthlete = (
+  sheets: Iterable<MatchSheet>,
+  earlier?: ReadonlyMap<string, RankedTotals>,
+): Map<string, RankedTotals> =>
+  addUp(
+    [...sheets].sort((a, b) => byKickoff(a.match, b.match)),
+    earlier,
+  );
+
 export interface Career {
   totals: AthleteTotals;
   /** Latest year first. */
@@ -100,17 +110,13 @@ export const readCareer = (
   sheets: readonly MatchSheet[],
 ): Career => {
   const totals = noTotals();
-  const years = [
-    ...new Set(sheets.map(({ match }) => kickoffYear(match.kickoff))),
-  ]
-    .sort((a, b) => b - a)
-    .flatMap(year => {
-      const ofYear = sheets.filter(
-        ({ match }) => kickoffYear(match.kickoff) === year,
-      );
-      const counted = totalsByAthlete(ofYear).get(athleteId);
-      return counted ? [{ year, ...counted }] : [];
-    });
+  const byYear = groupBy(sheets, ({ match }) => kickoffYear(match.kickoff));
+  const years = Object.entries(byYear)
+    .flatMap(([year, ofYear]) => {
+      const counted = addUp(ofYear).get(athleteId);
+      return counted ? [{ year: Number(year), ...counted }] : [];
+    })
+    .sort((a, b) => b.year - a.year);
   for (const key of Object.keys(totals) as (keyof AthleteTotals)[]) {
     totals[key] = years.reduce((sum, year) => sum + year[key], 0);
   }

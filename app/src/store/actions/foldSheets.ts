@@ -4,8 +4,6 @@ import sumBy from 'lodash-es/sumBy.js';
 import type { StoreThunk } from '../createStore';
 import { readSheets } from './sheets';
 
-/** Few enough events and marks that a tap never waits long behind them. */
-const ROWS_AT_A_TIME = 1000;
 /** Before any tells how large they are. */
 const FIRST_MATCHES = 8;
 /** What a match costs to read, besides its rows. */
@@ -16,6 +14,8 @@ interface Fold<T> {
   first: T;
   /** Gets whole days, and leaves `earlier` as it is. */
   add: (sheets: MatchSheet[], earlier: T) => T;
+  /** About how many events and marks a tap may have to wait behind. Each pause costs a little. */
+  rowsAtATime: number;
 }
 
 interface Progress<T> {
@@ -43,13 +43,14 @@ const wholeDays = (
   return matches.slice(start, end);
 };
 
-const countAfter = (sheets: readonly MatchSheet[]): number => {
+/** How many matches like these make the `wanted` rows. */
+const countAfter = (sheets: readonly MatchSheet[], wanted: number): number => {
   const rows = sumBy(
     sheets,
     ({ events, attendance }) =>
       ROWS_PER_MATCH + events.length + attendance.length,
   );
-  return Math.ceil((ROWS_AT_A_TIME * sheets.length) / rows) || FIRST_MATCHES;
+  return Math.ceil((wanted * sheets.length) / rows) || FIRST_MATCHES;
 };
 
 /**
@@ -59,7 +60,7 @@ const countAfter = (sheets: readonly MatchSheet[]): number => {
 export const foldSheets =
   <T extends object>(
     matches: readonly Match[],
-    { first, add }: Fold<T>,
+    { first, add, rowsAtATime }: Fold<T>,
   ): StoreThunk<Promise<T>> =>
   async dispatch => {
     const readOn = (earlier: T, some: Match[]): Promise<Progress<T>> => {
@@ -73,7 +74,7 @@ export const foldSheets =
           const value = add(sheets, earlier);
           isAsAsked = some.every((match, at) => match === sheets[at]?.match);
           await pause;
-          return { value, nextCount: countAfter(sheets) };
+          return { value, nextCount: countAfter(sheets, rowsAtATime) };
         } finally {
           if (!isAsAsked) {
             memory.read = undefined;

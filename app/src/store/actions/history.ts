@@ -19,6 +19,9 @@ import {
 } from '../selectors';
 import { foldSheets } from './foldSheets';
 
+/** Cards are read behind the editor, and totals behind a spinner. */
+const ROWS_AT_A_TIME = { cards: 1500, totals: 6000 };
+
 const NO_TOTALS: ReadonlyMap<string, RankedTotals> = new Map();
 
 /** A new one for each change to what bans follow from, the matches aside. */
@@ -39,7 +42,11 @@ export const readAthleteTotals =
             .sort(byKickoff)
         : playedBefore(selectMatches(getState(), scope.championshipId));
     return dispatch(
-      foldSheets(matches, { first: NO_TOTALS, add: totalsByAthlete }),
+      foldSheets(matches, {
+        first: NO_TOTALS,
+        add: totalsByAthlete,
+        rowsAtATime: ROWS_AT_A_TIME.totals,
+      }),
     );
   };
 
@@ -59,6 +66,7 @@ export const readChampionshipCards =
         first: noCards(championship, athletes, dayTeams),
         add: (sheets, earlier) =>
           readCardRecords(championship, sheets, athletes, draws, earlier),
+        rowsAtATime: ROWS_AT_A_TIME.cards,
       }),
     );
   };
