@@ -43,6 +43,7 @@ test('the toast that follows them keeps clear of New match', async ({
   await setup.tab('Matches');
   await setup.tap('Add fixtures');
   await setup.tap('Add 28 fixtures');
+  await expect(setup.alert('Added 28')).toBeVisible();
   const { y: top } = await setup.button('New match').boundingBox();
   await expect
     .poll(async () => {
