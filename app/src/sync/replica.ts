@@ -13,7 +13,7 @@ import { EMPTY_LEDGER, findMatch, withLists, type Ledger } from './ledger';
 import { changedQueue, sortQueue, WAITING, type SortedQueue } from './queue';
 import { bringsNothing, withPage } from './readPage';
 import type { ServerClock } from './serverClock';
-import { matchIdsOf, SheetKeeper, type Writes } from './sheetKeeper';
+import { matchIdsOf, SheetKeeper } from './sheetKeeper';
 
 export interface Snapshot extends SortedQueue {
   /** The server's copy with the live writes on top. */
@@ -198,10 +198,6 @@ export class Replica {
         await this.publishReplayed({ bookmark: page.bookmark });
       }
     });
-  }
-
-  withSheetsOf<T>(drafts: Writes, work: () => T): Promise<T> {
-    return this.sheets.withSheetsOf(drafts, work);
   }
 
   async settled(): Promise<void> {

@@ -82,7 +82,7 @@ const withSheets =
   ): StoreThunk<Promise<T>> =>
   async (dispatch, _getState, { account }) =>
     account
-      ? account.replica.withSheetsOf(drafts, () => dispatch(action))
+      ? account.replica.sheets.withSheetsOf(drafts, () => dispatch(action))
       : dispatch(action);
 
 /** `saveAll` for any drafts, whether or not their matches are open. */
