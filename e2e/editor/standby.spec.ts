@@ -1,6 +1,11 @@
 import { afterDoubleTap, anEvent, edited, expect } from '../support';
 import { CROWDED, seedMatch, test } from './fixtures';
 
+const openCrowded = async (owner, report) => {
+  await owner.post('/me/tier', { tier: 'pro' });
+  await report.open((await seedMatch(owner, CROWDED)).match);
+};
+
 test('the keys that wait out of sight take no focus and have no name', async ({
   page,
   report,
@@ -84,10 +89,8 @@ test('a picker that was scrolled opens at its top again', async ({
   owner,
   report,
 }) => {
-  await owner.post('/me/tier', { tier: 'pro' });
-  const { match } = await seedMatch(owner, CROWDED);
   await page.setViewportSize({ width: 320, height: 568 });
-  await report.open(match);
+  await openCrowded(owner, report);
   await report.chooseType('foul');
   await report.athlete('Zé 17').scrollIntoViewIfNeeded();
   await expect(report.athlete('Caio')).not.toBeInViewport();
@@ -139,9 +142,7 @@ test('no key of the offer moves when the first goal takes the kick-off bar away'
   owner,
   report,
 }) => {
-  await owner.post('/me/tier', { tier: 'pro' });
-  const { match } = await seedMatch(owner, CROWDED);
-  await report.open(match);
+  await openCrowded(owner, report);
   await report.chooseType('goal');
   const places = await page.evaluateHandle(() => {
     const seen = new Set();
