@@ -10,7 +10,7 @@ import {
 } from '../support';
 import { offlineBanner } from '../sync/banner';
 import { countEffort } from './effort';
-import { CLUBS, createSeason, listedMatches } from './seasonPage';
+import { addAndClose, CLUBS, createSeason, listedMatches } from './seasonPage';
 
 test.use({ timezoneId: 'Europe/Lisbon' });
 test.beforeEach(({ page }) => page.clock.setSystemTime('2026-10-05T09:00:00Z'));
@@ -167,4 +167,18 @@ test('a match moved across the clock change keeps its local time and its place i
       'Athletic 15:00 Borough',
       'Eagles 15:15 Forest',
     ]);
+});
+
+test('Close straight after Add does not call the fixtures unsaved', async ({
+  page,
+  owner,
+}) => {
+  await createSeason(owner);
+  const setup = await open(page, owner);
+  await setup.tab('Matches');
+  await setup.tap('Add fixtures');
+  await setup.radio('Home and away').click();
+  await addAndClose(setup.button('Add 56 fixtures'));
+  await storedMatches(owner, 56);
+  await expect(setup.button('Discard')).toBeHidden();
 });

@@ -11,7 +11,7 @@ import {
 } from '../support';
 import { offlineBanner } from '../sync/banner';
 import { countEffort, paste } from './effort';
-import { CLUBS, createSeason } from './seasonPage';
+import { addAndClose, CLUBS, createSeason } from './seasonPage';
 
 const SQUADS = CLUBS.flatMap(team =>
   [...'ABCDEFGHIJKLMNOP'].map((initial, at) => ({
@@ -191,4 +191,16 @@ test('more than 2,000 rows are refused', async ({ page, owner }) => {
 
   await expect(setup.alert('at most 2,000 rows')).toBeVisible();
   await expect(setup.button('Add 0 athletes')).toBeDisabled();
+});
+
+test('Close straight after Add does not call the list unsaved', async ({
+  page,
+  owner,
+}) => {
+  await createSeason(owner);
+  const setup = await openGroup(page, owner);
+  await pasteList(page, 'Ivo\nRui');
+  await addAndClose(setup.button('Add 2 athletes'));
+  await expect.poll(() => storedSquads(owner)).toHaveLength(2);
+  await expect(setup.button('Discard')).toBeHidden();
 });

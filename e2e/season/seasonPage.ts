@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { aChampionship, aGroup, aTeam } from '../support';
 
 export const CLUBS = [
@@ -40,3 +40,14 @@ export const listedMatches = async (page: Page) => {
       .join(' '),
   );
 };
+
+/** Presses a panel's Add, and its Close before anything more is painted. */
+export const addAndClose = (add: Locator) =>
+  add.evaluate(async (key: HTMLElement) => {
+    key.click();
+    await null;
+    key
+      .closest('[role=dialog]')
+      .querySelector<HTMLElement>('[aria-label=Close]')
+      .click();
+  });

@@ -50,7 +50,10 @@ export const AddFixturesPanel = ({
     resolver: zodResolver(fixturesForm),
     defaultValues: fixturesValues(matches, useToday()),
   });
-  const close = useUnsavedPanel(formState.isDirty, onClose);
+  const close = useUnsavedPanel(
+    formState.isDirty && !formState.isSubmitting,
+    onClose,
+  );
   const typed = useWatch({ control });
   const legs = typed.legs === 2 ? mostLegs(format) : 1;
   const rounds = useMemo(() => {

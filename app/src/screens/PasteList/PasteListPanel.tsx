@@ -9,8 +9,8 @@ import { Input } from '../../components/Input/Input';
 import { Panel } from '../../components/Layout/Panel';
 import { List } from '../../components/List/List';
 import { AppText } from '../../components/Text/AppText';
-import { useAppNavigation } from '../../navigation/hooks';
 import { afterPaint } from '../../device/afterPaint';
+import { useAppNavigation } from '../../navigation/hooks';
 import { commonIds } from '../../store/actions/commonIds';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
@@ -52,7 +52,10 @@ export const PasteListPanel = ({
   const added = athletes.filter(row => row.outcome === 'new').length;
   const found = athletes.length - added;
   const count = onNamed ? added + found : added;
-  const close = useUnsavedPanel(count + problems.length > 0, onClose);
+  const close = useUnsavedPanel(
+    count + problems.length > 0 && !isAdding,
+    onClose,
+  );
   const meetsTier =
     context.mayAddTeams &&
     problems.some(row => row.detail === context.noTeamRoom);
