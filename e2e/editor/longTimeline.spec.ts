@@ -1,10 +1,10 @@
 import times from 'lodash-es/times.js';
-import { anEvent, expect } from '../support';
+import { anEvent, expect, newId } from '../support';
 import { test } from './fixtures';
 
 const FOULS = 120;
 
-test('a long timeline draws its rows as they are scrolled to, and returns to its top for a new one', async ({
+test('a long timeline draws its rows as they are scrolled to, and returns to its top only for an event of this phone', async ({
   page,
   owner,
   league,
@@ -25,7 +25,17 @@ test('a long timeline draws its rows as they are scrolled to, and returns to its
   }).toPass({ intervals: [50] });
   await expect(report.rows).toHaveCount(FOULS);
 
-  await report.record('save', 'Gato', { minute: 121 });
+  await owner.save(
+    'events',
+    anEvent(league.match, 'goal', league.named.Didi, {
+      minute: 121,
+      deviceId: newId(),
+    }),
+  );
+  await expect(report.row(/^Goal/)).toBeAttached();
+  await expect(report.row(/ 3'/)).toBeInViewport();
+
+  await report.record('save', 'Gato', { minute: 122 });
   await expect(report.row(/^Save/)).toBeInViewport();
   await expect.poll(() => report.rows.count()).toBeLessThan(FOULS / 4);
 });

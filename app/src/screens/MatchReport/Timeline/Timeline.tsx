@@ -36,15 +36,16 @@ export const Timeline = <E extends PublicEvent>({
   hasPad,
 }: TimelineProps<E>): ReactElement => {
   const scroll = useRef<ScrollView>(null);
-  const [lines, scrolling] = useReachedLines(timelineLines(view, recorderOf));
-  const newest = lines[0]?.eventId;
+  const lines = timelineLines(view, recorderOf);
+  const [reached, scrolling] = useReachedLines(lines);
+  const ownNewest = onOpen && lines.find(line => !line.enteredBy)?.eventId;
   // Where height is scarce, the latest events come first.
   const totals = <TeamTotals view={view} />;
   const isShort = useIsShort();
-  // What is new appears at the top, which may be scrolled out of view.
+  // Both appear at the top. Another phone's event leaves a reader where they are.
   useEffect(
     () => scroll.current?.scrollTo({ y: 0, animated: false }),
-    [flags, newest],
+    [flags, ownNewest],
   );
   return (
     <Scroll
@@ -57,7 +58,7 @@ export const Timeline = <E extends PublicEvent>({
       <AwardNotice view={view} />
       {children}
       {!isShort && totals}
-      {lines.map(line => (
+      {reached.map(line => (
         <TimelineRow key={line.eventId + line.type} {...line} onOpen={onOpen} />
       ))}
       {lines.length === 0 && (
