@@ -83,18 +83,23 @@ test('both 25-athlete squads are in view without scrolling on a usual phone', as
   }
 });
 
-test('a window too low for the assist offer asks in a panel', async ({
+test('a window turned on its side keeps the offer, both squads and the timeline in view', async ({
   page,
   owner,
 }) => {
   const report = reportPage(page);
   const { match } = await seedMatch(owner);
-  await page.setViewportSize({ width: 844, height: 390 });
   await signIn(page, owner);
   await report.open(match);
   await report.record('goal', 'Nando');
-  await expect(report.panel).toContainText('Who assisted?');
-  await expect(report.athlete('Caio')).toBeInViewport({ ratio: 1 });
-  await report.athlete('Caio').click();
-  await report.expectTimeline([/Nando · 1–0 · assist Caio/]);
+  await expect(report.offer).toBeVisible();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(report.assister('Gato')).toBeInViewport({ ratio: 1 });
+  await report.assister('Gato').click();
+  await expect(report.row(/assist Gato/)).toBeInViewport({ ratio: 1 });
+
+  await report.chooseType('goal');
+  for (const name of ['Caio', 'Gato', 'Muralha']) {
+    await expect(report.athlete(name)).toBeInViewport({ ratio: 1 });
+  }
 });

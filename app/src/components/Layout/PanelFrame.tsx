@@ -12,6 +12,9 @@ import { Heading } from '../Text/Heading';
 import { Column } from './Column';
 import { useDragDown } from './useDragDown';
 
+/** What the highest panel leaves of the screen. */
+export const LEAST_UNCOVERED = 24;
+
 export interface PanelProps {
   title: string;
   subtitle?: string;
@@ -59,7 +62,7 @@ export const PanelFrame = ({
         style={
           keyboard
             ? { minHeight: insets.top }
-            : { minHeight: insets.top + 24, flexBasis: clearTop }
+            : { minHeight: insets.top + LEAST_UNCOVERED, flexBasis: clearTop }
         }
         onPress={onClose}
       />

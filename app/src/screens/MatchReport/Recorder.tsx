@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreDispatch } from '../../store/hooks';
 import { showToast } from '../../store/slices/toast';
 import { statusTexts } from '../../texts/report';
+import { gaps } from '../../theme';
 import { useMatchClock } from './Clock/useMatchClock';
 import { StandbyPicker } from './Entry/StandbyPicker';
 import type { Step } from './model/steps';
@@ -37,7 +38,7 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   const history = useEditHistory();
   const clock = useMatchClock(match);
   const setStatus = useSetStatus(matchId);
-  const { stage, bodyHeight, ...bodyProps } = useStage();
+  const { stage, body, isOnSide, ...bodyProps } = useStage();
   const [tab, setTab] = useState<ReportTab>('events');
   const [step, goTo] = useState<Step | null>(null);
   const share = useShareResult(matchId);
@@ -72,7 +73,16 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   }, [status]);
 
   // Not before the room is measured, which decides the size of every key.
-  const expectsEvents = isUnderWay && bodyHeight > 0;
+  const expectsEvents = isUnderWay && body.height > 0;
+  const footer = (
+    <ReportFooter
+      open={open}
+      goTo={goTo}
+      history={history}
+      clock={clock}
+      hasPad={isOnSide || tab !== 'attendance'}
+    />
+  );
 
   return (
     <>
@@ -85,33 +95,36 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
             onMenu={openMenu}
           />
         }
-        footer={
-          <ReportFooter
-            open={open}
-            goTo={goTo}
-            history={history}
-            clock={clock}
-            hasPad={tab !== 'attendance'}
-          />
-        }
+        footer={!isOnSide && footer}
       >
-        <ReportScoreboard
-          open={open}
-          clock={isUnderWay ? clock : null}
-          goTo={goTo}
-        />
-        <View className="flex-1" {...bodyProps}>
-          <ReportBody
-            open={open}
-            apply={history.apply}
-            goTo={goTo}
-            tab={tab}
-            onTab={chooseTab}
-            offer={step?.kind === 'assistOffer' ? step : null}
-            isOfferExpected={expectsEvents}
-            width={stage.width}
-            height={bodyHeight}
-          />
+        <View
+          className={`flex-1 flex-row ${isOnSide ? 'pb-3' : ''}`}
+          style={gaps.medium}
+        >
+          <View className="flex-1">
+            <ReportScoreboard
+              open={open}
+              clock={isUnderWay ? clock : null}
+              goTo={goTo}
+            />
+            <View className="flex-1" {...bodyProps}>
+              <ReportBody
+                open={open}
+                apply={history.apply}
+                goTo={goTo}
+                tab={tab}
+                onTab={chooseTab}
+                offer={step?.kind === 'assistOffer' ? step : null}
+                isOfferExpected={expectsEvents}
+                room={body}
+              />
+            </View>
+          </View>
+          {isOnSide && (
+            <View className="flex-1 justify-end" style={gaps.small}>
+              {footer}
+            </View>
+          )}
         </View>
         <StepPanel
           open={open}

@@ -13,7 +13,8 @@ import { useIsShort } from './useIsShort';
 
 const TABS_HEIGHT = 56;
 
-interface ReportBodyProps extends StepProps, Room {
+interface ReportBodyProps extends StepProps {
+  room: Room;
   tab: ReportTab;
   onTab: (tab: ReportTab) => void;
   offer: Extract<Step, { kind: 'assistOffer' }> | null;
@@ -28,18 +29,17 @@ export const ReportBody = memo(
     onTab,
     offer,
     isOfferExpected,
-    width,
-    height,
+    room,
     ...props
   }: ReportBodyProps): ReactElement => {
     const { open } = props;
     const goal = entryOf(open, offer?.goalId);
     const offered = goal?.type === 'goal' && !goal.assist ? goal : undefined;
     const isShort = useIsShort();
-    // No key may move while it is offered, though the first goal takes the kick-off bar away.
-    const [offerHeight, setOfferHeight] = useState(height);
-    if (!offered && offerHeight !== height) {
-      setOfferHeight(height);
+    // Only a turn of the phone may move offered keys, and not the kick-off bar, which goes with the first goal.
+    const [offerRoom, setOfferRoom] = useState(room);
+    if (offered ? offerRoom.width !== room.width : offerRoom !== room) {
+      setOfferRoom(room);
     }
     return (
       <>
@@ -65,8 +65,8 @@ export const ReportBody = memo(
                   goal={isShown ? offered : undefined}
                   step={isShown ? offer : null}
                   room={{
-                    width,
-                    height: offerHeight - (isShort ? 0 : TABS_HEIGHT),
+                    width: offerRoom.width,
+                    height: offerRoom.height - (isShort ? 0 : TABS_HEIGHT),
                   }}
                 />
               )}

@@ -2,23 +2,25 @@ import isEqual from 'lodash-es/isEqual.js';
 import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LEAST_UNCOVERED } from '../../components/Layout/PanelFrame';
 import { useKeyboardHeight } from '../../device/useKeyboardHeight';
+import type { Room } from './Entry/AthleteGrid';
 
 /** The part of the window below the scoreboard, which is all that a picker may cover, or all above the keyboard. */
 export interface Stage {
   top: number;
   width: number;
   height: number;
-  /** False in a low window, as on a phone's side. */
-  fitsOffer: boolean;
 }
 
-/** The assist offer's title and one row of keys. */
-const LOWEST_OFFER = 110;
+/** In a lower window the pad would leave the timeline no room. */
+const LOWEST_UPRIGHT = 480;
 
 interface MeasuredBody {
   stage: Stage;
-  bodyHeight: number;
+  body: Room;
+  /** Whether the pad goes beside the body, in a half of its own. A picker may then cover the scoreboard. */
+  isOnSide: boolean;
   ref: RefObject<View | null>;
   onLayout: () => void;
 }
@@ -41,16 +43,15 @@ export const useStage = (): MeasuredBody => {
       }),
     [],
   );
-  const { top, width } = body;
+  const isOnSide = screen.height < Math.min(LOWEST_UPRIGHT, screen.width / 1.5);
+  const top = isOnSide ? LEAST_UNCOVERED : body.top;
+  const width = isOnSide ? body.width * 2 : body.width;
   const height =
     screen.height - (keyboard ? insets.top + keyboard : top + insets.bottom);
-  const fitsOffer = body.height >= LOWEST_OFFER;
   return {
-    stage: useMemo(
-      () => ({ top, width, height, fitsOffer }),
-      [top, width, height, fitsOffer],
-    ),
-    bodyHeight: body.height,
+    stage: useMemo(() => ({ top, width, height }), [top, width, height]),
+    body,
+    isOnSide,
     ref,
     onLayout,
   };

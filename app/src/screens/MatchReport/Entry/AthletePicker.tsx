@@ -85,9 +85,8 @@ export const AthletePicker = memo(
       }
       const offersAssist =
         type === 'goal' && (!stored || (!stored.athleteId && athleteId));
-      const kind = stage.fitsOffer ? 'assistOffer' : 'assist';
       record({ ...draftFor(teamId, athleteId), ...read }, stored, goalId =>
-        goTo(offersAssist ? { kind, goalId } : null),
+        goTo(offersAssist ? { kind: 'assistOffer', goalId } : null),
       );
     };
 
