@@ -8,6 +8,7 @@ import {
   type RankingScope,
   type Timed,
 } from '@league/rules';
+import isEqual from 'lodash-es/isEqual.js';
 import { useEffect, useMemo, useState } from 'react';
 import { readAthleteTotals, readChampionshipCards } from './actions/history';
 import { showStorageFault } from './actions/session';
@@ -24,7 +25,8 @@ export const useMatchSheet = (
     () => (matchId ? dispatch(openSheet(matchId)) : undefined),
     [dispatch, matchId],
   );
-  return useStoreSelector(state => selectSheet(state, matchId));
+  // A pull brings back what this phone sent, which must not draw the editor again.
+  return useStoreSelector(state => selectSheet(state, matchId), isEqual);
 };
 
 /** Reads again when a finished match changes, and shows the last answer meanwhile. */

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors, gaps } from '../../theme';
 import { AppText } from '../Text/AppText';
+import { memoButton } from './memoButton';
 import { Tappable, type TappableProps } from './Tappable';
 
 const PILL = 'min-h-[52px] rounded-full border px-5 py-2';
@@ -22,33 +23,35 @@ interface ButtonProps extends TappableProps {
   busy?: boolean;
 }
 
-export const Button = ({
-  label,
-  variant = 'main',
-  icon: Icon,
-  busy = false,
-  disabled,
-  style,
-  ...props
-}: ButtonProps): ReactElement => {
-  const { shape, color } = VARIANTS[variant];
-  return (
-    <Tappable
-      aria-busy={busy}
-      disabled={disabled || busy}
-      className={`flex-row items-center justify-center ${shape}`}
-      style={[gaps.small, style]}
-      {...props}
-    >
-      {busy && <ActivityIndicator aria-hidden color={color} />}
-      {Icon && !busy && <Icon color={color} size={20} />}
-      <AppText
-        weight="semibold"
-        className="shrink text-center"
-        style={{ color }}
+export const Button = memoButton(
+  ({
+    label,
+    variant = 'main',
+    icon: Icon,
+    busy = false,
+    disabled,
+    style,
+    ...props
+  }: ButtonProps): ReactElement => {
+    const { shape, color } = VARIANTS[variant];
+    return (
+      <Tappable
+        aria-busy={busy}
+        disabled={disabled || busy}
+        className={`flex-row items-center justify-center ${shape}`}
+        style={[gaps.small, style]}
+        {...props}
       >
-        {label}
-      </AppText>
-    </Tappable>
-  );
-};
+        {busy && <ActivityIndicator aria-hidden color={color} />}
+        {Icon && !busy && <Icon color={color} size={20} />}
+        <AppText
+          weight="semibold"
+          className="shrink text-center"
+          style={{ color }}
+        >
+          {label}
+        </AppText>
+      </Tappable>
+    );
+  },
+);

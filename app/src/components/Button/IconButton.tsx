@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { colors } from '../../theme';
+import { memoButton } from './memoButton';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface IconButtonProps extends TappableProps {
@@ -10,17 +11,14 @@ interface IconButtonProps extends TappableProps {
   bare?: boolean;
 }
 
-export const IconButton = ({
-  icon: Icon,
-  label,
-  bare,
-  ...props
-}: IconButtonProps): ReactElement => (
-  <Tappable
-    aria-label={label}
-    className={`h-11 w-11 items-center justify-center rounded-xl ${bare ? '' : 'border border-lineStrong'}`}
-    {...props}
-  >
-    <Icon color={bare ? colors.muted : colors.ink} size={20} />
-  </Tappable>
+export const IconButton = memoButton(
+  ({ icon: Icon, label, bare, ...props }: IconButtonProps): ReactElement => (
+    <Tappable
+      aria-label={label}
+      className={`h-11 w-11 items-center justify-center rounded-xl ${bare ? '' : 'border border-lineStrong'}`}
+      {...props}
+    >
+      <Icon color={bare ? colors.muted : colors.ink} size={20} />
+    </Tappable>
+  ),
 );

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { gaps } from '../../theme';
 import { Tappable } from '../Button/Tappable';
 import { AppText } from '../Text/AppText';
-import { Field, type Bound, type FieldProps } from './Field';
+import { Field, memoField, type Bound, type FieldProps } from './Field';
 
 export interface Option<T> {
   value: T;
@@ -28,42 +29,62 @@ interface ChoicesProps<T> {
   inThirds?: boolean;
 }
 
+const Choice = memoField(
+  <T,>({
+    label,
+    value,
+    isChosen,
+    onChange,
+    pills,
+    inThirds,
+  }: Omit<ChoicesProps<T>, 'options'> & {
+    isChosen: boolean;
+  }): ReactElement => (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      className={`min-h-[44px] ${inThirds ? 'min-w-[28%]' : 'min-w-[44px]'} items-center justify-center border ${pills ? 'rounded-full px-4' : 'grow rounded-xl px-2.5'} ${isChosen ? 'border-amber bg-amber/20' : 'border-lineStrong bg-card'}`}
+      onPress={() => onChange(value)}
+    >
+      <AppText
+        weight="semibold"
+        className={`text-sm ${isChosen ? 'text-amber' : ''}`}
+      >
+        {label}
+      </AppText>
+    </Tappable>
+  ),
+);
+
 /** One of a few options, as radio buttons. */
 export const Choices = <T,>({
   label,
   options,
   value,
   onChange,
-  pills,
-  inThirds,
-}: ChoicesProps<T>): ReactElement => (
-  <View
-    role="radiogroup"
-    aria-label={label}
-    className={`flex-row ${pills ? '' : 'flex-wrap'}`}
-    style={gaps.small}
-  >
-    {options.map(option => {
-      const chosen = option.value === value;
-      return (
-        <Tappable
+  ...look
+}: ChoicesProps<T>): ReactElement => {
+  const choose = useLatestCallback(onChange);
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row ${look.pills ? '' : 'flex-wrap'}`}
+      style={gaps.small}
+    >
+      {options.map(option => (
+        <Choice
           key={String(option.value)}
-          role="radio"
-          aria-checked={chosen}
-          className={`min-h-[44px] ${inThirds ? 'min-w-[28%]' : 'min-w-[44px]'} items-center justify-center border ${pills ? 'rounded-full px-4' : 'grow rounded-xl px-2.5'} ${chosen ? 'border-amber bg-amber/20' : 'border-lineStrong bg-card'}`}
-          onPress={() => onChange(option.value)}
-        >
-          <AppText
-            weight="semibold"
-            className={`text-sm ${chosen ? 'text-amber' : ''}`}
-          >
-            {option.label}
-          </AppText>
-        </Tappable>
-      );
-    })}
-  </View>
-);
+          {...look}
+          label={option.label}
+          value={option.value}
+          isChosen={option.value === value}
+          onChange={choose}
+        />
+      ))}
+    </View>
+  );
+};
 
 export const ChoiceField = <Values extends FieldValues, Parsed>({
   control,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View, type ViewProps } from 'react-native';
 import { useSpoken } from '../../device/useSpoken';
@@ -9,6 +9,9 @@ export interface Bound<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
 }
+
+/** `memo` that keeps a field's type parameters. Each form is drawn twice as it opens, and again with its first change. */
+export const memoField = memo as <Component>(field: Component) => Component;
 
 export interface FieldProps extends Pick<ViewProps, 'style' | 'className'> {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { z } from 'zod';
-import { Field, type Bound, type FieldProps } from './Field';
+import { Field, memoField, type Bound, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
 type TextFieldProps<Values extends FieldValues, Parsed> = Bound<
@@ -11,36 +11,38 @@ type TextFieldProps<Values extends FieldValues, Parsed> = Bound<
   FieldProps &
   InputProps;
 
-export const TextField = <Values extends FieldValues, Parsed>({
-  control,
-  name,
-  label,
-  hint,
-  style,
-  onChangeText,
-  ...props
-}: TextFieldProps<Values, Parsed>): ReactElement => {
-  const {
-    field,
-    fieldState: { error },
-  } = useController({ control, name });
-  return (
-    <Field label={label} hint={hint} error={error?.message} style={style}>
-      <Input
-        {...props}
-        ref={field.ref}
-        label={label}
-        invalid={error !== undefined}
-        value={field.value}
-        onBlur={field.onBlur}
-        onChangeText={text => {
-          field.onChange(text);
-          onChangeText?.(text);
-        }}
-      />
-    </Field>
-  );
-};
+export const TextField = memoField(
+  <Values extends FieldValues, Parsed>({
+    control,
+    name,
+    label,
+    hint,
+    style,
+    onChangeText,
+    ...props
+  }: TextFieldProps<Values, Parsed>): ReactElement => {
+    const {
+      field,
+      fieldState: { error },
+    } = useController({ control, name });
+    return (
+      <Field label={label} hint={hint} error={error?.message} style={style}>
+        <Input
+          {...props}
+          ref={field.ref}
+          label={label}
+          invalid={error !== undefined}
+          value={field.value}
+          onBlur={field.onBlur}
+          onChangeText={text => {
+            field.onChange(text);
+            onChangeText?.(text);
+          }}
+        />
+      </Field>
+    );
+  },
+);
 
 /** Holds the digits as text; the form's schema reads them with `typedNumber`. */
 export const NumberField = <Values extends FieldValues, Parsed>(

@@ -12,7 +12,7 @@ import { selectToast } from '../../store/selectors';
 import { dismissToast } from '../../store/slices/toast';
 import { PanelFrame, type PanelProps } from './PanelFrame';
 import { OverScreen } from './PanelHost';
-import { Standby } from './Standby';
+import { Standby, type StandbyProps } from './Standby';
 
 /** An open panel takes the back key and puts the keyboard away. */
 const usePanelKeys = (isOpen: boolean, onClose: () => void): void => {
@@ -36,7 +36,8 @@ export const Panel = (props: PanelProps): ReactElement => {
   );
 };
 
-interface StandbyPanelProps extends Pick<PanelProps, 'onClose'> {
+interface StandbyPanelProps
+  extends Pick<PanelProps, 'onClose'>, Pick<StandbyProps, 'shape'> {
   isOpen: boolean;
   /** What draws a `PanelFrame`. */
   children: ReactNode;
@@ -45,6 +46,7 @@ interface StandbyPanelProps extends Pick<PanelProps, 'onClose'> {
 /** For a panel that must open at once. It goes beside its `Screen`, after it. */
 export const StandbyPanel = ({
   isOpen,
+  shape,
   onClose,
   children,
 }: StandbyPanelProps): ReactElement => {
@@ -60,6 +62,7 @@ export const StandbyPanel = ({
   return (
     <Standby
       isShown={isOpen}
+      shape={shape}
       accessibilityViewIsModal={isOpen}
       style={StyleSheet.absoluteFill}
     >

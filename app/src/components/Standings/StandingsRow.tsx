@@ -2,7 +2,7 @@ import { figureText } from '@league/cards';
 import type { PublicTeam, StandingRow } from '@league/rules';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { standingsTexts as texts } from '../../texts/table';
 import { colors } from '../../theme';
@@ -39,7 +39,7 @@ const Movement = ({ places }: { places: number }): ReactElement => {
   );
 };
 
-export const StandingsHeads = ({ widths }: TableLayout): ReactElement => (
+export const StandingsHeads = memo(({ widths }: TableLayout): ReactElement => (
   <View role="row" style={styles.heads}>
     <Cell
       role="columnheader"
@@ -62,7 +62,7 @@ export const StandingsHeads = ({ widths }: TableLayout): ReactElement => (
       </Cell>
     ))}
   </View>
-);
+));
 
 interface StandingsRowProps {
   row: Row;
@@ -70,64 +70,66 @@ interface StandingsRowProps {
   layout: TableLayout;
   isAdjusted: boolean;
   isHighlighted: boolean | undefined;
-  onPress: (() => void) | undefined;
+  onOpenTeam: ((teamId: string) => void) | undefined;
 }
 
-export const StandingsRow = ({
-  row,
-  team,
-  layout: { widths, isStacked },
-  isAdjusted,
-  isHighlighted,
-  onPress,
-}: StandingsRowProps): ReactElement => {
-  const Body = onPress ? Tappable : View;
-  return (
-    <Body
-      role="row"
-      accessibilityHint={onPress && texts.opensTeam}
-      style={[
-        styles.row,
-        isStacked && styles.stacked,
-        isHighlighted && styles.highlighted,
-      ]}
-      onPress={onPress}
-    >
-      <View role="cell" style={styles.position}>
-        <View style={[styles.ring, { borderColor: team?.color }]}>
-          <Cell role={undefined} weight="semibold" style={styles.place}>
-            {row.position}
-          </Cell>
+export const StandingsRow = memo(
+  ({
+    row,
+    team,
+    layout: { widths, isStacked },
+    isAdjusted,
+    isHighlighted,
+    onOpenTeam,
+  }: StandingsRowProps): ReactElement => {
+    const Body = onOpenTeam ? Tappable : View;
+    return (
+      <Body
+        role="row"
+        accessibilityHint={onOpenTeam && texts.opensTeam}
+        style={[
+          styles.row,
+          isStacked && styles.stacked,
+          isHighlighted && styles.highlighted,
+        ]}
+        onPress={onOpenTeam && (() => onOpenTeam(row.teamId))}
+      >
+        <View role="cell" style={styles.position}>
+          <View style={[styles.ring, { borderColor: team?.color }]}>
+            <Cell role={undefined} weight="semibold" style={styles.place}>
+              {row.position}
+            </Cell>
+          </View>
         </View>
-      </View>
-      <View role="cell" style={[styles.team, isStacked && styles.wholeLine]}>
-        <AppText weight="semibold" style={styles.name}>
-          {team?.name}
-        </AppText>
-        {row.moved ? <Movement places={row.moved} /> : null}
-      </View>
-      {FIGURES.map(figure => (
-        <Cell
-          key={figure}
-          weight={figure === 'points' ? 'bold' : 'regular'}
-          style={[
-            figure === 'points' && styles.points,
-            sharedStyle({ width: widths[figure] }),
-          ]}
-        >
-          {figureText(row, figure)}
-        </Cell>
-      ))}
-      {isAdjusted && (
-        <View aria-hidden style={[styles.mark, isStacked && styles.lowMark]}>
-          <Cell role={undefined} weight="bold" style={styles.points}>
-            *
-          </Cell>
+        <View role="cell" style={[styles.team, isStacked && styles.wholeLine]}>
+          <AppText weight="semibold" style={styles.name}>
+            {team?.name}
+          </AppText>
+          {row.moved ? <Movement places={row.moved} /> : null}
         </View>
-      )}
-    </Body>
-  );
-};
+        {FIGURES.map(figure => (
+          <Cell
+            key={figure}
+            weight={figure === 'points' ? 'bold' : 'regular'}
+            style={[
+              figure === 'points' && styles.points,
+              sharedStyle({ width: widths[figure] }),
+            ]}
+          >
+            {figureText(row, figure)}
+          </Cell>
+        ))}
+        {isAdjusted && (
+          <View aria-hidden style={[styles.mark, isStacked && styles.lowMark]}>
+            <Cell role={undefined} weight="bold" style={styles.points}>
+              *
+            </Cell>
+          </View>
+        )}
+      </Body>
+    );
+  },
+);
 
 // Plain styles: a table has hundreds of cells, and a class name wraps each in a component.
 const styles = StyleSheet.create({

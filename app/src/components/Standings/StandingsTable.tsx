@@ -15,7 +15,7 @@ import { SectionTitle } from '../Text/Heading';
 import { StandingsHeads, StandingsRow, type Row } from './StandingsRow';
 import { useTableLayout } from './useTableLayout';
 
-const ROWS = { rowHeight: 52, taken: 170 };
+const ROW_HEIGHT = 52;
 
 const Notes = ({ lines }: { lines: readonly string[] }): ReactElement[] =>
   lines.map((line, index) => (
@@ -32,6 +32,8 @@ interface StandingsTableProps {
   /** Those that the rows' points include. */
   adjustments?: readonly (PointsChange & { reason: string })[];
   highlightedTeamIds?: readonly string[];
+  /** The height that the screen has above and below it, at the least. */
+  taken?: number;
   onOpenTeam?: (teamId: string) => void;
 }
 
@@ -43,14 +45,15 @@ export const StandingsTable = memo(
     tiebreak,
     adjustments = [],
     highlightedTeamIds,
+    taken = 170,
     onOpenTeam,
   }: StandingsTableProps): ReactElement => {
     const teamsById = keyBy(teams, team => team.id);
     const nameOf = (row: Row): string => teamsById[row.teamId]?.name ?? '';
     const adjustmentsOf = (row: Row): typeof adjustments =>
       adjustments.filter(({ teamId }) => teamId === row.teamId);
-    const layout = useTableLayout(rows, rows.map(nameOf));
-    const drawn = useSightFirst(rows, ROWS);
+    const layout = useTableLayout(rows, teams);
+    const drawn = useSightFirst(rows, { rowHeight: ROW_HEIGHT, taken });
     const footnotes = rows.flatMap(row =>
       adjustmentsOf(row).map(each => adjustmentText(nameOf(row), each)),
     );
@@ -73,7 +76,7 @@ export const StandingsTable = memo(
               layout={layout}
               isAdjusted={adjustmentsOf(row).length > 0}
               isHighlighted={highlightedTeamIds?.includes(row.teamId)}
-              onPress={onOpenTeam && (() => onOpenTeam(row.teamId))}
+              onOpenTeam={onOpenTeam}
             />
           ))}
         </View>

@@ -1,7 +1,8 @@
 import { figureText, fitsWhole } from '@league/cards';
-import type { StandingRow } from '@league/rules';
+import type { PublicTeam, StandingRow } from '@league/rules';
 import mapValues from 'lodash-es/mapValues.js';
 import sum from 'lodash-es/sum.js';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { standingsTexts as texts } from '../../texts/table';
 import { useSidePadding, WIDEST_COLUMN } from '../Layout/Column';
@@ -25,17 +26,18 @@ export interface TableLayout {
   isStacked: boolean;
 }
 
+type Rows = readonly (StandingRow & { moved?: number })[];
+
 /** Names stand beside their figures only if all of them fit there whole. */
-export const useTableLayout = (
-  rows: readonly (StandingRow & { moved?: number })[],
-  names: readonly string[],
+const layOut = (
+  rows: Rows,
+  teams: readonly PublicTeam[],
+  room: number,
+  fontScale: number,
 ): TableLayout => {
-  const { width, fontScale } = useWindowDimensions();
-  const room =
-    Math.min(width, WIDEST_COLUMN) -
-    2 * useSidePadding() -
-    POSITION_WIDTH -
-    MARK_WIDTH;
+  const names = teams
+    .filter(({ id }) => rows.some(row => row.teamId === id))
+    .map(team => team.name);
   const least = mapValues(texts.columns, ([head], key) => {
     const figure = key as Figure;
     const digits = Math.max(
@@ -68,4 +70,20 @@ export const useTableLayout = (
     widths: mapValues(least, each => each + extra),
     isStacked: gap === undefined,
   };
+};
+
+export const useTableLayout = (
+  rows: Rows,
+  teams: readonly PublicTeam[],
+): TableLayout => {
+  const { width, fontScale } = useWindowDimensions();
+  const room =
+    Math.min(width, WIDEST_COLUMN) -
+    2 * useSidePadding() -
+    POSITION_WIDTH -
+    MARK_WIDTH;
+  return useMemo(
+    () => layOut(rows, teams, room, fontScale),
+    [fontScale, room, rows, teams],
+  );
 };

@@ -6,7 +6,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogIn from 'lucide-react-native/icons/log-in';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSpoken } from '../../device/useSpoken';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -83,7 +83,7 @@ const selectTrouble = (
 };
 
 /** Says, at the top of every screen, when changes are not reaching the server. */
-export const SyncBanner = (): ReactElement | null => {
+export const SyncBanner = memo((): ReactElement | null => {
   const status = useStoreSelector(selectTrouble);
   const isExpired = useStoreSelector(selectSessionPhase) === 'expired';
   const isStalled = useStoreSelector(selectIsSyncStalled);
@@ -136,4 +136,4 @@ export const SyncBanner = (): ReactElement | null => {
       )}
     </>
   );
-};
+});

@@ -1,8 +1,9 @@
 import { LIMITS, type Team } from '@league/rules';
 import differenceBy from 'lodash-es/differenceBy.js';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import { TeamBadge } from '../../components/Badge/TeamBadge';
 import { Button } from '../../components/Button/Button';
 import { CheckboxRow } from '../../components/Input/CheckboxRow';
@@ -17,6 +18,24 @@ import type {
 } from './championshipForm';
 
 const ROWS = { rowHeight: 48, taken: 560 };
+
+interface TeamRowProps {
+  team: Team;
+  isTicked: boolean;
+  onTick: (teamId: string, isTicked: boolean) => void;
+}
+
+const TeamRow = memo(
+  ({ team, isTicked, onTick }: TeamRowProps): ReactElement => (
+    <CheckboxRow
+      label={team.name}
+      detail={team.archived ? commonTexts.archived : undefined}
+      leading={<TeamBadge team={team} size={32} />}
+      checked={isTicked}
+      onChange={checked => onTick(team.id, checked)}
+    />
+  ),
+);
 
 interface TeamChecklistProps {
   control: Control<ChampionshipValues, unknown, ParsedChampionship>;
@@ -35,6 +54,11 @@ export const TeamChecklist = ({
   } = useController({ control, name: 'teamIds' });
   const hasAll = teams.every(team => chosen.includes(team.id));
   const drawn = useSightFirst(teams, ROWS);
+  const tick = useLatestCallback((teamId: string, isTicked: boolean) =>
+    onChange(
+      isTicked ? [...chosen, teamId] : chosen.filter(id => id !== teamId),
+    ),
+  );
 
   // A team created from this form is meant to take part.
   const known = useRef(teams);
@@ -59,19 +83,11 @@ export const TeamChecklist = ({
         className="mb-0"
       />
       {drawn.map(team => (
-        <CheckboxRow
+        <TeamRow
           key={team.id}
-          label={team.name}
-          detail={team.archived ? commonTexts.archived : undefined}
-          leading={<TeamBadge team={team} size={32} />}
-          checked={chosen.includes(team.id)}
-          onChange={checked =>
-            onChange(
-              checked
-                ? [...chosen, team.id]
-                : chosen.filter(id => id !== team.id),
-            )
-          }
+          team={team}
+          isTicked={chosen.includes(team.id)}
+          onTick={tick}
         />
       ))}
       <Row className="flex-wrap justify-between">

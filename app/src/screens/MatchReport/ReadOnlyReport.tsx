@@ -13,6 +13,7 @@ import { LiveTable } from './LiveTable';
 import type { ReportView } from './model/reportView';
 import { useOpenMatch } from './model/useOpenMatch';
 import { ReportTabs, type ReportTab } from './ReportTabs';
+import { BigScore } from './Scoreboard/BigScore';
 import { Scoreboard } from './Scoreboard/Scoreboard';
 import { Timeline } from './Timeline/Timeline';
 
@@ -76,7 +77,8 @@ export const ReadOnlyReport = ({
     >
       {notice}
       <Scoreboard
-        view={view}
+        teams={view.teams}
+        score={<BigScore teams={view.teams} score={match} />}
         status={<StatusBadge match={{ ...match, lineUpFixed: false }} />}
       />
       {onEdit && <ReportTabs value={tab} onChange={setTab} />}

@@ -103,7 +103,8 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
         >
           <View className="flex-1">
             <ReportScoreboard
-              open={open}
+              matchId={matchId}
+              teams={open.teams}
               clock={isUnderWay ? clock : null}
               goTo={goTo}
             />

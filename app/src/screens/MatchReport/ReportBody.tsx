@@ -4,6 +4,7 @@ import { Standby } from '../../components/Layout/Standby';
 import { AttendanceTab } from './Attendance/AttendanceTab';
 import { AssistOffer } from './Entry/AssistOffer';
 import type { Room } from './Entry/AthleteGrid';
+import { useKeysShape } from './Entry/useKeysShape';
 import { LiveTable } from './LiveTable';
 import { SIDES } from './model/reportView';
 import { entryOf, type Step, type StepProps } from './model/steps';
@@ -41,6 +42,7 @@ export const ReportBody = memo(
     if (offered ? offerRoom.width !== room.width : offerRoom !== room) {
       setOfferRoom(room);
     }
+    const shape = useKeysShape(open, offerRoom);
     return (
       <>
         {!(isShort && offered) && <ReportTabs value={tab} onChange={onTab} />}
@@ -57,19 +59,22 @@ export const ReportBody = memo(
         {SIDES.map(side => {
           const isShown = offered?.side === side;
           return (
-            <Standby key={side} isShown={isShown} className="shrink">
-              {(isShown || isOfferExpected) && (
-                <AssistOffer
-                  {...props}
-                  side={side}
-                  goal={isShown ? offered : undefined}
-                  step={isShown ? offer : null}
-                  room={{
-                    width: offerRoom.width,
-                    height: offerRoom.height - (isShort ? 0 : TABS_HEIGHT),
-                  }}
-                />
-              )}
+            <Standby
+              key={side}
+              isShown={isShown}
+              shape={isOfferExpected ? shape : null}
+              className="shrink"
+            >
+              <AssistOffer
+                {...props}
+                side={side}
+                goal={isShown ? offered : undefined}
+                step={isShown ? offer : null}
+                room={{
+                  width: offerRoom.width,
+                  height: offerRoom.height - (isShort ? 0 : TABS_HEIGHT),
+                }}
+              />
             </Standby>
           );
         })}

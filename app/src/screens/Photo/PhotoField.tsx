@@ -9,7 +9,7 @@ import { usePicture } from '../../components/Badge/usePicture';
 import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/Button/IconButton';
 import { Notice } from '../../components/Feedback/Notice';
-import { Field, type Bound } from '../../components/Input/Field';
+import { Field, memoField, type Bound } from '../../components/Input/Field';
 import { ListRow } from '../../components/List/ListRow';
 import { openSystemSettings } from '../../device/openSystemSettings';
 import { pickPhoto } from '../../device/pickPhoto';
@@ -30,69 +30,71 @@ interface PhotoFieldProps {
   url?: string | null;
 }
 
-export const PhotoField = <Values extends FieldValues, Parsed>({
-  control,
-  name,
-  kind,
-  groupId,
-  id,
-  url,
-}: Bound<Values, Parsed> & PhotoFieldProps): ReactElement => {
-  const { field } = useController({ control, name });
-  const gate = useTierGate();
-  const queued = useStoreSelector(state => selectQueuedPhoto(state, id));
-  const [trouble, setTrouble] = useState<'denied' | 'failed'>();
-  const change: PhotoChange = field.value;
+export const PhotoField = memoField(
+  <Values extends FieldValues, Parsed>({
+    control,
+    name,
+    kind,
+    groupId,
+    id,
+    url,
+  }: Bound<Values, Parsed> & PhotoFieldProps): ReactElement => {
+    const { field } = useController({ control, name });
+    const gate = useTierGate();
+    const queued = useStoreSelector(state => selectQueuedPhoto(state, id));
+    const [trouble, setTrouble] = useState<'denied' | 'failed'>();
+    const change: PhotoChange = field.value;
 
-  const saved = usePicture(id, url);
-  const picked = typeof change === 'object' ? change : undefined;
-  const uri = change === 'unchanged' ? saved : picked?.uri;
-  // A stored picture can be changed or removed even while it cannot be loaded.
-  const hasPicture = Boolean(change === 'unchanged' ? queued || url : picked);
-  const status = picked ? texts.picked : queued && texts.queued;
+    const saved = usePicture(id, url);
+    const picked = typeof change === 'object' ? change : undefined;
+    const uri = change === 'unchanged' ? saved : picked?.uri;
+    // A stored picture can be changed or removed even while it cannot be loaded.
+    const hasPicture = Boolean(change === 'unchanged' ? queued || url : picked);
+    const status = picked ? texts.picked : queued && texts.queued;
 
-  const pick = async (): Promise<void> => {
-    const result = await pickPhoto();
-    setTrouble(undefined);
-    if (result.outcome === 'picked') {
-      field.onChange(result.photo);
-    } else if (result.outcome !== 'cancelled') {
-      setTrouble(result.outcome);
-    }
-  };
+    const pick = async (): Promise<void> => {
+      const result = await pickPhoto();
+      setTrouble(undefined);
+      if (result.outcome === 'picked') {
+        field.onChange(result.photo);
+      } else if (result.outcome !== 'cancelled') {
+        setTrouble(result.outcome);
+      }
+    };
 
-  return (
-    <Field label={texts[kind].label}>
-      <ListRow
-        title={hasPicture ? texts[kind].change : texts[kind].add}
-        subtitle={hasPicture ? status : texts.optional}
-        leading={
-          uri ? (
-            <Picture kind={kind} uri={uri} size={56} />
-          ) : (
-            <IconTile icon={ImagePlus} />
-          )
-        }
-        action={
-          hasPicture && (
-            <IconButton
-              bare
-              icon={Trash}
-              label={texts[kind].remove}
-              onPress={() => field.onChange('removed')}
-            />
-          )
-        }
-        onPress={() => gate({ kind: 'photo', groupId }, pick)}
-      />
-      {trouble && <Notice tone="error" text={texts[trouble]} />}
-      {trouble === 'denied' && (
-        <Button
-          variant="link"
-          label={texts.openSettings}
-          onPress={openSystemSettings}
+    return (
+      <Field label={texts[kind].label}>
+        <ListRow
+          title={hasPicture ? texts[kind].change : texts[kind].add}
+          subtitle={hasPicture ? status : texts.optional}
+          leading={
+            uri ? (
+              <Picture kind={kind} uri={uri} size={56} />
+            ) : (
+              <IconTile icon={ImagePlus} />
+            )
+          }
+          action={
+            hasPicture && (
+              <IconButton
+                bare
+                icon={Trash}
+                label={texts[kind].remove}
+                onPress={() => field.onChange('removed')}
+              />
+            )
+          }
+          onPress={() => gate({ kind: 'photo', groupId }, pick)}
         />
-      )}
-    </Field>
-  );
-};
+        {trouble && <Notice tone="error" text={texts[trouble]} />}
+        {trouble === 'denied' && (
+          <Button
+            variant="link"
+            label={texts.openSettings}
+            onPress={openSystemSettings}
+          />
+        )}
+      </Field>
+    );
+  },
+);

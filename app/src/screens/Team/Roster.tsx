@@ -1,7 +1,7 @@
 import type { Team } from '@league/rules';
 import sortBy from 'lodash-es/sortBy.js';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { useSightFirst } from '../../components/List/rowsInView';
 import { AppText } from '../../components/Text/AppText';
@@ -14,7 +14,7 @@ import { AthleteRow } from '../Athlete/AthleteRow';
 
 const ROWS = { rowHeight: 70, taken: 600 };
 
-export const Roster = ({ team }: { team: Team }): ReactElement => {
+export const Roster = memo(({ team }: { team: Team }): ReactElement => {
   const mayEdit = useStoreSelector(state =>
     selectMayWrite(state, team.groupId, 'athletes'),
   );
@@ -44,4 +44,4 @@ export const Roster = ({ team }: { team: Team }): ReactElement => {
       />
     </>
   );
-};
+});

@@ -1,6 +1,6 @@
 import { kickoffText } from '@league/cards';
 import { nextUnplayed, type Match } from '@league/rules';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { MissingScreen } from '../../../components/Feedback/MissingScreen';
@@ -43,6 +43,11 @@ const ResultEntry = ({ match, saved }: ResultEntryProps): ReactElement => {
   );
   // By team, so that a swap of home and away on another phone cannot turn the score round.
   const [typed, setTyped] = useState<Record<string, string>>({});
+  const type = useCallback(
+    (teamId: string, goals: string) =>
+      setTyped(before => ({ ...before, [teamId]: goals })),
+    [],
+  );
   if (!home || !away) {
     return <MissingScreen />;
   }
@@ -98,7 +103,7 @@ const ResultEntry = ({ match, saved }: ResultEntryProps): ReactElement => {
             key={team.id}
             team={team}
             goals={typed[team.id] ?? ''}
-            onChange={goals => setTyped({ ...typed, [team.id]: goals })}
+            onChange={type}
           />
         ))}
       </View>

@@ -1,10 +1,9 @@
-import { dotted } from '@league/cards';
 import { teamOnDay } from '@league/rules';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../components/Button/Button';
-import { CheckboxRow } from '../../../components/Input/CheckboxRow';
 import { Scroll } from '../../../components/Layout/Scroll';
 import { useSightFirst } from '../../../components/List/rowsInView';
 import { AppText } from '../../../components/Text/AppText';
@@ -12,13 +11,13 @@ import { useStoreDispatch } from '../../../store/hooks';
 import { showToast } from '../../../store/slices/toast';
 import { lineUpTexts } from '../../../texts/matchDay';
 import { attendanceTexts as texts } from '../../../texts/report';
-import { suspensionTexts } from '../../../texts/rulings';
 import { gaps } from '../../../theme';
-import { markAttendance } from '../model/edits';
+import { markAttendance, type Mark } from '../model/edits';
 import { SIDES } from '../model/reportView';
-import { lineUpOf, squadsOf, type SquadMember } from '../model/squads';
+import { lineUpOf, squadsOf } from '../model/squads';
 import type { StepProps } from '../model/steps';
 import { TeamHeading } from '../TeamHeading';
+import { AttendanceRow } from './AttendanceRow';
 import { LeftOutNotice } from './DayNotices';
 
 const ROWS = { rowHeight: 48, taken: 340 };
@@ -38,19 +37,13 @@ export const AttendanceTab = memo(
       away: useSightFirst(squads.away, ROWS),
     };
 
-    const mark = ({ athlete, teamId }: SquadMember, present: boolean): void => {
-      const label = texts.marked(open.nameOf(athlete.id), present);
-      const refusal = apply?.(
-        markAttendance(
-          open,
-          [{ athleteId: athlete.id, teamId, present, deleted: false }],
-          label,
-        ),
-      );
+    const mark = useLatestCallback((marked: Mark): void => {
+      const label = texts.marked(open.nameOf(marked.athleteId), marked.present);
+      const refusal = apply?.(markAttendance(open, [marked], label));
       if (refusal) {
         dispatch(showToast({ tone: 'error', text: refusal.message }));
       }
-    };
+    });
 
     return (
       <>
@@ -76,33 +69,15 @@ export const AttendanceTab = memo(
                 className="flex-1"
               >
                 {drawn[side].map(member => (
-                  <CheckboxRow
+                  <AttendanceRow
                     key={member.athlete.id}
-                    label={open.nameOf(member.athlete.id)}
-                    warning={
-                      member.isSuspended ? suspensionTexts.suspended : undefined
-                    }
-                    detail={dotted(
-                      !member.present && texts.absent,
+                    {...member}
+                    name={open.nameOf(member.athlete.id)}
+                    isGuest={
                       !open.match.lineUpFixed &&
-                        teamOnDay(member.athlete, open.day) !== member.teamId &&
-                        texts.guest,
-                    )}
-                    leading={
-                      member.athlete.number !== null && (
-                        <AppText
-                          tabular
-                          weight="bold"
-                          className="min-w-[18px] text-center text-sm text-gold"
-                        >
-                          {member.athlete.number}
-                        </AppText>
-                      )
+                      teamOnDay(member.athlete, open.day) !== member.teamId
                     }
-                    checked={member.present}
-                    disabled={!apply}
-                    style={gaps.small}
-                    onChange={present => mark(member, present)}
+                    onMark={apply && mark}
                   />
                 ))}
               </View>

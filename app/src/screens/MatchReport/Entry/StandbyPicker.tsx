@@ -8,6 +8,7 @@ import {
 } from '../model/steps';
 import type { Stage } from '../useStage';
 import { AthletePicker } from './AthletePicker';
+import { useKeysShape } from './useKeysShape';
 
 const LIKELY_STEP: AthleteStep = { kind: 'athlete', type: 'goal', minute: '' };
 
@@ -24,7 +25,8 @@ export const StandbyPicker = ({
   isExpected,
   ...props
 }: StandbyPickerProps): ReactElement => {
-  const { open, goTo } = props;
+  const { open, goTo, stage } = props;
+  const shape = useKeysShape(open, stage);
   const close = useCallback(() => goTo(null), [goTo]);
   const isOpen =
     step?.kind === 'athlete' &&
@@ -32,10 +34,12 @@ export const StandbyPicker = ({
     !open.isReadingCards &&
     (!step.eventId || entryOf(open, step.eventId) !== undefined);
   return (
-    <StandbyPanel isOpen={isOpen} onClose={close}>
-      {(isOpen || isExpected) && (
-        <AthletePicker {...props} step={isOpen ? step : LIKELY_STEP} />
-      )}
+    <StandbyPanel
+      isOpen={isOpen}
+      shape={isExpected ? shape : null}
+      onClose={close}
+    >
+      <AthletePicker {...props} step={isOpen ? step : LIKELY_STEP} />
     </StandbyPanel>
   );
 };

@@ -6,7 +6,6 @@ import { AppText } from '../../../components/Text/AppText';
 import { reportTexts } from '../../../texts/report';
 import type { ReportView } from '../model/reportView';
 import { useIsShort } from '../useIsShort';
-import { LiveScore } from './LiveScore';
 
 const TeamSide = memo(
   ({ team, isShort }: { team: PublicTeam; isShort: boolean }): ReactElement => (
@@ -24,16 +23,15 @@ const TeamSide = memo(
   ),
 );
 
-interface ScoreboardProps {
-  view: ReportView;
-  liveMatchId?: string;
+interface ScoreboardProps extends Pick<ReportView, 'teams'> {
+  score: ReactNode;
   status: ReactNode;
   clock?: ReactNode;
 }
 
 export const Scoreboard = ({
-  view,
-  liveMatchId,
+  teams,
+  score,
   status,
   clock,
 }: ScoreboardProps): ReactElement => {
@@ -48,16 +46,12 @@ export const Scoreboard = ({
       <View
         className={`flex-row items-center rounded-3xl border border-gold bg-card px-1.5 ${clock ? 'pt-3' : 'py-4'}`}
       >
-        <TeamSide team={view.teams.home} isShort={isShort} />
+        <TeamSide team={teams.home} isShort={isShort} />
         <View className="items-center px-1">
-          <LiveScore
-            view={view}
-            matchId={liveMatchId}
-            fontSize={isShort ? 32 : 46}
-          />
+          {score}
           {clock}
         </View>
-        <TeamSide team={view.teams.away} isShort={isShort} />
+        <TeamSide team={teams.away} isShort={isShort} />
       </View>
       <View className="absolute -top-2.5 self-center rounded-full bg-screen">
         {status}

@@ -1,5 +1,6 @@
 import { dotted, kickoffText } from '@league/cards';
 import type { PublicEvent } from '@league/rules';
+import findLast from 'lodash-es/findLast.js';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Scroll } from '../../../components/Layout/Scroll';
@@ -11,7 +12,7 @@ import { useIsShort } from '../useIsShort';
 import { TeamTotals } from './TeamTotals';
 import { timelineLines } from './timelineLines';
 import { TimelineRow } from './TimelineRow';
-import { useReachedLines } from './useReachedLines';
+import { useRowsReached } from './useRowsReached';
 
 interface TimelineProps<E extends PublicEvent> {
   view: ReportView<E>;
@@ -36,9 +37,12 @@ export const Timeline = <E extends PublicEvent>({
   hasPad,
 }: TimelineProps<E>): ReactElement => {
   const scroll = useRef<ScrollView>(null);
-  const lines = timelineLines(view, recorderOf);
-  const [reached, scrolling] = useReachedLines(lines);
-  const ownNewest = onOpen && lines.find(line => !line.enteredBy)?.eventId;
+  const [reached, scrolling] = useRowsReached();
+  const lines = timelineLines(view, reached, recorderOf);
+  const ownNewest =
+    onOpen &&
+    findLast(view.report.timeline, ({ event }) => !recorderOf?.(event))?.event
+      .id;
   // Where height is scarce, the latest events come first.
   const totals = <TeamTotals view={view} />;
   const isShort = useIsShort();
@@ -58,7 +62,7 @@ export const Timeline = <E extends PublicEvent>({
       <AwardNotice view={view} />
       {children}
       {!isShort && totals}
-      {reached.map(line => (
+      {lines.map(line => (
         <TimelineRow key={line.eventId + line.type} {...line} onOpen={onOpen} />
       ))}
       {lines.length === 0 && (

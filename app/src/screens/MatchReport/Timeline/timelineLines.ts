@@ -42,12 +42,14 @@ const detailOf = (entry: TimelineEntry, view: ReportView): string => {
   }
 };
 
-/** Newest first. */
+/** Newest first, and no more than `most`. */
 export const timelineLines = <E extends PublicEvent>(
   view: ReportView<E>,
+  most = Infinity,
   recorderOf?: (event: E) => string | null,
 ): TimelineLine[] =>
   view.report.timeline
+    .slice(-most)
     .map(entry => {
       const { event, type, side } = entry;
       const name = view.nameOf(event.athleteId);

@@ -1,48 +1,33 @@
 import type { Score } from '@league/rules';
-import {
-  useEffect,
-  useRef,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/Text/AppText';
+import { afterPaint } from '../../../device/afterPaint';
 import { announce } from '../../../device/announce';
-import { useLeagueStore } from '../../../store/hooks';
-import { selectMatch } from '../../../store/selectors';
 import { reportTexts, scoreText } from '../../../texts/report';
 import type { ReportView } from '../model/reportView';
+import { useIsShort } from '../useIsShort';
 
 /** Widths of the score's characters, in font sizes. */
 const DIGIT = 0.7;
 const DASH = 0.6;
 
-interface LiveScoreProps {
-  view: ReportView;
-  /** Set in the editor, where the score follows the store a frame ahead of `view`. */
-  matchId: string | undefined;
-  fontSize: number;
+interface BigScoreProps extends Pick<ReportView, 'teams'> {
+  score: Score;
 }
 
-export const LiveScore = ({
-  view: { teams, match },
-  matchId,
-  fontSize,
-}: LiveScoreProps): ReactElement => {
-  const store = useLeagueStore();
-  const score =
-    useSyncExternalStore(store.subscribeAtOnce, () =>
-      selectMatch(store.getState(), matchId),
-    ) ?? match;
-  const inWords = (goals: Score): string =>
-    reportTexts.spokenScore(teams.home.name, teams.away.name, goals);
-  // Said once the score is painted.
-  const spoken = inWords(match);
+export const BigScore = ({ teams, score }: BigScoreProps): ReactElement => {
+  const fontSize = useIsShort() ? 32 : 46;
+  const spoken = reportTexts.spokenScore(
+    teams.home.name,
+    teams.away.name,
+    score,
+  );
   const lastSpoken = useRef(spoken);
   useEffect(() => {
     if (lastSpoken.current !== spoken) {
       lastSpoken.current = spoken;
-      announce(spoken);
+      afterPaint(() => announce(spoken));
     }
   }, [spoken]);
 
@@ -60,7 +45,7 @@ export const LiveScore = ({
         testID="score"
         role="heading"
         aria-level={2}
-        aria-label={inWords(score)}
+        aria-label={spoken}
         weight="bold"
         allowFontScaling={false}
         style={[styles.score, box, { fontSize, lineHeight: height }]}
