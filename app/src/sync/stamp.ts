@@ -93,12 +93,12 @@ export const timesSeenBy = (
   ledger: Ledger,
   write: Write | DraftWrite,
 ): string[] => {
-  const stored = findStored(ledger, write.kind, write.record);
   const sheet = findSheet(ledger, matchIdOf(write) ?? '');
-  return [
-    ...(stored ? [stored.updatedAt] : []),
-    ...(sheet ? timesSeen(sheet) : []),
-  ];
+  if (sheet) {
+    return timesSeen(sheet);
+  }
+  const stored = findStored(ledger, write.kind, write.record);
+  return stored ? [stored.updatedAt] : [];
 };
 
 /** The fields that `stamp` sets by the clock, and not just after another time. */

@@ -11,23 +11,26 @@ export const NO_ROWS: SheetRows = { events: [], attendance: [] };
 const replacing = <T>(
   rows: readonly T[],
   newer: readonly T[] | undefined,
-  keyOf: (row: T) => string,
-): readonly T[] =>
-  newer?.length
-    ? [...new Map([...rows, ...newer].map(row => [keyOf(row), row])).values()]
-    : rows;
+  key: keyof T,
+): readonly T[] => {
+  if (!newer?.length) {
+    return rows;
+  }
+  const unplaced = new Map(newer.map(row => [row[key], row]));
+  const merged = rows.map(row => {
+    const next = unplaced.get(row[key]);
+    return next && unplaced.delete(row[key]) ? next : row;
+  });
+  return merged.concat([...unplaced.values()]);
+};
 
 /** Each of `newer` takes the place of its older version. */
 export const mergeRows = (
   rows: SheetRows,
   newer: Partial<SheetRows>,
 ): SheetRows => ({
-  events: replacing(rows.events, newer.events, event => event.id),
-  attendance: replacing(
-    rows.attendance,
-    newer.attendance,
-    mark => mark.athleteId,
-  ),
+  events: replacing(rows.events, newer.events, 'id'),
+  attendance: replacing(rows.attendance, newer.attendance, 'athleteId'),
 });
 
 export const isSheetRow = (change: Change): change is Change<keyof SheetRows> =>

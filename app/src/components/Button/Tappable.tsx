@@ -1,10 +1,11 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type ViewProps,
 } from 'react-native';
+import { afterPaint } from '../../device/afterPaint';
 import { allowSecondTap } from '../../device/DoubleTapGuard';
 import { PRESS_TIMING } from '../../device/pressTiming';
 import { InReach } from './inReach';
@@ -23,6 +24,7 @@ export const Tappable = ({
   ...props
 }: TappableProps): ReactElement => {
   const inReach = useContext(InReach);
+  const [isPressed, setPressed] = useState(false);
   return (
     <Pressable
       role="button"
@@ -37,10 +39,10 @@ export const Tappable = ({
           onPress?.(event);
         }
       }}
-      style={({ pressed }) => [
-        style,
-        (pressed || props.disabled) && styles.dimmed,
-      ]}
+      onPressIn={() => setPressed(true)}
+      // Not `Pressable`'s own state, which would brighten the key in the tap's frame.
+      onPressOut={() => afterPaint(() => setPressed(false))}
+      style={isPressed || props.disabled ? [style, styles.dimmed] : style}
     />
   );
 };

@@ -5,6 +5,8 @@ import { colors, gaps } from '../../theme';
 import { Tappable } from '../Button/Tappable';
 import { AppText } from '../Text/AppText';
 
+const CARD = 'mb-2 rounded-2xl border border-line bg-card';
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -30,28 +32,33 @@ export const ListRow = ({
   const chevron = onPress && !action && (
     <ChevronRight color={colors.muted} size={18} />
   );
-  return (
-    <View className="mb-2 flex-row items-center rounded-2xl border border-line bg-card">
-      <Body
-        testID={testID}
-        className="min-h-[60px] flex-1 flex-row items-center px-3 py-2"
-        style={gaps.medium}
-        onPress={onPress}
-      >
-        {leading}
-        <View className="flex-1">
-          <AppText weight="semibold" numberOfLines={2}>
-            {title}
+  const body = (
+    <Body
+      testID={testID}
+      className={`flex-row items-center px-3 py-2 ${action ? 'min-h-[60px] flex-1' : `min-h-[62px] ${CARD}`}`}
+      style={gaps.medium}
+      onPress={onPress}
+    >
+      {leading}
+      <View className="flex-1">
+        <AppText weight="semibold" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText className="mt-0.5 text-[13px] text-muted">
+            {subtitle}
           </AppText>
-          {subtitle ? (
-            <AppText className="mt-0.5 text-[13px] text-muted">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        {trailing ?? chevron}
-      </Body>
-      {action ? <View className="pr-1">{action}</View> : null}
+        ) : null}
+      </View>
+      {trailing ?? chevron}
+    </Body>
+  );
+  return action ? (
+    <View className={`flex-row items-center pr-1 ${CARD}`}>
+      {body}
+      {action}
     </View>
+  ) : (
+    body
   );
 };

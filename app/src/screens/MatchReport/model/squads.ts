@@ -25,18 +25,22 @@ const defaultsOf = weakMapMemoize(
     defaultPlaces(sheet, [...athletes.values()], day),
 );
 
-export const lineUpOf = (open: OpenMatch): Map<string, LineUpEntry> =>
-  readLineUp(open.sheet, defaultsOf(open), open.report);
+type LineUp = ReadonlyMap<string, LineUpEntry>;
+
+export const lineUpOf = weakMapMemoize((open: OpenMatch): LineUp =>
+  readLineUp(open.sheet, defaultsOf(open), open.report),
+);
 
 /** A finished match that never had a line-up still offers its rosters, for naming the scorers. */
-const choicesOf = (open: OpenMatch): Map<string, LineUpEntry> => {
+const choicesOf = (open: OpenMatch): LineUp => {
   const { sheet, match, report } = open;
-  const lineUpFixed = match.lineUpFixed && isPinned(sheet);
-  return readLineUp(
-    { ...sheet, match: { ...match, lineUpFixed } },
-    defaultsOf(open),
-    report,
-  );
+  return match.lineUpFixed && !isPinned(sheet)
+    ? readLineUp(
+        { ...sheet, match: { ...match, lineUpFixed: false } },
+        defaultsOf(open),
+        report,
+      )
+    : lineUpOf(open);
 };
 
 /** Each side by shirt number, then by name, so that nobody's place moves during the match. */
