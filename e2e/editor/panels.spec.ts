@@ -59,3 +59,83 @@ test('a toast covers neither the scoreboard nor the keys, and goes with its scre
   ).toBeVisible();
   expect(await toast.count()).toBe(0);
 });
+
+/** The names of what `key` reaches in a long round, or 'outside' for anything not in `dialog`. */
+const reachedBy = async (key: string, dialog: Locator) => {
+  const reached = new Set<string>();
+  for (let stop = 0; stop < 30; stop += 1) {
+    await dialog.page().keyboard.press(key);
+    reached.add(
+      await dialog.evaluate(within => {
+        const focused = document.activeElement;
+        return within.contains(focused)
+          ? (focused.ariaLabel ?? focused.textContent)
+          : 'outside';
+      }),
+    );
+  }
+  return [...reached];
+};
+
+for (const [opener, inside] of [
+  ['Foul', '9 Nando'],
+  ['Match options', 'Cancel match'],
+]) {
+  test(`the keyboard stays in the panel that ${opener} opens`, async ({
+    page,
+    report,
+  }) => {
+    await report.record('save', 'Gato');
+    await expect(report.undo).toBeEnabled();
+    for (const key of ['Tab', 'Shift+Tab']) {
+      await report.button(opener).press('Enter');
+      await expect(report.panel).toBeVisible();
+      const reached = await reachedBy(key, report.panel);
+      expect(reached).not.toContain('outside');
+      expect(reached).toEqual(expect.arrayContaining(['Close', inside]));
+      await page.keyboard.press('Escape');
+    }
+    await report.undo.press('Enter');
+    await report.expectTimeline([]);
+  });
+}
+
+test('a key that had the focus as the picker covered it cannot be pressed', async ({
+  page,
+  report,
+}) => {
+  await report.record('save', 'Gato');
+  await expect(report.undo).toBeEnabled();
+  await report.undo.focus();
+  await report.button('Foul').tap();
+  await expect(report.panel).toBeVisible();
+  await expect(report.undo).toBeFocused();
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Space');
+
+  await report.athlete('Nando').press('Enter');
+  await report.expectTimeline([/^Foul · Nando/, /^Save · Gato/]);
+});
+
+test('a question over a panel takes the keyboard, and gives it back', async ({
+  page,
+  report,
+}) => {
+  await report.record('red', 'Duda', { minute: 10 });
+  await report.chooseType('foul');
+  await report.minute.fill('20');
+  await report.athlete('Duda').press('Enter');
+  const question = page.getByRole('dialog', { name: /Duda was sent off/ });
+  await expect(question).toBeVisible();
+  expect((await reachedBy('Tab', question)).sort()).toEqual([
+    'Cancel',
+    'Record it',
+  ]);
+  await report.button('Cancel').press('Enter');
+  await expect(question).toBeHidden();
+  expect(await reachedBy('Tab', report.panel)).not.toContain('outside');
+
+  await report.athlete('Duda').press('Enter');
+  await report.button('Record it').press('Space');
+  await report.expectTimeline([/^Foul · Duda/, /^Red card · Duda/]);
+});

@@ -1,12 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import {
   useCallback,
+  useEffect,
   useLayoutEffect,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { takeBackKey } from '../../device/backKey';
+import { keepFocusInPanel } from '../../device/panelFocus';
 import { useLeagueStore } from '../../store/hooks';
 import { selectToast } from '../../store/selectors';
 import { dismissToast } from '../../store/slices/toast';
@@ -14,7 +16,7 @@ import { PanelFrame, type PanelProps } from './PanelFrame';
 import { OverScreen } from './PanelHost';
 import { Standby, type StandbyProps } from './Standby';
 
-/** An open panel takes the back key and puts the keyboard away. */
+/** An open panel takes the back key and the focus, and puts the keyboard away. */
 const usePanelKeys = (isOpen: boolean, onClose: () => void): void => {
   useFocusEffect(
     useCallback(
@@ -22,6 +24,7 @@ const usePanelKeys = (isOpen: boolean, onClose: () => void): void => {
       [isOpen, onClose],
     ),
   );
+  useEffect(keepFocusInPanel, []);
   // On closing too, since a hidden field keeps the focus.
   useLayoutEffect(() => Keyboard.dismiss(), [isOpen]);
 };

@@ -1,0 +1,4 @@
+/** Only a browser's Tab key needs holding. */
+export function keepFocusInPanel(): () => void {
+  return () => {};
+}
