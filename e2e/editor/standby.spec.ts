@@ -163,3 +163,36 @@ test('no key of the offer moves when the first goal takes the kick-off bar away'
   await afterDoubleTap(page);
   expect(await places.evaluate(seen => [...seen])).toHaveLength(1);
 });
+
+for (const [width, height] of [
+  [390, 844],
+  [320, 568],
+  [844, 390],
+]) {
+  test(`an error shows above the picker, at ${width}×${height}`, async ({
+    page,
+    report,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await page.evaluate(() => {
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('No room', 'QuotaExceededError');
+      };
+    });
+    await report.record('foul', 'Nando');
+    const error = page.getByRole('alert');
+    await expect(error).toContainText('could not be saved');
+
+    await report.chooseType('goal');
+    await expect(report.panel).toBeVisible();
+    await expect(error).toBeInViewport({ ratio: 0.99 });
+    const [shown, close] = await Promise.all(
+      [error, report.button('Close')].map(each => each.boundingBox()),
+    );
+    expect(shown.y + shown.height).toBeLessThan(close.y);
+
+    await report.button('Close').click();
+    await expect(report.panel).toBeHidden();
+    await expect(error).toContainText('could not be saved');
+  });
+}

@@ -16,6 +16,7 @@ import { dismissToast, type ToastMessage } from '../../store/slices/toast';
 import { Column } from '../Layout/Column';
 import { OverScreen } from '../Layout/PanelHost';
 import { Notice } from './Notice';
+import { useIsToastTaken, useTakenToast } from './ToastPlace';
 
 const SHORTEST_MS = 2000;
 const MS_PER_LETTER = 55;
@@ -31,6 +32,18 @@ export const useLiftedToast = (height: number): void => {
   }, [setLift, height]);
 };
 
+const ToastNotice = (toast: ToastMessage): ReactElement => (
+  <Column>
+    <Notice role="alert" className="mb-1 bg-raised" {...toast} />
+  </Column>
+);
+
+/** Shows the toast here in place of the screen's foot. The screen still times it. */
+export const MovedToast = (toast: ToastMessage): ReactElement => {
+  useTakenToast();
+  return <ToastNotice {...toast} />;
+};
+
 interface ShownToastProps {
   toast: ToastMessage;
   lift: number;
@@ -38,6 +51,7 @@ interface ShownToastProps {
 
 const ShownToast = ({ toast, lift }: ShownToastProps): ReactElement => {
   const dispatch = useStoreDispatch();
+  const isTaken = useIsToastTaken();
   const content = useRef<View>(null);
   const [bottom, setBottom] = useState<number>();
   const measure = (): void =>
@@ -60,12 +74,10 @@ const ShownToast = ({ toast, lift }: ShownToastProps): ReactElement => {
 
   return (
     <View ref={content} style={styles.area} onLayout={measure}>
-      {bottom !== undefined && (
+      {bottom !== undefined && !isTaken && (
         <OverScreen>
           <View style={[styles.area, { height: bottom - lift }]}>
-            <Column>
-              <Notice role="alert" className="mb-1 bg-raised" {...toast} />
-            </Column>
+            <ToastNotice {...toast} />
           </View>
         </OverScreen>
       )}

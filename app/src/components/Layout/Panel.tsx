@@ -9,10 +9,11 @@ import {
 import { Keyboard, StyleSheet } from 'react-native';
 import { takeBackKey } from '../../device/backKey';
 import { keepFocusInPanel } from '../../device/panelFocus';
-import { useLeagueStore } from '../../store/hooks';
+import { useLeagueStore, useStoreSelector } from '../../store/hooks';
 import { selectToast } from '../../store/selectors';
 import { dismissToast } from '../../store/slices/toast';
-import { PanelFrame, type PanelProps } from './PanelFrame';
+import { MovedToast } from '../Feedback/Toast';
+import { AbovePanel, PanelFrame, type PanelProps } from './PanelFrame';
 import { OverScreen } from './PanelHost';
 import { Standby, type StandbyProps } from './Standby';
 
@@ -54,7 +55,7 @@ export const StandbyPanel = ({
   children,
 }: StandbyPanelProps): ReactElement => {
   usePanelKeys(isOpen, onClose);
-  // Other panels open over a toast. This one lies under it, which only an error is worth.
+  // Other panels open over a toast. This one would lie under it, so an error moves above it and the rest go.
   const store = useLeagueStore();
   useLayoutEffect(() => {
     const toast = selectToast(store.getState());
@@ -62,6 +63,10 @@ export const StandbyPanel = ({
       store.dispatch(dismissToast());
     }
   }, [isOpen, store]);
+  const error = useStoreSelector(state => {
+    const toast = selectToast(state);
+    return isOpen && toast?.tone === 'error' ? toast : null;
+  });
   return (
     <Standby
       isShown={isOpen}
@@ -69,7 +74,9 @@ export const StandbyPanel = ({
       accessibilityViewIsModal={isOpen}
       style={StyleSheet.absoluteFill}
     >
-      {children}
+      <AbovePanel value={error && <MovedToast {...error} />}>
+        {children}
+      </AbovePanel>
     </Standby>
   );
 };

@@ -1,5 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +19,9 @@ import { useDragDown } from './useDragDown';
 
 /** What the highest panel leaves of the screen. */
 export const LEAST_UNCOVERED = 24;
+
+/** What stands on the frame's top edge. The panel gives way only if the room above is too little. */
+export const AbovePanel = createContext<ReactNode>(null);
 
 export interface PanelProps {
   title: string;
@@ -47,6 +55,7 @@ export const PanelFrame = ({
   const insets = useSafeAreaInsets();
   const { gesture, offset } = useDragDown(onClose);
   const keyboard = useKeyboardHeight();
+  const above = useContext(AbovePanel);
   return (
     <View
       role="dialog"
@@ -58,14 +67,20 @@ export const PanelFrame = ({
       <Pressable
         accessible={false}
         tabIndex={-1}
-        className={fills ? '' : 'shrink grow'}
-        style={
-          keyboard
-            ? { minHeight: insets.top }
-            : { minHeight: insets.top + LEAST_UNCOVERED, flexBasis: clearTop }
-        }
+        className={`justify-end ${fills ? '' : 'shrink grow'}`}
+        style={{ minHeight: insets.top + (keyboard ? 0 : LEAST_UNCOVERED) }}
         onPress={onClose}
-      />
+      >
+        <View
+          className="justify-end"
+          style={[
+            { paddingTop: insets.top },
+            !keyboard && { minHeight: clearTop },
+          ]}
+        >
+          {above}
+        </View>
+      </Pressable>
       <Animated.View
         style={[
           styles.sliding,

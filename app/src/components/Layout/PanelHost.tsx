@@ -10,6 +10,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import { ToastPlace } from '../Feedback/ToastPlace';
 
 type Layers = Record<string, ReactNode>;
 
@@ -29,7 +30,7 @@ export const PanelHost = ({
   const [layers, setLayers] = useState<Layers>({});
   return (
     <LayersContext value={setLayers}>
-      {children}
+      <ToastPlace>{children}</ToastPlace>
       {Object.entries(layers).map(([id, layer]) => (
         <Fragment key={id}>{layer}</Fragment>
       ))}
