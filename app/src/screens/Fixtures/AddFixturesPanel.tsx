@@ -3,7 +3,7 @@ import { missingRounds, mostLegs, type Championship } from '@league/rules';
 import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
-import { useSaveAll } from '../../components/Form/useSaveAll';
+import { useLongSave, useSaveAll } from '../../components/Form/useSaveAll';
 import { useUnsavedPanel } from '../../components/Form/useUnsavedPanel';
 import { ChoiceField } from '../../components/Input/Choices';
 import { NumberField } from '../../components/Input/TextField';
@@ -13,7 +13,6 @@ import { Scroll } from '../../components/Layout/Scroll';
 import { AppText } from '../../components/Text/AppText';
 import { randomId } from '../../device/randomId';
 import { useToday } from '../../device/useToday';
-import { afterPaint } from '../../device/afterPaint';
 import { commonIds } from '../../store/actions/commonIds';
 import type { DraftWrite } from '../../store/actions/save';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
@@ -43,6 +42,7 @@ export const AddFixturesPanel = ({
 }: AddFixturesPanelProps): ReactElement => {
   const dispatch = useStoreDispatch();
   const saveAll = useSaveAll(groupId);
+  const { isSaving, showBusyThen } = useLongSave();
   const teams = useStoreSelector(state => selectChampionshipTeams(state, id));
   const matches = useStoreSelector(state => selectMatches(state, id));
   const { control, formState, handleSubmit } = useForm({
@@ -50,10 +50,7 @@ export const AddFixturesPanel = ({
     resolver: zodResolver(fixturesForm),
     defaultValues: fixturesValues(matches, useToday()),
   });
-  const close = useUnsavedPanel(
-    formState.isDirty && !formState.isSubmitting,
-    onClose,
-  );
+  const close = useUnsavedPanel(formState.isDirty && !isSaving, onClose);
   const typed = useWatch({ control });
   const legs = typed.legs === 2 ? mostLegs(format) : 1;
   const rounds = useMemo(() => {
@@ -62,9 +59,7 @@ export const AddFixturesPanel = ({
   }, [teams, matches, legs]);
   const count = rounds.flat().length;
 
-  const submit = handleSubmit(async values => {
-    // A whole season takes a moment, which the button shows first.
-    await new Promise<void>(afterPaint);
+  const submit = handleSubmit(values => {
     const commonId = dispatch(commonIds());
     const writes = roundDays(values, rounds.length).flatMap((day, round) => {
       const kickoff = joinKickoff(day, values.clock);
@@ -106,9 +101,9 @@ export const AddFixturesPanel = ({
           </AppText>
           <Button
             label={texts.add(count)}
-            busy={formState.isSubmitting}
+            busy={isSaving}
             disabled={count === 0 || count > MOST_FIXTURES}
-            onPress={() => submit()}
+            onPress={() => showBusyThen(submit)}
           />
         </>
       }

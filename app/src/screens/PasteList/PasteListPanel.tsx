@@ -1,7 +1,7 @@
 import { dotted } from '@league/cards';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
-import { useSaveAll } from '../../components/Form/useSaveAll';
+import { useLongSave, useSaveAll } from '../../components/Form/useSaveAll';
 import { useUnsavedPanel } from '../../components/Form/useUnsavedPanel';
 import { Choices, optionsFrom } from '../../components/Input/Choices';
 import { Field } from '../../components/Input/Field';
@@ -9,7 +9,6 @@ import { Input } from '../../components/Input/Input';
 import { Panel } from '../../components/Layout/Panel';
 import { List } from '../../components/List/List';
 import { AppText } from '../../components/Text/AppText';
-import { afterPaint } from '../../device/afterPaint';
 import { useAppNavigation } from '../../navigation/hooks';
 import { commonIds } from '../../store/actions/commonIds';
 import { useStoreDispatch } from '../../store/hooks';
@@ -38,10 +37,10 @@ export const PasteListPanel = ({
   const { navigate } = useAppNavigation();
   const dispatch = useStoreDispatch();
   const saveAll = useSaveAll(groupId);
+  const { isSaving, showBusyThen } = useLongSave();
   const context = useListContext(groupId);
   const [text, setText] = useState('');
   const [numbering, setNumbering] = useState<Numbering>();
-  const [isAdding, setAdding] = useState(false);
   const plan = useMemo(
     () => planList(text, context, numbering),
     [text, context, numbering],
@@ -53,7 +52,7 @@ export const PasteListPanel = ({
   const found = athletes.length - added;
   const count = onNamed ? added + found : added;
   const close = useUnsavedPanel(
-    count + problems.length > 0 && !isAdding,
+    count + problems.length > 0 && !isSaving,
     onClose,
   );
   const meetsTier =
@@ -61,7 +60,6 @@ export const PasteListPanel = ({
     problems.some(row => row.detail === context.noTeamRoom);
 
   const add = (): void => {
-    setAdding(false);
     const { writes, named } = listWrites(
       plan,
       groupId,
@@ -78,11 +76,6 @@ export const PasteListPanel = ({
       dispatch(showToast({ tone: 'success', text: done }));
     }
     onClose();
-  };
-  // A long list takes a moment, which the button shows first.
-  const submit = (): void => {
-    setAdding(true);
-    afterPaint(add);
   };
 
   const summary = dotted(
@@ -134,9 +127,9 @@ export const PasteListPanel = ({
       footer={
         <Button
           label={texts.add(count)}
-          busy={isAdding}
+          busy={isSaving}
           disabled={count === 0}
-          onPress={submit}
+          onPress={() => showBusyThen(add)}
         />
       }
       onClose={close}
