@@ -204,3 +204,40 @@ test('Close straight after Add does not call the list unsaved', async ({
   await expect.poll(() => storedSquads(owner)).toHaveLength(2);
   await expect(setup.button('Discard')).toBeHidden();
 });
+
+test('a tap on Close while the list is being added presses nothing beneath it', async ({
+  page,
+  owner,
+}) => {
+  await createSeason(owner);
+  const setup = await openGroup(page, owner);
+  const { x, y, width, height } = await setup
+    .button('Edit group')
+    .boundingBox();
+  const close = [x + width / 2, y + height - 4] as const;
+  await pasteList(page, 'Ivo\nRui');
+
+  // The hash of the first new id keeps the page busy until the tap is on its way.
+  const tapped = new Promise(resolve =>
+    page.route('**/busy', route => {
+      resolve(page.touchscreen.tap(...close));
+      return route.fulfill();
+    }),
+  );
+  await page.evaluate(() => {
+    const { asUintN } = BigInt;
+    BigInt.asUintN = (...given) => {
+      BigInt.asUintN = asUintN;
+      const request = new XMLHttpRequest();
+      request.open('GET', '/busy', false);
+      request.send();
+      return asUintN(...given);
+    };
+  });
+  await setup.tap('Add 2 athletes');
+  await tapped;
+  await expect.poll(() => storedSquads(owner)).toHaveLength(2);
+  await expect(setup.row('Ivo')).toBeVisible();
+  await setup.tap('Edit group');
+  await expect(setup.field('Name')).toBeVisible();
+});

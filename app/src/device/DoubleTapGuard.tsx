@@ -14,6 +14,9 @@ export const allowSecondTap = (): void => {
   lastTap = null;
 };
 
+/** Call it after long work that changes the screen. On a phone, a tap that waited keeps the view that it was made on. */
+export const dropWaitingTaps = (): void => {};
+
 // By the touches' own times, which hold when a new screen keeps the second one waiting.
 const isSecondTap = ({ nativeEvent: tap }: GestureResponderEvent): boolean => {
   if (

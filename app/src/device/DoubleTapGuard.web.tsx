@@ -5,7 +5,6 @@ import { DOUBLE_TAP, isSameSpot, type Spot } from './doubleTap';
 // A browser's click passes by the responder system, so the spot is covered instead.
 const shield = document.createElement('div');
 shield.id = 'double-tap-shield';
-shield.style.width = shield.style.height = `${DOUBLE_TAP.reach * 2}px`;
 
 /** The last tap, during its own frame, which covering it would slow. */
 let uncovered: Spot | null = null;
@@ -16,15 +15,24 @@ export const allowSecondTap = (): void => {
   shield.remove();
 };
 
-const coverSpot = ({ pageX, pageY }: Spot): void => {
+const raiseShield = (left: number, top: number, size: string): void => {
   uncovered = null;
-  shield.style.left = `${pageX - DOUBLE_TAP.reach}px`;
-  shield.style.top = `${pageY - DOUBLE_TAP.reach}px`;
+  shield.style.left = `${left}px`;
+  shield.style.top = `${top}px`;
+  shield.style.width = shield.style.height = size;
   document.body.append(shield);
   cover?.cancel();
   cover = shield.animate(null, DOUBLE_TAP.ms);
   cover.onfinish = () => shield.remove();
 };
+
+const coverSpot = ({ pageX, pageY }: Spot): void => {
+  const { reach } = DOUBLE_TAP;
+  raiseShield(pageX - reach, pageY - reach, `${reach * 2}px`);
+};
+
+/** A browser gives a tap that had to wait to whatever is under it by then. */
+export const dropWaitingTaps = (): void => raiseShield(0, 0, '100%');
 
 const guard = (tap: MouseEvent): void => {
   const isByKeyboard = tap.detail === 0;

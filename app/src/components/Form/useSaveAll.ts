@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { afterPaint } from '../../device/afterPaint';
+import { dropWaitingTaps } from '../../device/DoubleTapGuard';
 import { saveAll, type DraftWrite } from '../../store/actions/save';
 import { useStoreDispatch } from '../../store/hooks';
 import { useVerdict } from './useSave';
@@ -27,6 +28,7 @@ export const useLongSave = (): LongSave => {
     try {
       await new Promise<void>(afterPaint);
       await save();
+      dropWaitingTaps();
     } finally {
       setSaving(false);
     }
