@@ -14,6 +14,7 @@ import {
   readChampionshipCards,
 } from '../../src/store/actions/history';
 import { save } from '../../src/store/actions/save';
+import { readAthleteCareer } from '../../src/store/actions/sheets';
 import { selectAthletes, selectChampionship } from '../../src/store/selectors';
 import { standInForTests } from '../support/network';
 import { Phone } from '../support/phone';
@@ -61,6 +62,7 @@ const afterManyNights = async () => {
     fouls,
     unsent,
     totals,
+    career: () => phone.dispatch(readAthleteCareer(a1.id)),
     cards: () =>
       phone.dispatch(
         readChampionshipCards(
@@ -111,6 +113,20 @@ test('two readers share one reading, and a new result reads only the last nights
   expect((await cards()).get(a1.id).matchesLeft).toBe(2);
 });
 
+test('a career is read once, until a match in progress is finished', async () => {
+  const { phone, match, a1, career, sheetsReadBy } = await afterManyNights();
+  await phone.open(match);
+  expect(await sheetsReadBy(career)).toBe(GAMES);
+
+  phone.save('events', anEvent(match, 'goal', a1));
+  expect(await sheetsReadBy(career)).toBe(0);
+  await phone.sync();
+  expect(await sheetsReadBy(career)).toBe(0);
+
+  await phone.setStatus(match, 'finished');
+  expect((await career()).totals).toMatchObject({ scorers: 1, fouls: GAMES });
+});
+
 test('a late event that leaves its old match as it was still counts', async () => {
   const { owner, phone, a2, unsent, totals } = await afterManyNights();
   expect((await totals()).get(a2.id).saves).toBe(0);
@@ -134,9 +150,11 @@ test('a removal that reopens nothing counts before it is sent', async () => {
 });
 
 test('a reading that failed is tried again', async () => {
-  const { phone, a1, totals } = await afterManyNights();
+  const { phone, a1, totals, career } = await afterManyNights();
   phone.disk.onRead = (_table, rows) => rows.push({ body: 'damaged' });
   await expect(totals()).rejects.toThrow();
+  await expect(career()).rejects.toThrow();
   phone.disk.onRead = () => undefined;
   expect((await totals()).get(a1.id).fouls).toBe(GAMES);
+  expect((await career()).totals.fouls).toBe(GAMES);
 });

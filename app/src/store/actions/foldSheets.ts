@@ -1,7 +1,7 @@
 import { kickoffDay, type Match, type MatchSheet } from '@league/rules';
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import sumBy from 'lodash-es/sumBy.js';
 import type { StoreThunk } from '../createStore';
+import { readOnce } from './readOnce';
 import { readSheets } from './sheets';
 
 /** Before any tells how large they are. */
@@ -22,11 +22,6 @@ interface Progress<T> {
   value: T;
   nextCount: number;
 }
-
-/** A finished match is a new object after any change to its sheet, so what is found here still holds. */
-const memoryOf = weakMapMemoize(
-  (_earlier: object, ..._matches: Match[]): { read?: Promise<unknown> } => ({}),
-);
 
 /** At least `count` matches, and the rest of the last one's day. */
 const wholeDays = (
@@ -63,26 +58,19 @@ export const foldSheets =
     { first, add, rowsAtATime }: Fold<T>,
   ): StoreThunk<Promise<T>> =>
   async dispatch => {
-    const readOn = (earlier: T, some: Match[]): Promise<Progress<T>> => {
-      const memory = memoryOf(earlier, ...some);
-      const read = async (): Promise<Progress<T>> => {
+    // A finished match is a new object after any change to its sheet, so what was read still holds.
+    const readOn = (earlier: T, some: Match[]): Promise<Progress<T>> =>
+      readOnce([earlier, ...some], async forget => {
         // Set before the work, so that it lets taps in and adds no wait.
         const pause = new Promise<void>(resolve => setTimeout(resolve, 0));
-        let isAsAsked = false;
-        try {
-          const sheets = await dispatch(readSheets(some.map(({ id }) => id)));
-          const value = add(sheets, earlier);
-          isAsAsked = some.every((match, at) => match === sheets[at]?.match);
-          await pause;
-          return { value, nextCount: countAfter(sheets, rowsAtATime) };
-        } finally {
-          if (!isAsAsked) {
-            memory.read = undefined;
-          }
+        const sheets = await dispatch(readSheets(some.map(({ id }) => id)));
+        if (some.some((match, at) => match !== sheets[at]?.match)) {
+          forget();
         }
-      };
-      return (memory.read ??= read()) as Promise<Progress<T>>;
-    };
+        const value = add(sheets, earlier);
+        await pause;
+        return { value, nextCount: countAfter(sheets, rowsAtATime) };
+      });
 
     let progress: Progress<T> = { value: first, nextCount: FIRST_MATCHES };
     for (let start = 0; start < matches.length;) {

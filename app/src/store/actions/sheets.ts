@@ -5,11 +5,11 @@ import {
   type MatchSheet,
   type SheetRows,
 } from '@league/rules';
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { StoredSheet } from '../../database/rows';
 import type { LocalDatabase } from '../../database/localDatabase';
 import type { StoreState, StoreThunk } from '../createStore';
 import { selectMatch } from '../selectors/matches';
+import { readOnce } from './readOnce';
 import { showStorageFault } from './session';
 
 /** Loads a match's sheet and keeps it live, until the returned function is called. */
@@ -59,27 +59,16 @@ export const readSheets =
     return toSheets(getState(), matchIds, rows);
   };
 
-const careersFor = weakMapMemoize(
-  (..._sources: unknown[]) => new Map<string, Career>(),
-);
-
-/** Reads once while no match changes, so that a profile and its image share the work. */
+/** Reads once while no finished match changes. No fold, since it needs only the athlete's own sheets. */
 export const readAthleteCareer =
   (athleteId: string): StoreThunk<Promise<Career>> =>
-  async (dispatch, getState) => {
+  (dispatch, getState) => {
     const { ledger, historyVersion } = getState().replica;
-    const careers = careersFor(
-      ledger.matches,
-      ledger.championships,
-      historyVersion,
-    );
-    let career = careers.get(athleteId);
-    if (!career) {
+    const sources = [ledger.championships, historyVersion, athleteId];
+    return readOnce(sources, async () => {
       const rows = await dispatch(
         readRows(database => database.readSheetsOf(athleteId)),
       );
-      career = readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
-      careers.set(athleteId, career);
-    }
-    return career;
+      return readCareer(athleteId, toSheets(getState(), rows.keys(), rows));
+    });
   };
