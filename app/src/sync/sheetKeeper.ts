@@ -5,7 +5,7 @@ import { findMatch, keeping, withSheets, type Ledger } from './ledger';
 import { matchIdOf } from './queue';
 import type { DraftWrite } from './stamp';
 
-export type Writes = readonly (QueuedWrite | DraftWrite)[];
+type Writes = readonly (QueuedWrite | DraftWrite)[];
 
 export const matchIdsOf = (writes: Writes): string[] =>
   writes.flatMap(write => matchIdOf(write) ?? []);
