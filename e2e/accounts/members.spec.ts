@@ -145,3 +145,16 @@ test('an invite that cannot be sent says why and keeps the address', async ({
   await expect(app.alert('The server cannot be reached')).toBeVisible();
   await expect(app.field('Invite by e-mail')).toHaveValue(member.email);
 });
+
+test('Groups and Members both call the owner Organizer', async ({
+  page,
+  owner,
+}) => {
+  const { group } = await createLeague(owner);
+  const app = accountPage(page);
+  await signIn(page, owner);
+  await app.row('Organizer').click();
+  await expect(app.heading(group.name)).toBeVisible();
+  await app.tab('Members');
+  await expect(page.getByRole('main')).toContainText('(you)Organizer');
+});

@@ -1,13 +1,12 @@
 import type { InvitePreview, Role } from '@league/rules';
 import { notSent } from './sync';
 
-const ROLE_NAMES: Record<Role, string> = {
-  owner: 'Owner',
+export const ROLE_NAMES: Record<Role, string> = {
+  owner: 'Organizer',
   coorganizer: 'Co-organizer',
 };
 
 export const memberTexts = {
-  roles: ROLE_NAMES,
   you: (name: string): string => `${name} (you)`,
   someone: 'Invited person',
   invited: 'Invited',

@@ -24,8 +24,6 @@ export const groupTexts = {
   allInProgress: (count: number): string => `Show all ${count} in progress`,
   nextToday: 'Next today',
   yours: 'Your groups',
-  owner: 'Organizer',
-  coorganizer: 'Co-organizer',
   emptyTitle: 'Create your first group',
   emptyMessage:
     'A group holds the teams, athletes and championships of one league, school or weekly game.',

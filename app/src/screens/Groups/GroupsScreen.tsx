@@ -19,6 +19,7 @@ import {
   selectHasSynced,
   selectUser,
 } from '../../store/selectors';
+import { ROLE_NAMES } from '../../texts/members';
 import { groupTexts as texts, MODALITY_NAMES } from '../../texts/setup';
 import { CurrentMatches } from './CurrentMatches';
 
@@ -35,7 +36,7 @@ export const GroupsScreen = ({
   const renderGroup = ({ item: group }: { item: Group }): ReactElement => (
     <ListRow
       title={group.name}
-      subtitle={group.ownerId === userId ? texts.owner : texts.coorganizer}
+      subtitle={ROLE_NAMES[group.ownerId === userId ? 'owner' : 'coorganizer']}
       leading={<IconTile icon={Users} />}
       trailing={<Badge label={MODALITY_NAMES[group.modality]} />}
       onPress={() => navigation.navigate('Group', { groupId: group.id })}

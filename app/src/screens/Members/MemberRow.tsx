@@ -9,7 +9,7 @@ import { IconTile } from '../../components/Badge/IconTile';
 import { IconButton } from '../../components/Button/IconButton';
 import type { Question } from '../../texts/common';
 import { ListRow } from '../../components/List/ListRow';
-import { memberTexts as texts } from '../../texts/members';
+import { memberTexts as texts, ROLE_NAMES } from '../../texts/members';
 
 interface MemberRowProps {
   member: Membership;
@@ -37,7 +37,7 @@ export const MemberRow = ({
       subtitle={
         isInvited
           ? dotted(texts.invited, resend && texts.tapToResend)
-          : texts.roles[role]
+          : ROLE_NAMES[role]
       }
       leading={<IconTile icon={isInvited ? Mail : ROLE_ICONS[role]} />}
       action={
