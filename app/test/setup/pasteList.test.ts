@@ -73,6 +73,8 @@ describe('a chat message', () => {
     'Name\nIvo\nTó Zé\nRui',
     'Name\t\t\nIvo\t\t\n\t\t\nTó Zé\t\t\nRui\t\t',
     '[14/03, 19:02] Ivo: Ivo\n[14/03, 19:05] Mum: Tó Zé\n[14/03, 19:06] Rui: Rui',
+    '\u001B[1;32mIvo\u001B[0m\n\u001B[38;5;208mTó Zé\u001B[m\nRui',
+    'Central Park\n- Ivo\n- Tó Zé\n- Rui',
     '```\n1. Ivo\n2. Tó Zé\n-----\n3. Rui\n```',
   ])('%j names three athletes and nothing else', text => {
     expect(read(text)).toEqual(['Ivo', 'Tó Zé', 'Rui']);
@@ -106,6 +108,15 @@ describe('a chat message', () => {
     expect(
       read('1. Sunday Okoro\n2. CR7\n3. H. Lane\n4. Amir\n5. 李明\n6. Иван'),
     ).toEqual(['Sunday Okoro', 'CR7', 'H. Lane', 'Amir', '李明', 'Иван']);
+  });
+
+  test.each([
+    'Ivo\nRui\n- Sunday',
+    'Ivo\n- Sunday\nRui',
+    'Central Park\n- Sunday\n- Ivo\n- Rui',
+    'Central Park\n1. Sunday\nIvo\nRui',
+  ])('%j keeps a name that sounds like a heading, and the others', text => {
+    expect(read(text).sort()).toEqual(['Ivo', 'Rui', 'Sunday']);
   });
 
   test('a heading that names a team puts those below it in that team', () => {

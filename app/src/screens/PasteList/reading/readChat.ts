@@ -1,5 +1,11 @@
 import { pasteTexts } from '../../../texts/pasteList';
-import { asAthlete, isDetail, readChatLine, withoutAsides } from './chatLine';
+import {
+  asAthlete,
+  isDetail,
+  readChatLine,
+  withoutAsides,
+  type ChatLine,
+} from './chatLine';
 import { countsUp, type IsTeam, type ListRow, type Reading } from './rows';
 import { filled, LONGEST_LINE, SEPARATORS, splitCells } from './splitCells';
 import { saysOut, soundsLikeHeading } from './words';
@@ -62,6 +68,10 @@ const looksLikeHeading = (text: string): boolean => {
   );
 };
 
+/** The dash of "- Sunday" may only say that it is a name. */
+const startsList = ({ isItem, leading, text }: ChatLine): boolean =>
+  leading !== undefined || (isItem && !looksLikeHeading(text));
+
 /** Reads names as people write them in a message: numbered or not, among titles and remarks. */
 export const readChat = (text: string, isTeam: IsTeam): Reading => {
   const pasted = text
@@ -78,7 +88,7 @@ export const readChat = (text: string, isTeam: IsTeam): Reading => {
   const numbering = countsUp(numbers) ? 'places' : 'shirts';
   // A squad may mix names with and without a shirt number. Other lists start at their first item.
   const isSquad = numbers.length > 0 && numbering === 'shirts';
-  const firstItem = isSquad ? 0 : lines.findIndex(line => line.isItem);
+  const firstItem = isSquad ? 0 : lines.findIndex(startsList);
   const isAllBold = lines.every(line => line.isBold);
   const titleStandsApart =
     pasted[1] === '' && pasted.some((line, at) => line && pasted[at + 1]);

@@ -10,6 +10,8 @@ const MOST_CHARACTERS = MOST_ROWS * 500;
 const TOO_LONG = { refusal: pasteTexts.refusals.tooLong(MOST_ROWS) };
 
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+// eslint-disable-next-line no-control-regex -- Each starts with Escape.
+const TERMINAL_COLOURS = /\u001B\[[\d;:]*[mK]/g;
 /** What a chat app puts before each message that is copied with others. */
 const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\][^:]{1,40}:/gm;
 
@@ -39,6 +41,7 @@ export const readList = (pasted: string, isTeam: IsTeam): Reading => {
   }
   const text = pasted
     .replace(INVISIBLE, '')
+    .replace(TERMINAL_COLOURS, '')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(SENDER, '')
     // A word processor puts a tab after each item's number.
