@@ -68,15 +68,15 @@ export const StandbyPanel = ({
     return isOpen && toast?.tone === 'error' ? toast : null;
   });
   return (
-    <Standby
-      isShown={isOpen}
-      shape={shape}
-      accessibilityViewIsModal={isOpen}
-      style={StyleSheet.absoluteFill}
-    >
-      <AbovePanel value={error && <MovedToast {...error} />}>
+    <AbovePanel value={error && <MovedToast {...error} />}>
+      <Standby
+        isShown={isOpen}
+        shape={shape}
+        accessibilityViewIsModal={isOpen}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
-      </AbovePanel>
-    </Standby>
+      </Standby>
+    </AbovePanel>
   );
 };
