@@ -52,6 +52,8 @@ export const ChampionshipsTab = ({
     );
   }
 
+  // Only its championships have a trophy, so that they stand out from the years before.
+  const latestYear = Math.max(...championships.map(({ year }) => year));
   const renderChampionship = ({
     item,
   }: {
@@ -60,7 +62,7 @@ export const ChampionshipsTab = ({
     <ListRow
       title={item.name}
       subtitle={dotted(texts.season(item), FORMAT_NAMES[item.format])}
-      leading={<IconTile icon={Trophy} />}
+      leading={item.year === latestYear && <IconTile icon={Trophy} />}
       onPress={() =>
         navigation.navigate('Championship', { championshipId: item.id })
       }
