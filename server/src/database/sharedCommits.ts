@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { SqliteAdapter } from 'kysely';
+import { hasOneWriter } from './sqlite';
 import type { Database } from './tables';
 
 const ENOUGH_JOBS = 64;
@@ -28,8 +28,7 @@ export class SharedCommits<Job, Result> {
 
   /** SQLite has one writer, so all jobs can share. Elsewhere only those that take the same `lock` do. */
   add(job: Job, lock: string): Promise<Result> {
-    const { adapter } = this.database.getExecutor();
-    const lane = adapter instanceof SqliteAdapter ? '' : lock;
+    const lane = hasOneWriter(this.database) ? '' : lock;
     return new Promise((resolve, reject) => {
       const waiting = this.lanes.get(lane) ?? [];
       waiting.push({ job, resolve, reject });

@@ -10,6 +10,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import memoize from 'lodash-es/memoize.js';
+import type { Database } from './tables';
 
 class WriteLockingDriver extends SqliteDriver {
   constructor(
@@ -47,6 +48,10 @@ class AtomicMigrationAdapter extends SqliteAdapter {
     return true;
   }
 }
+
+/** SQLite has one writer at a time, so a transaction holds every lock from its start. */
+export const hasOneWriter = (database: Database): boolean =>
+  database.getExecutor().adapter instanceof SqliteAdapter;
 
 export const sqliteDialect = (file: string): Dialect => {
   const sqlite = new Sqlite(file);

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { Tier } from '@league/rules';
 import { noAccess } from '../access/roles';
-import { randomToken } from '../access/secrets';
 import { signedOut } from '../access/sessions';
 import { precompile } from '../database/precompile';
+import { hasOneWriter } from '../database/sqlite';
 import type { Database } from '../database/tables';
 import { inTransaction } from '../database/transaction';
 
@@ -44,15 +45,15 @@ const lockOwner = precompile((database, args: { id: string }) =>
       'id',
       '=',
       database.selectFrom('groups').select('ownerId').where('id', '=', args.id),
-    )
-    .returning(['id', 'tier']),
+    ),
 );
 
 const selectHead = precompile((database, args: { id: string }) =>
   database
     .selectFrom('groups')
-    .select(['lastRevision', 'lastCommit'])
-    .where('id', '=', args.id),
+    .innerJoin('users', 'users.id', 'groups.ownerId')
+    .select(['ownerId', 'tier', 'lastRevision', 'lastCommit'])
+    .where('groups.id', '=', args.id),
 );
 
 const updateHead = precompile(
@@ -81,13 +82,15 @@ export const changeGroup = <T>(
   work: (group: LockedGroup) => Promise<T>,
 ): Promise<T> =>
   inTransaction(database, async transaction => {
-    const [owner] = await lockOwner(transaction, { id });
+    if (!hasOneWriter(transaction)) {
+      await lockOwner(transaction, { id });
+    }
     const [group] = await selectHead(transaction, { id });
-    if (!owner || !group) {
+    if (!group) {
       throw noAccess();
     }
     let { lastRevision } = group;
-    const salt = randomToken().slice(0, 8);
+    const salt = randomUUID().slice(0, 8);
     // Starting with the revision, a commit's id goes at the end of its index.
     const commit = (): string | null =>
       lastRevision === group.lastRevision
@@ -96,8 +99,8 @@ export const changeGroup = <T>(
     const result = await work({
       transaction,
       id,
-      ownerId: owner.id,
-      tier: owner.tier,
+      ownerId: group.ownerId,
+      tier: group.tier,
       head: () => id + (commit() ?? salt),
       // Never the first of its millisecond, so `since` as a timestamp includes that millisecond.
       nextRevision: () =>
