@@ -2,7 +2,7 @@ import { answer, checkAddition, type Addition, type Tier } from '@league/rules';
 import type { Database } from '../database/tables';
 import { inTransaction } from '../database/transaction';
 import { ApiError } from '../http/errors';
-import { factsIn } from './facts';
+import { StoredFacts } from './facts';
 import { changeGroup, lockAccount, type LockedGroup } from './groupLock';
 import { listOwnedGroups, storeGroup } from './groups';
 
@@ -14,7 +14,7 @@ export const enforceTier = async (
   for (const addition of additions) {
     const refusal = await answer(
       checkAddition(addition, group),
-      factsIn(group.transaction),
+      new StoredFacts(group.transaction),
     );
     if (refusal) {
       throw new ApiError(402, refusal);

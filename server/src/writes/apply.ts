@@ -9,7 +9,7 @@ import { SharedCommits } from '../database/sharedCommits';
 import type { Database } from '../database/tables';
 import { inTransaction } from '../database/transaction';
 import { ApiError } from '../http/errors';
-import { factsIn } from '../league/facts';
+import { StoredFacts } from '../league/facts';
 import { lockAccount } from '../league/groupLock';
 import { createGroup } from '../league/groups';
 import { findGroupId, findRecord } from '../league/records';
@@ -35,7 +35,7 @@ const applyToNewGroup = (
         ownerId: userId,
         tier,
       }),
-      factsIn(transaction),
+      new StoredFacts(transaction),
     );
     for (const { kind, record } of 'code' in decision ? [] : decision) {
       if (kind === 'groups' && !record.deleted) {

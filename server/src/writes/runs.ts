@@ -10,7 +10,7 @@ import {
 import groupBy from 'lodash-es/groupBy.js';
 import type { Database } from '../database/tables';
 import { statusOf } from '../http/errors';
-import { withGroupFacts, type GroupFacts } from '../league/facts';
+import { withGroupFacts, type GroupFacts } from '../league/groupFacts';
 import { changeGroup, type LockedGroup } from '../league/groupLock';
 import { deleteGroup, storeGroup } from '../league/groups';
 import { storeRecord } from '../league/records';
