@@ -42,11 +42,13 @@ export const buildServer = async (
   });
   // The route's pattern is logged, never the address: invite and match links are secrets.
   app.addHook('onResponse', (request, { statusCode }, done) => {
-    const { method, ip, routeOptions } = request;
-    request.log[statusCode < 400 ? 'debug' : 'info'](
-      { method, route: routeOptions.url, statusCode, ip },
-      'Answered',
-    );
+    if (statusCode >= 400 || settings.LOG_LEVEL === 'debug') {
+      const { method, ip, routeOptions } = request;
+      request.log[statusCode < 400 ? 'debug' : 'info'](
+        { method, route: routeOptions.url, statusCode, ip },
+        'Answered',
+      );
+    }
     done();
   });
   // Some clients call every request JSON, also one that has no body.

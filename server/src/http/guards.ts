@@ -2,7 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate } from '../access/sessions';
 import { nextTurn } from './nextTurn';
-import { SECURITY_HEADERS } from './securityHeaders';
+import { OPEN_HEADERS, SESSION_HEADERS } from './securityHeaders';
 
 const isOpen = (request: FastifyRequest): boolean =>
   request.is404 || request.routeOptions.config.open === true;
@@ -13,9 +13,10 @@ export const addGuards = async (app: FastifyInstance): Promise<void> => {
 
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
-    reply.headers(SECURITY_HEADERS);
-    if (!isOpen(request)) {
-      reply.header('cache-control', 'no-store');
+    if (isOpen(request)) {
+      reply.headers(OPEN_HEADERS);
+    } else {
+      reply.headers(SESSION_HEADERS);
       await nextTurn();
       request.user = await authenticate(
         app.database,
@@ -28,5 +29,11 @@ export const addGuards = async (app: FastifyInstance): Promise<void> => {
     timeWindow: 60_000,
     keyGenerator: request => request.user?.id ?? request.ip,
     max: ({ user }) => (user ? ACCOUNT_RATE_LIMIT : ADDRESS_RATE_LIMIT),
+    // Only a 429 tells of the limit, which is far above real use.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
 };

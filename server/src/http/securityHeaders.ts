@@ -1,6 +1,11 @@
-import { IncomingMessage, ServerResponse } from 'node:http';
+import {
+  IncomingMessage,
+  ServerResponse,
+  type OutgoingHttpHeaders,
+} from 'node:http';
 import { Socket } from 'node:net';
 import helmet from 'helmet';
+import pick from 'lodash-es/pick.js';
 
 const secure = helmet({
   contentSecurityPolicy: {
@@ -20,5 +25,12 @@ const secure = helmet({
 const sample = new ServerResponse(new IncomingMessage(new Socket()));
 secure(sample.req, sample, () => {});
 
-/** The same on every reply, so Helmet is asked once. */
-export const SECURITY_HEADERS = sample.getHeaders();
+/** The same on every reply of an open route, so Helmet is asked once. */
+export const OPEN_HEADERS = sample.getHeaders();
+
+/** A browser sends no bearer token for a page or an image, so Helmet's others would guard nothing. */
+export const SESSION_HEADERS: OutgoingHttpHeaders = {
+  ...pick(OPEN_HEADERS, 'strict-transport-security', 'x-content-type-options'),
+  'content-security-policy': "default-src 'self';frame-ancestors 'none'",
+  'cache-control': 'no-store',
+};
