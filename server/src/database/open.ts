@@ -9,7 +9,6 @@ import { probes } from './migrations/probes';
 import { RECORD_TABLES } from './migrations/recordTables';
 import { revisions } from './migrations/revisions';
 import { withdrawnPictures } from './migrations/withdrawnPictures';
-import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
@@ -39,11 +38,13 @@ export const openMigrated = async (dialect: Dialect): Promise<Database> => {
   return database;
 };
 
-export const openDatabase = ({
+export const openDatabase = async ({
   DATA_DIR,
   DATABASE_URL,
 }: Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>): Promise<Database> => {
   if (DATABASE_URL) {
+    // Its driver takes 3 MB, which a server on SQLite can spare.
+    const { postgresDialect } = await import('./postgres');
     return openMigrated(postgresDialect(DATABASE_URL));
   }
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });

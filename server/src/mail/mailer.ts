@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
-import { createTransport } from 'nodemailer';
 import { fingerprint, randomToken } from '../access/secrets';
 import type { Settings } from '../settings';
 
@@ -60,6 +59,7 @@ export const sendLetter = async (
       await writeToFolder(mailFolder(settings), letter);
       return false;
     }
+    const { createTransport } = await import('nodemailer');
     await createTransport({
       url: settings.SMTP_URL,
       connectionTimeout: SMTP_TIMEOUT_MS,
