@@ -157,6 +157,18 @@ test.each(['/health', '/', '/sync', '/nothing'])(
   },
 );
 
+test('a signed-in reply can be neither cached nor framed', async () => {
+  const { headers } = await (await server.signUp()).get('/sync');
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': expect.stringContaining(
+      "frame-ancestors 'none'",
+    ),
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test("the app's page is at its own addresses, and only its assets are cached for good", async () => {
   const page = await server.nobody.get('/app/matches/any');
   expect(page.body).toContain('League Manager');
