@@ -104,16 +104,19 @@ const playsForOtherSide = (
   others: MatchReport,
 ): boolean => {
   const played = athleteId && others.athletes.get(athleteId);
-  return played
-    ? played.teamId !== teamId
-    : currentMarks(sheet).some(
-        mark =>
-          mark.athleteId === athleteId &&
-          mark.teamId !== teamId &&
-          mark.present &&
-          !mark.deleted &&
-          !isDefaultMark(mark),
-      );
+  if (played) {
+    return played.teamId !== teamId;
+  }
+  const attendance = sheet.attendance.filter(
+    mark => mark.athleteId === athleteId,
+  );
+  return currentMarks({ match: sheet.match, attendance }).some(
+    mark =>
+      mark.teamId !== teamId &&
+      mark.present &&
+      !mark.deleted &&
+      !isDefaultMark(mark),
+  );
 };
 
 /**

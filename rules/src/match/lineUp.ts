@@ -1,7 +1,7 @@
 import uniqBy from 'lodash-es/uniqBy.js';
 import type { Attendance, Match, MatchSheet } from '../records/types';
 import { DEFAULT_TIME } from '../time';
-import { readReport, sideOf, type MatchReport } from './report';
+import { readReport, sideOf, type MatchReport, type Sides } from './report';
 
 export interface Place {
   athleteId: string;
@@ -12,19 +12,22 @@ export interface LineUpEntry extends Place {
   present: boolean;
 }
 
+/** All of a sheet that its events leave alone. */
+export type Marked = Pick<MatchSheet, 'attendance'> & { match: Sides };
+
 /** Made by starting or finishing the match, and not by someone. */
 export const isDefaultMark = ({ updatedAt }: Attendance): boolean =>
   updatedAt === DEFAULT_TIME;
 
 /** A withdrawn default says nothing, nor does a mark for a team that no longer plays this match. */
-export const currentMarks = ({ match, attendance }: MatchSheet): Attendance[] =>
+export const currentMarks = ({ match, attendance }: Marked): Attendance[] =>
   attendance.filter(
     mark =>
       sideOf(match, mark.teamId) && !(mark.deleted && isDefaultMark(mark)),
   );
 
 /** Whether starting or finishing the match gave it any athlete. A score entered alone gives none. */
-export const isPinned = (sheet: MatchSheet): boolean =>
+export const isPinned = (sheet: Marked): boolean =>
   currentMarks(sheet).some(isDefaultMark);
 
 /**

@@ -2,6 +2,7 @@ import {
   currentMarks,
   isDefaultMark,
   isPinned,
+  type Marked,
   type Place,
 } from '../match/lineUp';
 import { readReport, sideOf } from '../match/report';
@@ -94,7 +95,7 @@ export const teamOnDay = (
 
 /** Who is in the match unless a mark says otherwise. Once a line-up is pinned, a new draw adds nobody. */
 export const defaultPlaces = (
-  sheet: MatchSheet,
+  sheet: Marked,
   athletes: readonly Rostered[],
   day: MatchDay,
 ): Place[] => {

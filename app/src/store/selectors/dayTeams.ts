@@ -54,8 +54,11 @@ export const selectDrawIsDue = (
   );
 };
 
-const dayOf = weakMapMemoize((ledger: Ledger, match: Match) =>
-  answerAtOnce(askMatchDay(match), factsOf(ledger)),
+const dayOf = weakMapMemoize((ledger: Ledger, match: Match, ofDay: Match[]) =>
+  answerAtOnce(askMatchDay(match), {
+    ...factsOf(ledger),
+    matchesOf: () => ofDay,
+  }),
 );
 
 // The next two read the sheets that `useDaySheets` holds, and give a new object after any change.
@@ -75,4 +78,8 @@ export const selectWholeDay = (
 
 /** The day as it stands for one match. */
 export const selectMatchDay = (state: StoreState, match: Match): MatchDay =>
-  dayOf(state.replica.ledger, match);
+  dayOf(
+    state.replica.ledger,
+    match,
+    selectDayMatches(state, match.championshipId, kickoffDay(match.kickoff)),
+  );

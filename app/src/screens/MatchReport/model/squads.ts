@@ -4,7 +4,9 @@ import {
   readLineUp,
   type Athlete,
   type LineUpEntry,
+  type MatchDay,
   type Place,
+  type SheetRows,
   type Side,
 } from '@league/rules';
 import { weakMapMemoize } from '@reduxjs/toolkit';
@@ -20,10 +22,23 @@ export interface SquadMember {
   card: 'yellow' | 'red' | null;
 }
 
-const defaultsOf = weakMapMemoize(
-  ({ sheet, athletes, day }: OpenMatch): Place[] =>
-    defaultPlaces(sheet, [...athletes.values()], day),
+/** It looks at every athlete of the group, so it is remembered by what an event leaves alone. */
+const defaultsFor = weakMapMemoize(
+  (
+    athletes: OpenMatch['athletes'],
+    day: MatchDay,
+    attendance: SheetRows['attendance'],
+    { home, away }: OpenMatch['teams'],
+  ): Place[] =>
+    defaultPlaces(
+      { match: { homeTeamId: home.id, awayTeamId: away.id }, attendance },
+      [...athletes.values()],
+      day,
+    ),
 );
+
+const defaultsOf = ({ athletes, day, sheet, teams }: OpenMatch): Place[] =>
+  defaultsFor(athletes, day, sheet.attendance, teams);
 
 type LineUp = ReadonlyMap<string, LineUpEntry>;
 
