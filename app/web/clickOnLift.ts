@@ -3,6 +3,10 @@ const TAP = { slip: 8, ms: 400 };
 /** A touch this soon after scrolling may be one that stops a list. */
 const SCROLL_REST_MS = 200;
 
+/** Each `Tappable` that is enabled. */
+const KEYS =
+  'button:enabled, [tabindex="0"]:is([role=tab], [role=radio], [role=checkbox], [role=row])';
+
 let down: { touch: Touch; at: number } | null = null;
 let scrolledAt = -Infinity;
 
@@ -30,9 +34,9 @@ const forgetSwipe = ({ touches }: TouchEvent): void => {
 };
 
 const click = (lift: TouchEvent): void => {
-  const button = (lift.target as Element).closest('button:enabled');
+  const key = (lift.target as Element).closest(KEYS);
   if (
-    !button ||
+    !key ||
     !down ||
     !lift.cancelable ||
     lift.timeStamp - down.at > TAP.ms ||
@@ -44,7 +48,7 @@ const click = (lift: TouchEvent): void => {
   }
   const { clientX, clientY } = down.touch;
   lift.preventDefault();
-  button.dispatchEvent(
+  key.dispatchEvent(
     new MouseEvent('click', {
       bubbles: true,
       cancelable: true,
@@ -56,7 +60,7 @@ const click = (lift: TouchEvent): void => {
 };
 
 /**
- * Clicks a button as the finger leaves it, without the mouse and focus events that a browser
+ * Clicks a key as the finger leaves it, without the mouse and focus events that a browser
  * plays first. Whatever may be more than a plain tap is left to the browser.
  */
 export const clickOnLift = (): void => {

@@ -39,3 +39,19 @@ test('a tap on a key takes the focus from the minute', async ({ report }) => {
   await expect(report.minute).toHaveValue('13');
   await expect(report.minute).not.toBeFocused();
 });
+
+test('a finger changes a tab and a tick once, and a double tap no more', async ({
+  page,
+  report,
+}) => {
+  await page.getByRole('tab', { name: 'Attendance' }).tap();
+  const nando = page.getByRole('checkbox', { name: /Nando/ });
+  await expect(nando).toBeChecked();
+  const { x, y } = await nando.boundingBox();
+  await page.touchscreen.tap(x + 10, y + 10);
+  await page.touchscreen.tap(x + 10, y + 10);
+  await expect(nando).not.toBeChecked();
+  await report.undo.tap();
+  await expect(nando).toBeChecked();
+  await expect(report.undo).toBeDisabled();
+});

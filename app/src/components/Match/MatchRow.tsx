@@ -1,7 +1,7 @@
 import { kickoffText } from '@league/cards';
 import { awardInForce, isToCheck, type Match } from '@league/rules';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useStoreSelector } from '../../store/hooks';
 import { selectTeam } from '../../store/selectors';
@@ -23,12 +23,9 @@ const Side = ({ teamId, isHome }: SideProps): ReactElement => {
   return (
     <View
       className={`flex-1 items-center ${isHome ? 'flex-row-reverse' : 'flex-row'}`}
+      style={styles.side}
     >
-      {team && !isNarrow && (
-        <View className={isHome ? 'ml-1.5' : 'mr-1.5'}>
-          <TeamBadge team={team} size={24} />
-        </View>
-      )}
+      {team && !isNarrow && <TeamBadge team={team} size={24} />}
       <AppText
         weight="semibold"
         numberOfLines={2}
@@ -66,44 +63,59 @@ export const MatchRow = memo(
       isToCheck(match) ||
       awardInForce(match) !== null;
 
-    return (
-      <View
-        className={`mb-1.5 flex-row items-center rounded-2xl border bg-card ${isLive ? 'border-gold' : 'border-line'}`}
+    const card = `mb-1.5 rounded-2xl border bg-card ${isLive ? 'border-gold' : 'border-line'}`;
+    const captionText = (caption || hasBadge) && (
+      <AppText
+        numberOfLines={1}
+        className={`text-xs text-muted ${hasBadge ? 'flex-1' : 'mb-1'}`}
       >
-        <Tappable
-          testID="match-row"
-          className="min-h-[46px] flex-1 justify-center px-2.5 py-1.5"
-          onPress={() =>
-            navigation.navigate('MatchReport', { matchId: match.id })
-          }
-        >
-          {caption || hasBadge ? (
-            <View className="mb-1 flex-row items-center" style={gaps.small}>
-              <AppText numberOfLines={1} className="flex-1 text-xs text-muted">
-                {caption}
-              </AppText>
-              {hasBadge && <StatusBadge match={match} />}
-            </View>
-          ) : null}
-          <View className="flex-row items-center">
-            <Side isHome teamId={match.homeTeamId} />
-            <AppText
-              tabular
-              weight={hasScore ? 'bold' : 'regular'}
-              className={`min-w-[52px] px-1 text-center ${hasScore ? 'text-base' : 'text-[13px] text-muted'}`}
-            >
-              {hasScore
-                ? `${match.homeGoals}–${match.awayGoals}`
-                : match.kickoff.slice(11, 16)}
-            </AppText>
-            <Side teamId={match.awayTeamId} />
+        {caption}
+      </AppText>
+    );
+
+    const body = (
+      <Tappable
+        testID="match-row"
+        className={`justify-center px-2.5 py-1.5 ${action ? 'min-h-[46px] flex-1' : `min-h-[48px] ${card}`}`}
+        onPress={() =>
+          navigation.navigate('MatchReport', { matchId: match.id })
+        }
+      >
+        {hasBadge ? (
+          <View className="mb-1 flex-row items-center" style={gaps.small}>
+            {captionText}
+            <StatusBadge match={match} />
           </View>
-          {warning ? (
-            <AppText className="mt-1 text-[13px] text-amber">{warning}</AppText>
-          ) : null}
-        </Tappable>
+        ) : (
+          captionText
+        )}
+        <View className="flex-row items-center">
+          <Side isHome teamId={match.homeTeamId} />
+          <AppText
+            tabular
+            weight={hasScore ? 'bold' : 'regular'}
+            className={`min-w-[52px] px-1 text-center ${hasScore ? 'text-base' : 'text-[13px] text-muted'}`}
+          >
+            {hasScore
+              ? `${match.homeGoals}–${match.awayGoals}`
+              : match.kickoff.slice(11, 16)}
+          </AppText>
+          <Side teamId={match.awayTeamId} />
+        </View>
+        {warning ? (
+          <AppText className="mt-1 text-[13px] text-amber">{warning}</AppText>
+        ) : null}
+      </Tappable>
+    );
+    return action ? (
+      <View className={`flex-row items-center ${card}`}>
+        {body}
         {action}
       </View>
+    ) : (
+      body
     );
   },
 );
+
+const styles = StyleSheet.create({ side: { gap: 6 } });

@@ -71,6 +71,7 @@ export const TeamSeasonScreen = ({
     >
       <List
         data={matches.filter(match => sideOf(match, teamId))}
+        fit={{ rowHeight: 68, taken: mayAdjust ? 170 : 100 }}
         keyExtractor={match => match.id}
         renderItem={({ item }) => <MatchRow match={item} />}
         ListHeaderComponent={
