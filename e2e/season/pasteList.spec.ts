@@ -241,3 +241,17 @@ test('a tap on Close while the list is being added presses nothing beneath it', 
   await setup.tap('Edit group');
   await expect(setup.field('Name')).toBeVisible();
 });
+
+test('Escape on an unsaved list asks, and a second Escape keeps the list', async ({
+  page,
+  owner,
+}) => {
+  await createSeason(owner);
+  const setup = await openGroup(page, owner);
+  await pasteList(page, 'Ivo\nRui');
+  await page.keyboard.press('Escape');
+  await expect(setup.button('Discard')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(setup.button('Discard')).toBeHidden();
+  await expect(setup.button('Add 2 athletes')).toBeVisible();
+});

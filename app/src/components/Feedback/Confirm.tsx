@@ -1,12 +1,13 @@
 import {
   createContext,
-  useCallback,
   useContext,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { Modal, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { commonTexts, type Question } from '../../texts/common';
 import { gaps } from '../../theme';
 import { Button } from '../Button/Button';
@@ -16,12 +17,23 @@ import { Heading } from '../Text/Heading';
 
 type Confirm = (question: Question) => Promise<boolean>;
 
-const ConfirmContext = createContext<Confirm>(() =>
-  Promise.reject(new Error('useConfirm needs a ConfirmProvider.')),
-);
+interface Asking {
+  confirm: Confirm;
+  withdraw: () => void;
+}
+
+const ConfirmContext = createContext<Asking>({
+  confirm: () =>
+    Promise.reject(new Error('useConfirm needs a ConfirmProvider.')),
+  withdraw: () => {},
+});
 
 /** `await confirm(question)` is true for the confirm button only. */
-export const useConfirm = (): Confirm => useContext(ConfirmContext);
+export const useConfirm = (): Confirm => useContext(ConfirmContext).confirm;
+
+/** Closes the open question, if there is one, as Cancel does. */
+export const useWithdrawQuestion = (): (() => void) =>
+  useContext(ConfirmContext).withdraw;
 
 export const ConfirmProvider = ({
   children,
@@ -31,24 +43,29 @@ export const ConfirmProvider = ({
   const [open, setOpen] = useState<
     Question & { resolve: (confirmed: boolean) => void }
   >();
-  const confirm = useCallback<Confirm>(
-    question => new Promise(resolve => setOpen({ ...question, resolve })),
-    [],
-  );
   const answer = (confirmed: boolean): void => {
     setOpen(undefined);
     open?.resolve(confirmed);
   };
+  const withdraw = useLatestCallback(() => answer(false));
+  const asking = useMemo(
+    (): Asking => ({
+      confirm: question =>
+        new Promise(resolve => setOpen({ ...question, resolve })),
+      withdraw,
+    }),
+    [withdraw],
+  );
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={asking}>
       {children}
       {open && (
         <Modal
           transparent
           statusBarTranslucent
           aria-label={open.title}
-          onRequestClose={() => answer(false)}
+          onRequestClose={withdraw}
         >
           <View className="flex-1 items-center justify-center bg-inkDark/70 px-5 py-12">
             <View
@@ -71,7 +88,7 @@ export const ConfirmProvider = ({
               <Button
                 variant="outline"
                 label={open.cancelLabel ?? commonTexts.cancel}
-                onPress={() => answer(false)}
+                onPress={withdraw}
               />
             </View>
           </View>

@@ -1,12 +1,6 @@
 import { isReopened } from '@league/rules';
 import { usePreventRemove } from '@react-navigation/native';
-import {
-  useCallback,
-  useEffect,
-  memo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '../../components/Layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -16,9 +10,9 @@ import { statusTexts } from '../../texts/report';
 import { gaps } from '../../theme';
 import { useMatchClock } from './Clock/useMatchClock';
 import { StandbyPicker } from './Entry/StandbyPicker';
-import type { Step } from './model/steps';
 import { useEditHistory } from './model/useEditHistory';
 import type { OpenMatch } from './model/useOpenMatch';
+import { useStep } from './model/useStep';
 import { ReportBody } from './ReportBody';
 import { ReportHeader } from './ReportHeader';
 import type { ReportTab } from './ReportTabs';
@@ -40,18 +34,21 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   const setStatus = useSetStatus(matchId);
   const { stage, body, isOnSide, ...bodyProps } = useStage();
   const [tab, setTab] = useState<ReportTab>('events');
-  const [step, goTo] = useState<Step | null>(null);
+  const [step, goTo] = useStep(open);
   const share = useShareResult(matchId);
 
   usePreventRemove(isReopened(match), ({ data }) =>
     goTo({ kind: 'finish', leave: () => navigation.dispatch(data.action) }),
   );
 
-  const chooseTab = useCallback((next: ReportTab) => {
-    setTab(next);
-    goTo(null);
-  }, []);
-  const openMenu = useCallback(() => goTo({ kind: 'menu' }), []);
+  const chooseTab = useCallback(
+    (next: ReportTab) => {
+      setTab(next);
+      goTo(null);
+    },
+    [goTo],
+  );
+  const openMenu = useCallback(() => goTo({ kind: 'menu' }), [goTo]);
   const finish = async (): Promise<void> => {
     goTo(null);
     if (await setStatus('finished')) {
@@ -62,16 +59,6 @@ export const Recorder = memo(({ open }: { open: OpenMatch }): ReactElement => {
   };
 
   const isUnderWay = status === 'scheduled' || status === 'in_progress';
-  // Another phone can end the match under an open step. Editing reopens a finished one.
-  useEffect(() => {
-    goTo(current =>
-      status === 'cancelled' ||
-      (status === 'finished' && current?.kind === 'assistOffer')
-        ? null
-        : current,
-    );
-  }, [status]);
-
   // Not before the room is measured, which decides the size of every key.
   const expectsEvents = isUnderWay && body.height > 0;
   const footer = (

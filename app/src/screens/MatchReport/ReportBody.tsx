@@ -34,8 +34,7 @@ export const ReportBody = memo(
     ...props
   }: ReportBodyProps): ReactElement => {
     const { open } = props;
-    const goal = entryOf(open, offer?.goalId);
-    const offered = goal?.type === 'goal' && !goal.assist ? goal : undefined;
+    const offered = entryOf(open, offer?.goalId);
     const isShort = useIsShort();
     // Only a turn of the phone may move offered keys, and not the kick-off bar, which goes with the first goal.
     const [offerRoom, setOfferRoom] = useState(room);

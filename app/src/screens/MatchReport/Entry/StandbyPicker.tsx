@@ -1,11 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { StandbyPanel } from '../../../components/Layout/Panel';
-import {
-  entryOf,
-  type AthleteStep,
-  type Step,
-  type StepProps,
-} from '../model/steps';
+import type { AthleteStep, Step, StepProps } from '../model/steps';
 import type { Stage } from '../useStage';
 import { AthletePicker } from './AthletePicker';
 import { useKeysShape } from './useKeysShape';
@@ -28,11 +23,8 @@ export const StandbyPicker = ({
   const { open, goTo, stage } = props;
   const shape = useKeysShape(open, stage);
   const close = useCallback(() => goTo(null), [goTo]);
-  const isOpen =
-    step?.kind === 'athlete' &&
-    // Opened sooner, it would miss who is suspended.
-    !open.isReadingCards &&
-    (!step.eventId || entryOf(open, step.eventId) !== undefined);
+  // Opened sooner, it would miss who is suspended.
+  const isOpen = step?.kind === 'athlete' && !open.isReadingCards;
   return (
     <StandbyPanel
       isOpen={isOpen}

@@ -34,3 +34,27 @@ export const entryOf = (
   eventId: string | undefined,
 ): OpenMatch['report']['timeline'][number] | undefined =>
   report.timeline.find(({ event }) => event.id === eventId);
+
+/** Whether the match has ended under the step, or what the step is about has gone. */
+export const isOvertaken = (open: OpenMatch, step: Step): boolean => {
+  const { status } = open.match;
+  if (status === 'cancelled') {
+    return step.kind !== 'menu';
+  }
+  switch (step.kind) {
+    case 'assistOffer': {
+      const goal = entryOf(open, step.goalId);
+      // The other steps stay, since editing reopens a finished match.
+      return (
+        status === 'finished' || goal?.type !== 'goal' || goal.assist !== null
+      );
+    }
+    case 'assist':
+      return !entryOf(open, step.goalId);
+    case 'athlete':
+    case 'event':
+      return step.eventId !== undefined && !entryOf(open, step.eventId);
+    default:
+      return false;
+  }
+};

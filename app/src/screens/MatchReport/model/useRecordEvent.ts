@@ -7,6 +7,7 @@ import {
   type MatchEvent,
 } from '@league/rules';
 import { useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useConfirm } from '../../../components/Feedback/Confirm';
 import { afterPaint } from '../../../device/afterPaint';
 import { randomId } from '../../../device/randomId';
@@ -103,16 +104,14 @@ export const useRecordEvent = (
     undefined,
   );
 
-  const record: Recording['record'] = (fields, stored, onRecorded) => {
-    if (recordedIn.current === step) {
-      return;
-    }
-    // Saving nothing must not reopen a finished match.
-    if (stored && isUnchanged(fields, stored)) {
-      return onRecorded(stored.id);
-    }
-    const id = stored?.id ?? randomId();
-    const commit = (): void => {
+  // Another phone can change the match while a question waits.
+  const commit = useLatestCallback(
+    (
+      fields: EventFields,
+      id: string,
+      onRecorded: (id: string) => void,
+    ): void => {
+      const stored = open.sheet.events.find(event => event.id === id);
       const refusal = apply(
         stored
           ? correctEvent(open, stored, fields)
@@ -127,16 +126,26 @@ export const useRecordEvent = (
       }
       recordedIn.current = step;
       afterPaint(() => onRecorded(id));
-    };
+    },
+  );
 
+  const record: Recording['record'] = (fields, stored, onRecorded) => {
+    if (recordedIn.current === step) {
+      return;
+    }
+    // Saving nothing must not reopen a finished match.
+    if (stored && isUnchanged(fields, stored)) {
+      return onRecorded(stored.id);
+    }
+    const id = stored?.id ?? randomId();
     const question = doubtAbout(open, { ...fields, id });
     if (
       !question ||
       checkEvent({ ...fields, id, deleted: false }, open.sheet)
     ) {
-      return commit();
+      return commit(fields, id, onRecorded);
     }
-    void confirm(question).then(yes => yes && commit());
+    void confirm(question).then(yes => yes && commit(fields, id, onRecorded));
   };
 
   return { problem, setProblem, record };
