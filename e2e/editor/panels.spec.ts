@@ -139,3 +139,16 @@ test('a question over a panel takes the keyboard, and gives it back', async ({
   await report.button('Record it').press('Space');
   await report.expectTimeline([/^Foul · Duda/, /^Red card · Duda/]);
 });
+
+test('Tab goes on from the key that opened the picker', async ({
+  page,
+  report,
+}) => {
+  await report.button('Foul').press('Enter');
+  await page.keyboard.press('Tab');
+  await report.athlete('Nando').press('Enter');
+  await expect(report.panel).toBeHidden();
+  await expect(page.locator('body')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(report.button('Own goal')).toBeFocused();
+});

@@ -24,6 +24,17 @@ const turnTabBack = (tab: KeyboardEvent, panel: HTMLElement): void => {
   }
 };
 
+let lastFocused: HTMLElement | null = null;
+
+/** A panel that closes takes the focus with it, so Tab goes on from the key that opened it. */
+const regainFocus = ({ key, target }: KeyboardEvent): void => {
+  if (target !== document.body) {
+    lastFocused = target as HTMLElement;
+  } else if (key === 'Tab') {
+    lastFocused?.focus();
+  }
+};
+
 /**
  * Keeps the keyboard in whichever panel or dialog is on top, until the function that it returns is
  * called. It looks only when a key goes down, so opening a panel costs a tap nothing.
@@ -32,9 +43,8 @@ export function keepFocusInPanel(): () => void {
   const onKey = (event: KeyboardEvent): void => {
     const panel = shownIn(document, '[aria-modal=true]').at(-1);
     if (!panel) {
-      return;
-    }
-    if (event.key === 'Tab') {
+      regainFocus(event);
+    } else if (event.key === 'Tab') {
       turnTabBack(event, panel);
     } else if (
       PRESSING_KEYS.includes(event.key) &&
