@@ -3,6 +3,7 @@ import {
   anEvent,
   aTeam,
   createLeague,
+  edited,
   expect,
   signIn,
   test,
@@ -36,7 +37,7 @@ test('a championship needs two teams, which can be added without leaving its for
     'Enter the points, or 0.',
     'Choose at least 2 teams.',
   ]);
-  await expect(setup.alert('Not saved yet')).toBeVisible();
+  await expect(setup.alert('Not saved yet. Year must be')).toBeVisible();
   await setup.fill({ Year: 2027, 'Win points': 2, 'Season label': 'Autumn' });
   await setup.radio('Single round-robin').click();
   await setup.tap('New team');
@@ -142,4 +143,30 @@ test.describe('on a phone in Tokyo', () => {
     await page.getByTestId('ranking-row').click();
     await expect(setup.button('Share player card')).toBeVisible();
   });
+});
+
+test('a team that another phone creates does not join the championship being edited', async ({
+  page,
+  owner,
+}) => {
+  const { group } = await createLeague(owner);
+  const setup = await openChampionship(page, owner);
+  await setup.tap('Edit championship');
+  await owner.save('teams', aTeam(group, { name: 'Elsewhere' }));
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(setup.checkbox('Elsewhere')).not.toBeChecked();
+});
+
+test('a long team name stays inside its chip on a small phone', async ({
+  page,
+  owner,
+}) => {
+  const name = 'Associação Atlética São João da Boa Vista';
+  const { teamA } = await createLeague(owner);
+  await owner.save('teams', edited(teamA, { name }));
+  await page.setViewportSize({ width: 320, height: 568 });
+  const setup = await openChampionship(page, owner);
+  await setup.tap('New match');
+  const { x, width } = await setup.radio(name).first().boundingBox();
+  expect(x + width).toBeLessThanOrEqual(320 - x);
 });

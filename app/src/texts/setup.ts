@@ -49,7 +49,7 @@ export const groupTexts = {
 };
 
 export const editorTexts = {
-  notSaved: 'Not saved yet. Check the form.',
+  notSaved: (cause = 'Check the form.'): string => `Not saved yet. ${cause}`,
   addAnother: 'Add another',
   added: (name: string): string => `${name} was added.`,
   archive: 'Archive',

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
+  type FieldError,
   type FieldPath,
   type FieldValues,
   type UseFormReturn,
@@ -65,7 +66,11 @@ export const useEditorForm = <Values extends FieldValues, Parsed>(
         dispatch(dismissToast());
         return onValid(values);
       },
-      () => dispatch(showToast({ tone: 'error', text: editorTexts.notSaved })),
+      errors => {
+        const [first] = Object.values(errors as Record<string, FieldError>);
+        const text = editorTexts.notSaved(first?.message);
+        dispatch(showToast({ tone: 'error', text }));
+      },
     );
   const changed = <T extends object>(parsed: T): Partial<T> => {
     const [typed, first] = [form.getValues(), form.formState.defaultValues];

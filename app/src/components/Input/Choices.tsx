@@ -43,12 +43,12 @@ const Choice = memoField(
     <Tappable
       role="radio"
       aria-checked={isChosen}
-      className={`min-h-[44px] ${inThirds ? 'min-w-[28%]' : 'min-w-[44px]'} items-center justify-center border ${pills ? 'rounded-full px-4' : 'grow rounded-xl px-2.5'} ${isChosen ? 'border-amber bg-amber/20' : 'border-lineStrong bg-card'}`}
+      className={`min-h-[44px] max-w-full ${inThirds ? 'min-w-[28%]' : 'min-w-[44px]'} items-center justify-center border ${pills ? 'rounded-full px-4' : 'grow rounded-xl px-2.5'} ${isChosen ? 'border-amber bg-amber/20' : 'border-lineStrong bg-card'}`}
       onPress={() => onChange(value)}
     >
       <AppText
         weight="semibold"
-        className={`text-sm ${isChosen ? 'text-amber' : ''}`}
+        className={`text-center text-sm ${isChosen ? 'text-amber' : ''}`}
       >
         {label}
       </AppText>

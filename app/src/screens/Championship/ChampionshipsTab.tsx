@@ -4,12 +4,13 @@ import orderBy from 'lodash-es/orderBy.js';
 import Shield from 'lucide-react-native/icons/shield';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { IconTile } from '../../components/Badge/IconTile';
+import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Scroll } from '../../components/Layout/Scroll';
 import { AddableList } from '../../components/List/AddableList';
 import { ListRow } from '../../components/List/ListRow';
+import { AppText } from '../../components/Text/AppText';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useOpenNew } from '../../navigation/useOpenNew';
 import { useStoreSelector } from '../../store/hooks';
@@ -20,6 +21,21 @@ import {
   teamTexts,
 } from '../../texts/setup';
 import type { GroupTabProps } from '../Groups/tab';
+
+const YearTile = ({ year }: { year: number }): ReactElement => (
+  <View
+    aria-hidden
+    className="h-10 w-11 items-center justify-center rounded-xl border border-lineStrong bg-raised"
+  >
+    <AppText
+      weight="bold"
+      allowFontScaling={false}
+      className="text-[13px] text-gold"
+    >
+      {year}
+    </AppText>
+  </View>
+);
 
 export const ChampionshipsTab = ({
   groupId,
@@ -52,8 +68,6 @@ export const ChampionshipsTab = ({
     );
   }
 
-  // Only its championships have a trophy, so that they stand out from the years before.
-  const latestYear = Math.max(...championships.map(({ year }) => year));
   const renderChampionship = ({
     item,
   }: {
@@ -62,7 +76,7 @@ export const ChampionshipsTab = ({
     <ListRow
       title={item.name}
       subtitle={dotted(texts.season(item), FORMAT_NAMES[item.format])}
-      leading={item.year === latestYear && <IconTile icon={Trophy} />}
+      leading={<YearTile year={item.year} />}
       onPress={() =>
         navigation.navigate('Championship', { championshipId: item.id })
       }

@@ -1,7 +1,8 @@
 import { LIMITS, type Team } from '@league/rules';
+import { useFocusEffect } from '@react-navigation/native';
 import differenceBy from 'lodash-es/differenceBy.js';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import useLatestCallback from 'use-latest-callback';
 import { TeamBadge } from '../../components/Badge/TeamBadge';
@@ -60,15 +61,25 @@ export const TeamChecklist = ({
     ),
   );
 
-  // A team created from this form is meant to take part.
-  const known = useRef(teams);
-  useEffect(() => {
-    const added = differenceBy(teams, known.current, team => team.id);
-    known.current = teams;
-    if (added.length > 0) {
-      onChange([...chosen, ...added.map(team => team.id)]);
-    }
-  }, [chosen, onChange, teams]);
+  // A team created from this form is meant to take part, and one from another phone is not.
+  const beforeAdding = useRef<readonly Team[] | null>(null);
+  const addTeam = (): void => {
+    beforeAdding.current = teams;
+    onAddTeam();
+  };
+  useFocusEffect(
+    useLatestCallback(() => {
+      const added = differenceBy(
+        teams,
+        beforeAdding.current ?? teams,
+        team => team.id,
+      );
+      beforeAdding.current = null;
+      if (added.length > 0) {
+        onChange([...chosen, ...added.map(team => team.id)]);
+      }
+    }),
+  );
 
   return (
     <>
@@ -95,7 +106,7 @@ export const TeamChecklist = ({
           variant="link"
           icon={Plus}
           label={teamTexts.add}
-          onPress={onAddTeam}
+          onPress={addTeam}
         />
         {teams.length > 2 && (
           <Button
