@@ -115,3 +115,38 @@ test('Escape closes a question and leaves the picker under it', async ({
   await expect(question(page)).toBeHidden();
   await expect(report.minute).toHaveValue('17');
 });
+
+test('changing an athlete does not undo a correction that another phone made meanwhile', async ({
+  owner,
+  league,
+  report,
+}) => {
+  const goal = await withGoal(owner, league, report);
+  await report.rows.click();
+  await report.button(/Change athlete/).click();
+  await expect(report.athlete('Zeca')).toBeVisible();
+
+  await owner.save('events', edited(goal, { type: 'foul', minute: 55 }));
+  await expect(report.panel).toHaveCount(0);
+  await report.rows.click();
+  await report.button(/Change athlete/).click();
+  await report.athlete('Zeca').click();
+  await report.expectTimeline([/^Foul · Zeca · 55'/]);
+});
+
+test('leaving a reopened match asks no more once another phone has finished it', async ({
+  owner,
+  league,
+  report,
+}) => {
+  await report.record('foul', 'Nando');
+  await report.finish();
+  await report.record('foul', 'Zeca');
+  await expect.poll(() => standing(owner)).toHaveLength(2);
+  await report.button('Back').click();
+  await expect(report.button('Leave it open')).toBeVisible();
+
+  await owner.save('matches', edited(league.match, { status: 'finished' }));
+  await expect(report.scoreboard).toContainText('Finished');
+  await expect(report.panel).toHaveCount(0);
+});

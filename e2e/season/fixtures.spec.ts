@@ -182,3 +182,17 @@ test('Close straight after Add does not call the fixtures unsaved', async ({
   await storedMatches(owner, 56);
   await expect(setup.button('Discard')).toBeHidden();
 });
+
+test('Escape closes the calendar and leaves the fixtures under it', async ({
+  page,
+  owner,
+}) => {
+  await createSeason(owner);
+  const setup = await open(page, owner);
+  await setup.tab('Matches');
+  await setup.tap('Add fixtures');
+  await setup.tap('Open the calendar');
+  await expect(setup.dialog).toHaveCount(2);
+  await page.keyboard.press('Escape');
+  await expect(setup.dialog).toHaveAccessibleName('Add fixtures');
+});

@@ -152,8 +152,13 @@ test('a team that another phone creates does not join the championship being edi
   const { group } = await createLeague(owner);
   const setup = await openChampionship(page, owner);
   await setup.tap('Edit championship');
+  await setup.tap('New team');
   await owner.save('teams', aTeam(group, { name: 'Elsewhere' }));
   await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(page.getByText('Elsewhere')).toBeAttached();
+  await setup.fill({ Name: 'Here' });
+  await setup.tap('Save');
+  await expect(setup.checkbox('Here')).toBeChecked();
   await expect(setup.checkbox('Elsewhere')).not.toBeChecked();
 });
 

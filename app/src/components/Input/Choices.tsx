@@ -48,7 +48,7 @@ const Choice = memoField(
     >
       <AppText
         weight="semibold"
-        className={`text-center text-sm ${isChosen ? 'text-amber' : ''}`}
+        className={`max-w-full text-center text-sm ${isChosen ? 'text-amber' : ''}`}
       >
         {label}
       </AppText>

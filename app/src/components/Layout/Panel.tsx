@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { takeBackKey } from '../../device/backKey';
 import { keepFocusInPanel } from '../../device/panelFocus';
 import { useLeagueStore, useStoreSelector } from '../../store/hooks';
@@ -19,10 +20,12 @@ import { Standby, type StandbyProps } from './Standby';
 
 /** An open panel takes the back key and the focus, and puts the keyboard away. */
 const usePanelKeys = (isOpen: boolean, onClose: () => void): void => {
+  // Taking the key again would put this panel before one that has opened over it.
+  const close = useLatestCallback(onClose);
   useFocusEffect(
     useCallback(
-      () => (isOpen ? takeBackKey(onClose) : undefined),
-      [isOpen, onClose],
+      () => (isOpen ? takeBackKey(close) : undefined),
+      [isOpen, close],
     ),
   );
   useEffect(keepFocusInPanel, []);

@@ -1,8 +1,7 @@
 import { LIMITS, type Team } from '@league/rules';
-import { useFocusEffect } from '@react-navigation/native';
 import differenceBy from 'lodash-es/differenceBy.js';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import useLatestCallback from 'use-latest-callback';
 import { TeamBadge } from '../../components/Badge/TeamBadge';
@@ -13,6 +12,7 @@ import { Row } from '../../components/Layout/Row';
 import { useSightFirst } from '../../components/List/rowsInView';
 import { commonTexts } from '../../texts/common';
 import { championshipTexts as texts, teamTexts } from '../../texts/setup';
+import { teamsSavedHere } from '../Team/savedHere';
 import type {
   ChampionshipValues,
   ParsedChampionship,
@@ -62,24 +62,16 @@ export const TeamChecklist = ({
   );
 
   // A team created from this form is meant to take part, and one from another phone is not.
-  const beforeAdding = useRef<readonly Team[] | null>(null);
-  const addTeam = (): void => {
-    beforeAdding.current = teams;
-    onAddTeam();
-  };
-  useFocusEffect(
-    useLatestCallback(() => {
-      const added = differenceBy(
-        teams,
-        beforeAdding.current ?? teams,
-        team => team.id,
-      );
-      beforeAdding.current = null;
-      if (added.length > 0) {
-        onChange([...chosen, ...added.map(team => team.id)]);
-      }
-    }),
-  );
+  const known = useRef(teams);
+  useEffect(() => {
+    const added = differenceBy(teams, known.current, team => team.id)
+      .map(team => team.id)
+      .filter(id => teamsSavedHere.has(id));
+    known.current = teams;
+    if (added.length > 0) {
+      onChange([...chosen, ...added]);
+    }
+  }, [chosen, onChange, teams]);
 
   return (
     <>
@@ -106,7 +98,7 @@ export const TeamChecklist = ({
           variant="link"
           icon={Plus}
           label={teamTexts.add}
-          onPress={addTeam}
+          onPress={onAddTeam}
         />
         {teams.length > 2 && (
           <Button

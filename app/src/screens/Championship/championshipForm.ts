@@ -36,10 +36,10 @@ const fields = z.object({
   ptsWin: points(shape.ptsWin),
   ptsDraw: points(shape.ptsDraw),
   ptsLoss: points(shape.ptsLoss),
+  teamIds: shape.teamIds,
   tiebreak: z.enum(TIEBREAKS),
   redBanMatches: offOr(shape.redBanMatches),
   yellowsPerBan: offOr(shape.yellowsPerBan),
-  teamIds: shape.teamIds,
 });
 
 export type ChampionshipValues = z.input<typeof fields>;

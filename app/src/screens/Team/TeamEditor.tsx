@@ -20,6 +20,7 @@ import { teamTexts as texts } from '../../texts/setup';
 import { PhotoField } from '../Photo/PhotoField';
 import { ColorField } from './ColorField';
 import { Roster } from './Roster';
+import { teamsSavedHere } from './savedHere';
 import {
   blankTeam,
   suggestColor,
@@ -58,6 +59,7 @@ export const TeamEditor = ({
   ): (() => void) =>
     form.handleSubmit(async ({ photo, ...values }) => {
       const id = team?.id ?? randomId();
+      teamsSavedHere.add(id);
       const fields = team ? form.changed(values) : values;
       if (
         (await acceptsName(values.name, team)) &&

@@ -101,7 +101,13 @@ export const EventPanel = ({
           subtitle={dotted(texts.athlete, open.teams[entry.side].name)}
           leading={<EventIcon type={type} />}
           onPress={() =>
-            goTo({ kind: 'athlete', type, minute, eventId: event.id })
+            goTo({
+              kind: 'athlete',
+              type,
+              minute,
+              eventId: event.id,
+              version: event.updatedAt,
+            })
           }
         />
         {type === 'goal' && (

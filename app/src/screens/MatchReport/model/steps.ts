@@ -9,6 +9,8 @@ export interface AthleteStep {
   minute: string;
   /** Set when the choice corrects an event. */
   eventId?: string;
+  /** That event's `updatedAt` when its type and minute were taken. */
+  version?: string;
 }
 
 /** What the recorder is being asked. All but the assist offer are panels. */
@@ -35,7 +37,7 @@ export const entryOf = (
 ): OpenMatch['report']['timeline'][number] | undefined =>
   report.timeline.find(({ event }) => event.id === eventId);
 
-/** Whether the match has ended under the step, or what the step is about has gone. */
+/** Whether the match has ended under the step, or what the step is about has gone or changed. */
 export const isOvertaken = (open: OpenMatch, step: Step): boolean => {
   const { status } = open.match;
   if (status === 'cancelled') {
@@ -50,10 +52,13 @@ export const isOvertaken = (open: OpenMatch, step: Step): boolean => {
       );
     }
     case 'assist':
-      return !entryOf(open, step.goalId);
+      return entryOf(open, step.goalId)?.type !== 'goal';
     case 'athlete':
+      return entryOf(open, step.eventId)?.event.updatedAt !== step.version;
     case 'event':
-      return step.eventId !== undefined && !entryOf(open, step.eventId);
+      return !entryOf(open, step.eventId);
+    case 'finish':
+      return step.leave !== undefined && status === 'finished';
     default:
       return false;
   }

@@ -10,9 +10,10 @@ export const useStep = (open: OpenMatch): [Step | null, StepProps['goTo']] => {
   const isOver = step !== null && isOvertaken(open, step);
   useEffect(() => {
     if (isOver) {
-      goTo(null);
+      // This phone's own correction may have led on to the next step already.
+      goTo(current => (current === step ? null : current));
       withdrawQuestion();
     }
-  }, [isOver, withdrawQuestion]);
+  }, [isOver, step, withdrawQuestion]);
   return [isOver ? null : step, goTo];
 };
