@@ -59,7 +59,7 @@ export const useEditorForm = <Values extends FieldValues, Parsed>(
     dispatch(showToast({ tone: 'success', text: editorTexts.added(added) }));
     setNext(values);
   };
-  // The field with the error can be scrolled out of sight.
+  // The field with the error can be out of sight. Errors come in the schema's order, so keep it the screen's.
   const handleSubmit: typeof form.handleSubmit = onValid =>
     form.handleSubmit(
       values => {

@@ -9,15 +9,15 @@ const { name, nickname, number, position, birthYear, teamId } =
 
 export const athleteForm = z.object({
   name,
-  nickname,
-  position,
-  teamId,
-  photo: photoChange,
   number: typedNumber(number),
   birthYear: typedNumber(birthYear).refine(
     year => year === null || year <= new Date().getFullYear(),
     athleteTexts.birthYearAhead,
   ),
+  teamId,
+  position,
+  nickname,
+  photo: photoChange,
 });
 
 export const athleteValues = (
