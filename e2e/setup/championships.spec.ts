@@ -37,7 +37,7 @@ test('a championship needs two teams, which can be added without leaving its for
     'Enter the points, or 0.',
     'Choose at least 2 teams.',
   ]);
-  await expect(setup.alert('Not saved yet. Year must be')).toBeVisible();
+  await expect(page.getByText('Not saved yet. Year must be')).toBeVisible();
   await setup.fill({ Year: 2027, 'Win points': 2, 'Season label': 'Autumn' });
   await setup.radio('Single round-robin').click();
   await setup.tap('New team');

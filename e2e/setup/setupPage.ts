@@ -19,8 +19,11 @@ export const setupPage = (page: Page) => {
     dialog: page.getByRole('dialog'),
     /** The messages beside the form's fields. */
     errors: page.getByRole('main').getByRole('alert'),
+    /** Not the toast that repeats a field's error. */
     alert: (text: string | RegExp) =>
-      page.getByRole('alert').filter({ hasText: text }),
+      page
+        .getByRole('alert')
+        .filter({ hasText: text, hasNotText: 'Not saved yet.' }),
     row: (text: string | RegExp) =>
       page.getByRole('button').filter({ hasText: text }),
     tap: (name: string | RegExp) => button(name).click(),
